@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { shopSchema } from './shops';
+import { emailSchema } from './text';
+
+export const ROLES = ['owner', 'operator'] as const;
+export type Role = (typeof ROLES)[number];
+
+const typedPasswordSchema = z.string('required').normalize('NFC').max(200, 'too_long');
+export const passwordSchema = typedPasswordSchema.min(1, 'required');
+export const newPasswordSchema = typedPasswordSchema.min(8, 'short_password');
+
+export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export type Credentials = z.infer<typeof signUpSchema>;
+
+/** `code` comes from the one-time link that the first start prints. */
+export const firstOperatorSchema = signUpSchema.extend({ code: z.string().max(100) });
+
+export const signedInSchema = z.object({ token: z.string(), role: z.enum(ROLES) });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  authId: z.string(),
+  role: z.enum(ROLES),
+  email: z.string(),
+  createdAt: z.string(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const meSchema = z.object({ user: userSchema, shop: shopSchema.nullable() });
+export type Me = z.infer<typeof meSchema>;

@@ -1,0 +1,20 @@
+/** What a change can touch. The app's query keys begin with one of these, and refetch when it is announced. */
+export const TOPICS = [
+  'me',
+  'shops',
+  'wholesalers',
+  'receipts',
+  'reports',
+  'queue',
+  'invoices',
+  'scans',
+  'messages',
+  'operators',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+/** The socket event that carries `{ topics }`. */
+export const DATA_CHANGED = 'data:changed';
+
+/** Everything that shows a receipt or its amounts. */
+export const RECEIPT_TOPICS: readonly Topic[] = ['receipts', 'reports', 'queue', 'invoices', 'scans'];

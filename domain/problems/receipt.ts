@@ -1,0 +1,36 @@
+import type { ProblemTable } from './problem';
+
+export const receiptProblems = {
+  lines_mismatch: {
+    status: 400,
+    en: 'The lines add up to {lines}, which does not match {expected}.',
+    ko: '품목 합계 {lines}원이 입력한 금액 {expected}원과 맞지 않아요.',
+  },
+  vat_on_exempt: {
+    status: 400,
+    en: 'An exempt receipt has no VAT to include.',
+    ko: '면세 영수증에는 부가세가 없어요.',
+  },
+  receipt_id_taken: { status: 409, en: 'This receipt id is already in use.', ko: '이미 사용 중인 영수증 번호예요.' },
+  receipt_deleted: { status: 409, en: 'This receipt was deleted.', ko: '삭제된 영수증이에요.' },
+  receipt_not_editable: {
+    status: 409,
+    en: 'This receipt has been processed. Ask the care team to change it.',
+    ko: '처리가 끝난 영수증이에요. 수정은 고객센터에 요청해 주세요.',
+  },
+  receipt_not_rejected: {
+    status: 409,
+    en: 'Only a rejected receipt can be retaken.',
+    ko: '반려된 영수증만 다시 찍을 수 있어요.',
+  },
+  receipt_invoiced: {
+    status: 409,
+    en: 'This receipt is on an invoice and cannot be deleted.',
+    ko: '계산서에 포함된 영수증은 삭제할 수 없어요.',
+  },
+  receipt_on_closed_invoice: {
+    status: 409,
+    en: 'This receipt is on a closed invoice. Revise the invoice first.',
+    ko: '마감된 계산서에 포함된 영수증이에요. 먼저 계산서를 수정 발행해 주세요.',
+  },
+} satisfies ProblemTable;

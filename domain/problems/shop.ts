@@ -1,0 +1,21 @@
+import type { ProblemTable } from './problem';
+
+export const shopProblems = {
+  certificate_required: {
+    status: 400,
+    en: 'Attach a photo of the business registration certificate.',
+    ko: '사업자등록증 사진을 첨부해 주세요.',
+  },
+  shop_exists: { status: 409, en: 'This account already has a shop.', ko: '이 계정에는 이미 등록된 가게가 있어요.' },
+  biz_reg_no_taken: {
+    status: 409,
+    en: 'Another verified shop has this registration number.',
+    ko: '같은 사업자등록번호로 확인된 가게가 이미 있어요.',
+  },
+  biz_reg_no_locked: {
+    status: 409,
+    en: 'Ask the care team to change a verified registration number.',
+    ko: '확인된 사업자등록번호는 고객센터에서만 바꿀 수 있어요.',
+  },
+  shop_already_verified: { status: 409, en: 'This shop is already verified.', ko: '이미 확인이 끝난 가게예요.' },
+} satisfies ProblemTable;
