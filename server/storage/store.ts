@@ -1,0 +1,8 @@
+/** Where photos and PDFs are kept. Keys are ASCII paths that the server makes, and a key's bytes never change. */
+export interface Store {
+  /** Resolves once the bytes would survive a power cut. */
+  put: (key: string, bytes: Buffer) => Promise<void>;
+  get: (key: string) => Promise<Buffer>;
+  /** A key that is already gone is no error. */
+  delete: (key: string) => Promise<void>;
+}
