@@ -1,0 +1,52 @@
+import { MAX_PHOTO_PIXELS, receiptSize } from '@flower/domain/media';
+import { Refusal } from '@flower/domain/problems';
+import sharp, { type Metadata } from 'sharp';
+
+const THUMBNAIL_EDGE = 180;
+/** JPEG's own limit is 65,500 pixels a side. */
+const MAX_EDGE = 65_000;
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+
+// No upload is read twice, so a cache would only hold memory.
+sharp.cache(false);
+
+/** Whether the bytes can be stored as they are: an upright JPEG with nothing in it that could say where it was taken. */
+function isClean(image: Metadata, bytes: Buffer): boolean {
+  const hasMetadata = image.exif ?? image.xmp ?? image.iptc ?? image.comments;
+  return (
+    image.format === 'jpeg' && image.space !== 'cmyk' && !hasMetadata && bytes.readUInt16BE(bytes.length - 2) === 0xffd9
+  );
+}
+
+/** Makes the stored photo and its thumbnail. Decoding for the thumbnail is also what proves the file whole. */
+export async function preparePhoto(bytes: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
+  const image = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(() => undefined);
+  if (!image || !FORMATS.includes(image.format)) throw new Refusal('not_a_photo', { field: 'file' });
+  if (image.width * image.height > MAX_PHOTO_PIXELS || Math.max(image.width, image.height) > MAX_EDGE) {
+    throw new Refusal('photo_too_many_pixels', { field: 'file' });
+  }
+
+  const size = receiptSize(image.autoOrient);
+  const keepAsIs = size.width === image.width && size.height === image.height && isClean(image, bytes);
+  try {
+    const photo = keepAsIs
+      ? bytes
+      : await sharp(bytes, { autoOrient: true })
+          .resize({ ...size, fit: 'fill' })
+          .flatten({ background: 'white' })
+          .jpeg({ quality: 85 })
+          .toBuffer();
+    return {
+      photo,
+      thumbnail: await sharp(photo)
+        .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'cover' })
+        .jpeg({ quality: 70 })
+        .toBuffer(),
+    };
+  } catch {
+    throw new Refusal('photo_damaged', { field: 'file' });
+  }
+}

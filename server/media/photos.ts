@@ -1,0 +1,87 @@
+import { Refusal } from '@flower/domain/problems';
+import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { sha256 } from '../accounts/secrets';
+import type { Caller } from '../accounts/sessions';
+import { perDatabase, type Db } from '../db/database';
+import { messages } from '../db/schema/chat';
+import { photos } from '../db/schema/media';
+import { receipts } from '../db/schema/receipts';
+import { shops } from '../db/schema/shops';
+import type { Services } from '../services';
+import { discardFiles } from '../storage/discard';
+import { preparePhoto } from './images';
+
+const URL_PREFIX = '/media/';
+export const photoUrlOf = (id: string): string => URL_PREFIX + id;
+
+/** The store's keys for a photo and its thumbnail. */
+export function photoKeys(url: string): { photo: string; thumbnail: string } {
+  const id = url.slice(URL_PREFIX.length);
+  const stem = `photos/${id.slice(0, 2)}/${id}`;
+  return { photo: `${stem}.jpg`, thumbnail: `${stem}.thumb.jpg` };
+}
+
+/** The record comes first, so a crash can leave only an unused record, which the clean-up finds with its files. */
+export async function storePhoto({ db, store }: Services, ownerId: string, bytes: Buffer): Promise<string> {
+  const { photo, thumbnail } = await preparePhoto(bytes);
+  const url = photoUrlOf(randomUUID());
+  const keys = photoKeys(url);
+  await db.insert(photos).values({ url, ownerId, sha256: sha256(bytes) });
+  await Promise.all([store.put(keys.photo, photo), store.put(keys.thumbnail, thumbnail)]);
+  return url;
+}
+
+const ownerQuery = perDatabase((db) =>
+  db
+    .select({ ownerId: photos.ownerId })
+    .from(photos)
+    .where(eq(photos.url, sql.placeholder('url')))
+    .prepare('photo_owner'),
+);
+
+export async function readPhoto(
+  { db, store }: Services,
+  caller: Caller,
+  url: string,
+  size: 'photo' | 'thumbnail',
+): Promise<Buffer> {
+  const [row] = await ownerQuery(db).execute({ url });
+  if (!row || (caller.role !== 'operator' && row.ownerId !== caller.userId)) throw new Refusal('not_found');
+  return store.get(photoKeys(url)[size]);
+}
+
+/** Checks that the caller may put this photo on a record of that owner's shop, and makes it that shop's. */
+export async function attachPhoto(
+  tx: Db,
+  caller: Caller,
+  url: string,
+  shopOwnerId: string,
+  field = 'photoUrl',
+): Promise<void> {
+  const attached = await tx
+    .update(photos)
+    .set({ ownerId: shopOwnerId })
+    .where(and(eq(photos.url, url), inArray(photos.ownerId, [caller.userId, shopOwnerId])))
+    .returning({ url: photos.url });
+  if (attached.length === 0) throw new Refusal('photo_missing', { field });
+}
+
+/** Removes those of the matching photos that no record uses. Wake `removeDiscardedFiles` after the commit. */
+export async function dropUnusedPhotos(tx: Db, which: SQL): Promise<void> {
+  const unused = [receipts.photoUrl, shops.certPhotoUrl, messages.attachmentUrl].map((column) =>
+    notExists(sql`(select from ${column.table} where ${column} = ${photos.url})`),
+  );
+  const dropped = await tx
+    .delete(photos)
+    .where(and(which, ...unused))
+    .returning({ url: photos.url });
+  await discardFiles(
+    tx,
+    dropped.flatMap(({ url }) => Object.values(photoKeys(url))),
+  );
+}
+
+export function releasePhoto(tx: Db, url: string): Promise<void> {
+  return dropUnusedPhotos(tx, eq(photos.url, url));
+}

@@ -1,0 +1,16 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from './db/database';
+import type { Jobs } from './jobs';
+import type { Live } from './live/live';
+import type { Settings } from './settings';
+import type { Store } from './storage/store';
+
+/** What every operation is given. */
+export interface Services {
+  settings: Settings;
+  db: Db;
+  store: Store;
+  live: Live;
+  jobs: Jobs;
+  log: FastifyBaseLogger;
+}

@@ -1,0 +1,9 @@
+export default {
+  test: {
+    include: ['{domain,server,demo}/**/*.test.ts'],
+    globalSetup: 'server/__tests__/support/build.js',
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+  },
+};
