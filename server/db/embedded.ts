@@ -13,8 +13,7 @@ interface NodeFs {
 const realFsync: Extension = {
   name: 'real-fsync',
   setup: async (_pg, options) => {
-    const patch = ({ FS }: { FS: { filesystems: { NODEFS: NodeFs } } }): void => {
-      const { NODEFS } = FS.filesystems;
+    const patch = ({ NODEFS }: { NODEFS: NodeFs }): void => {
       NODEFS.stream_ops.fsync = ({ nfd }) => {
         NODEFS.tryFSOperation(() => fs.fsyncSync(nfd));
         return 0;
