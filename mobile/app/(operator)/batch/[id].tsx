@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/ui/Screen';
+
+export default function Route(): ReactElement {
+  return <Screen title="batch">{null}</Screen>;
+}

@@ -1,0 +1,61 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Badge } from '@/components/ui/Badge';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SOFT_SHADOW } from '@/utils/palette';
+
+export interface TabLook {
+  icon: Extract<
+    IconName,
+    'home' | 'receipt' | 'camera' | 'bar-chart' | 'document-text' | 'file-tray-full' | 'storefront' | 'chatbubbles'
+  >;
+  /** Stands out of the bar as a round button. */
+  raised?: boolean;
+  unread?: number;
+}
+
+interface Props extends TabLook {
+  label: string;
+  active: boolean;
+  inRail: boolean;
+  onPress: () => void;
+}
+
+export function TabItem({ icon, raised, unread = 0, label, active, inRail, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const scale = useSharedValue(1);
+  const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => scale.set(withSpring(active ? 1.2 : 1, { damping: 12, stiffness: 220, mass: 0.8 })), [active, scale]);
+
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={active}
+      aria-label={unread ? t('withUnread', { label, number: unread }) : label}
+      onPress={onPress}
+      className={`items-center justify-end gap-1 py-2 active:opacity-60 ${inRail ? 'min-h-16' : 'flex-1'}`}
+    >
+      <View
+        className={raised ? '-mt-6 h-14 w-14 items-center justify-center rounded-full bg-brand' : ''}
+        style={raised && SOFT_SHADOW}
+      >
+        <Animated.View style={spring}>
+          <Icon
+            name={active || raised ? icon : `${icon}-outline`}
+            size={raised ? 26 : 22}
+            tone={raised ? 'onBrand' : 'ink'}
+          />
+        </Animated.View>
+        <Badge count={unread} className="absolute -top-1.5 left-4" />
+      </View>
+      <View className={`max-w-full border-b-2 ${active ? 'border-ink' : 'border-transparent'}`}>
+        <Text variant="tiny" bold={active} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  role?: 'button' | 'radio';
+}
+
+export function Chip({ label, onPress, selected = false, icon, role = 'button' }: Props): ReactElement {
+  const tone = selected ? 'onBrand' : 'ink';
+  return (
+    <Pressable
+      role={role}
+      aria-checked={role === 'radio' ? selected : undefined}
+      onPress={() => onPress()}
+      className={`min-h-12 max-w-full flex-row items-center gap-1 rounded-full border px-4 active:opacity-70 ${selected ? 'border-brand bg-brand' : 'border-ink/30 bg-card'}`}
+    >
+      <Text variant="caption" bold={selected} tone={tone} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,41 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useScheme } from '@/hooks/usePalette';
+import { formatDate } from '@/utils/format';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
+
+/** Dates are `YYYY-MM-DD`. */
+export interface DateFieldProps extends FieldProps {
+  value: string;
+  onChange: (date: string) => void;
+  min?: string;
+  max?: string;
+}
+
+export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const language = useLanguage();
+  const scheme = useScheme();
+  // The picker works in the device's zone, so the date goes in and comes out as a local one.
+  const picker = {
+    value: parseISO(`${value}T12:00`),
+    minimumDate: min ? parseISO(min) : undefined,
+    maximumDate: max ? parseISO(`${max}T23:59`) : undefined,
+    onValueChange(_event: unknown, date: Date) {
+      setOpen(false);
+      onChange(format(date, 'yyyy-MM-dd'));
+    },
+  };
+  const show = (): void => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(!open));
+  return (
+    <>
+      <PickerField {...field} text={formatDate(value)} icon="calendar-outline" onPress={show} />
+      {open && <DateTimePicker {...picker} display="inline" locale={language} themeVariant={scheme} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PagedResult } from '@/hooks/usePagedList';
+import { OfflineTag } from './OfflineTag';
+import { QueryState } from './QueryState';
+import { Spinner } from './Spinner';
+
+interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'renderItem' | 'ListEmptyComponent'> {
+  list: PagedResult<unknown>;
+  /** The list's items, or rows made from them. */
+  rows: readonly Row[];
+  renderRow: (row: Row) => ReactElement | null;
+  keyExtractor: (row: Row) => string;
+  /** Shown when the list has loaded and there are no rows. */
+  empty: ReactNode;
+}
+
+const PADDING = { paddingTop: 4, paddingBottom: 24 };
+/** New rows arrive at the top, where holding the scroll position would hide them. */
+const UNANCHORED = { disabled: true };
+
+/** A list that loads more at its end and refreshes when pulled, with its loading, error, empty and offline states. */
+export function PagedList<Row>({ list, rows, renderRow, empty, ...rest }: Props<Row>): ReactElement {
+  const [pulled, setPulled] = useState(false);
+
+  function refresh(): void {
+    setPulled(true);
+    void list.refetch().finally(() => setPulled(false));
+  }
+
+  return (
+    <View className="flex-1">
+      <OfflineTag query={list} />
+      <FlashList
+        data={rows}
+        renderItem={({ item }) => <View className="px-4 py-1.5">{renderRow(item)}</View>}
+        ListEmptyComponent={
+          <QueryState query={list} offlineTag={false}>
+            {() => empty}
+          </QueryState>
+        }
+        ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        refreshing={pulled}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={UNANCHORED}
+        contentContainerStyle={PADDING}
+        {...rest}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { thumbnailUrl } from '@flower/domain/media';
+import { Image, type ImageProps } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { Icon } from './Icon';
+
+interface Props
+  extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'allowDownscaling'>, Pick<ViewProps, 'className' | 'style'> {
+  /** A path on the server, or a file on the device. */
+  url: string;
+  label: string;
+  thumbnail?: boolean;
+}
+
+/** A photo that fills the box that `className` or `style` gives it. */
+export function Photo({ url, label, thumbnail, className = '', style, onLoad, ...image }: Props): ReactElement {
+  const { t } = useTranslation();
+  const source = usePhotoSource(thumbnail && url.startsWith('/') ? thumbnailUrl(url) : url);
+  const [failed, setFailed] = useState<string>();
+  return (
+    <View
+      className={`items-center justify-center overflow-hidden ${thumbnail ? 'bg-ink/10' : ''} ${className}`}
+      style={style}
+    >
+      {failed === url && (
+        <View role="img" aria-label={t('photoUnavailable')}>
+          <Icon name="image-outline" size={28} />
+        </View>
+      )}
+      <Image
+        source={source}
+        recyclingKey={url}
+        accessibilityLabel={label}
+        contentFit={thumbnail ? 'cover' : 'contain'}
+        style={StyleSheet.absoluteFill}
+        onError={() => setFailed(url)}
+        onLoad={(event) => {
+          setFailed(undefined);
+          onLoad?.(event);
+        }}
+        {...image}
+      />
+    </View>
+  );
+}

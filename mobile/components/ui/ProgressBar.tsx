@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+/** `value` runs from 0 to 1. */
+export function ProgressBar({ value, label }: { value: number; label: string }): ReactElement {
+  const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 overflow-hidden rounded-full bg-ink/15"
+    >
+      <View className="h-2 rounded-full bg-brand" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

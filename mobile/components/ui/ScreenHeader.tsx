@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOperator } from '@/hooks/useMe';
+import { useScheme } from '@/hooks/usePalette';
+import { usePreferences } from '@/store/preferences';
+import { ChatButton } from './ChatButton';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** Goes back, or to the account's first screen when the page was opened by its address. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A tab's screen: Chat and Settings take the place of the back button. */
+  tab?: boolean;
+  /** What the back button does. Null hides it. */
+  onBack?: (() => void) | null;
+  /** Icon buttons for the right side. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, tab, onBack = goBack, actions }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const dark = useScheme() === 'dark';
+  const operator = useIsOperator();
+  const themeToggle = (
+    <IconButton
+      icon={dark ? 'sunny-outline' : 'moon-outline'}
+      label={t(dark ? 'toLight' : 'toDark')}
+      onPress={() => usePreferences.setState({ theme: dark ? 'light' : 'dark' })}
+    />
+  );
+  return (
+    <View className="min-h-14 flex-row items-center px-1">
+      <View className="min-w-24 flex-row">
+        {tab ? themeToggle : onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
+      </View>
+      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
+        {title}
+      </Text>
+      <View className="min-w-24 flex-row justify-end">
+        {actions}
+        {tab && !operator && <ChatButton />}
+        {tab ? (
+          <IconButton icon="settings-outline" label={t('settings')} onPress={() => router.push('/settings')} />
+        ) : (
+          themeToggle
+        )}
+      </View>
+    </View>
+  );
+}

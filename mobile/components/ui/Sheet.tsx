@@ -1,0 +1,83 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '@/hooks/useIsWide';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ThemeScope } from './ThemeScope';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** False for a sheet that holds its own list: it then stands tall, and the children fill it with no padding. */
+  scroll?: boolean;
+  /** False keeps a stray tap outside from closing it, as suits a form with typed text. */
+  closeOnBackdrop?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const PANEL = { width: '100%', maxWidth: 560, maxHeight: '92%', alignSelf: 'center' } as const;
+
+function OpenSheet({
+  title,
+  onClose,
+  scroll = true,
+  closeOnBackdrop = true,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const wide = useIsWide();
+  const drop = useSharedValue(wide ? 24 : 240);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  useEffect(() => drop.set(withTiming(0, { duration: 180 })), [drop]);
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <ThemeScope>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, paddingTop: top, justifyContent: wide ? 'center' : 'flex-end' }}
+        >
+          <Animated.View style={[PANEL, { zIndex: 1 }, !scroll && { height: '85%' }, slide]}>
+            <View
+              className={`shrink grow bg-page ${wide ? 'rounded-3xl' : 'rounded-t-3xl'}`}
+              style={{ paddingBottom: bottom }}
+            >
+              <View className="flex-row items-center py-2 pl-5 pr-2">
+                <Text role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('close')} onPress={onClose} />
+              </View>
+              {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-5 pt-1">
+                  {children}
+                </ScrollView>
+              ) : (
+                <View className="flex-1">{children}</View>
+              )}
+              {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
+            </View>
+          </Animated.View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={closeOnBackdrop ? onClose : undefined}
+            className="absolute inset-0 bg-black/50"
+          />
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}
+
+/** Slides up from the bottom, or sits in the middle of a wide window. Its children exist only while it is open. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.visible ? <OpenSheet {...props} /> : null;
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { Field, inputBox, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  inputClassName?: string;
+  /** An icon button inside the box, at its right. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  inputClassName = '',
+  trailing,
+  ...input
+}: TextFieldProps): ReactElement {
+  const { ink } = usePalette();
+  return (
+    <Field {...{ label, hideLabel, hint, error, className }}>
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={`${ink}CC`}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`${inputBox(error)} w-full py-2.5 font-regular text-[16px] text-ink ${trailing ? 'pr-12' : ''} ${inputClassName}`}
+          {...input}
+        />
+        {trailing ? <View className="absolute right-0">{trailing}</View> : null}
+      </View>
+    </Field>
+  );
+}

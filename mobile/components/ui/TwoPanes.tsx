@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsWide } from '@/hooks/useIsWide';
+
+interface Props {
+  first: ReactNode;
+  second: ReactNode;
+  /** In a wide window, the first pane's width. Left out, the two share it equally. */
+  firstWidth?: number;
+  /** What a narrow window shows: one pane, or both with the first on top. */
+  narrow?: 'stacked' | 'first' | 'second';
+}
+
+export function TwoPanes({ first, second, firstWidth, narrow = 'stacked' }: Props): ReactElement {
+  const wide = useIsWide();
+  const stacked = !wide && narrow === 'stacked';
+  return (
+    <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
+      {(wide || narrow !== 'second') && (
+        <View style={wide && firstWidth ? { width: firstWidth } : { flex: stacked ? 0.6 : 1 }}>{first}</View>
+      )}
+      {(wide || narrow !== 'first') && <View className="flex-1">{second}</View>}
+    </View>
+  );
+}

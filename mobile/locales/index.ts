@@ -1,0 +1,39 @@
+import { auth } from './auth';
+import { capture } from './capture';
+import { chat } from './chat';
+import { common } from './common';
+import { desk } from './desk';
+import { entry } from './entry';
+import { home } from './home';
+import { invoices } from './invoices';
+import { queue } from './queue';
+import { receipts } from './receipts';
+import { reports } from './reports';
+import { scans } from './scans';
+import { settings } from './settings';
+import { wholesalers } from './wholesalers';
+
+/** The text of each feature, by its i18next namespace. */
+export const WORDING = {
+  common,
+  auth,
+  capture,
+  chat,
+  desk,
+  entry,
+  home,
+  invoices,
+  queue,
+  receipts,
+  reports,
+  scans,
+  settings,
+  wholesalers,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Feature in keyof typeof WORDING]: (typeof WORDING)[Feature]['en'] };
+  }
+}

@@ -1,0 +1,6 @@
+import { wording } from './wording';
+
+export const invoices = wording({
+  en: {},
+  ko: {},
+});

@@ -1,0 +1,6 @@
+import { wording } from './wording';
+
+export const settings = wording({
+  en: {},
+  ko: {},
+});

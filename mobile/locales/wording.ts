@@ -1,0 +1,6 @@
+type SameKeys<Words> = { [Key in keyof Words]: Words[Key] extends string ? string : SameKeys<Words[Key]> };
+
+/** One feature's text. A key that only one language has is a type error. */
+export function wording<const Words>(both: { en: Words; ko: NoInfer<SameKeys<Words>> }): typeof both {
+  return both;
+}

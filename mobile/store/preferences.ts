@@ -1,0 +1,21 @@
+import type { Language } from '@flower/domain/problems';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Scheme } from '@/utils/palette';
+
+export interface Preferences {
+  theme: Scheme | 'system';
+  language: Language | 'system';
+  /** The address of the folder that Android saves documents in. */
+  saveFolder: string | null;
+}
+
+/** Choices that belong to the device, and outlast a sign-out. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ theme: 'system', language: 'system', saveFolder: null }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);

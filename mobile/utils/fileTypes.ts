@@ -1,0 +1,22 @@
+import type { Size } from '@flower/domain/media';
+
+/** A file on the device. In a browser, `uri` is a blob or data address. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export type LocalPhoto = LocalFile & Size;
+
+/** A file in memory, ready to be saved or shared. */
+export interface FileContent {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** Replaces what a file system would read as a path, or refuses. */
+export function safeFileName(name: string): string {
+  return name.replace(/[\\/:*?"<>|%#\p{Cc}]/gu, '_');
+}
