@@ -1,9 +1,12 @@
 import { accountRoutes } from './accounts/routes';
 import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetOldAttempts } from './accounts/throttle';
+import { chatEvents } from './chat/events';
+import { chatRoutes } from './chat/routes';
 import { entryRoutes } from './entry/routes';
 import type { Routes } from './http/api';
 import type { Job } from './jobs';
+import { closeExpiredSockets } from './live/expiry';
 import type { SocketEvents } from './live/live';
 import { mediaRoutes } from './media/routes';
 import { receiptRoutes } from './receipts/routes';
@@ -19,6 +22,7 @@ export const ROUTES: Routes[] = [
   receiptRoutes,
   entryRoutes,
   wholesalerRoutes,
+  chatRoutes,
 ];
 
 export const JOBS: Job[] = [
@@ -26,6 +30,7 @@ export const JOBS: Job[] = [
   removeDiscardedFiles,
   forgetExpiredSessions,
   forgetOldAttempts,
+  closeExpiredSockets,
 ];
 
-export const SOCKET_EVENTS: SocketEvents[] = [];
+export const SOCKET_EVENTS: SocketEvents[] = [chatEvents];

@@ -12,6 +12,10 @@ export const shopRoom = (shopId: string): string => `shop:${shopId}`;
 const userRoom = (userId: string): string => `user:${userId}`;
 const sessionRoom = (tokenHash: string): string => `session:${tokenHash}`;
 
+export function socketToken({ handshake: { auth, headers } }: Socket): string | undefined {
+  return typeof auth.token === 'string' ? auth.token : bearerToken(headers.authorization);
+}
+
 export interface Live {
   io: Server;
   /** Tells the operators and these shops to refetch. Call it after the commit. */
@@ -27,9 +31,7 @@ export function createLive(http: HttpServer, getServices: () => Services, events
   const io = new Server(http, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 100_000 });
 
   io.use((socket, next) => {
-    const { headers, auth } = socket.handshake;
-    const token = typeof auth.token === 'string' ? auth.token : bearerToken(headers.authorization);
-    findCaller(getServices().db, token).then(
+    findCaller(getServices().db, socketToken(socket)).then(
       (caller) => {
         socket.data = caller;
         next(caller ? undefined : new Error('unauthorized'));
