@@ -1,0 +1,56 @@
+import { ATTEMPT_OUTCOMES, DELIVERY_STATES } from '@flower/domain/mail';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, NOW } from '../columns';
+import { invoices } from './invoices';
+import { shops } from './shops';
+
+/** One request to e-mail one revision of an invoice. Its id is part of the Message-ID, which a bounce quotes. */
+export const deliveries = pgTable(
+  'deliveries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** The order of the requests. */
+    position: integer().notNull().generatedByDefaultAsIdentity(),
+    invoiceId: uuid()
+      .notNull()
+      .references(() => invoices.id, { onDelete: 'cascade' }),
+    revision: integer().notNull(),
+    /** A deleted account takes its deliveries with it, sent or not. */
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id, { onDelete: 'cascade' }),
+    recipient: text().notNull(),
+    state: text({ enum: DELIVERY_STATES }).notNull().default('pending'),
+    tries: integer().notNull().default(0),
+    nextAttemptAt: instant().notNull().default(NOW),
+    /** A server is sending it, and is taken for dead once this passes. */
+    claimedUntil: instant(),
+    requestedAt: instant().notNull().default(NOW),
+  },
+  (table) => [
+    index('deliveries_invoice').on(table.invoiceId, table.position),
+    index('deliveries_shop').on(table.shopId),
+    index('deliveries_due')
+      .on(table.nextAttemptAt, table.position)
+      .where(sql`${table.state} = 'pending'`),
+    uniqueIndex('deliveries_one_pending')
+      .on(table.invoiceId, table.revision)
+      .where(sql`${table.state} = 'pending'`),
+  ],
+);
+
+export const deliveryAttempts = pgTable(
+  'delivery_attempts',
+  {
+    id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    deliveryId: uuid()
+      .notNull()
+      .references(() => deliveries.id, { onDelete: 'cascade' }),
+    outcome: text({ enum: ATTEMPT_OUTCOMES }).notNull(),
+    recipient: text().notNull(),
+    detail: text().notNull(),
+    at: instant().notNull().default(NOW),
+  },
+  (table) => [index('delivery_attempts_delivery').on(table.deliveryId)],
+);
