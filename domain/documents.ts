@@ -3,22 +3,8 @@ import { idSchema } from './api';
 import { monthSchema } from './dates';
 import { taxTypeSchema, type TaxType } from './money';
 
-export const MAX_PDF_BYTES = 10 * 2 ** 20;
-
 /** The legal name of the document for each kind of goods. */
 export const FORM_TITLES: Record<TaxType, string> = { exempt: '계산서', taxable: '세금계산서' };
-
-/** One change of an invoice's PDF. */
-export const pdfChangeSchema = z.object({
-  id: z.number(),
-  revision: z.number(),
-  /** False where the operator went back to the generated document. */
-  attached: z.boolean(),
-  /** Whether this is the file that the invoice now serves. */
-  current: z.boolean(),
-  at: z.string(),
-});
-export type PdfChange = z.infer<typeof pdfChangeSchema>;
 
 export const HOMETAX_ROWS_PER_FILE = 100;
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { idSchema } from './api';
 
 /**
  * `pending` waits for its first or next attempt; `sent` was accepted by a mail server; `bounced` was turned down, at
@@ -33,18 +32,3 @@ export const emailRequestSchema = z.object({
   /** Sends again what was already sent, and tries a waiting delivery now. */
   resend: z.boolean().default(false),
 });
-
-export const MAX_EMAIL_SELECTION = 500;
-
-export const emailSelectionSchema = emailRequestSchema.extend({
-  ids: z.array(idSchema).min(1).max(MAX_EMAIL_SELECTION),
-});
-
-/** What became of one invoice of a selection. A repeat is `ok` but not `queued`. */
-export const emailResultSchema = z.object({
-  id: z.string(),
-  ok: z.boolean(),
-  queued: z.boolean(),
-  error: z.object({ code: z.string(), message: z.string() }).optional(),
-});
-export type EmailResult = z.infer<typeof emailResultSchema>;
