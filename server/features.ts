@@ -5,6 +5,7 @@ import { chatEvents } from './chat/events';
 import { chatRoutes } from './chat/routes';
 import { entryRoutes } from './entry/routes';
 import type { Routes } from './http/api';
+import { invoiceRoutes } from './invoices/routes';
 import type { Job } from './jobs';
 import { closeExpiredSockets } from './live/expiry';
 import type { SocketEvents } from './live/live';
@@ -22,6 +23,7 @@ export const ROUTES: Routes[] = [
   receiptRoutes,
   entryRoutes,
   wholesalerRoutes,
+  invoiceRoutes,
   chatRoutes,
 ];
 

@@ -1,50 +1,90 @@
 import { Refusal } from '@flower/domain/problems';
-import { and, eq, inArray, isNull, notExists, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
+import { discardFiles } from '../storage/discard';
 
 // Keeps each open invoice equal to the sum of its receipts. Callers hold the shop's lock.
+
+/** A receipt that needs an invoice and is on none. */
+export const awaitsInvoice = sql`${receipts.status} = 'entered' and ${receipts.evidence} = 'none'`;
+
+const firstDay = sql`to_date(${invoices.yearMonth}, 'YYYY-MM')`;
+
+/** Pairs such a receipt with the one invoice that it may go on. */
+export const belongsOnInvoice = sql`${awaitsInvoice}
+  and ${receipts.shopId} = ${invoices.shopId}
+  and ${receipts.wholesalerId} = ${invoices.wholesalerId}
+  and ${receipts.taxType} = ${invoices.taxType}
+  and ${receipts.purchaseDate} >= ${firstDay}
+  and ${receipts.purchaseDate} < (${firstDay} + interval '1 month')::date`;
+
+export function fromSources(includeScanProxy: boolean | undefined): SQL | undefined {
+  return includeScanProxy ? undefined : eq(receipts.source, 'camera');
+}
 
 export async function checkInvoiceOpen(tx: Db, invoiceId: string): Promise<void> {
   const open = await tx.$count(invoices, and(eq(invoices.id, invoiceId), isNull(invoices.closedAt)));
   if (!open) throw new Refusal('receipt_on_closed_invoice');
 }
 
-/** Sums the open invoices among these again, and removes any left empty that was never closed. */
-export async function resumInvoices(tx: Db, which: SQL): Promise<void> {
-  const open = and(which, isNull(invoices.closedAt));
-  const itsReceipts = sql`from ${receipts} where ${receipts.invoiceId} = ${invoices.id}`;
-  const total = (column: Column): SQL => sql`(select coalesce(sum(${column}), 0) ${itsReceipts})`;
-  await tx.delete(invoices).where(and(open, eq(invoices.revision, 1), notExists(sql`(select ${itsReceipts})`)));
-  await tx
+export async function discardPdfs(tx: Db, rows: { pdfKey: string | null }[]): Promise<void> {
+  await discardFiles(
+    tx,
+    rows.flatMap(({ pdfKey }) => pdfKey ?? []),
+  );
+}
+
+/**
+ * Sums the open invoices among these again, and removes any left empty that was never closed.
+ * A PDF that was attached for another total goes.
+ */
+export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void> {
+  if (invoiceIds.length === 0) return;
+  const sums = sql`(
+    select i.id, i.pdf_key, count(r.id) as receipts,
+      coalesce(sum(r.supply_amount), 0) as supply, coalesce(sum(r.vat_amount), 0) as vat
+    from ${invoices} i left join ${receipts} r on r.invoice_id = i.id
+    where i.id = any(${sql.param(invoiceIds)}::uuid[]) and i.closed_at is null
+    group by i.id) sums`;
+  const summed = await tx
     .update(invoices)
     .set({
-      supplyAmount: total(receipts.supplyAmount),
-      vatAmount: total(receipts.vatAmount),
-      totalAmount: total(receipts.totalAmount),
+      supplyAmount: sql`sums.supply`,
+      vatAmount: sql`sums.vat`,
+      totalAmount: sql`sums.supply + sums.vat`,
+      receiptCount: sql`sums.receipts`,
+      pdfKey: sql`case when sums.receipts > 0 and ${invoices.totalAmount} = sums.supply + sums.vat then sums.pdf_key end`,
     })
-    .where(open);
+    .from(sums)
+    .where(eq(invoices.id, sql`sums.id`))
+    .returning({
+      id: invoices.id,
+      spent: sql<boolean>`sums.receipts = 0 and ${invoices}.revision = 1`,
+      pdfKey: sql<string | null>`nullif(sums.pdf_key, ${invoices}.pdf_key)`,
+    });
+  await discardPdfs(tx, summed);
+  const spent = summed.filter((row) => row.spent).map(({ id }) => id);
+  if (spent.length > 0) await tx.delete(invoices).where(inArray(invoices.id, spent));
+}
+
+/** Puts the waiting receipts that match on their open invoices. Returns those invoices, which then need summing. */
+export async function fileReceipts(tx: Db, which: SQL | undefined): Promise<string[]> {
+  const filed = tx.$with('filed').as(
+    tx
+      .update(receipts)
+      .set({ status: 'invoiced', invoiceId: sql`${invoices.id}`, updatedAt: NOW })
+      .from(invoices)
+      .where(and(which, belongsOnInvoice, isNull(invoices.closedAt)))
+      .returning({ invoiceId: receipts.invoiceId }),
+  );
+  const touched = await tx.with(filed).selectDistinct({ id: filed.invoiceId }).from(filed);
+  return touched.flatMap(({ id }) => id ?? []);
 }
 
 /** After a correction took a receipt off an open invoice: puts it on the open invoice that now matches, if any. */
 export async function refileReceipt(tx: Db, receiptId: string, formerInvoiceId: string): Promise<void> {
-  const joined = await tx
-    .update(receipts)
-    .set({ status: 'invoiced', invoiceId: sql`${invoices.id}` })
-    .from(invoices)
-    .where(
-      and(
-        eq(receipts.id, receiptId),
-        eq(receipts.status, 'entered'),
-        eq(receipts.evidence, 'none'),
-        isNull(invoices.closedAt),
-        eq(invoices.shopId, receipts.shopId),
-        eq(invoices.wholesalerId, receipts.wholesalerId),
-        eq(invoices.taxType, receipts.taxType),
-        eq(invoices.yearMonth, sql`to_char(${receipts.purchaseDate}, 'YYYY-MM')`),
-      ),
-    )
-    .returning({ invoiceId: invoices.id });
-  await resumInvoices(tx, inArray(invoices.id, [formerInvoiceId, ...joined.map(({ invoiceId }) => invoiceId)]));
+  await resumInvoices(tx, [formerInvoiceId, ...(await fileReceipts(tx, eq(receipts.id, receiptId)))]);
 }

@@ -1,0 +1,161 @@
+import { z } from 'zod';
+import { errorSchema, idSchema, shopPageQuerySchema } from './api';
+import { approvalNoSchema } from './approvalNo';
+import { monthSchema } from './dates';
+import { amountsSchema, taxTypeSchema } from './money';
+import { businessDetailFields } from './shops';
+import { requiredText } from './text';
+
+export const INVOICE_STATUSES = ['requested', 'issued', 'emailed', 'self_issue'] as const;
+export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
+
+export const MAX_INVOICE_PDF_BYTES = 10 * 1024 * 1024;
+/** The most invoices that one call acts on. The desk sends a larger selection in several. */
+export const MAX_SELECTION = 200;
+
+/** The supplier or the buyer, as an invoice prints it. */
+export const partySchema = z.object({
+  name: z.string(),
+  bizRegNo: z.string().nullable(),
+  representative: z.string().nullable(),
+  ...businessDetailFields,
+  email: z.string().nullable(),
+});
+export type Party = z.infer<typeof partySchema>;
+
+/** A receipt as an invoice lists it. `itemName` is that of its largest line. */
+export const listedReceiptSchema = z.object({
+  id: z.string(),
+  purchaseDate: z.string(),
+  itemName: z.string(),
+  lineCount: z.number(),
+  ...amountsSchema.shape,
+});
+export type ListedReceipt = z.infer<typeof listedReceiptSchema>;
+
+/** What each revision of an invoice has of its own. */
+const revisionFields = {
+  revision: z.number(),
+  /** Why the revision before this one was replaced. */
+  revisionReason: z.string().nullable(),
+  status: z.enum(INVOICE_STATUSES),
+  ...amountsSchema.shape,
+  receiptCount: z.number(),
+  approvalNo: z.string().nullable(),
+  pdfUrl: z.string(),
+  /** Whether `pdfUrl` gives a file that an operator attached, not a generated one. */
+  pdfAttached: z.boolean(),
+  /** When it was issued or marked received; null while it is open. */
+  closedAt: z.string().nullable(),
+  issuedAt: z.string().nullable(),
+  emailedAt: z.string().nullable(),
+};
+
+export const invoiceSchema = z.object({
+  id: z.string(),
+  shopId: z.string().nullable(),
+  shopName: z.string(),
+  wholesalerId: z.string(),
+  wholesalerName: z.string(),
+  isPartner: z.boolean(),
+  yearMonth: z.string(),
+  taxType: taxTypeSchema,
+  ...revisionFields,
+  dueDate: z.string(),
+  /** The totals on the forms and Hometax rows handed out while this revision was open, oldest first. */
+  seenAmounts: z.array(z.number()),
+  /** Receipts that belong on it but were entered after it closed. */
+  lateCount: z.number(),
+  /** Its shop's account was deleted. */
+  orphaned: z.boolean(),
+  createdAt: z.string(),
+});
+export type Invoice = z.infer<typeof invoiceSchema>;
+
+const contentFields = { supplier: partySchema, buyer: partySchema, receipts: z.array(listedReceiptSchema) };
+
+export const pastRevisionSchema = z.object({ ...revisionFields, ...contentFields });
+export type PastRevision = z.infer<typeof pastRevisionSchema>;
+
+export const INVOICE_ACTIONS = [
+  'issued',
+  'received',
+  'made_self_issue',
+  'made_requested',
+  'revised',
+  'approval_recorded',
+  'pdf_attached',
+  'pdf_replaced',
+  'pdf_removed',
+] as const;
+export type InvoiceAction = (typeof INVOICE_ACTIONS)[number];
+
+export const invoiceEventSchema = z.object({
+  revision: z.number(),
+  action: z.enum(INVOICE_ACTIONS),
+  /** The operator who did it, shown to operators only. */
+  actorEmail: z.string().nullable(),
+  note: z.string().nullable(),
+  at: z.string(),
+});
+export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
+
+export const invoiceDetailSchema = invoiceSchema.extend({
+  ...contentFields,
+  /** The closed revisions that this one replaced, newest first. */
+  history: z.array(pastRevisionSchema),
+  /** Newest first. */
+  events: z.array(invoiceEventSchema),
+});
+export type InvoiceDetail = z.infer<typeof invoiceDetailSchema>;
+
+export const invoiceQuerySchema = shopPageQuerySchema.extend({
+  yearMonth: monthSchema.optional(),
+  /** With `to`, a range of months; both are inclusive. */
+  from: monthSchema.optional(),
+  to: monthSchema.optional(),
+  wholesalerId: idSchema.optional(),
+  status: z.enum(INVOICE_STATUSES).optional(),
+  open: z.stringbool().optional(),
+  orphaned: z.stringbool().optional(),
+});
+export type InvoiceQuery = z.infer<typeof invoiceQuerySchema>;
+
+export const invoiceScopeSchema = z.object({
+  yearMonth: monthSchema,
+  shopId: idSchema.optional(),
+  wholesalerId: idSchema.optional(),
+  /** The stall may have invoiced a scanned receipt's month already, so those stay off unless asked for. */
+  includeScanProxy: z.boolean().optional(),
+});
+export type InvoiceScope = z.infer<typeof invoiceScopeSchema>;
+
+export const closingSchema = z.object({
+  approvalNo: approvalNoSchema,
+  /** The total that the stall really issued. Needed once the invoice has changed since it was handed out. */
+  issuedAmount: z.int('bad_amount').optional(),
+  /** The total on the caller's screen. If the invoice has another by now, it stays open. */
+  shownAmount: z.int('bad_amount').optional(),
+});
+export type Closing = z.infer<typeof closingSchema>;
+
+export const issueSelectionSchema = z.object({
+  items: z
+    .array(closingSchema.extend({ id: idSchema }))
+    .min(1, 'required')
+    .max(MAX_SELECTION),
+});
+
+/** What became of one invoice of a selection. */
+export const invoiceOutcomeSchema = z.object({ id: z.string(), ok: z.boolean(), error: errorSchema.optional() });
+export type InvoiceOutcome = z.infer<typeof invoiceOutcomeSchema>;
+
+export const revisionInputSchema = z.object({
+  reason: requiredText(300),
+  includeScanProxy: z.boolean().optional(),
+});
+export type RevisionInput = z.infer<typeof revisionInputSchema>;
+
+export function invoicePdfUrl(id: string, pastRevision?: number): string {
+  return `/invoices/${id}/pdf${pastRevision ? `?revision=${pastRevision}` : ''}`;
+}
