@@ -11,12 +11,14 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 // No upload is read twice, so a cache would only hold memory.
 sharp.cache(false);
 
+const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
+
 /** Whether the bytes can be stored as they are: an upright JPEG with nothing in it that could say where it was taken. */
 function isClean(image: Metadata, bytes: Buffer): boolean {
   const hasMetadata = image.exif ?? image.xmp ?? image.iptc ?? image.comments;
-  return (
-    image.format === 'jpeg' && image.space !== 'cmyk' && !hasMetadata && bytes.readUInt16BE(bytes.length - 2) === 0xffd9
-  );
+  // Phones append second pictures and videos, which carry metadata of their own.
+  const endsWithImage = bytes.indexOf(END_OF_IMAGE) === bytes.length - END_OF_IMAGE.length;
+  return image.format === 'jpeg' && image.space !== 'cmyk' && !hasMetadata && endsWithImage;
 }
 
 /** Makes the stored photo and its thumbnail. Decoding for the thumbnail is also what proves the file whole. */
