@@ -9,6 +9,25 @@ import { requiredText } from './text';
 export const INVOICE_STATUSES = ['requested', 'issued', 'emailed', 'self_issue'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
+/** Where an invoice stands, told apart further than by its status. Each invoice is at exactly one stage. */
+export const INVOICE_STAGES = [
+  'to_issue',
+  'to_email',
+  'sending',
+  'undelivered',
+  'emailed',
+  'self_issue',
+  'received',
+  'orphaned',
+] as const;
+export type InvoiceStage = (typeof INVOICE_STAGES)[number];
+
+/** What may need attention at any stage: a missed due date, late receipts, a total that changed after it went out. */
+export const INVOICE_ALERTS = ['overdue', 'late', 'changed'] as const;
+
+export const INVOICE_FILTERS = [...INVOICE_STAGES, ...INVOICE_ALERTS] as const;
+export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
+
 export const MAX_INVOICE_PDF_BYTES = 10 * 1024 * 1024;
 /** The most invoices that one call acts on. The desk sends a larger selection in several. */
 export const MAX_SELECTION = 200;
@@ -61,11 +80,14 @@ export const invoiceSchema = z.object({
   yearMonth: z.string(),
   taxType: taxTypeSchema,
   ...revisionFields,
+  stage: z.enum(INVOICE_STAGES),
   dueDate: z.string(),
   /** The totals on the forms and Hometax rows handed out while this revision was open, oldest first. */
   seenAmounts: z.array(z.number()),
   /** Receipts that belong on it but were entered after it closed. */
   lateCount: z.number(),
+  /** Receipts entered since an open invoice was made. Creating the month again adds them. */
+  waitingCount: z.number(),
   /** Its shop's account was deleted. */
   orphaned: z.boolean(),
   createdAt: z.string(),
@@ -116,6 +138,7 @@ export const invoiceQuerySchema = shopPageQuerySchema.extend({
   to: monthSchema.optional(),
   wholesalerId: idSchema.optional(),
   status: z.enum(INVOICE_STATUSES).optional(),
+  only: z.enum(INVOICE_FILTERS).optional(),
   open: z.stringbool().optional(),
   orphaned: z.stringbool().optional(),
 });

@@ -5,6 +5,7 @@ import { common } from './common';
 import { desk } from './desk';
 import { entry } from './entry';
 import { home } from './home';
+import { invoiceState } from './invoiceState';
 import { invoices } from './invoices';
 import { queue } from './queue';
 import { receipts } from './receipts';
@@ -22,6 +23,7 @@ export const WORDING = {
   desk,
   entry,
   home,
+  invoiceState,
   invoices,
   queue,
   receipts,

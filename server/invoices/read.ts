@@ -6,13 +6,12 @@ import type { Caller } from '../accounts/sessions';
 import type { Db } from '../db/database';
 import { found } from '../db/results';
 import { invoiceEvents, invoiceHandouts, invoices } from '../db/schema/invoices';
-import { receipts } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
 import { inScope } from '../http/access';
 import { keyset } from '../http/paging';
 import { loadInvoiceContent, loadPastContents, revisionOf } from './content';
-import { belongsOnInvoice } from './ledger';
+import { countWaiting, matchesFilter, stage } from './stages';
 
 const newestFirst = keyset('desc', { yearMonth: invoices.yearMonth, id: invoices.id });
 
@@ -32,10 +31,9 @@ const invoiceFields = {
   seenAmounts: sql<number[]>`(
     select coalesce(jsonb_agg(h.total_amount order by h.at), '[]')
     from ${invoiceHandouts} h where h.invoice_id = ${invoices.id})`,
-  lateCount: sql`case when ${invoices.closedAt} is null then 0
-    else (select count(*) from ${receipts} where ${belongsOnInvoice} and ${receipts.source} = 'camera') end`.mapWith(
-    Number,
-  ),
+  stage,
+  lateCount: countWaiting(isNotNull(invoices.closedAt)),
+  waitingCount: countWaiting(isNull(invoices.closedAt)),
   orphaned: sql<boolean>`${invoices.shopId} is null`,
   createdAt: invoices.createdAt,
 };
@@ -65,6 +63,7 @@ export async function listInvoices(db: Db, caller: Caller, query: InvoiceQuery):
     to ? lte(invoices.yearMonth, to) : undefined,
     wholesalerId ? eq(invoices.wholesalerId, wholesalerId) : undefined,
     status && eq(invoices.status, status),
+    query.only && matchesFilter(query.only),
     nullWhen(invoices.closedAt, query.open),
     nullWhen(invoices.shopId, query.orphaned),
     newestFirst.after(query.cursor),

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
 import type { Db } from '../db/database';
 import { invoiceRevisions, invoices } from '../db/schema/invoices';
+import { cancelDeliveries } from '../mail/deliveries';
 import type { Services } from '../services';
 import { recordInvoiceEvents, withInvoice } from './change';
 import { revisionOf } from './content';
@@ -38,6 +39,7 @@ export async function openNextRevision(tx: Db, caller: Caller, invoice: Invoice,
       emailedAt: null,
     })
     .where(itself);
+  await cancelDeliveries(tx, id);
   await fileReceipts(tx, and(itself, fromSources(input.includeScanProxy)));
   await resumInvoices(tx, [id]);
   await recordInvoiceEvents(tx, caller, 'revised', [{ id, revision, note: input.reason }]);

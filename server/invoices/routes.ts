@@ -1,4 +1,5 @@
 import { idParamsSchema, pageSchema } from '@flower/domain/api';
+import { deskQuerySchema, deskSchema } from '@flower/domain/desk';
 import {
   closingSchema,
   invoiceDetailSchema,
@@ -14,6 +15,7 @@ import type { Routes } from '../http/api';
 import { languageOf, refusalBody } from '../http/errors';
 import { closeInvoice, issueSelection } from './close';
 import { createInvoices } from './create';
+import { readDesk } from './desk';
 import { listInvoices, readInvoiceDetail } from './read';
 import { reassignInvoice, recordApprovalNo, reviseInvoice } from './revise';
 
@@ -47,6 +49,19 @@ export const invoiceRoutes: Routes = (api, services) => {
       },
     },
     ({ caller, query }) => listInvoices(services.db, caller, query),
+  );
+
+  api.get(
+    '/invoices/desk',
+    {
+      config: operator,
+      schema: {
+        summary: "How far a month's close has come, by wholesaler or by shop",
+        querystring: deskQuerySchema,
+        response: { 200: deskSchema },
+      },
+    },
+    ({ query }) => readDesk(services.db, query),
   );
 
   api.get(

@@ -45,6 +45,9 @@ export const receipts = pgTable(
     index('receipts_queue')
       .on(table.queuedAt, table.id)
       .where(sql`${table.status} = 'uploaded'`),
+    index('receipts_awaiting_invoice')
+      .on(table.shopId, table.wholesalerId, table.purchaseDate)
+      .where(sql`${table.status} = 'entered' and ${table.evidence} = 'none'`),
     index('receipts_wholesaler').on(table.wholesalerId, table.purchaseDate),
     index('receipts_invoice')
       .on(table.invoiceId)

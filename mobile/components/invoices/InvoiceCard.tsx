@@ -1,0 +1,47 @@
+import { isOpen } from '@flower/domain/invoiceRules';
+import type { Invoice } from '@flower/domain/invoices';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { formatDay, formatMonth, formatWon } from '@/utils/format';
+import { InvoiceTags } from './InvoiceTags';
+
+interface Props {
+  invoice: Invoice;
+  /** The invoice's month, unless the list needs something else to tell its cards apart. */
+  title?: string;
+  onPress: () => void;
+  /** Buttons below the summary. */
+  children?: ReactNode;
+}
+
+export function InvoiceCard({ invoice, title, onPress, children }: Props): ReactElement {
+  const { t } = useTranslation('invoiceState');
+  const facts: string[] = [t(`form.${invoice.taxType}`), t('receipts', { count: invoice.receiptCount })];
+  if (isOpen(invoice) && invoice.revision === 1) facts.push(t('due', { date: formatDay(invoice.dueDate) }));
+  return (
+    <Card>
+      <Pressable role="button" onPress={() => onPress()} className="gap-2 active:opacity-70">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon="document-text-outline" />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap justify-between gap-x-3">
+              <Text bold className="shrink">
+                {title ?? formatMonth(invoice.yearMonth)}
+              </Text>
+              <Text bold tabular>
+                {formatWon(invoice.totalAmount)}
+              </Text>
+            </View>
+            <Text variant="caption">{facts.join(' · ')}</Text>
+          </View>
+        </View>
+        <InvoiceTags invoice={invoice} />
+      </Pressable>
+      {children}
+    </Card>
+  );
+}

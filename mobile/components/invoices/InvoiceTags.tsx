@@ -1,0 +1,23 @@
+import { earlierAmounts, isOverdue } from '@flower/domain/invoiceRules';
+import type { Invoice } from '@flower/domain/invoices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StatusTag } from '@/components/ui/StatusTag';
+import { InvoiceStatusTag } from './InvoiceStatusTag';
+
+/** An invoice's status, then whatever about it needs attention. */
+export function InvoiceTags({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation('invoiceState');
+  const { revision, lateCount, waitingCount } = invoice;
+  return (
+    <View className="flex-row flex-wrap items-center gap-1.5">
+      <InvoiceStatusTag invoice={invoice} />
+      {isOverdue(invoice) && <StatusTag tone="bad" label={t('overdue')} />}
+      {earlierAmounts(invoice).length > 0 && <StatusTag tone="warning" label={t('changed')} />}
+      {lateCount > 0 && <StatusTag tone="warning" label={t('late', { count: lateCount })} />}
+      {waitingCount > 0 && <StatusTag icon="add-circle-outline" label={t('waiting', { count: waitingCount })} />}
+      {revision > 1 && <StatusTag icon="create-outline" label={t('revision', { count: revision - 1 })} />}
+    </View>
+  );
+}
