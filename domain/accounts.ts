@@ -30,3 +30,30 @@ export type User = z.infer<typeof userSchema>;
 
 export const meSchema = z.object({ user: userSchema, shop: shopSchema.nullable() });
 export type Me = z.infer<typeof meSchema>;
+
+export const passwordChangeSchema = z.object({ currentPassword: passwordSchema, password: newPasswordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const RESET_CODE_DIGITS = 8;
+export const RESET_CODE_MINUTES = 15;
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = signUpSchema.extend({
+  code: z
+    .string('required')
+    .normalize('NFKC')
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), 'wrong_reset_code'),
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const operatorSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  disabled: z.boolean(),
+  createdAt: z.string(),
+});
+export type Operator = z.infer<typeof operatorSchema>;
+
+export const operatorPatchSchema = operatorSchema.pick({ disabled: true });

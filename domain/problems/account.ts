@@ -13,4 +13,16 @@ export const accountProblems = {
     en: 'This set-up link is no longer valid.',
     ko: '더 이상 쓸 수 없는 설정 링크예요.',
   },
+  wrong_password: { status: 400, en: 'The current password is wrong.', ko: '현재 비밀번호가 맞지 않아요.' },
+  wrong_reset_code: { status: 400, en: 'The code is wrong or has expired.', ko: '인증번호가 맞지 않거나 만료됐어요.' },
+  reset_needs_mail: {
+    status: 409,
+    en: 'This service cannot send e-mail yet, so it cannot send a code. Please contact the care team.',
+    ko: '아직 이메일 발송이 설정되지 않아 인증번호를 보낼 수 없어요. 고객센터에 문의해 주세요.',
+  },
+  cannot_disable_self: {
+    status: 409,
+    en: 'You cannot disable your own account.',
+    ko: '내 계정은 사용 중지할 수 없어요.',
+  },
 } satisfies ProblemTable;

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return <Screen title="settings">{null}</Screen>;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

@@ -36,6 +36,7 @@ export const common = wording({
     fileSaved: 'Saved {{name}}.',
     pageMissing: 'There is no such page.',
     toStart: 'Go to the start',
+    discard: { title: 'Discard what you typed?', message: 'It has not been saved.', confirm: 'Discard' },
     won: '₩{{amount}}',
     wait: { now: 'Just now', minutes: '{{number}} min', hours: '{{number}} h', days: '{{number}} d' },
     tabs: {
@@ -84,6 +85,7 @@ export const common = wording({
     fileSaved: '{{name}} 파일을 저장했어요.',
     pageMissing: '없는 페이지예요.',
     toStart: '처음으로',
+    discard: { title: '입력을 그만둘까요?', message: '입력한 내용은 저장되지 않아요.', confirm: '그만두기' },
     won: '{{amount}}원',
     wait: { now: '방금', minutes: '{{number}}분', hours: '{{number}}시간', days: '{{number}}일' },
     tabs: {

@@ -11,16 +11,30 @@ interface Props extends ScreenHeaderProps {
   width?: keyof typeof WIDTHS;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Has a tab's header but no tab bar under it. */
+  standalone?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ scroll = true, width = 'normal', footer, children, ...header }: Props): ReactElement {
+export function Screen({
+  scroll = true,
+  width = 'normal',
+  footer,
+  standalone,
+  children,
+  ...header
+}: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const column = `w-full self-center ${WIDTHS[width]}`;
   return (
     <View
       className="flex-1 bg-page"
-      style={{ paddingTop: top, paddingBottom: header.tab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+      style={{
+        paddingTop: top,
+        paddingBottom: header.tab && !standalone ? 0 : bottom,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScreenHeader {...header} />

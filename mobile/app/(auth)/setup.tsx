@@ -1,0 +1,1 @@
+export { FirstOperatorScreen as default } from '@/components/auth/FirstOperatorScreen';

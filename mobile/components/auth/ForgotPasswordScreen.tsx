@@ -1,0 +1,38 @@
+import { resetRequestSchema } from '@flower/domain/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { Text } from '@/components/ui/Text';
+import { useAuth } from '@/hooks/useAuth';
+import { useStanding } from '@/hooks/useMe';
+import { useSubmit } from '@/hooks/useSubmit';
+import { EmailField } from './EmailField';
+import { ResetCodeForm } from './ResetCodeForm';
+
+export function ForgotPasswordScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const { requestResetCode } = useAuth();
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: { email: '' } });
+  const submission = useSubmit(form, ({ email }) => requestResetCode(email).then(() => setSentTo(email)));
+
+  if (useStanding() === 'signingUp') return <Redirect href="/sign-up" />;
+  return (
+    <Screen title={t('reset.title')} width="narrow">
+      {sentTo ? (
+        <ResetCodeForm email={sentTo} onStartOver={() => setSentTo(undefined)} />
+      ) : (
+        <Card>
+          <Text>{t('reset.intro')}</Text>
+          <EmailField control={form.control} name="email" label={t('email')} onSubmitEditing={submission.submit} />
+          <SubmitButton label={t('reset.send')} submission={submission} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountExits } from '@/components/settings/AccountExits';
+import { ShopSheet } from '@/components/settings/ShopSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineTag } from '@/components/ui/OfflineTag';
+import { Photo } from '@/components/ui/Photo';
+import { Screen } from '@/components/ui/Screen';
+import { StatusTag } from '@/components/ui/StatusTag';
+import { Text } from '@/components/ui/Text';
+import { useMeQuery } from '@/hooks/useLiveSession';
+import { useMe } from '@/hooks/useMe';
+
+export function PendingScreen(): ReactElement | null {
+  const { t } = useTranslation('auth');
+  const shop = useMe()?.shop;
+  const query = useMeQuery();
+  const [correcting, setCorrecting] = useState(false);
+  if (!shop || shop.status === 'verified') return null;
+  const rejected = shop.status === 'rejected';
+
+  return (
+    <Screen tab standalone title={t('pending.title')} width="narrow">
+      <OfflineTag query={query} />
+      <Card
+        icon="storefront-outline"
+        title={shop.name}
+        subtitle={`${shop.representative} · ${formatBizRegNo(shop.bizRegNo)}`}
+      >
+        <StatusTag tone={rejected ? 'bad' : 'waiting'} label={t(`pending.status.${shop.status}`)} />
+        <Text>{t(rejected ? 'pending.rejected' : 'pending.waiting')}</Text>
+        <Notice tone="bad" message={shop.rejectNote && t('pending.note', { note: shop.rejectNote })} />
+        <Photo url={shop.certPhotoUrl} label={t('certificate.label')} className="h-44 rounded-xl bg-ink/10" />
+        <Button
+          label={t('pending.correct')}
+          icon="create-outline"
+          variant={rejected ? 'primary' : 'secondary'}
+          onPress={() => setCorrecting(true)}
+        />
+      </Card>
+      <Button
+        label={t('pending.chat')}
+        icon="chatbubble-ellipses-outline"
+        variant={rejected ? 'secondary' : 'primary'}
+        onPress={() => router.push('/chat')}
+      />
+      <Card>
+        <AccountExits />
+      </Card>
+      {correcting && <ShopSheet shop={shop} onClose={() => setCorrecting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { useAccountExit } from '@/hooks/useAccountExit';
+import { useStanding } from '@/hooks/useMe';
+import { showToast } from '@/store/toast';
+
+export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('settings');
+  const { deleteAccount } = useAccountExit();
+  const hasRecords = useStanding() === 'owner';
+  const [understood, setUnderstood] = useState(false);
+  return (
+    <ConfirmSheet
+      visible
+      danger
+      title={t('deletion.action')}
+      message={t('deletion.message')}
+      confirmLabel={t('deletion.confirm')}
+      disabled={!understood}
+      onConfirm={() => deleteAccount().then(() => showToast(t('deletion.done')))}
+      onClose={onClose}
+    >
+      {hasRecords && <Notice tone="warning" message={t('deletion.exportFirst')} />}
+      <Checkbox label={t('deletion.understood')} value={understood} onChange={setUnderstood} />
+    </ConfirmSheet>
+  );
+}

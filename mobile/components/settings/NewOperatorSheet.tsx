@@ -1,0 +1,36 @@
+import { signUpSchema } from '@flower/domain/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/auth/EmailField';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { useAddOperator } from '@/hooks/useOperators';
+import { useSubmit } from '@/hooks/useSubmit';
+
+export function NewOperatorSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const add = useAddOperator();
+  const form = useForm({ resolver: zodResolver(signUpSchema), defaultValues: { email: '', password: '' } });
+  const submission = useSubmit(form, (credentials) => add.mutateAsync(credentials).then(onClose));
+  return (
+    <FormSheet
+      title={t('operators.add')}
+      submitLabel={t('common:add')}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <EmailField control={form.control} name="email" label={t('auth:email')} autoComplete="off" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('operators.firstPassword')}
+        hint={t('operators.firstPasswordHint')}
+        isNew
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+}

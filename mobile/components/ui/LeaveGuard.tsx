@@ -1,0 +1,18 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+import { DiscardSheet } from './DiscardSheet';
+
+/** While `active`, going back from the screen, by button or gesture, asks first. */
+export function LeaveGuard({ active }: { active: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction>();
+  usePreventRemove(active, ({ data }) => setHeld(data.action));
+  return (
+    <DiscardSheet
+      visible={held !== undefined}
+      onClose={() => setHeld(undefined)}
+      onDiscard={() => held && navigation.dispatch(held)}
+    />
+  );
+}
