@@ -15,6 +15,7 @@ import {
 import { Refusal } from './problems';
 import { EVIDENCE_KINDS, type ReceiptLine } from './receipts';
 import { requiredText } from './text';
+import { MAX_QUANTITY } from './typed';
 
 export const MAX_LINES = 200;
 /** The item name of a line whose handwriting cannot be read. */
@@ -22,7 +23,7 @@ export const UNREADABLE_ITEM = '판독 불가';
 
 export const entryLineSchema = z.object({
   itemName: requiredText(100),
-  quantity: z.number().min(-1_000_000).max(1_000_000).nullish(),
+  quantity: z.number().min(-MAX_QUANTITY, 'out_of_range').max(MAX_QUANTITY, 'out_of_range').nullish(),
   unitPrice: wonSchema.nullish(),
   amount: wonSchema,
 });
@@ -36,7 +37,9 @@ export const entrySchema = z.object({
   vatIncluded: z.boolean().optional(),
   totalAmount: wonSchema.optional(),
   evidence: z.enum(EVIDENCE_KINDS).optional(),
-  lines: z.array(entryLineSchema).min(1, 'required').max(MAX_LINES),
+  lines: z.array(entryLineSchema).min(1, 'required').max(MAX_LINES, 'out_of_range'),
+  /** When given, the entry is refused if it probably duplicates a saved receipt other than these. */
+  distinctFrom: z.array(idSchema).max(200).optional(),
   version: z.int32().optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;

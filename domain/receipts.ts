@@ -29,6 +29,8 @@ export const receiptSchema = z.object({
   evidence: z.enum(EVIDENCE_KINDS),
   invoiceId: z.string().nullable(),
   scanRequestId: z.string().nullable(),
+  /** Shared by the two halves of a split receipt. */
+  paperId: z.string().nullable(),
   rejectReason: z.string().nullable(),
   /** Rejected as a duplicate, which asks for no retake. */
   duplicate: z.boolean(),

@@ -3,6 +3,7 @@ import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetOldAttempts } from './accounts/throttle';
 import { chatEvents } from './chat/events';
 import { chatRoutes } from './chat/routes';
+import { queueRoutes } from './entry/queueRoutes';
 import { entryRoutes } from './entry/routes';
 import type { Routes } from './http/api';
 import { invoiceRoutes } from './invoices/routes';
@@ -21,6 +22,7 @@ export const ROUTES: Routes[] = [
   mediaRoutes,
   shopRoutes,
   receiptRoutes,
+  queueRoutes,
   entryRoutes,
   wholesalerRoutes,
   invoiceRoutes,

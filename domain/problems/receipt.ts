@@ -11,6 +11,22 @@ export const receiptProblems = {
     en: 'An exempt receipt has no VAT to include.',
     ko: '면세 영수증에는 부가세가 없어요.',
   },
+  unclear_amount: {
+    status: 400,
+    en: 'This amount is unclear. Type it in full, such as 15,000.',
+    ko: '금액이 분명하지 않아요. 15,000처럼 끝까지 입력해 주세요.',
+  },
+  unclear_quantity: {
+    status: 400,
+    en: 'This quantity is unclear. Type a number, such as 2 or 1.5.',
+    ko: '수량이 분명하지 않아요. 2나 1.5처럼 입력해 주세요.',
+  },
+  probable_duplicate: {
+    status: 409,
+    en: 'This looks like a receipt that is already saved. Compare the two.',
+    ko: '이미 저장된 영수증과 같아 보여요. 두 영수증을 비교해 주세요.',
+  },
+  already_split: { status: 409, en: 'This receipt is already split in two.', ko: '이미 둘로 나눈 영수증이에요.' },
   receipt_id_taken: { status: 409, en: 'This receipt id is already in use.', ko: '이미 사용 중인 영수증 번호예요.' },
   receipt_deleted: { status: 409, en: 'This receipt was deleted.', ko: '삭제된 영수증이에요.' },
   receipt_not_editable: {

@@ -158,6 +158,13 @@ CREATE TABLE "receipt_changes" (
 	"at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "receipt_claims" (
+	"receipt_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"operator_email" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "receipt_lines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"receipt_id" uuid NOT NULL,
@@ -188,6 +195,7 @@ CREATE TABLE "receipts" (
 	"evidence" text DEFAULT 'none' NOT NULL,
 	"invoice_id" uuid,
 	"scan_request_id" uuid,
+	"paper_id" uuid,
 	"reject_reason" text,
 	"duplicate" boolean DEFAULT false NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -263,6 +271,8 @@ ALTER TABLE "delivery_attempts" ADD CONSTRAINT "delivery_attempts_delivery_id_de
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_receipts" ADD CONSTRAINT "deleted_receipts_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipt_changes" ADD CONSTRAINT "receipt_changes_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_claims" ADD CONSTRAINT "receipt_claims_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_claims" ADD CONSTRAINT "receipt_claims_token_hash_sessions_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_wholesaler_id_wholesalers_id_fk" FOREIGN KEY ("wholesaler_id") REFERENCES "public"."wholesalers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -288,6 +298,7 @@ CREATE INDEX "deliveries_due" ON "deliveries" USING btree ("next_attempt_at","po
 CREATE UNIQUE INDEX "deliveries_one_pending" ON "deliveries" USING btree ("invoice_id","revision") WHERE "deliveries"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "delivery_attempts_delivery" ON "delivery_attempts" USING btree ("delivery_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_hash" ON "photos" USING btree ("owner_id","sha256");--> statement-breakpoint
+CREATE INDEX "photos_hash" ON "photos" USING btree ("sha256");--> statement-breakpoint
 CREATE INDEX "deleted_receipts_shop" ON "deleted_receipts" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "receipt_changes_receipt" ON "receipt_changes" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "receipt_lines_receipt" ON "receipt_lines" USING btree ("receipt_id","position");--> statement-breakpoint

@@ -1,33 +1,47 @@
+import { probableDuplicates, unconfirmedDuplicates } from '@flower/domain/duplicates';
 import { priceEntry, type Entry, type Rejection } from '@flower/domain/entry';
+import { Refusal } from '@flower/domain/problems';
 import { isCounted, type ReceiptDetail } from '@flower/domain/receipts';
 import type { Caller } from '../accounts/sessions';
+import type { Db } from '../db/database';
 import { checkVersion } from '../db/results';
 import { applyChange, withReceipt } from '../receipts/change';
 import type { Services } from '../services';
 import { resolveWholesaler } from '../wholesalers/wholesalers';
+import { endClaim } from './claims';
+import { findLookalikes } from './lookalikes';
+
+/** Saves an entry on a receipt whose shop is locked. */
+export async function saveEntry(tx: Db, caller: Caller, receipt: ReceiptDetail, entry: Entry): Promise<ReceiptDetail> {
+  const { lines, ...amounts } = priceEntry(entry);
+  const { purchaseDate, taxType, evidence, vatIncluded = false, distinctFrom } = entry;
+  checkVersion(receipt, entry.version);
+  const { id: wholesalerId } = await resolveWholesaler(tx, entry.wholesalerId);
+  if (distinctFrom) {
+    const lookalikes = await findLookalikes(tx, receipt, { wholesalerId, purchaseDate });
+    const duplicates = probableDuplicates(lookalikes, amounts.totalAmount);
+    if (unconfirmedDuplicates(duplicates, distinctFrom).length > 0) throw new Refusal('probable_duplicate');
+  }
+  await endClaim(tx, receipt.id);
+  return applyChange(tx, caller, receipt, {
+    action: isCounted(receipt) ? 'corrected' : 'entered',
+    fields: {
+      ...amounts,
+      wholesalerId,
+      purchaseDate,
+      taxType,
+      evidence,
+      vatIncluded,
+      status: 'entered',
+      rejectReason: null,
+      duplicate: false,
+    },
+    lines,
+  });
+}
 
 export function enterReceipt(services: Services, caller: Caller, id: string, entry: Entry): Promise<ReceiptDetail> {
-  const { lines, ...amounts } = priceEntry(entry);
-  const { purchaseDate, taxType, evidence, vatIncluded = false } = entry;
-  return withReceipt(services, caller, id, async (tx, receipt) => {
-    checkVersion(receipt, entry.version);
-    const { id: wholesalerId } = await resolveWholesaler(tx, entry.wholesalerId);
-    return applyChange(tx, caller, receipt, {
-      action: isCounted(receipt) ? 'corrected' : 'entered',
-      fields: {
-        ...amounts,
-        wholesalerId,
-        purchaseDate,
-        taxType,
-        evidence,
-        vatIncluded,
-        status: 'entered',
-        rejectReason: null,
-        duplicate: false,
-      },
-      lines,
-    });
-  });
+  return withReceipt(services, caller, id, (tx, receipt) => saveEntry(tx, caller, receipt, entry));
 }
 
 export function rejectReceipt(
@@ -37,8 +51,9 @@ export function rejectReceipt(
   rejection: Rejection,
 ): Promise<ReceiptDetail> {
   const { rejectReason, duplicate = false, version } = rejection;
-  return withReceipt(services, caller, id, (tx, receipt) => {
+  return withReceipt(services, caller, id, async (tx, receipt) => {
     checkVersion(receipt, version);
+    await endClaim(tx, id);
     return applyChange(tx, caller, receipt, {
       action: 'rejected',
       fields: {

@@ -1,5 +1,6 @@
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { PricedEntry } from '@flower/domain/entry';
+import type { ReceiptAction } from '@flower/domain/history';
 import type { ReceiptDetail } from '@flower/domain/receipts';
 import { matchKey } from '@flower/domain/text';
 import { eq } from 'drizzle-orm';
@@ -12,7 +13,7 @@ import { found } from '../db/results';
 import { receiptLines, receipts } from '../db/schema/receipts';
 import { checkInvoiceOpen, refileReceipt } from '../invoices/ledger';
 import type { Services } from '../services';
-import { recordChange, type ReceiptAction } from './history';
+import { recordChange } from './history';
 import { findReceipt, readReceipt } from './read';
 
 /** Runs `work` on a receipt in a transaction that holds its shop's lock, then tells open screens. */

@@ -15,7 +15,7 @@ export const photos = pgTable(
     sha256: text().notNull(),
     createdAt: instant().notNull().default(NOW),
   },
-  (table) => [index('photos_owner_hash').on(table.ownerId, table.sha256)],
+  (table) => [index('photos_owner_hash').on(table.ownerId, table.sha256), index('photos_hash').on(table.sha256)],
 );
 
 /** Files to remove from the store, noted in the transaction that drops their records. */

@@ -1,8 +1,10 @@
+import { RECEIPT_ACTIONS } from '@flower/domain/history';
 import { TAX_TYPES } from '@flower/domain/money';
 import { EVIDENCE_KINDS, RECEIPT_SOURCES, RECEIPT_STATUSES } from '@flower/domain/receipts';
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns';
+import { sessions } from './accounts';
 import { invoices } from './invoices';
 import { photos } from './media';
 import { scanRequests } from './scans';
@@ -31,6 +33,8 @@ export const receipts = pgTable(
     evidence: text({ enum: EVIDENCE_KINDS }).notNull().default('none'),
     invoiceId: uuid().references(() => invoices.id),
     scanRequestId: uuid().references(() => scanRequests.id),
+    /** Shared by the two halves of a split receipt. */
+    paperId: uuid(),
     rejectReason: text(),
     duplicate: boolean().notNull().default(false),
     version: integer().notNull().default(1),
@@ -86,6 +90,18 @@ export const receiptLines = pgTable(
   ],
 );
 
+/** Which sign-in is working on a waiting receipt. Signing out ends its claims. */
+export const receiptClaims = pgTable('receipt_claims', {
+  receiptId: uuid()
+    .primaryKey()
+    .references(() => receipts.id, { onDelete: 'cascade' }),
+  tokenHash: text()
+    .notNull()
+    .references(() => sessions.tokenHash, { onDelete: 'cascade' }),
+  operatorEmail: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
 /** Who changed what. */
 export const receiptChanges = pgTable(
   'receipt_changes',
@@ -95,7 +111,7 @@ export const receiptChanges = pgTable(
       .notNull()
       .references(() => receipts.id, { onDelete: 'cascade' }),
     actorEmail: text().notNull(),
-    action: text().notNull(),
+    action: text({ enum: RECEIPT_ACTIONS }).notNull(),
     /** Each changed field as `[before, after]`. */
     changes: jsonb().$type<Record<string, [unknown, unknown]>>().notNull(),
     at: instant().notNull().default(NOW),

@@ -1,0 +1,118 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { priceEntry } from '../entry';
+import { BLANK_LINE, completeFigures, draftOf, entryDraftSchema } from '../entryDraft';
+import { sum } from '../money';
+
+fc.configureGlobal({ seed: 20_260_501, numRuns: 300 });
+
+const RECEIPT = {
+  wholesalerId: '00000000-0000-4000-8000-000000000000',
+  purchaseDate: '2025-05-01',
+  source: 'camera',
+  status: 'uploaded',
+  taxType: 'exempt',
+  vatIncluded: false,
+  evidence: 'none',
+  lines: [],
+};
+const line = (fields) => ({ ...BLANK_LINE, itemName: '장미', ...fields });
+const read = (fields, receipt = {}) =>
+  entryDraftSchema.safeParse({ ...draftOf({ ...RECEIPT, ...receipt }), ...fields });
+const faults = (...args) =>
+  Object.fromEntries(read(...args).error.issues.map(({ path, message }) => [path.join('.'), message]));
+
+const anyEntry = fc
+  .record({
+    mode: fc.constantFrom({ taxType: 'exempt' }, { taxType: 'taxable' }, { taxType: 'taxable', vatIncluded: true }),
+    amounts: fc.array(fc.integer({ min: -5_000_000, max: 5_000_000 }), { minLength: 1, maxLength: 20 }),
+    quantity: fc.option(fc.integer({ min: 1, max: 50 }), { nil: undefined }),
+  })
+  .map(({ mode, amounts, quantity }) => ({
+    ...mode,
+    [mode.vatIncluded ? 'totalAmount' : 'supplyAmount']: sum(amounts),
+    lines: amounts.map((amount) => ({ itemName: '장미', ...completeFigures({ quantity, amount }) })),
+  }));
+
+test('any two of quantity, unit price and amount give the third', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 2000 }),
+      fc.integer({ min: 1, max: 50_000 }),
+      fc.constantFrom(1, -1),
+      (halves, tens, sign) => {
+        const all = { quantity: (sign * halves) / 2, unitPrice: tens * 10, amount: sign * halves * tens * 5 };
+        for (const missing of Object.keys(all)) expect(completeFigures({ ...all, [missing]: undefined })).toEqual(all);
+      },
+    ),
+  );
+});
+
+test('a typed amount stands against the other two, and zero is never divided by', () => {
+  expect(completeFigures({ quantity: 3, unitPrice: 4000, amount: 10_000 }).amount).toBe(10_000);
+  expect(completeFigures({ quantity: 0, amount: 500 }).unitPrice).toBeUndefined();
+  expect(completeFigures({ unitPrice: 0, amount: 500 }).quantity).toBeUndefined();
+});
+
+test('stored lines sum to the supply, and a gap of one won is refused', () => {
+  fc.assert(
+    fc.property(anyEntry, fc.constantFrom(1, -1), (entry, gap) => {
+      const priced = priceEntry(entry);
+      expect(sum(priced.lines.map(({ amount }) => amount))).toBe(priced.supplyAmount);
+      expect(priced.supplyAmount + priced.vatAmount).toBe(entry.totalAmount ?? priced.totalAmount);
+      const lines = [...entry.lines, { itemName: '수국', amount: gap }];
+      expect(() => priceEntry({ ...entry, lines })).toThrow('does not match');
+    }),
+  );
+});
+
+test('a saved receipt that is opened and saved again is unchanged', () => {
+  fc.assert(
+    fc.property(anyEntry, (entry) => {
+      const priced = priceEntry(entry);
+      expect(priceEntry(read({}, { ...entry, ...priced, status: 'entered' }).data)).toEqual(priced);
+    }),
+  );
+});
+
+test('a draft is read as it was typed, without its blank lines', () => {
+  const lines = [line({ quantity: '2단', amount: '24-' }), BLANK_LINE, line({ quantity: '3', unitPrice: '5천' })];
+  expect(read({ lines, stated: '3.9만', purchaseDate: '4/30', vatIncluded: true }).data).toEqual({
+    wholesalerId: RECEIPT.wholesalerId,
+    purchaseDate: '2025-04-30',
+    taxType: 'exempt',
+    evidence: 'none',
+    supplyAmount: 39_000,
+    lines: [
+      { itemName: '장미', quantity: 2, unitPrice: 12_000, amount: 24_000 },
+      { itemName: '장미', quantity: 3, unitPrice: 5000, amount: 15_000 },
+    ],
+  });
+});
+
+test('each fault lands on the field that holds it', () => {
+  const lines = [
+    BLANK_LINE,
+    line({ itemName: '', quantity: '두', amount: '48-' }),
+    line({ quantity: '1', unitPrice: '5', amount: '15,0' }),
+  ];
+  expect(faults({ lines, stated: '50-', wholesalerId: '', purchaseDate: '2/30' })).toEqual({
+    wholesalerId: 'required',
+    purchaseDate: 'bad_date',
+    'lines.1.itemName': 'required',
+    'lines.1.quantity': 'unclear_quantity',
+    'lines.2.amount': 'unclear_amount',
+    stated: 'lines_mismatch',
+  });
+  expect(faults({ stated: '0' })).toEqual({ 'lines.0.itemName': 'required' });
+});
+
+test("a mailed-in receipt's date must be typed, and falls in the year from its batch's start", () => {
+  const mailed = { source: 'scan_proxy', purchaseDate: '2025-01-01' };
+  const typed = { lines: [line({ amount: '5-' })], stated: '5-' };
+  expect(faults(typed, mailed)).toEqual({ purchaseDate: 'bad_date' });
+  expect(['1/1', '12/31'].map((purchaseDate) => read({ ...typed, purchaseDate }, mailed).data.purchaseDate)).toEqual([
+    '2025-01-01',
+    '2025-12-31',
+  ]);
+});

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { idSchema } from './api';
+import { dateSchema } from './dates';
+import { receiptSchema } from './receipts';
+
+/** The total is left out, so that the answer is at hand before the operator has typed it. */
+export const lookalikeQuerySchema = z.object({
+  wholesalerId: idSchema.optional(),
+  purchaseDate: dateSchema.optional(),
+});
+export type LookalikeQuery = z.infer<typeof lookalikeQuerySchema>;
+
+/** Another receipt with the same photo bytes, or a saved one of the same shop, stall and date. */
+export const lookalikeSchema = receiptSchema.extend({ shopName: z.string(), samePhoto: z.boolean() });
+export type Lookalike = z.infer<typeof lookalikeSchema>;
+
+export function probableDuplicates(lookalikes: Lookalike[], totalAmount: number | undefined): Lookalike[] {
+  return lookalikes.filter((other) => other.samePhoto || other.totalAmount === totalAmount);
+}
+
+/** The duplicates that would count the purchase twice and that the operator has not told apart from it. */
+export function unconfirmedDuplicates(duplicates: Lookalike[], distinctFrom: string[]): Lookalike[] {
+  return duplicates.filter((other) => other.status !== 'uploaded' && !distinctFrom.includes(other.id));
+}

@@ -1,0 +1,155 @@
+import { z } from 'zod';
+import { seoulDate, shiftDate } from './dates';
+import { entrySchema, type Entry } from './entry';
+import { amountsFromSupply, amountsFromTotal, groupDigits, roundWon, sum, taxTypeSchema, type Amounts } from './money';
+import { EVIDENCE_KINDS, isCounted, type ReceiptDetail, type ReceiptLine } from './receipts';
+import { readAmount, readDate, readQuantity, roundQuantity } from './typed';
+
+// An entry as the operator types it, every figure still text, and its way to and from the API's entry.
+
+const draftLineSchema = z.object({
+  itemName: z.string(),
+  quantity: z.string(),
+  unitPrice: z.string(),
+  amount: z.string(),
+});
+export type DraftLine = z.infer<typeof draftLineSchema>;
+
+const draftSchema = z.object({
+  wholesalerId: z.string(),
+  purchaseDate: z.string(),
+  /** Settles the year of a date that is typed without one. */
+  dateNear: z.string(),
+  taxType: taxTypeSchema,
+  vatIncluded: z.boolean(),
+  evidence: z.enum(EVIDENCE_KINDS),
+  lines: z.array(draftLineSchema),
+  /** The sum on the paper: the supply amount, or the total where prices include VAT. */
+  stated: z.string(),
+  /** The paper also has goods of the other tax type, which become a second receipt. */
+  split: z.boolean(),
+});
+export type EntryDraft = z.infer<typeof draftSchema>;
+
+export const BLANK_LINE: DraftLine = { itemName: '', quantity: '', unitPrice: '', amount: '' };
+
+export function isBlankLine({ itemName, quantity, unitPrice, amount }: DraftLine): boolean {
+  return !(itemName + quantity + unitPrice + amount).trim();
+}
+
+export const FIGURE_READERS = { quantity: readQuantity, unitPrice: readAmount, amount: readAmount };
+export type Figure = keyof typeof FIGURE_READERS;
+export type LineFigures = Partial<Record<Figure, number>>;
+
+/** Any two of the figures give the third. */
+export function completeFigures({ quantity, unitPrice, amount }: LineFigures): LineFigures {
+  if (amount === undefined) {
+    const known = quantity !== undefined && unitPrice !== undefined;
+    // Thousandths keep the product exact: 1.005 × 100 is 100.5, where floating point falls just short.
+    return { quantity, unitPrice, amount: known ? roundWon((Math.round(quantity * 1000) * unitPrice) / 1000) : amount };
+  }
+  return {
+    quantity: quantity ?? (unitPrice ? roundQuantity(amount / unitPrice) : undefined),
+    unitPrice: unitPrice ?? (quantity ? roundWon(amount / quantity) : undefined),
+    amount,
+  };
+}
+
+export function lineFigures(line: DraftLine): LineFigures {
+  return completeFigures({
+    quantity: readQuantity(line.quantity),
+    unitPrice: readAmount(line.unitPrice),
+    amount: readAmount(line.amount),
+  });
+}
+
+const includesVat = (draft: EntryDraft): boolean => draft.vatIncluded && draft.taxType === 'taxable';
+
+export interface Tally extends Amounts {
+  linesTotal: number;
+  stated: number | undefined;
+  vatIncluded: boolean;
+}
+
+/** The running figures of a draft. Until the paper's sum is typed, the amounts follow the lines. */
+export function tallyDraft(draft: EntryDraft): Tally {
+  const linesTotal = sum(draft.lines.map((line) => lineFigures(line).amount ?? 0));
+  const stated = readAmount(draft.stated);
+  const vatIncluded = includesVat(draft);
+  const base = stated ?? linesTotal;
+  const amounts = vatIncluded ? amountsFromTotal(base) : amountsFromSupply(base, draft.taxType);
+  return { ...amounts, linesTotal, stated, vatIncluded };
+}
+
+type Path = PropertyKey[];
+
+/** Reads a draft into an entry, with each fault on the field that holds it. Blank lines are left out. */
+export const entryDraftSchema = draftSchema.transform((draft, context): Entry => {
+  const faulty = new Set<string>();
+  const fault = (path: Path, message: string): void => {
+    if (!faulty.has(path.join())) context.addIssue({ code: 'custom', path, message });
+    faulty.add(path.join());
+  };
+  const rows = draft.lines.flatMap((line, index) => (isBlankLine(line) ? [] : [{ line, index }]));
+  const { linesTotal, stated, vatIncluded } = tallyDraft(draft);
+
+  if (!draft.wholesalerId) fault(['wholesalerId'], 'required');
+  if (rows.length === 0) fault(['lines', 0, 'itemName'], 'required');
+  for (const { line, index } of rows) {
+    for (const figure of ['quantity', 'unitPrice', 'amount'] as const) {
+      if (!line[figure].trim() || FIGURE_READERS[figure](line[figure]) !== undefined) continue;
+      fault(['lines', index, figure], figure === 'quantity' ? 'unclear_quantity' : 'unclear_amount');
+    }
+    if (lineFigures(line).amount === undefined) fault(['lines', index, 'amount'], 'required');
+  }
+  if (stated === undefined) fault(['stated'], draft.stated.trim() ? 'unclear_amount' : 'required');
+  else if (stated !== linesTotal) fault(['stated'], 'lines_mismatch');
+
+  const entry = entrySchema.safeParse({
+    wholesalerId: draft.wholesalerId,
+    purchaseDate: readDate(draft.purchaseDate, draft.dateNear),
+    taxType: draft.taxType,
+    evidence: draft.evidence,
+    ...(vatIncluded ? { vatIncluded, totalAmount: stated } : { supplyAmount: stated }),
+    lines: rows.map(({ line }) => ({ itemName: line.itemName, ...lineFigures(line) })),
+  });
+  for (const { path, message } of entry.error?.issues ?? []) {
+    const [field, position, column = 'itemName'] = path;
+    fault(field === 'lines' ? [field, rows[Number(position)]?.index ?? 0, column] : path, message);
+  }
+  return entry.data ?? z.NEVER;
+});
+
+function draftLineOf(line: ReceiptLine): DraftLine {
+  const amount = line.printedAmount ?? line.amount;
+  const unitPrice = line.printedUnitPrice ?? line.unitPrice;
+  // A unit price that follows from the rest stays blank, so that it follows a correction too.
+  const follows = unitPrice === completeFigures({ quantity: line.quantity ?? undefined, amount }).unitPrice;
+  return {
+    itemName: line.itemName,
+    quantity: String(line.quantity ?? ''),
+    unitPrice: unitPrice === null || follows ? '' : groupDigits(unitPrice),
+    amount: groupDigits(amount),
+  };
+}
+
+const HALF_A_YEAR = 182;
+
+export function draftOf(receipt: ReceiptDetail): EntryDraft {
+  const { purchaseDate, taxType, vatIncluded, evidence } = receipt;
+  const saved = isCounted(receipt);
+  // A mailed-in receipt carries only the start of its batch: its real date must be typed, and falls after that.
+  const undated = receipt.source === 'scan_proxy' && !saved && !receipt.paperId;
+  const midYear = shiftDate(purchaseDate, HALF_A_YEAR);
+  return {
+    wholesalerId: receipt.wholesalerId ?? '',
+    purchaseDate: undated ? '' : purchaseDate,
+    dateNear: undated ? [midYear, seoulDate()].sort()[0]! : purchaseDate,
+    taxType,
+    vatIncluded,
+    evidence,
+    lines: [...receipt.lines.map(draftLineOf), BLANK_LINE],
+    stated: saved ? groupDigits(vatIncluded ? receipt.totalAmount : receipt.supplyAmount) : '',
+    split: false,
+  };
+}

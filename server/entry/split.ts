@@ -1,0 +1,48 @@
+import type { Entry } from '@flower/domain/entry';
+import { Refusal } from '@flower/domain/problems';
+import type { ReceiptDetail } from '@flower/domain/receipts';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Caller } from '../accounts/sessions';
+import { checkVersion } from '../db/results';
+import { receipts } from '../db/schema/receipts';
+import { withReceipt } from '../receipts/change';
+import { recordChange } from '../receipts/history';
+import { readReceipt } from '../receipts/read';
+import type { Services } from '../services';
+import { claim } from './claims';
+import { saveEntry } from './entry';
+
+/**
+ * Saves the goods of one tax type on this receipt, and makes a second receipt with the same photo for the rest.
+ * That one waits in the first one's place in the queue, claimed by the caller.
+ */
+export function splitReceipt(
+  services: Services,
+  caller: Caller,
+  id: string,
+  entry: Entry,
+): Promise<{ entered: ReceiptDetail; rest: ReceiptDetail }> {
+  return withReceipt(services, caller, id, async (tx, receipt) => {
+    checkVersion(receipt, entry.version);
+    const paperId = receipt.paperId ?? id;
+    const otherHalf = and(eq(receipts.shopId, receipt.shopId), eq(receipts.paperId, paperId), ne(receipts.id, id));
+    if (receipt.paperId && (await tx.$count(receipts, otherHalf))) throw new Refusal('already_split');
+
+    await tx.update(receipts).set({ paperId }).where(eq(receipts.id, id));
+    const entered = await saveEntry(tx, caller, { ...receipt, paperId }, entry);
+    const { shopId, wholesalerId, photoUrl, purchaseDate, source, scanRequestId, evidence } = entered;
+    const restId = randomUUID();
+    await tx.insert(receipts).values({
+      ...{ shopId, wholesalerId, photoUrl, purchaseDate, source, scanRequestId, evidence, paperId },
+      id: restId,
+      taxType: entered.taxType === 'exempt' ? 'taxable' : 'exempt',
+      queuedAt: sql`(select ${receipts.queuedAt} from ${receipts} where ${receipts.id} = ${id})`,
+    });
+    await claim(tx, caller, restId);
+
+    const rest = await readReceipt(tx, caller, restId);
+    for (const half of [entered, rest]) await recordChange(tx, caller, 'split', half, half);
+    return { entered, rest };
+  });
+}
