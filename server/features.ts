@@ -11,6 +11,7 @@ import type { Job } from './jobs';
 import { closeExpiredSockets } from './live/expiry';
 import type { SocketEvents } from './live/live';
 import { mediaRoutes } from './media/routes';
+import { dropStaleUploads } from './media/staleUploads';
 import { receiptRoutes } from './receipts/routes';
 import { shopRoutes } from './shops/routes';
 import { removeDiscardedFiles } from './storage/discard';
@@ -31,6 +32,7 @@ export const ROUTES: Routes[] = [
 
 export const JOBS: Job[] = [
   // Clean-ups
+  dropStaleUploads,
   removeDiscardedFiles,
   forgetExpiredSessions,
   forgetOldAttempts,

@@ -1,17 +1,25 @@
 import { Refusal } from '@flower/domain/problems';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
 import { prepareFirstOperator } from './accounts/firstOperator';
 import type { Backing } from './backing';
+import { UPKEEP_INTERVAL_MS } from './db/upkeep';
 import { JOBS, ROUTES, SOCKET_EVENTS } from './features';
 import { mountApi } from './http/api';
-import { sendError } from './http/errors';
+import { routeOf, sendError } from './http/errors';
 import { mountWebApp } from './http/web';
 import { createJobs } from './jobs';
 import { createLive } from './live/live';
+import { createLog } from './log';
+import { reasonOf } from './outage';
 import type { Services } from './services';
-import type { Settings } from './settings';
+import { StartError, type Settings } from './settings';
 
-const MAINTENANCE_INTERVAL_MS = 10 * 60_000;
+/** To send a whole request: long enough for the largest photo on a poor mobile line. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+const SILENCE_TIMEOUT_MS = 3 * 60_000;
+/** How long requests under way may take once the server is told to stop. */
+const DRAIN_MS = 8000;
 
 export interface RunningServer {
   url: string;
@@ -29,32 +37,73 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
-/** Serves the API, the socket and the web app on one port. Closing the server closes the backing. */
-export async function startServer(settings: Settings, backing: Backing): Promise<RunningServer> {
+function createApp(settings: Settings, log: FastifyBaseLogger): FastifyInstance {
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL },
+    loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,
+    trustProxy: settings.TRUST_PROXY,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
+    return503OnClosing: false,
   });
-  const jobs = createJobs(() => services);
-  const live = createLive(app.server, () => services, SOCKET_EVENTS);
-  const services: Services = { settings, db: backing.db, store: backing.store, live, jobs, log: app.log };
-
   acceptEmptyJson(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
+  if (settings.LOG_LEVEL === 'debug') {
+    app.addHook('onResponse', async (request, { statusCode, elapsedTime }) =>
+      request.log.debug({ route: routeOf(request), statusCode, ms: Math.round(elapsedTime) }, 'request'),
+    );
+  }
+  return app;
+}
+
+/** Lets the requests under way finish. Node would also wait for connections that are merely kept alive. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close().finally(() => [sweep, deadline].forEach(clearTimeout));
+}
+
+/** Serves the API, the socket and the web app on one port. Closing the server, or failing to start, closes the backing. */
+export async function startServer(
+  settings: Settings,
+  backing: Backing,
+  log: Logger = createLog(settings.LOG_LEVEL),
+): Promise<RunningServer> {
+  const app = createApp(settings, log);
+  const jobs = createJobs(() => services);
+  const live = createLive(app.server, () => services, SOCKET_EVENTS);
+  const services: Services = { settings, db: backing.db, store: backing.store, live, jobs, log };
+
   app.register((api) => mountApi(api, services, ROUTES));
   app.register(mountWebApp);
   // Fastify would wait for the sockets for ever. Closing the transport lets clients reconnect by themselves.
   app.addHook('preClose', async () => void live.io.engine.close());
-  app.addHook('onClose', () => jobs.stop().then(backing.close));
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> => (closing ??= drain(app).then(jobs.stop).then(backing.close));
 
-  const setupCode = await prepareFirstOperator(services);
-  const url = await app.listen({ port: settings.PORT, host: settings.HOST });
-  const { maintain } = backing;
-  jobs.start([
-    ...JOBS,
-    ...(maintain ? [{ name: 'maintain database', everyMs: MAINTENANCE_INTERVAL_MS, run: maintain }] : []),
-  ]);
-  return { url, setupUrl: setupCode && `${url}/app/setup?code=${setupCode}`, services, close: () => app.close() };
+  try {
+    await backing.relay?.(live.io, log);
+    const setupCode = await prepareFirstOperator(services);
+    await app.ready();
+    const url = await app.listen({ port: settings.PORT, host: settings.HOST }).catch((error: unknown) => {
+      throw new StartError(
+        `Cannot listen on ${settings.HOST}:${settings.PORT}. Check HOST and PORT. (${reasonOf(error)})`,
+      );
+    });
+    const { maintain } = backing;
+    jobs.start([
+      ...JOBS,
+      ...(maintain ? [{ name: 'maintain database', everyMs: UPKEEP_INTERVAL_MS, run: maintain }] : []),
+    ]);
+    return { url, setupUrl: setupCode && `${url}/app/setup?code=${setupCode}`, services, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

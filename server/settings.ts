@@ -1,27 +1,77 @@
 import { newPasswordSchema } from '@flower/domain/accounts';
+import { describeFieldError } from '@flower/domain/problems';
 import { emailSchema } from '@flower/domain/text';
 import { z } from 'zod';
 
+function wholeNumber(min: number, max: number): z.ZodType<number> {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+}
+
+function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
+  return z.url({ protocol, error: `must be an address such as ${example}` }).optional();
+}
+
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
+
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: wholeNumber(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((item) => item.trim()))
+    .refine(
+      (list) => list.every((item) => proxySchema.safeParse(item).success),
+      'must list the addresses of your proxies, such as loopback or 10.0.0.5,10.1.0.0/16',
+    )
+    .optional(),
   DATA_DIR: z.string().default('./data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/database'),
+  DATABASE_CONNECTIONS: wholeNumber(2, 500).default(10),
+  S3_ENDPOINT: address(/^https?$/, 'https://files.example.com'),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/, 'must be 3 to 63 lower-case letters, digits, dots and hyphens')
+    .optional(),
+  S3_ACCESS_KEY: z.string().optional(),
+  S3_SECRET_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().optional(),
-  IMAP_URL: z.url({ protocol: /^imaps?$/ }).optional(),
+  IMAP_URL: address(/^imaps?$/, 'imaps://user:password@mail.example.com'),
   OPERATOR_EMAIL: emailSchema.optional(),
   OPERATOR_PASSWORD: newPasswordSchema.optional(),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(12_000),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+    .default('info'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** Settings that mean nothing without each other. */
+const GROUPS: (keyof Settings)[][] = [
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],
+  ['OPERATOR_EMAIL', 'OPERATOR_PASSWORD'],
+];
 
 /** A reason not to start that whoever runs the server can act on. It is printed without a stack. */
 export class StartError extends Error {}
 
+function describeIssue({ path, code, message }: z.core.$ZodIssue): string {
+  const name = String(path[0]);
+  return message.startsWith('must ')
+    ? `${name} ${message}.`
+    : `${name}: ${describeFieldError({ type: code, message }, 'en')}`;
+}
+
+/** Names every fault at once, and never repeats a value, which may hold a password. An empty variable is unset. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const result = settingsSchema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
-  if (!result.success) throw new StartError(z.prettifyError(result.error));
+  const faults = new Set(result.error?.issues.map(describeIssue));
+  for (const group of GROUPS) {
+    const given = group.find((name) => env[name]);
+    if (given) for (const name of group) if (!env[name]) faults.add(`${name} must be set, because ${given} is.`);
+  }
+  if (!result.success || faults.size > 0) throw new StartError([...faults].join('\n'));
   return result.data;
 }

@@ -62,4 +62,9 @@ export const commonProblems = {
     en: 'The service is unavailable for a moment. Please try again.',
     ko: '잠시 서비스를 이용할 수 없어요. 다시 시도해 주세요.',
   },
+  storage_full: {
+    status: 503,
+    en: 'The server is out of storage space, so this was not saved. Please try again later.',
+    ko: '서버 저장 공간이 부족해 저장하지 못했어요. 잠시 후 다시 시도해 주세요.',
+  },
 } satisfies ProblemTable;

@@ -21,6 +21,7 @@ import { z } from 'zod';
 import { bearerToken, findCaller, type Caller } from '../accounts/sessions';
 import type { Services } from '../services';
 import { checkAccess, type Access } from './access';
+import { queueUploads } from './uploadQueue';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -73,6 +74,7 @@ export async function mountApi(api: Api, services: Services, routes: Routes[]): 
   api.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.access) throw new Error(`${method} ${url} must state its access`);
   });
+  api.addHook('onRoute', queueUploads());
   api.addHook('onRequest', async (request) => {
     const { access = 'operator' } = request.routeOptions.config;
     if (access === 'anyone') return;

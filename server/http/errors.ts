@@ -8,7 +8,9 @@ import {
   type ProblemCode,
 } from '@flower/domain/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { outageCode } from '../outage';
 
+const RETRY_AFTER_SECONDS = 5;
 const MAX_FIELD_ERRORS = 50;
 const CODE_BY_STATUS: Record<number, ProblemCode> = {
   404: 'not_found',
@@ -16,6 +18,11 @@ const CODE_BY_STATUS: Record<number, ProblemCode> = {
   413: 'too_large',
   415: 'wrong_content_type',
 };
+
+/** Names a request for the log. Its real address could hold a search or a code. */
+export function routeOf(request: FastifyRequest): string {
+  return `${request.method} ${request.routeOptions.url ?? '(no route)'}`;
+}
 
 export function languageOf(request: Pick<FastifyRequest, 'headers'>): Language {
   return request.headers['accept-language']?.toLowerCase().startsWith('ko') ? 'ko' : 'en';
@@ -38,7 +45,7 @@ export function invalidBody(issues: { path: string; type: string; message?: stri
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   const status = error.statusCode ?? 500;
-  return new Refusal(CODE_BY_STATUS[status] ?? (status < 500 ? 'bad_request' : 'server_error'));
+  return new Refusal(CODE_BY_STATUS[status] ?? (status < 500 ? 'bad_request' : (outageCode(error) ?? 'server_error')));
 }
 
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
@@ -54,6 +61,7 @@ export function sendError(error: FastifyError | Refusal, request: FastifyRequest
   }
   const refusal = asRefusal(error);
   const { status } = PROBLEMS[refusal.code];
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500) request.log.error({ err: error, route: routeOf(request) }, 'request failed');
+  if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.code(status).send(refusalBody(refusal, language));
 }

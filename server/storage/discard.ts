@@ -1,5 +1,6 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { isHeld } from '../db/holds';
 import { discardedFiles } from '../db/schema/media';
 import type { Job } from '../jobs';
 
@@ -17,7 +18,8 @@ export const removeDiscardedFiles: Job = {
   run: async ({ db, store }, stopping) => {
     while (!stopping.aborted) {
       const keys = (await db.select().from(discardedFiles).limit(BATCH)).map(({ key }) => key);
-      if (keys.length === 0) return;
+      // In this order: a backup that starts after the check no longer sees these files' records.
+      if (keys.length === 0 || (await isHeld(db, 'fileRemoval'))) return;
       await Promise.all(keys.map((key) => store.delete(key)));
       await db.delete(discardedFiles).where(inArray(discardedFiles.key, keys));
     }

@@ -2,7 +2,16 @@
 export interface Store {
   /** Resolves once the bytes would survive a power cut. */
   put: (key: string, bytes: Buffer) => Promise<void>;
+  /** Rejects with `MissingFile` if there is none. */
   get: (key: string) => Promise<Buffer>;
   /** A key that is already gone is no error. */
   delete: (key: string) => Promise<void>;
+  /** Every key, in no set order. */
+  keys: () => AsyncIterable<string>;
+}
+
+export class MissingFile extends Error {
+  constructor(key: string) {
+    super(`No file is stored as ${key}`);
+  }
 }

@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
-import { openMemoryBacking } from '../../backing';
 import { startServer } from '../../server';
 import { readSettings } from '../../settings';
+import { CLUSTER, newClusterEnv, openTestBacking } from './backing';
 import { client, OPERATOR, signIn } from './client';
 
 export const TEST_ENV = {
@@ -16,11 +16,12 @@ export const TEST_ENV = {
  * Runs the real server on loopback for one test file. By the first test the result has `url`, `services`, and the
  * clients `operator` and `stranger`. `env` may be a function, for settings that an earlier `beforeAll` produces.
  */
-export function useServer(env = {}) {
+export function useServer(env = {}, log?) {
   const context = {};
   beforeAll(async () => {
-    const settings = readSettings({ ...TEST_ENV, ...(typeof env === 'function' ? await env() : env) });
-    const server = await startServer(settings, await openMemoryBacking());
+    const own = typeof env === 'function' ? await env() : env;
+    const settings = readSettings({ ...TEST_ENV, ...(CLUSTER && (await newClusterEnv())), ...own });
+    const server = await startServer(settings, await openTestBacking(settings), log);
     Object.assign(context, server, { operator: await signIn(server.url), stranger: client(server.url) });
   });
   afterAll(() => context.close?.());

@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns';
 import { users } from './accounts';
 
@@ -15,8 +15,19 @@ export const photos = pgTable(
     sha256: text().notNull(),
     createdAt: instant().notNull().default(NOW),
   },
-  (table) => [index('photos_owner_hash').on(table.ownerId, table.sha256), index('photos_hash').on(table.sha256)],
+  (table) => [
+    index('photos_owner_hash').on(table.ownerId, table.sha256),
+    index('photos_hash').on(table.sha256),
+    index('photos_created').on(table.createdAt, table.url),
+  ],
 );
+
+/** One row: every photo up to this one has been checked for use. */
+export const uploadSweep = pgTable('upload_sweep', {
+  only: boolean().primaryKey().default(true),
+  createdAt: instant().notNull(),
+  url: text().notNull(),
+});
 
 /** Files to remove from the store, noted in the transaction that drops their records. */
 export const discardedFiles = pgTable('discarded_files', { key: text().primaryKey() });
