@@ -1,0 +1,82 @@
+import { inArray, sql } from 'drizzle-orm';
+import { sha256 } from '../accounts/secrets';
+import { rawRows, type Db } from '../db/database';
+import { discardedFiles, photos } from '../db/schema/media';
+import { photoKeys } from '../media/photos';
+import { MissingFile, type Store } from '../storage/store';
+import { FILES_PER_PART, forEachFile, partName, writePart } from './format';
+import { inBatches } from './records';
+
+const PHOTO_FOLDER = 'photos/';
+
+/** Whether any row of any table points at the photo. Only an upload that never finished may lack its files. */
+async function isPhotoUsed(db: Db, url: string): Promise<boolean> {
+  const uses = await rawRows<{ table: string; column: string }>(
+    db,
+    sql`select conrelid::regclass::text as table, quote_ident(attname) as column
+        from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
+        where contype = 'f' and confrelid = 'photos'::regclass`,
+  );
+  for (const { table, column } of uses) {
+    const query = sql`select from ${sql.raw(table)} where ${sql.raw(column)} = ${url} limit 1`;
+    if ((await rawRows(db, query)).length > 0) return true;
+  }
+  return false;
+}
+
+/**
+ * Copies the files of the records in `snapshot`. Photos are found by their records, which leaves out those uploaded
+ * since; every other file is found by listing the store, so that no kind of file can be forgotten.
+ */
+export async function copyFiles(
+  snapshot: Db,
+  store: Store,
+  backup: Store,
+): Promise<{ files: number; lostFiles: string[] }> {
+  const checksums: [string, string][] = [];
+  const lostFiles: string[] = [];
+  let files = 0;
+
+  const writeChecksums = async (atLeast: number): Promise<void> => {
+    while (checksums.length >= atLeast) {
+      const part = checksums.splice(0, FILES_PER_PART);
+      await writePart(backup, partName('checksums', files / FILES_PER_PART), JSON.stringify(part));
+      files += part.length;
+    }
+  };
+  /** Resolves to the keys that the store does not have. */
+  const copy = async (keys: string[]): Promise<Set<string>> => {
+    const missing = new Set<string>();
+    await forEachFile(keys, async (key) => {
+      const bytes = await store.get(key).catch((error: unknown) => {
+        if (!(error instanceof MissingFile)) throw error;
+      });
+      if (!bytes) return void missing.add(key);
+      await backup.put(`files/${key}`, bytes);
+      checksums.push([key, sha256(bytes)]);
+    });
+    await writeChecksums(FILES_PER_PART);
+    return missing;
+  };
+
+  for await (const urls of inBatches(snapshot, sql`select ${photos.url} as value from ${photos}`)) {
+    const missing = await copy(urls.flatMap((url) => Object.values(photoKeys(url))));
+    for (const url of urls) {
+      const keys = Object.values(photoKeys(url)).filter((key) => missing.has(key));
+      if (keys.length > 0 && (await isPhotoUsed(snapshot, url))) lostFiles.push(...keys);
+    }
+  }
+
+  const others: string[] = [];
+  const copyOthers = async (): Promise<void> => {
+    const keys = others.splice(0);
+    const discarded = await snapshot.select().from(discardedFiles).where(inArray(discardedFiles.key, keys));
+    await copy(keys.filter((key) => !discarded.some((row) => row.key === key)));
+  };
+  for await (const key of store.keys()) {
+    if (!key.startsWith(PHOTO_FOLDER) && others.push(key) === FILES_PER_PART) await copyOthers();
+  }
+  await copyOthers();
+  await writeChecksums(1);
+  return { files, lostFiles };
+}

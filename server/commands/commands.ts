@@ -1,0 +1,71 @@
+import { sum } from '@flower/domain/money';
+import { openBacking } from '../backing';
+import { backUp } from '../backup/backup';
+import type { Manifest } from '../backup/format';
+import { restore } from '../backup/restore';
+import { requireData } from '../backup/source';
+import { StartError, type Settings } from '../settings';
+import { callServer } from './channel';
+import { issueNewPassword } from './newPassword';
+import { serve } from './serve';
+
+export interface Command {
+  /** The name of its one argument, if it takes one. */
+  argument?: string;
+  summary: string;
+  run: (settings: Settings, argument: string) => Promise<void>;
+}
+
+function contents({ tables, files }: Manifest): string {
+  return `${sum(Object.values(tables))} records and ${files} files`;
+}
+
+async function runBackup(settings: Settings, folder: string): Promise<void> {
+  const manifest = await backUp(settings, folder);
+  console.log(`Backed up ${contents(manifest)} to ${folder}`);
+  const { length } = manifest.lostFiles;
+  if (length > 0)
+    throw new StartError(`${length} files that records use are not in the store: see lostFiles in manifest.json.`);
+}
+
+async function runRestore(settings: Settings, folder: string): Promise<void> {
+  const manifest = await restore(settings, folder);
+  console.log(`Restored ${contents(manifest)}, as of ${manifest.takenAt}`);
+}
+
+async function runResetPassword(settings: Settings, email: string): Promise<void> {
+  requireData(settings);
+  const call = await callServer(settings, { newPasswordFor: email });
+  call?.hangUp();
+  const password =
+    call?.answer ?? (await openBacking(settings).then(({ db, close }) => issueNewPassword(db, email).finally(close)));
+  console.log(`The new password of ${email} is ${password}`);
+}
+
+export const COMMANDS = new Map<string, Command>([
+  ['serve', { summary: 'Serve the API, chat and web app', run: serve }],
+  [
+    'backup',
+    {
+      argument: 'folder',
+      summary: 'Back up records and files to a new folder, while the server runs or not',
+      run: runBackup,
+    },
+  ],
+  [
+    'restore',
+    {
+      argument: 'folder',
+      summary: 'Restore a backup into an empty data folder, or database and bucket',
+      run: runRestore,
+    },
+  ],
+  [
+    'reset-password',
+    {
+      argument: 'email',
+      summary: 'Print a new password for an account and sign it out everywhere',
+      run: runResetPassword,
+    },
+  ],
+]);
