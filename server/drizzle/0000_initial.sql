@@ -144,6 +144,12 @@ CREATE TABLE "photos" (
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "upload_sweep" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"url" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_receipts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"shop_id" uuid NOT NULL
@@ -299,6 +305,7 @@ CREATE UNIQUE INDEX "deliveries_one_pending" ON "deliveries" USING btree ("invoi
 CREATE INDEX "delivery_attempts_delivery" ON "delivery_attempts" USING btree ("delivery_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_hash" ON "photos" USING btree ("owner_id","sha256");--> statement-breakpoint
 CREATE INDEX "photos_hash" ON "photos" USING btree ("sha256");--> statement-breakpoint
+CREATE INDEX "photos_created" ON "photos" USING btree ("created_at","url");--> statement-breakpoint
 CREATE INDEX "deleted_receipts_shop" ON "deleted_receipts" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "receipt_changes_receipt" ON "receipt_changes" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "receipt_lines_receipt" ON "receipt_lines" USING btree ("receipt_id","position");--> statement-breakpoint
