@@ -1,7 +1,10 @@
+import type { ReactElement } from 'react';
+import { CaptureWork } from '@/components/capture/CaptureWork';
 import { useLiveSession } from '@/hooks/useLiveSession';
+import { useStanding } from '@/hooks/useMe';
 
 /** Runs what goes on behind every screen while someone is signed in. It starts afresh for each account. */
-export function SignedInWork(): null {
+export function SignedInWork(): ReactElement | null {
   useLiveSession();
-  return null;
+  return useStanding() === 'owner' ? <CaptureWork /> : null;
 }

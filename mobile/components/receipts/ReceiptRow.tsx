@@ -1,0 +1,58 @@
+import { isCounted, needsRetake } from '@flower/domain/receipts';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Photo } from '@/components/ui/Photo';
+import { Text } from '@/components/ui/Text';
+import { formatDay, formatWon } from '@/utils/format';
+import type { ReceiptItem } from '@/utils/receiptRows';
+import { ReceiptStatusTag } from './ReceiptStatusTag';
+import { UploadState } from './UploadState';
+
+interface Props {
+  receipt: ReceiptItem;
+  /** Opens the receipt's detail unless given. */
+  onPress?: () => void;
+}
+
+export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props): ReactElement {
+  const { t } = useTranslation('receipts');
+  const queued = receipt.status === 'uploading';
+  const photo = queued ? receipt.capture.localUri : receipt.photoUrl;
+  return (
+    <Card testID="receipt-row" onPress={onPress ?? (() => router.push(`/receipt/${receipt.id}`))}>
+      <View className="flex-row items-center gap-3">
+        {photo ? (
+          <Photo url={photo} label={t('photo.label')} thumbnail className="h-14 w-14 rounded-xl" />
+        ) : (
+          <IconTile icon="image-outline" size={56} />
+        )}
+        <View className="flex-1 gap-1">
+          <View className="flex-row items-center justify-between gap-2">
+            <Text bold={receipt.wholesalerName !== null} numberOfLines={1} className="shrink">
+              {receipt.wholesalerName ?? t('noWholesaler')}
+            </Text>
+            {!queued && isCounted(receipt) && (
+              <Text bold tabular>
+                {formatWon(receipt.totalAmount)}
+              </Text>
+            )}
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text variant="caption">{formatDay(receipt.purchaseDate)}</Text>
+            <ReceiptStatusTag receipt={receipt} />
+          </View>
+        </View>
+      </View>
+      {queued && <UploadState capture={receipt.capture} />}
+      {!queued && needsRetake(receipt) && (
+        <Text variant="caption" tone="bad" numberOfLines={2}>
+          {t('pleaseRetake', { reason: receipt.rejectReason ?? '' })}
+        </Text>
+      )}
+    </Card>
+  );
+});

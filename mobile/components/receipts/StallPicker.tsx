@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { QueryState } from '@/components/ui/QueryState';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useRecentStallIds } from '@/hooks/useRecentStallIds';
+import { useStallDirectory, type Stall } from '@/hooks/useStallDirectory';
+import { findStalls } from '@/utils/stallSearch';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  /** The chosen wholesaler's id. */
+  value: string | null | undefined;
+  onChange: (stall: Stall | null) => void;
+  /** Offers a first row with these words, which chooses no wholesaler. */
+  noneLabel?: string;
+  /** For a filter, where a stall that has closed still has receipts. */
+  includeInactive?: boolean;
+}
+
+const UNANCHORED = { disabled: true };
+
+function Choices({ value, onChange, onClose, noneLabel, includeInactive }: Props): ReactElement {
+  const { t } = useTranslation('receipts');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const directory = useStallDirectory();
+  const recentIds = useRecentStallIds();
+  const stalls = useMemo(
+    () => findStalls(directory.data?.filter(({ active }) => active || includeInactive) ?? [], query, recentIds),
+    [directory.data, includeInactive, query, recentIds],
+  );
+
+  function row(stall: Stall | null): ReactElement {
+    const chosen = (stall?.id ?? null) === (value ?? null);
+    const facts = stall && [
+      stall.marketName,
+      stall.isPartner && t('stall.partner'),
+      recentIds.includes(stall.id) && t('stall.recent'),
+    ];
+    return (
+      <View className="px-5 py-0.5">
+        <OptionRow
+          role="radio"
+          aria-checked={chosen}
+          icon={chosen ? 'radio-button-on' : 'radio-button-off'}
+          label={stall?.name ?? noneLabel ?? ''}
+          hint={facts?.filter(Boolean).join(' · ')}
+          onPress={() => {
+            onClose();
+            onChange(stall);
+          }}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('stall.search')}
+        hideLabel
+        placeholder={t('stall.searchHint')}
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+        autoCapitalize="none"
+        returnKeyType="search"
+        className="px-5 pb-2 pt-1"
+      />
+      <View role="radiogroup" aria-label={t('wholesaler')} className="flex-1">
+        <FlashList
+          // A new search starts at its best match, wherever the last one was scrolled to.
+          key={query}
+          data={stalls}
+          extraData={value}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => row(item)}
+          ListHeaderComponent={noneLabel && (!query || stalls.length === 0) ? row(null) : null}
+          ListEmptyComponent={
+            <QueryState query={directory} offlineTag={false}>
+              {() => <EmptyState icon="storefront-outline" message={t('stall.notFound')} />}
+            </QueryState>
+          }
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={UNANCHORED}
+        />
+      </View>
+    </>
+  );
+}
+
+/** A sheet of wholesalers, an owner's recent ones first. It searches on the device, by initial consonants too. */
+export function StallPicker(props: Props): ReactElement {
+  const { t } = useTranslation('receipts');
+  return (
+    <Sheet visible={props.visible} title={t('wholesaler')} onClose={props.onClose} scroll={false}>
+      <Choices {...props} />
+    </Sheet>
+  );
+}

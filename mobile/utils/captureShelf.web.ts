@@ -1,0 +1,89 @@
+// Records and photos share one IndexedDB transaction. localStorage reaches the disk, and other tabs, only later.
+import { promisifyRequest } from 'idb-keyval';
+import type { Rewrite, Slot } from './captureShelf';
+
+const STORES = ['records', 'photos'];
+
+const keyOf = ({ userId, id }: Slot): string => `${userId}:${id}`;
+const rangeOf = (userId: string): IDBKeyRange => IDBKeyRange.bound(`${userId}:`, `${userId}:\uffff`);
+const otherTabs = new BroadcastChannel('captures');
+const addresses = new Map<string, string>();
+
+/** Opened for each use, because Safari drops the connections of a page that has been in the background. */
+async function transact<Result>(
+  mode: IDBTransactionMode,
+  work: (records: IDBObjectStore, photos: IDBObjectStore) => Result,
+): Promise<Result> {
+  const opening = indexedDB.open('captures', 1);
+  opening.onupgradeneeded = () => STORES.forEach((name) => opening.result.createObjectStore(name));
+  const database = await promisifyRequest(opening);
+  try {
+    const transaction = database.transaction(STORES, mode, { durability: 'strict' });
+    const result = work(transaction.objectStore('records'), transaction.objectStore('photos'));
+    await promisifyRequest(transaction);
+    if (mode === 'readwrite') otherTabs.postMessage(null);
+    return result;
+  } finally {
+    database.close();
+  }
+}
+
+function forgetAddress(key: string): void {
+  URL.revokeObjectURL(addresses.get(key) ?? '');
+  addresses.delete(key);
+}
+
+export async function shelve(slot: Slot, text: string, photoUri: string): Promise<void> {
+  // Asks the browser not to evict the queue when space runs short.
+  void navigator.storage?.persist();
+  const photo = await (await fetch(photoUri)).blob();
+  await transact('readwrite', (records, photos) => {
+    photos.add(photo, keyOf(slot));
+    records.add(text, keyOf(slot));
+  });
+}
+
+export async function readShelf(userId: string): Promise<string[]> {
+  return (await transact('readonly', (records) => records.getAll(rangeOf(userId)))).result;
+}
+
+export async function rewriteShelved(slot: Slot, rewrite: Rewrite): Promise<void> {
+  const key = keyOf(slot);
+  await transact('readwrite', (records, photos) => {
+    const reading = records.get(key);
+    reading.onsuccess = () => {
+      const next = reading.result === undefined ? undefined : rewrite(reading.result);
+      if (next) records.put(next, key);
+      if (next !== null) return;
+      records.delete(key);
+      photos.delete(key);
+      forgetAddress(key);
+    };
+  });
+}
+
+export async function shelvedPhotoUri(slot: Slot): Promise<string | null> {
+  const key = keyOf(slot);
+  if (!addresses.has(key)) {
+    const { result: photo } = await transact('readonly', (_records, photos) => photos.get(key));
+    if (photo && !addresses.has(key)) addresses.set(key, URL.createObjectURL(photo));
+  }
+  return addresses.get(key) ?? null;
+}
+
+export async function clearShelf(userId: string): Promise<void> {
+  await transact('readwrite', (records, photos) => {
+    records.delete(rangeOf(userId));
+    photos.delete(rangeOf(userId));
+  });
+  for (const key of addresses.keys()) if (key.startsWith(`${userId}:`)) forgetAddress(key);
+}
+
+export function watchShelf(onChange: () => void): () => void {
+  otherTabs.addEventListener('message', onChange);
+  return () => otherTabs.removeEventListener('message', onChange);
+}
+
+export function releasePhoto(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
