@@ -1,3 +1,5 @@
+import { operatorRoutes } from './accounts/operatorRoutes';
+import { passwordRoutes } from './accounts/passwordRoutes';
 import { accountRoutes } from './accounts/routes';
 import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetOldAttempts } from './accounts/throttle';
@@ -20,6 +22,8 @@ import { wholesalerRoutes } from './wholesalers/routes';
 export const ROUTES: Routes[] = [
   // Sign-up to entry
   accountRoutes,
+  passwordRoutes,
+  operatorRoutes,
   mediaRoutes,
   shopRoutes,
   receiptRoutes,

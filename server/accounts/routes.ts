@@ -1,10 +1,16 @@
 import { firstOperatorSchema, meSchema, signedInSchema, signInSchema, signUpSchema } from '@flower/domain/accounts';
 import { DONE, doneSchema, type Routes } from '../http/api';
+import { deleteAccount } from './deletion';
 import { createFirstOperator } from './firstOperator';
 import { endSession, startSession } from './sessions';
 import { createUser, readMe, signIn } from './users';
 
-export const accountRoutes: Routes = (api, { db, live }) => {
+/** Has a browser drop the photos in its cache, which the app cannot reach. */
+const CLEAR_CACHE = { 'clear-site-data': '"cache"' };
+
+export const accountRoutes: Routes = (api, services) => {
+  const { db, live } = services;
+
   api.post(
     '/auth/signup',
     {
@@ -39,9 +45,23 @@ export const accountRoutes: Routes = (api, { db, live }) => {
   api.post(
     '/auth/logout',
     { config: { access: 'signedIn' }, schema: { summary: 'Revoke this token', response: { 200: doneSchema } } },
-    async ({ caller }) => {
+    async ({ caller }, reply) => {
       await endSession(db, caller.tokenHash);
       live.closeSession(caller.tokenHash);
+      reply.headers(CLEAR_CACHE);
+      return DONE;
+    },
+  );
+
+  api.delete(
+    '/account',
+    {
+      config: { access: 'owner' },
+      schema: { summary: 'Delete the account and all it holds, except closed invoices', response: { 200: doneSchema } },
+    },
+    async ({ caller }, reply) => {
+      await deleteAccount(services, caller);
+      reply.headers(CLEAR_CACHE);
       return DONE;
     },
   );

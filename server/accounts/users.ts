@@ -26,9 +26,13 @@ export async function createUser(
   return user!;
 }
 
+/** The names under which failed sign-ins are counted: from one address, and from anywhere. */
+export function signInKeys(email: string, address: string): [string, string] {
+  return [`sign-in ${email} ${address}`, `sign-in ${email}`];
+}
+
 export async function signIn(db: Db, { email, password }: Credentials, address: string): Promise<SignedIn> {
-  const addressKey = `sign-in ${email} ${address}`;
-  const accountKey = `sign-in ${email}`;
+  const [addressKey, accountKey] = signInKeys(email, address);
   await countAttempt(db, addressKey, FAILURES_PER_ADDRESS);
   await countAttempt(db, accountKey, FAILURES_PER_ACCOUNT);
   const [user] = await db.select().from(users).where(eq(users.email, email));

@@ -32,3 +32,10 @@ export const throttles = pgTable('throttles', {
 
 /** One-time links that create the first operator. */
 export const setupCodes = pgTable('setup_codes', { codeHash: text().primaryKey() });
+
+/** The latest code asked for each address. Every address gets one, so that asking takes as long with no account. */
+export const resetCodes = pgTable('reset_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  expiresAt: instant().notNull(),
+});
