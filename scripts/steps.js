@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const NOT_SOURCE = /^(node_modules|dist|android|ios|__tests__|__mocks__|expo-env\.d\.ts|\..*|.*\.tsbuildinfo)$/;
@@ -58,10 +59,22 @@ export async function buildServer() {
   });
 }
 
+/** The server sends these copies to browsers that take them. */
+function compressFiles(folder) {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const name of readdirSync(folder, { recursive: true })) {
+    if (!/\.(js|css|html|ttf|svg)$/.test(name)) continue;
+    const bytes = readFileSync(join(folder, name));
+    writeFileSync(join(folder, `${name}.br`), brotliCompressSync(bytes, { params }));
+    writeFileSync(join(folder, `${name}.gz`), gzipSync(bytes, { level: 9 }));
+  }
+}
+
 export function buildWeb() {
-  return whenStale('dist/.web-built', ['mobile', 'domain', 'package-lock.json'], () =>
-    run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'mobile' }),
-  );
+  return whenStale('dist/.web-built', ['mobile', 'domain', 'package-lock.json'], () => {
+    run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'mobile' });
+    compressFiles(join(ROOT, 'dist/web'));
+  });
 }
 
 /** Brings a checkout to where the product can start. */

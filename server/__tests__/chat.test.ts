@@ -123,7 +123,7 @@ describe('access', () => {
     const fields = { name: '가', representative: '나', bizRegNo: newBizRegNo(), invoiceEmail: email };
     await owner.post('/shops', { ...fields, certPhotoUrl: await owner.upload() });
     const { message } = await send(hers, { body: 'now' });
-    expect(heard(hers, 'message:new')).toEqual([message]);
+    await expect.poll(() => heard(hers, 'message:new')).toEqual([message]);
   });
 
   test('signing out closes the socket', async () => {

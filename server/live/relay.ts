@@ -40,7 +40,11 @@ export function createRelay(config: pg.ClientConfig): Relay {
         };
       };
 
-      const pool = { connect, query: sender.query.bind(sender) } as unknown as pg.Pool;
+      // The adapter tells this server's own sockets only after a NOTIFY returns. They need not wait for it.
+      const query = async (text: string, values?: unknown[]): Promise<unknown> =>
+        text.includes('pg_notify') ? void sender.query(text, values).catch(warn) : sender.query(text, values);
+
+      const pool = { connect, query } as unknown as pg.Pool;
       io.adapter(createAdapter(pool, { tableName: 'housekeeping.socket_events', errorHandler: warn }));
       detach = () => io.sockets.adapter.close();
     });
