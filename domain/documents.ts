@@ -28,6 +28,8 @@ export const hometaxPlanSchema = z.object({
       fields: z.array(z.enum(HOMETAX_MANDATORY_FIELDS)),
     }),
   ),
+  /** Revised invoices are in no file: the stall corrects them on Hometax one by one. */
+  revisedCount: z.number(),
   files: z.array(
     z.object({
       name: z.string(),

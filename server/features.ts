@@ -5,6 +5,7 @@ import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetOldAttempts } from './accounts/throttle';
 import { chatEvents } from './chat/events';
 import { chatRoutes } from './chat/routes';
+import { documentRoutes } from './documents/routes';
 import { queueRoutes } from './entry/queueRoutes';
 import { entryRoutes } from './entry/routes';
 import type { Routes } from './http/api';
@@ -12,6 +13,9 @@ import { invoiceRoutes } from './invoices/routes';
 import type { Job } from './jobs';
 import { closeExpiredSockets } from './live/expiry';
 import type { SocketEvents } from './live/live';
+import { readBounceMailbox } from './mail/mailbox';
+import { sendDeliveries } from './mail/outbox';
+import { mailRoutes } from './mail/routes';
 import { mediaRoutes } from './media/routes';
 import { dropStaleUploads } from './media/staleUploads';
 import { receiptRoutes } from './receipts/routes';
@@ -31,10 +35,14 @@ export const ROUTES: Routes[] = [
   entryRoutes,
   wholesalerRoutes,
   invoiceRoutes,
+  documentRoutes,
+  mailRoutes,
   chatRoutes,
 ];
 
 export const JOBS: Job[] = [
+  sendDeliveries,
+  readBounceMailbox,
   // Clean-ups
   dropStaleUploads,
   removeDiscardedFiles,

@@ -1,6 +1,6 @@
 import { ATTEMPT_OUTCOMES, DELIVERY_STATES } from '@flower/domain/mail';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns';
 import { invoices } from './invoices';
 import { shops } from './shops';
@@ -54,3 +54,10 @@ export const deliveryAttempts = pgTable(
   },
   (table) => [index('delivery_attempts_delivery').on(table.deliveryId)],
 );
+
+/** How far the bounce mailbox has been read. The mailbox itself is never changed, so people can share it. */
+export const mailboxCursors = pgTable('mailbox_cursors', {
+  /** The account and the mailbox's UIDVALIDITY. */
+  mailbox: text().primaryKey(),
+  lastUid: bigint({ mode: 'number' }).notNull(),
+});

@@ -1,0 +1,1 @@
+export { drawInvoicePdf as default } from './invoicePdf';
