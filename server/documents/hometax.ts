@@ -6,6 +6,7 @@ import {
   type HometaxPlan,
   type HometaxQuery,
 } from '@flower/domain/documents';
+import type { Party } from '@flower/domain/invoices';
 import { sum, TAX_TYPES, type TaxType } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
 import { and, eq } from 'drizzle-orm';
@@ -50,9 +51,9 @@ function toBatches(contents: InvoiceContent[]): Batch[] {
 }
 
 function findMissing(contents: InvoiceContent[]): HometaxPlan['missing'] {
-  const parties = new Map(
+  const parties = new Map<string, Party & { party: 'wholesaler' | 'shop' }>(
     contents.flatMap(({ wholesalerId, supplier, shopId, buyer }) => [
-      [wholesalerId, { party: 'wholesaler' as 'wholesaler' | 'shop', ...supplier }],
+      [wholesalerId, { party: 'wholesaler', ...supplier }],
       [shopId!, { party: 'shop', ...buyer }],
     ]),
   );

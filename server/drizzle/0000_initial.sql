@@ -139,6 +139,11 @@ CREATE TABLE "delivery_attempts" (
 	"at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mailbox_cursors" (
+	"mailbox" text PRIMARY KEY NOT NULL,
+	"last_uid" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "discarded_files" (
 	"key" text PRIMARY KEY NOT NULL
 );

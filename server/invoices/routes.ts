@@ -9,7 +9,10 @@ import {
   invoiceScopeSchema,
   issueSelectionSchema,
   revisionInputSchema,
+  type InvoiceOutcome,
 } from '@flower/domain/invoices';
+import type { Refusal } from '@flower/domain/problems';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../http/api';
 import { languageOf, refusalBody } from '../http/errors';
@@ -20,6 +23,14 @@ import { listInvoices, readInvoiceDetail } from './read';
 import { reassignInvoice, recordApprovalNo, reviseInvoice } from './revise';
 
 export const oneInvoice = { params: idParamsSchema, response: { 200: invoiceSchema } };
+
+/** The reply for each invoice of a selection. */
+export function outcomesOf(request: FastifyRequest, ids: string[], refusals: Map<string, Refusal>): InvoiceOutcome[] {
+  return ids.map((id) => {
+    const refusal = refusals.get(id);
+    return { id, ok: !refusal, error: refusal && refusalBody(refusal, languageOf(request)) };
+  });
+}
 
 const operator = { access: 'operator' } as const;
 const verified = { access: 'verified' } as const;
@@ -95,11 +106,8 @@ export const invoiceRoutes: Routes = (api, services) => {
     },
     async (request) => {
       const refusals = await issueSelection(services, request.caller, request.body.items);
-      const results = request.body.items.map(({ id }) => {
-        const refusal = refusals.get(id);
-        return { id, ok: !refusal, error: refusal && refusalBody(refusal, languageOf(request)) };
-      });
-      return { results };
+      const ids = request.body.items.map(({ id }) => id);
+      return { results: outcomesOf(request, ids, refusals) };
     },
   );
 

@@ -20,7 +20,13 @@ const field = (report: string, name: string): string | undefined =>
 /** From a standard report (RFC 3464), where only `failed` is final. */
 function reportedFailure(report: string): string | undefined {
   if (!/^action:[ \t]*failed/im.test(report)) return undefined;
-  return field(report, 'diagnostic-code')?.replace(/^smtp;/i, '').trim() || field(report, 'status') || '';
+  return (
+    field(report, 'diagnostic-code')
+      ?.replace(/^smtp;/i, '')
+      .trim() ||
+    field(report, 'status') ||
+    ''
+  );
 }
 
 /** From the mail systems that write prose instead, such as qmail and older Exim. */

@@ -45,7 +45,10 @@ async function claim(db: Db): Promise<DeliveryRow | undefined> {
 /** Keeps other servers from taking over a delivery whose mail server is merely slow. */
 function holdClaim({ db, log }: Services, { id, tries }: DeliveryRow): NodeJS.Timeout {
   const ours = and(eq(deliveries.id, id), eq(deliveries.tries, tries));
-  const renew = db.update(deliveries).set({ claimedUntil: fromNow(CLAIM_MS) }).where(ours);
+  const renew = db
+    .update(deliveries)
+    .set({ claimedUntil: fromNow(CLAIM_MS) })
+    .where(ours);
   return setInterval(() => renew.catch((err: unknown) => log.error({ err }, 'a claim was not renewed')), CLAIM_MS / 4);
 }
 
@@ -104,7 +107,9 @@ export const sendDeliveries: Job = {
         if (stopping.aborted) return;
       }
     };
-    const lanes = await Promise.allSettled(Array.from({ length: LANES }, (_, index) => lane(index ? undefined : first)));
+    const lanes = await Promise.allSettled(
+      Array.from({ length: LANES }, (_, index) => lane(index ? undefined : first)),
+    );
 
     mailer.close();
     clearInterval(announcing);

@@ -63,8 +63,13 @@ export async function recordOutcome(
       else await tx.update(invoices).set({ status: 'emailed', emailedAt: NOW }).where(itsRevision(delivery));
     }
 
-    const detail = reply.slice(0, MAX_DETAIL).replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
-    await tx.insert(deliveryAttempts).values({ deliveryId: delivery.id, recipient: delivery.recipient, outcome, detail });
+    const detail = reply
+      .slice(0, MAX_DETAIL)
+      .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+      .trim();
+    await tx
+      .insert(deliveryAttempts)
+      .values({ deliveryId: delivery.id, recipient: delivery.recipient, outcome, detail });
     return true;
   });
   announce?.(live);

@@ -4,8 +4,8 @@ import { deliverySchema, emailRequestSchema } from '@flower/domain/mail';
 import { Refusal } from '@flower/domain/problems';
 import { z } from 'zod';
 import type { Routes } from '../http/api';
-import { languageOf, refusalBody } from '../http/errors';
 import { readInvoice } from '../invoices/read';
+import { outcomesOf } from '../invoices/routes';
 import { receiveBounce } from './bounces';
 import { listDeliveries } from './deliveries';
 import { requestEmails } from './requests';
@@ -77,7 +77,8 @@ export const mailRoutes: Routes = (api, services) => {
         bodyLimit: MAX_BOUNCE_BYTES,
         schema: {
           summary: 'Hand in one returned message',
-          description: 'Send it raw, as `message/rfc822`. `bounced` is false if it is no bounce, not ours, or a repeat.',
+          description:
+            'Send it raw, as `message/rfc822`. `bounced` is false if it is no bounce, not ours, or a repeat.',
           consumes: ['message/rfc822'],
           response: { 200: z.object({ bounced: z.boolean() }) },
         },

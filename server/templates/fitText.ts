@@ -37,7 +37,10 @@ export interface Room {
 }
 
 /** Wraps and shrinks text until it fits. What is too long even at the smallest size ends in an ellipsis. */
-export function fitText(text: string, { width, height, bold, oneLine, size }: Room): { lines: Letter[][]; size: number } {
+export function fitText(
+  text: string,
+  { width, height, bold, oneLine, size }: Room,
+): { lines: Letter[][]; size: number } {
   const letters = toLetters(text, bold);
   if (oneLine) return { lines: [letters], size: Math.min(size, width / widthOf(letters)) };
   for (; ; size -= SIZE_STEP) {

@@ -1,4 +1,5 @@
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { packagePath } from '../paths';
 
@@ -17,7 +18,7 @@ export interface Letter {
  * the cost of drawing, and each glyph copies as the character that was asked for.
  */
 function openTypeface(path: string): Typeface {
-  const font = openSync(path) as Font;
+  const font = create(readFileSync(path)) as Font;
   const layout = (text: string): object => {
     const glyphs = [...text].map((character) => {
       const codePoint = character.codePointAt(0)!;

@@ -4,7 +4,11 @@ import { escapeUTF8 as escape } from 'entities';
 import type { InvoiceContent } from '../invoices/content';
 import { koreanMonth, revisionNote, won } from './wording';
 
-function describe({ yearMonth, supplier, taxType }: Pick<InvoiceContent, 'yearMonth' | 'supplier' | 'taxType'>): string {
+function describe({
+  yearMonth,
+  supplier,
+  taxType,
+}: Pick<InvoiceContent, 'yearMonth' | 'supplier' | 'taxType'>): string {
   return `${supplier.name} ${koreanMonth(yearMonth)} ${FORM_TITLES[taxType]}`;
 }
 
@@ -26,7 +30,9 @@ export function invoiceEmail(invoice: InvoiceContent): { subject: string; text: 
   const revised = invoice.revision > 1;
   const opening = [`${invoice.buyer.name} 사장님, 안녕하세요.`, `${describe(invoice)}를 보내 드려요.`];
   const closing = [
-    invoice.pdfKey ? '첨부한 PDF는 공급자가 발행한 문서예요.' : '첨부한 PDF는 공급자가 발행한 내용을 옮겨 적은 사본이에요.',
+    invoice.pdfKey
+      ? '첨부한 PDF는 공급자가 발행한 문서예요.'
+      : '첨부한 PDF는 공급자가 발행한 내용을 옮겨 적은 사본이에요.',
     ...(revised ? ['앞서 발행된 내용을 고친 것이니 함께 보관해 주세요.'] : []),
     '내용이 다르거나 궁금한 점이 있으면 앱의 채팅으로 알려 주세요.',
   ];

@@ -81,7 +81,14 @@ function drawParty(pen: Pen, box: Box, role: string, party: Party): void {
 }
 
 /** A digit to a cell. A minus sign takes one, and an amount too long for the printed form gets more. */
-function drawDigits(pen: Pen, box: Box, title: string, amount: number, printedCells: number, countBlanks = false): void {
+function drawDigits(
+  pen: Pen,
+  box: Box,
+  title: string,
+  amount: number,
+  printedCells: number,
+  countBlanks = false,
+): void {
   const figures = [...String(amount).padStart(printedCells)];
   const [heading, places, digits] = rows(box, [14, 13, 22]);
   const shares = [countBlanks ? 2 : 0, ...equalShares(figures.length)];
@@ -92,7 +99,9 @@ function drawDigits(pen: Pen, box: Box, title: string, amount: number, printedCe
   placeCells.forEach((cell, index) => pen.label(cell, PLACES[figures.length - 1 - index]!, { size: 7 }));
   const blanks = figures.length - String(amount).length;
   if (countBlanks) pen.value(blanksValue!, String(blanks), { align: 'center' });
-  digitCells.forEach((cell, index) => pen.value(cell, figures[index]!.trim(), { size: 11, bold: true, align: 'center' }));
+  digitCells.forEach((cell, index) =>
+    pen.value(cell, figures[index]!.trim(), { size: 11, bold: true, align: 'center' }),
+  );
 }
 
 function drawAmounts(pen: Pen, box: Box, invoice: InvoiceContent): void {
@@ -162,7 +171,13 @@ function drawPayment(pen: Pen, box: Box, invoice: InvoiceContent): void {
 }
 
 /** One of the two copies. `mark` stands beside the title of a document that is not the one to be stamped. */
-export function drawForm(canvas: Canvas, box: Box, invoice: InvoiceContent, copy: typeof BUYERS_COPY, mark: string): void {
+export function drawForm(
+  canvas: Canvas,
+  box: Box,
+  invoice: InvoiceContent,
+  copy: typeof BUYERS_COPY,
+  mark: string,
+): void {
   const cells: Box[] = [];
   const preprinted: TextStyle = { size: 8, align: 'center', color: copy.color };
   const pen: Pen = {

@@ -26,7 +26,10 @@ const STANDING: Record<InvoiceStatus | 'replaced', { mark: string; note: string 
     mark: '',
     note: '공급자께서는 내용을 확인하고 두 장에 도장을 찍은 뒤 파란색 장을 공급받는자에게 주시거나, 같은 내용을 홈택스에서 발행해 주세요.',
   },
-  requested: { mark: '발행 전 사본', note: '이 문서는 공급자에게 발행을 요청한 내용의 사본입니다. 아직 발행되지 않았습니다.' },
+  requested: {
+    mark: '발행 전 사본',
+    note: '이 문서는 공급자에게 발행을 요청한 내용의 사본입니다. 아직 발행되지 않았습니다.',
+  },
   issued: COPY,
   emailed: COPY,
   replaced: { mark: '수정 전 사본', note: '이 문서는 수정하기 전 내용의 사본입니다. 기록으로만 보관해 주세요.' },

@@ -25,6 +25,12 @@ export function itemSummary(receipts: ListedReceipt[]): [name: string, others: s
   return [largest?.itemName ?? '화훼류', others > 0 ? ` 외 ${others}건` : ''];
 }
 
-export function revisionNote({ revision, revisionReason }: { revision: number; revisionReason: string | null }): string {
+export function revisionNote({
+  revision,
+  revisionReason,
+}: {
+  revision: number;
+  revisionReason: string | null;
+}): string {
   return revision > 1 ? `${revision - 1}차 수정${revisionReason ? `: ${revisionReason}` : ''}` : '';
 }
