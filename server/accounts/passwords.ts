@@ -10,6 +10,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { and, eq, gt, isNull, lt, ne, type SQL } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import { fromNow, NOW } from '../db/columns';
+import type { Db } from '../db/database';
 import { found } from '../db/results';
 import { resetCodes, sessions, users } from '../db/schema/accounts';
 import { sendMail } from '../mail/mailer';
@@ -25,15 +26,15 @@ const GUESSES_PER_ACCOUNT = 10;
 
 const enabledWith = (email: string): SQL | undefined => and(eq(users.email, email), isNull(users.disabledAt));
 
-/** Signs out every device but `keptTokenHash`, and voids any code that was asked for under the old password. */
-async function setPassword(
-  { db, live }: Services,
+/** Ends and returns every session but `keptTokenHash`, and voids any code that was asked for under the old password. */
+export async function storePassword(
+  db: Db,
   user: { id: string; email: string },
   password: string,
   keptTokenHash = '',
-): Promise<void> {
+): Promise<{ tokenHash: string }[]> {
   const passwordHash = await hash(password);
-  const ended = await db.transaction(async (tx) => {
+  return db.transaction(async (tx) => {
     await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
     await tx.delete(resetCodes).where(eq(resetCodes.emailHash, sha256(user.email)));
     return tx
@@ -41,7 +42,15 @@ async function setPassword(
       .where(and(eq(sessions.userId, user.id), ne(sessions.tokenHash, keptTokenHash)))
       .returning();
   });
-  for (const { tokenHash } of ended) live.closeSession(tokenHash);
+}
+
+async function setPassword(
+  { db, live }: Services,
+  user: { id: string; email: string },
+  password: string,
+  keptTokenHash?: string,
+): Promise<void> {
+  for (const { tokenHash } of await storePassword(db, user, password, keptTokenHash)) live.closeSession(tokenHash);
 }
 
 export async function changePassword(services: Services, caller: Caller, change: PasswordChange): Promise<void> {

@@ -12,6 +12,7 @@ import { findCaller, type Caller } from '../accounts/sessions';
 import { countAttempt } from '../accounts/throttle';
 import { invalidBody, languageOf, refusalBody } from '../http/errors';
 import { socketToken, type SocketEvents } from '../live/live';
+import { outageCode } from '../outage';
 import { sendMessage } from './messages';
 import { markRead } from './threads';
 
@@ -49,7 +50,7 @@ export const chatEvents: SocketEvents = (socket, _caller, services) => {
     }
     if (error instanceof Refusal) return refusalBody(error, language);
     services.log.error({ err: error }, 'chat event failed');
-    return refusalBody(new Refusal('server_error'), language);
+    return refusalBody(new Refusal(outageCode(error) ?? 'server_error'), language);
   }
 
   function answer<Input>(
