@@ -58,7 +58,6 @@ export const receipts = wording({
         '{{count}} saved photos cannot be opened by this version of the app. Update the app to send them.',
       retry: 'Upload now',
       asNew: 'Register as a new receipt',
-      justSent: 'This photo has just been uploaded. Please do that again.',
     },
     refused: {
       future_date: 'Its date is in the future. Change the date, and check your phone’s clock.',
@@ -162,7 +161,6 @@ export const receipts = wording({
       unreadable_other: '보관 중인 사진 {{count}}장을 이 버전에서는 열 수 없어요. 앱을 업데이트해 주세요.',
       retry: '지금 올리기',
       asNew: '새 영수증으로 등록',
-      justSent: '사진이 방금 올라갔어요. 한 번 더 해 주세요.',
     },
     refused: {
       future_date: '매입일이 미래 날짜예요. 날짜를 고치고 휴대폰 시계도 확인해 주세요.',

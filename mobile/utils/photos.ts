@@ -7,7 +7,7 @@ import { redrawAsJpeg } from './jpeg';
 
 const SIZES = { receipt: receiptSize, certificate: certificateSize };
 /** At this quality even 2000 × 2000 pixels of noise stay under a certificate's 5 MB. */
-const JPEG_QUALITY = 0.85;
+export const JPEG_QUALITY = 0.85;
 
 const unreadable = (cause: unknown): never => {
   throw new DeviceError(i18n.t('photoUnreadable'), { cause });

@@ -20,6 +20,11 @@ export function uploadingReceipt(capture: QueuedCapture): UploadingReceipt {
   return { id, purchaseDate, wholesalerId, wholesalerName, status: 'uploading', capture };
 }
 
+/** Null for a capture whose photo has gone from the device. */
+export function photoOf(item: ReceiptItem): string | null {
+  return item.status === 'uploading' ? item.capture.localUri : item.photoUrl;
+}
+
 export function matchesFilter(item: ReceiptItem, { month, wholesalerId, status }: TabFilter): boolean {
   if (month && monthOf(item.purchaseDate) !== month) return false;
   if (wholesalerId && item.wholesalerId !== wholesalerId) return false;

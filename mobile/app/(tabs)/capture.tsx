@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title="capture">
-      {null}
-    </Screen>
-  );
-}
+export { CaptureScreen as default } from '@/components/capture/CaptureScreen';

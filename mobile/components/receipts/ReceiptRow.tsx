@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatWon } from '@/utils/format';
-import type { ReceiptItem } from '@/utils/receiptRows';
+import { photoOf, type ReceiptItem } from '@/utils/receiptRows';
 import { ReceiptStatusTag } from './ReceiptStatusTag';
 import { UploadState } from './UploadState';
 
@@ -21,7 +21,7 @@ interface Props {
 export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props): ReactElement {
   const { t } = useTranslation('receipts');
   const queued = receipt.status === 'uploading';
-  const photo = queued ? receipt.capture.localUri : receipt.photoUrl;
+  const photo = photoOf(receipt);
   return (
     <Card testID="receipt-row" onPress={onPress ?? (() => router.push(`/receipt/${receipt.id}`))}>
       <View className="flex-row items-center gap-3">

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return <Screen title="receipt">{null}</Screen>;
-}
+export { ReceiptScreen as default } from '@/components/receipts/ReceiptScreen';

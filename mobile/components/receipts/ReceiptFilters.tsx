@@ -1,0 +1,65 @@
+import { shiftMonth, thisMonth } from '@flower/domain/dates';
+import { RECEIPT_STATUSES } from '@flower/domain/receipts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { Select } from '@/components/ui/Select';
+import { useStallDirectory } from '@/hooks/useStallDirectory';
+import { formatMonth } from '@/utils/format';
+import type { TabFilter } from '@/utils/receiptRows';
+import { StallPicker } from './StallPicker';
+
+/** Tax records are kept for five years. */
+const MONTHS_OFFERED = 72;
+const STATUSES = ['uploading', ...RECEIPT_STATUSES] as const;
+
+interface Props {
+  filter: TabFilter;
+  onChange: (filter: TabFilter) => void;
+}
+
+export function ReceiptFilters({ filter, onChange }: Props): ReactElement {
+  const { t } = useTranslation('receipts');
+  const [choosingStall, setChoosingStall] = useState(false);
+  const stall = useStallDirectory().data?.find(({ id }) => id === filter.wholesalerId);
+  const months = Array.from({ length: MONTHS_OFFERED }, (_, ago) => shiftMonth(thisMonth(), -ago));
+  return (
+    <View className="flex-row flex-wrap gap-2 px-4 pb-2 pt-1">
+      <Select
+        chip
+        label={t('filter.month')}
+        options={[
+          { value: undefined, label: t('filter.allMonths') },
+          ...months.map((month) => ({ value: month, label: formatMonth(month) })),
+        ]}
+        value={filter.month}
+        onChange={(month) => onChange({ ...filter, month })}
+      />
+      <Chip
+        label={stall?.name ?? t('wholesaler')}
+        icon="chevron-down"
+        selected={filter.wholesalerId !== undefined}
+        onPress={() => setChoosingStall(true)}
+      />
+      <StallPicker
+        visible={choosingStall}
+        onClose={() => setChoosingStall(false)}
+        includeInactive
+        noneLabel={t('filter.allWholesalers')}
+        value={filter.wholesalerId}
+        onChange={(chosen) => onChange({ ...filter, wholesalerId: chosen?.id })}
+      />
+      <Select<TabFilter['status']>
+        chip
+        label={t('filter.status')}
+        options={[
+          { value: undefined, label: t('filter.allStatuses') },
+          ...STATUSES.map((status) => ({ value: status, label: t(`status.${status}`) })),
+        ]}
+        value={filter.status}
+        onChange={(status) => onChange({ ...filter, status })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { receiptQuerySchema } from '@flower/domain/receipts';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useReceipts } from '@/hooks/useReceipts';
+import { ReceiptList } from './ReceiptList';
+
+/** The receipts behind a figure. Its route takes a `title` and any filter of `GET /receipts`. */
+export function ReceiptListScreen(): ReactElement {
+  const { t } = useTranslation('receipts');
+  const { title, ...params } = useLocalSearchParams<{ title?: string }>();
+  const filter = receiptQuerySchema.safeParse(params);
+  const list = useReceipts(filter.data, filter.success);
+  return (
+    <Screen title={title || t('title')} scroll={false}>
+      {filter.success ? (
+        <ReceiptList
+          list={list}
+          rows={list.items}
+          empty={<EmptyState icon="receipt-outline" message={t('noneMatch')} />}
+        />
+      ) : (
+        <EmptyState icon="alert-circle-outline" message={t('badFilter')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { isCounted, needsRetake } from '@flower/domain/receipts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatDate, formatWon } from '@/utils/format';
+import type { ReceiptItem } from '@/utils/receiptRows';
+import { ReceiptStatusTag } from './ReceiptStatusTag';
+import { UploadState } from './UploadState';
+
+function Explanation({ receipt }: { receipt: ReceiptItem }): ReactElement | null {
+  const { t } = useTranslation('receipts');
+  if (receipt.status === 'uploading') return <UploadState capture={receipt.capture} />;
+  if (isCounted(receipt)) return null;
+  if (receipt.status === 'uploaded') return <Text variant="caption">{t('detail.processing')}</Text>;
+  const reason = receipt.rejectReason ?? '';
+  return needsRetake(receipt) ? (
+    <Text tone="bad">{t('detail.rejected', { reason })}</Text>
+  ) : (
+    <Text>{t('detail.duplicate', { reason })}</Text>
+  );
+}
+
+/** Whose receipt it is, from when, and where it stands. */
+export function ReceiptSummary({ receipt }: { receipt: ReceiptItem }): ReactElement {
+  const { t } = useTranslation('receipts');
+  return (
+    <Card
+      icon="storefront-outline"
+      title={receipt.wholesalerName ?? t('noWholesaler')}
+      subtitle={formatDate(receipt.purchaseDate)}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <ReceiptStatusTag receipt={receipt} />
+        {receipt.status !== 'uploading' && isCounted(receipt) && (
+          <Text variant="title" tabular>
+            {formatWon(receipt.totalAmount)}
+          </Text>
+        )}
+      </View>
+      <Explanation receipt={receipt} />
+    </Card>
+  );
+}
