@@ -59,9 +59,9 @@ async function register(capture: Capture, { token }: Sending): Promise<Receipt> 
 
 /** A repeat or a retake is answered with the receipt as the server had it, without what she has changed since. */
 async function catchUp(receipt: Receipt, capture: Capture, { token }: Sending): Promise<Receipt> {
-  const { purchaseDate, wholesalerId, edits } = capture;
+  const { purchaseDate, wholesalerId, edits, retake } = capture;
   const same = receipt.purchaseDate === purchaseDate && receipt.wholesalerId === wholesalerId;
-  if (edits === 0 || same || !ownerCanEdit(receipt)) return receipt;
+  if ((edits === 0 && !retake) || same || !ownerCanEdit(receipt)) return receipt;
   return api.patch(`/receipts/${receipt.id}`, { purchaseDate, wholesalerId }, { token });
 }
 
