@@ -14,7 +14,7 @@ export function freeText(max: number): z.ZodString {
 }
 
 /** One line of text: each run of white space or control characters becomes a space. */
-const oneLine = (max: number): z.ZodString =>
+export const oneLine = (max: number): z.ZodString =>
   freeText(max).overwrite((value) => value.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 
 export function requiredText(max: number): z.ZodString {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { pageQuerySchema } from './api';
+import { idSchema, pageQuerySchema } from './api';
 import { isBizRegNo, normalizeBizRegNo } from './bizRegNo';
 import { taxTypeSchema } from './money';
+import { Refusal } from './problems';
 import { businessDetailFields, businessDetailInputs } from './shops';
-import { emailSchema, freeText, optionalText, requiredText } from './text';
+import { emailSchema, freeText, matchKey, oneLine, optionalText, requiredText } from './text';
 
 export const wholesalerSchema = z.object({
   id: z.string(),
@@ -22,7 +23,7 @@ export type Wholesaler = z.infer<typeof wholesalerSchema>;
 
 export const wholesalerFieldsSchema = z.object({
   name: requiredText(100),
-  marketName: freeText(100),
+  marketName: oneLine(100),
   bizRegNo: optionalText(40)
     .transform((typed) => typed && normalizeBizRegNo(typed))
     .refine((digits) => digits == null || isBizRegNo(digits), 'bad_biz_reg_no')
@@ -36,13 +37,17 @@ export const wholesalerFieldsSchema = z.object({
   email: optionalText(254).refine((email) => email == null || emailSchema.safeParse(email).success, 'bad_email'),
 });
 
-export const wholesalerInputSchema = wholesalerFieldsSchema.refine(
-  ({ isPartner, bizRegNo }) => !isPartner || bizRegNo,
-  {
-    error: 'partner_needs_biz_reg_no',
-    path: ['bizRegNo'],
-  },
-);
+export const wholesalerPatchSchema = wholesalerFieldsSchema.partial();
+export type WholesalerPatch = z.infer<typeof wholesalerPatchSchema>;
+
+export function lacksPartnerNumber({ isPartner, bizRegNo }: WholesalerPatch): boolean {
+  return Boolean(isPartner) && !bizRegNo;
+}
+
+export const wholesalerInputSchema = wholesalerFieldsSchema.refine((stall) => !lacksPartnerNumber(stall), {
+  error: 'partner_needs_biz_reg_no',
+  path: ['bizRegNo'],
+});
 export type WholesalerInput = z.infer<typeof wholesalerInputSchema>;
 
 export const wholesalerQuerySchema = pageQuerySchema.extend({
@@ -51,3 +56,51 @@ export const wholesalerQuerySchema = pageQuerySchema.extend({
   includeInactive: z.stringbool().optional(),
 });
 export type WholesalerQuery = z.infer<typeof wholesalerQuerySchema>;
+
+/** The fields of a patch that would change the stall. */
+export function changedFields(stall: Wholesaler, patch: WholesalerPatch): WholesalerPatch {
+  return Object.fromEntries(
+    Object.entries(patch).filter(([field, value]) => value !== undefined && value !== stall[field as keyof Wholesaler]),
+  );
+}
+
+export type StallIdentity = Pick<WholesalerPatch, 'name' | 'marketName' | 'bizRegNo'>;
+
+/** Two registration numbers mean two businesses, whatever their names. */
+export function numbersDiffer(a: StallIdentity, b: StallIdentity): boolean {
+  return Boolean(a.bizRegNo && b.bizRegNo) && a.bizRegNo !== b.bizRegNo;
+}
+
+/** What two spellings of one name in one market share. */
+export function placeKey({ name = '', marketName = '' }: StallIdentity): string {
+  return `${matchKey(name)} ${matchKey(marketName)}`;
+}
+
+export const mergeSchema = z.object({ intoId: idSchema });
+
+/** The stall that remains of a merge: it keeps its own details, and takes those it lacks from the other. */
+export function mergedStall(from: Wholesaler, into: Wholesaler): Wholesaler {
+  if (from.id === into.id) throw new Refusal('merge_into_itself');
+  if (numbersDiffer(from, into)) throw new Refusal('merge_numbers_differ');
+  const known = Object.entries(into).filter(([, value]) => value !== null && value !== '');
+  return {
+    ...from,
+    ...Object.fromEntries(known),
+    isPartner: from.isPartner || into.isPartner,
+    active: from.active || into.active,
+  };
+}
+
+export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 5000;
+
+export const importResultSchema = z.object({
+  created: z.number(),
+  updated: z.number(),
+  unchanged: z.number(),
+  /** Rows left out because they name a stall that was merged into another. */
+  merged: z.number(),
+  /** Headers that name no field. */
+  ignoredColumns: z.array(z.string()),
+});
+export type ImportResult = z.infer<typeof importResultSchema>;

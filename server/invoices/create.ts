@@ -12,6 +12,7 @@ import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
 import type { Services } from '../services';
 import { resolveWholesaler } from '../wholesalers/wholesalers';
+import { ofWholesaler } from '../wholesalers/directory';
 import { awaitsInvoice, fileReceipts, fromSources, resumInvoices } from './ledger';
 import { selectInvoices } from './read';
 
@@ -39,13 +40,10 @@ export async function createInvoices({ db, live }: Services, scope: InvoiceScope
   const { from, to } = monthPeriod(yearMonth);
   const wanted = and(
     between(receipts.purchaseDate, from, to),
-    wholesalerId ? eq(receipts.wholesalerId, wholesalerId) : undefined,
+    ofWholesaler(receipts.wholesalerId, wholesalerId),
     fromSources(scope.includeScanProxy),
   );
-  const inScope = and(
-    eq(invoices.yearMonth, yearMonth),
-    wholesalerId ? eq(invoices.wholesalerId, wholesalerId) : undefined,
-  );
+  const inScope = and(eq(invoices.yearMonth, yearMonth), ofWholesaler(invoices.wholesalerId, wholesalerId));
 
   const candidates = await db
     .select({ id: shops.id })

@@ -10,6 +10,7 @@ import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
 import { inScope } from '../http/access';
 import { keyset } from '../http/paging';
+import { ofWholesaler } from '../wholesalers/directory';
 import { loadInvoiceContent, loadPastContents, revisionOf } from './content';
 import { countWaiting, matchesFilter, stage } from './stages';
 
@@ -61,7 +62,7 @@ export async function listInvoices(db: Db, caller: Caller, query: InvoiceQuery):
     yearMonth ? eq(invoices.yearMonth, yearMonth) : undefined,
     from ? gte(invoices.yearMonth, from) : undefined,
     to ? lte(invoices.yearMonth, to) : undefined,
-    wholesalerId ? eq(invoices.wholesalerId, wholesalerId) : undefined,
+    ofWholesaler(invoices.wholesalerId, wholesalerId),
     status && eq(invoices.status, status),
     query.only && matchesFilter(query.only),
     nullWhen(invoices.closedAt, query.open),

@@ -9,6 +9,7 @@ import { receiptLines, receipts } from '../db/schema/receipts';
 import { wholesalers } from '../db/schema/wholesalers';
 import { inScope } from '../http/access';
 import { keyset } from '../http/paging';
+import { ofWholesaler } from '../wholesalers/directory';
 
 const newestFirst = keyset('desc', {
   purchaseDate: receipts.purchaseDate,
@@ -33,7 +34,7 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
     period && between(receipts.purchaseDate, period.from, period.to),
     from ? gte(receipts.purchaseDate, from) : undefined,
     to ? lte(receipts.purchaseDate, to) : undefined,
-    wholesalerId ? eq(receipts.wholesalerId, wholesalerId) : undefined,
+    ofWholesaler(receipts.wholesalerId, wholesalerId),
     status === 'counted' ? isCountedReceipt : status && eq(receipts.status, status),
     taxType && eq(receipts.taxType, taxType),
     invoiceId ? eq(receipts.invoiceId, invoiceId) : undefined,

@@ -1,0 +1,220 @@
+import { strToU8, unzipSync, zipSync, strFromU8 } from 'fflate';
+import iconv from 'iconv-lite';
+import { beforeEach, describe, expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { wholesalers } from '../db/schema/wholesalers';
+import { fileForm } from './support/client';
+import { useServer } from './support/server';
+
+const server = useServer();
+beforeEach(() => server.services.db.delete(wholesalers).execute());
+
+const upload = (bytes, headers?) =>
+  server.operator.send('POST', '/wholesalers/import', fileForm(bytes, 'list'), headers);
+const listed = async () => (await server.operator.get('/wholesalers?includeInactive=true')).items;
+const csv = (rows, separator = ',', end = '\r\n') => rows.map((row) => row.join(separator)).join(end) + end;
+const xlsx = (rows) => writeXlsxFile(rows).toBuffer();
+const counts = (created, updated, unchanged, merged = 0) => ({
+  status: 200,
+  body: { created, updated, unchanged, merged },
+});
+
+const HEADER = ['상호', '시장', '사업자등록번호', '제휴', '전화번호'];
+const ROSE = ['장미상회', '양재', '123-45-67891', 'Y', '010-0000-0000'];
+const TULIP = ['튤립똠농원', '남대문', '', 'N', ''];
+const TABLE = [HEADER, ROSE, TULIP];
+const ENGLISH = [['Name', 'market_name', 'Biz Reg No', 'isPartner', 'phone'], ROSE, TULIP];
+const withRose = (index, cell) => [HEADER, ROSE.with(index, cell), TULIP];
+
+describe('a file as people save it gives the same stalls', () => {
+  test.each(
+    Object.entries({
+      'UTF-8': () => csv(TABLE),
+      'a byte-order mark': () => `\ufeff${csv(TABLE)}`,
+      CP949: () => iconv.encode(csv(TABLE), 'cp949'),
+      'CP949 under English headers': () => iconv.encode(csv(ENGLISH), 'cp949'),
+      'UTF-16 with tabs': () => iconv.encode(csv(TABLE, '\t'), 'utf16le', { addBOM: true }),
+      'semicolons and a sep line': () => `sep=;\n${csv(TABLE, ';')}`,
+      'a Mac': () => csv(TABLE, ',', '\r').normalize('NFD'),
+      'quotes and padding': () =>
+        csv(
+          TABLE.map((row) => row.map((cell) => `"${cell}"`)),
+          ' , ',
+        ),
+      'another order': () => csv(TABLE.map((row) => row.toReversed())),
+      'a title, blanks, the header again, a total and a note': () =>
+        csv([['도매상'], [], HEADER, ROSE, ['', ''], HEADER, TULIP, ['합계', '2'], ['※ 1월 기준']]),
+      'a row twice': () => csv([...TABLE, ROSE, ['장미 상회', '양재']]),
+      'decorated headers': () => csv([['상호*', '시장명', '사업자 등록번호', '제휴 여부(O/X)', '연락처'], ROSE, TULIP]),
+      'a dash for none': () => csv([HEADER, ROSE, TULIP.with(2, '-')]),
+      ...Object.fromEntries(['o', '예', 'TRUE', 'Ｙ'].map((yes) => [yes, () => csv(withRose(3, yes))])),
+      ...Object.fromEntries(
+        ['1234567891.0', '"1,234,567,891"', '1.234567891E+09', '="1234567891"', '１２３ ４５ ６７８９１'].map(
+          (number) => [number, () => csv(withRose(2, number))],
+        ),
+      ),
+      'xlsx with numbers and booleans': () =>
+        xlsx([
+          ['거래처 목록'],
+          [],
+          [null, ...HEADER],
+          [null, ...ROSE.with(2, 1234567891).with(3, true)],
+          [null, ...TULIP],
+        ]),
+      'xlsx with a sheet for each market': () =>
+        xlsx([
+          { sheet: '안내', data: [['읽어 주세요']] },
+          { sheet: '양재', data: [HEADER, ROSE] },
+          { sheet: '남대문', data: [HEADER, TULIP] },
+        ]),
+    }),
+  )('%s', async (_name, make) => {
+    const file = await make();
+    expect(await upload(file)).toMatchObject(counts(2, 0, 0));
+    expect(await listed()).toMatchObject([
+      { name: '장미상회', marketName: '양재', bizRegNo: '1234567891', isPartner: true, phone: '010-0000-0000' },
+      { name: '튤립똠농원', marketName: '남대문', bizRegNo: null, isPartner: false, phone: null },
+    ]);
+    expect(await upload(file)).toMatchObject(counts(0, 0, 2));
+  });
+
+  test('a phone number gets back its zero, and unknown columns are named', async () => {
+    const { body } = await upload(
+      await xlsx([
+        ['상호', '전화', '비고'],
+        ['가', 1000000000, '메모'],
+        ['나', 15880000],
+      ]),
+    );
+    expect(body.ignoredColumns).toEqual(['비고']);
+    expect((await listed()).map(({ phone }) => phone)).toEqual(['01000000000', '15880000']);
+  });
+});
+
+describe('importing again', () => {
+  beforeEach(() => upload(csv(TABLE)));
+
+  test('never blanks a field or revives an inactive stall', async () => {
+    const [rose] = await listed();
+    await server.operator.patch(`/wholesalers/${rose.id}`, { active: false });
+    expect(
+      await upload(
+        csv([
+          ['상호', '전화', '대표자'],
+          ['장미상회', '', '홍길동'],
+        ]),
+      ),
+    ).toMatchObject(counts(0, 1, 0));
+    expect((await listed())[0]).toEqual({ ...rose, active: false, representative: '홍길동' });
+  });
+
+  test('follows a stall by its number when it is renamed or moves, and gives one its number', async () => {
+    const ids = (await listed()).map(({ id }) => id);
+    expect(await upload(csv([HEADER, ROSE.with(0, '장미플라워'), TULIP.with(2, '1111111119')]))).toMatchObject(
+      counts(0, 2, 0),
+    );
+    expect(await upload(csv([HEADER, ROSE.with(1, '고속터미널')]))).toMatchObject(counts(0, 1, 0));
+    expect((await listed()).map(({ id }) => id)).toEqual(ids);
+  });
+
+  test("adds a business's second stall, and a namesake with another number", async () => {
+    const file = csv([HEADER, ROSE.with(1, '남대문'), ROSE, ROSE.with(2, '1111111119')]);
+    expect(await upload(file)).toMatchObject(counts(2, 0, 1));
+    expect(await upload(file)).toMatchObject(counts(0, 0, 3));
+    expect((await upload('상호\n장미상회')).body.fields).toEqual({
+      'rows.2': expect.stringContaining('more than one'),
+    });
+  });
+
+  test('does not bring back a merged stall', async () => {
+    const [rose, tulip] = await listed();
+    await server.operator.post(`/wholesalers/${tulip.id}/merge`, { intoId: rose.id });
+    expect(await upload(csv(TABLE))).toMatchObject(counts(0, 0, 1, 1));
+    expect(await listed()).toEqual([rose]);
+  });
+
+  test('at the same moment makes no duplicates', async () => {
+    await Promise.all([1, 2].map(() => upload('상호,시장\n새상회,양재')));
+    expect(await listed()).toHaveLength(3);
+  });
+});
+
+describe('refusals', () => {
+  test('every bad row is named with its cause, and nothing is imported', async () => {
+    const { status, body } = await upload(
+      csv([
+        ['제목'],
+        HEADER,
+        ROSE,
+        [],
+        ['가', '양재', '1234567890', '아마'],
+        ['나', '양재', '', 'Y'],
+        ['', '양재'],
+        ['다', '양재', '1.23E+09'],
+        ROSE.with(3, 'N'),
+        ['라', '양재', '1234567891'],
+        ['마', '바', '양재', '', 'N', '02'],
+        ['작성자 김'],
+      ]),
+    );
+    expect(status).toBe(400);
+    expect(body.message).toContain('Row 3');
+    expect(body.fields).toEqual({
+      'rows.3.bizRegNo': expect.stringContaining('Row 10 has the same registration number'),
+      'rows.5.bizRegNo': 'Row 5, 사업자등록번호 “1234567890”: Check the registration number.',
+      'rows.5.isPartner': expect.stringContaining('Write Y or N'),
+      'rows.6.bizRegNo': expect.stringContaining('A partner needs'),
+      'rows.7.name': 'Row 7, 상호: This is required.',
+      'rows.8.bizRegNo': expect.stringContaining('rounded'),
+      'rows.9.isPartner': expect.stringContaining('Row 3 is the same wholesaler'),
+      'rows.10.bizRegNo': expect.stringContaining('Row 3 has the same registration number'),
+      'rows.11': expect.stringContaining('more cells'),
+      'rows.12.name': expect.stringContaining('only a name'),
+    });
+    expect(await listed()).toEqual([]);
+  });
+
+  test('in Korean, with the sheet', async () => {
+    const file = await xlsx([
+      { sheet: '가', data: TABLE },
+      { sheet: '나', data: [HEADER, [], ['다', '양재', 12]] },
+    ]);
+    const { body } = await upload(file, { 'accept-language': 'ko' });
+    expect(Object.values(body.fields)).toEqual(['[나] 3행, 사업자등록번호 “12”: 사업자등록번호를 확인해 주세요.']);
+  });
+
+  const manyRows = (count) =>
+    csv([['상호', '시장'], ...Array.from({ length: count }, (_, index) => [`상회${index}`, '양재'])]);
+
+  async function withSheet(change) {
+    const parts = unzipSync(await xlsx(TABLE));
+    const path = 'xl/worksheets/sheet1.xml';
+    return zipSync({ ...parts, [path]: strToU8(change(strFromU8(parts[path]))) }, { level: 1 });
+  }
+
+  test.each([
+    ['an empty file', () => '', 'file_required'],
+    ['no header', () => csv([ROSE, TULIP]), 'import_no_header'],
+    ['only a header', () => csv([HEADER]), 'import_no_rows'],
+    ['a column twice', () => '상호,시장,상호\n가,나,다', 'import_column_repeated'],
+    ['an open quote', () => '상호,시장\n"가,양재\n나,양재', 'import_open_quote'],
+    ['an xls', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'import_unreadable'],
+    ['half an xlsx', async () => (await xlsx(TABLE)).subarray(0, 900), 'import_unreadable'],
+    ['another zip', () => zipSync({ 'a.txt': strToU8('a') }), 'import_unreadable'],
+    ['over 2 MB', () => 'a'.repeat(2 ** 21 + 1), 'file_too_large'],
+    ['5,001 rows', () => manyRows(5001), 'import_too_large'],
+    ['a zip bomb', () => withSheet((xml) => xml + ' '.repeat(2 ** 25)), 'import_too_large'],
+    [
+      'a cell in the far corner',
+      () => withSheet((xml) => xml.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&')),
+      'import_too_large',
+    ],
+  ])('%s', async (_name, make, code) => {
+    expect((await upload(await make())).body.code).toBe(code);
+    expect(await listed()).toEqual([]);
+  });
+
+  test('5,000 rows are within the limit', async () => {
+    expect(await upload(manyRows(5000))).toMatchObject(counts(5000, 0, 0));
+  });
+});
