@@ -1,0 +1,68 @@
+import { groupDigits } from '@flower/domain/money';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@flower/domain/wholesalers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useImportWholesalers } from '@/hooks/useWholesalers';
+import { ApiError, errorMessage, hasCode } from '@/utils/errors';
+import { pickFile } from '@/utils/pickFile';
+
+const SHOWN_PROBLEMS = 200;
+const LIMITS = { rows: groupDigits(MAX_IMPORT_ROWS), megabytes: MAX_IMPORT_BYTES / 2 ** 20 };
+
+export function ImportSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['wholesalers', 'common']);
+  const { mutate, isPending, data: result, error, variables: file } = useImportWholesalers();
+  const problems = error instanceof ApiError && hasCode(error, 'import_bad_rows') ? Object.values(error.fields) : [];
+
+  async function choose(): Promise<void> {
+    // Android gives CSV files several different types, so none is filtered out: the server goes by content.
+    const picked = await pickFile();
+    if (picked) mutate(picked);
+  }
+
+  const footer = result ? (
+    <Button label={t('common:done')} onPress={onClose} />
+  ) : (
+    <Button label={t('import.choose')} icon="document-attach-outline" busy={isPending} onPress={choose} />
+  );
+
+  return (
+    <Sheet visible title={t('import.title')} onClose={onClose} footer={footer}>
+      {file && <Text bold>{file.name}</Text>}
+      {result && (
+        <>
+          <Notice tone="good" message={t('import.result', { ...result })} />
+          <Notice message={result.merged > 0 ? t('import.merged', { number: result.merged }) : null} />
+          {result.ignoredColumns.length > 0 && (
+            <Notice tone="warning" message={t('import.ignored', { columns: result.ignoredColumns.join(', ') })} />
+          )}
+        </>
+      )}
+      {error && (
+        <Notice
+          tone="bad"
+          message={problems.length > 0 ? t('import.refused', { number: problems.length }) : errorMessage(error)}
+        />
+      )}
+      {problems.slice(0, SHOWN_PROBLEMS).map((problem) => (
+        <Text key={problem} selectable>
+          {problem}
+        </Text>
+      ))}
+      {problems.length > SHOWN_PROBLEMS && (
+        <Text bold>{t('import.more', { number: problems.length - SHOWN_PROBLEMS })}</Text>
+      )}
+      {!result && problems.length === 0 && (
+        <>
+          <Text>{t('import.files', LIMITS)}</Text>
+          <Text>{t('import.columns')}</Text>
+          <Text>{t('import.repeat')}</Text>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,134 @@
+import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import { TAX_TYPES } from '@flower/domain/money';
+import { wholesalerInputSchema, type Wholesaler } from '@flower/domain/wholesalers';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Field } from '@/components/ui/Field';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { FormTextField, type FormTextFieldProps } from '@/components/ui/FormTextField';
+import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useSaveWholesaler } from '@/hooks/useWholesalers';
+import { LookalikeNotice } from './LookalikeNotice';
+import { MergeButton } from './MergeButton';
+
+type Typed = z.input<typeof wholesalerInputSchema>;
+
+const DETAILS = ['representative', 'address', 'businessType', 'businessItem', 'phone', 'email'] as const;
+type TextName = 'name' | 'marketName' | 'bizRegNo' | (typeof DETAILS)[number];
+
+const KEYBOARDS: Partial<Record<TextName, Partial<FormTextFieldProps<Typed, unknown>>>> = {
+  bizRegNo: { inputMode: 'numeric', placeholder: '000-00-00000' },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', autoCapitalize: 'none' },
+};
+
+interface Props {
+  /** The stall to edit. Left out, the sheet adds one. */
+  stall?: Wholesaler;
+  /** What was typed in a search that found nothing. */
+  initialName?: string;
+  /** Offers to merge the stall into another. */
+  mergeable?: boolean;
+  onSaved?: (stall: Wholesaler) => void;
+  onClose: () => void;
+}
+
+function typedValues(stall: Wholesaler | undefined, name: string): Typed {
+  return {
+    name: stall?.name ?? name,
+    marketName: stall?.marketName ?? '',
+    bizRegNo: formatBizRegNo(stall?.bizRegNo ?? ''),
+    isPartner: stall?.isPartner ?? false,
+    active: stall?.active ?? true,
+    defaultTaxType: stall?.defaultTaxType ?? 'exempt',
+    ...Object.fromEntries(DETAILS.map((detail) => [detail, stall?.[detail] ?? ''])),
+  };
+}
+
+/** Adds or edits a wholesaler. Render it only while it is open. */
+export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSaved, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['wholesalers', 'common']);
+  // Changes are measured against the stall as it was opened, even if a newer copy arrives meanwhile.
+  const [opened] = useState(stall);
+  const form = useForm({
+    resolver: zodResolver(wholesalerInputSchema),
+    defaultValues: typedValues(opened, initialName),
+  });
+  const { control, formState, watch } = form;
+  const save = useSaveWholesaler(opened);
+  const submission = useSubmit(form, async (values) => {
+    const saved = await save.mutateAsync(values);
+    onSaved?.(saved);
+    onClose();
+  });
+
+  const input = (name: TextName): ReactElement => (
+    <FormTextField
+      key={name}
+      {...KEYBOARDS[name]}
+      control={control}
+      name={name}
+      label={t(`fields.${name}`)}
+      autoFocus={name === 'name' && !stall}
+      autoComplete="off"
+      autoCorrect={false}
+      onSubmitEditing={submission.submit}
+    />
+  );
+  const flag = (name: 'isPartner' | 'active'): ReactElement => (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field }) => (
+        <Checkbox
+          label={t(`fields.${name}`)}
+          hint={t(`hints.${name}`)}
+          value={Boolean(field.value)}
+          onChange={field.onChange}
+        />
+      )}
+    />
+  );
+
+  return (
+    <FormSheet
+      title={t(stall ? 'editTitle' : 'addTitle')}
+      submitLabel={t('common:save')}
+      submission={submission}
+      dirty={formState.isDirty}
+      onClose={onClose}
+    >
+      {input('name')}
+      {input('marketName')}
+      {input('bizRegNo')}
+      {!stall && !submission.busy && <LookalikeNotice name={watch('name')} bizRegNo={watch('bizRegNo') ?? ''} />}
+      {flag('isPartner')}
+      {stall && flag('active')}
+      <Field label={t('fields.defaultTaxType')}>
+        <Controller
+          control={control}
+          name="defaultTaxType"
+          render={({ field }) => (
+            <Segmented
+              label={t('fields.defaultTaxType')}
+              options={TAX_TYPES.map((value) => ({ value, label: t(`taxTypes.${value}`) }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Field>
+      <Text variant="heading" className="pt-2">
+        {t('detailsHeading')}
+      </Text>
+      {DETAILS.map(input)}
+      {stall && mergeable && <MergeButton stall={stall} unsaved={formState.isDirty} onMerged={onClose} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Wholesaler } from '@flower/domain/wholesalers';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useWholesalers } from '@/hooks/useWholesalers';
+import { showToast } from '@/store/toast';
+import { ImportSheet } from './ImportSheet';
+import { WholesalerCard } from './WholesalerCard';
+import { WholesalerFormSheet } from './WholesalerFormSheet';
+
+export function WholesalersScreen(): ReactElement {
+  const { t } = useTranslation(['wholesalers', 'common']);
+  const [typed, setTyped] = useState('');
+  const [sheet, setSheet] = useState<'add' | 'import' | Wholesaler>();
+  const q = typed.trim();
+  const list = useWholesalers({ q, includeInactive: true });
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <Screen tab title={t('common:tabs.wholesalers')} scroll={false}>
+      <View className="flex-row flex-wrap gap-2 px-4 pb-2 pt-1">
+        <TextField
+          label={t('search')}
+          hideLabel
+          placeholder={t('searchHint')}
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={100}
+          autoCorrect={false}
+          autoCapitalize="none"
+          returnKeyType="search"
+          className="grow-[20] basis-72"
+        />
+        <View className="grow flex-row gap-2">
+          <Button label={t('common:add')} icon="add" onPress={() => setSheet('add')} className="grow" />
+          <Button
+            label={t('import.open')}
+            variant="secondary"
+            icon="cloud-upload-outline"
+            onPress={() => setSheet('import')}
+            className="grow"
+          />
+        </View>
+      </View>
+      <PagedList
+        // A new search starts at the top, wherever the last one was scrolled to.
+        key={q}
+        list={list}
+        rows={list.items}
+        keyExtractor={({ id }) => id}
+        renderRow={(stall) => <WholesalerCard stall={stall} onPress={() => setSheet(stall)} />}
+        empty={<EmptyState icon="storefront-outline" message={t(q ? 'noMatch' : 'empty')} />}
+      />
+      {sheet === 'import' && <ImportSheet onClose={close} />}
+      {sheet && sheet !== 'import' && (
+        <WholesalerFormSheet
+          mergeable
+          stall={sheet === 'add' ? undefined : sheet}
+          initialName={list.items.length === 0 ? q : ''}
+          onSaved={() => showToast(t('common:saved'), 'good')}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

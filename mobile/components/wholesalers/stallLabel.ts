@@ -1,0 +1,4 @@
+/** `장미상회 · 양재`: the market tells namesakes apart. */
+export function stallLabel({ name, marketName }: { name: string; marketName: string }): string {
+  return marketName ? `${name} · ${marketName}` : name;
+}
