@@ -1,6 +1,9 @@
+import { discardQueue } from '@/store/captures/queue';
 import { endSession, useSession } from '@/store/session';
 import { signOut } from '@/utils/api/auth';
 import { api } from '@/utils/api/client';
+import { forgetPhotoDrafts } from '@/utils/leftovers';
+import { useQueuedCount } from './useCaptureQueue';
 
 interface AccountExit {
   /** Photos on this device that the server does not have yet. */
@@ -13,9 +16,9 @@ async function deleteAccount(): Promise<void> {
   const { me } = useSession.getState();
   if (!me) return;
   await api.delete('/account');
-  await endSession();
+  await Promise.all([endSession(), discardQueue(me.user.id), forgetPhotoDrafts()]);
 }
 
 export function useAccountExit(): AccountExit {
-  return { queuedCount: 0, signOut, deleteAccount };
+  return { queuedCount: useQueuedCount(), signOut, deleteAccount };
 }

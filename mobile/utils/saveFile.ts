@@ -5,21 +5,14 @@ import { usePreferences } from '@/store/preferences';
 import { showToast } from '@/store/toast';
 import { safeFileName, type FileContent } from './fileTypes';
 import { i18n } from './i18n';
-
-const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+import { SHARED_FOLDER } from './leftovers';
 
 /** Opens the share sheet. */
 export async function shareFile({ name, mimeType, bytes }: FileContent): Promise<void> {
-  const file = new File(sharedFolder(), safeFileName(name));
+  const file = new File(Paths.cache, SHARED_FOLDER, safeFileName(name));
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   await shareAsync(file.uri, { mimeType });
-}
-
-/** Deletes the copies that were made for the share sheet. */
-export async function forgetSharedFiles(): Promise<void> {
-  const folder = sharedFolder();
-  if (folder.exists) folder.delete();
 }
 
 /** Asks Android for a folder and remembers it. Undefined if she cancels. */

@@ -10,7 +10,6 @@ export async function saveFile({ name, mimeType, bytes }: FileContent): Promise<
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
 
-// A browser downloads to its own folder, and keeps no other copy.
+// A browser downloads to its own folder.
 export const shareFile = saveFile;
 export async function chooseSaveFolder(): Promise<void> {}
-export async function forgetSharedFiles(): Promise<void> {}

@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Submission } from '@/hooks/useSubmit';
-import { DiscardSheet } from './DiscardSheet';
+import { Button } from './Button';
+import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { SubmitButton } from './SubmitButton';
 
@@ -16,16 +18,20 @@ interface Props {
 
 /** A form in a sheet. Render it only while it is open, so that it starts afresh each time. */
 export function FormSheet({ title, submitLabel, submission, dirty, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  // The question is not a second sheet, because iOS cannot dismiss two at once.
+  const footer = asking ? (
+    <Notice tone="warning" message={t('discard.title')}>
+      <Button label={t('discard.confirm')} variant="danger" onPress={onClose} />
+      <Button label={t('cancel')} variant="quiet" onPress={() => setAsking(false)} />
+    </Notice>
+  ) : (
+    <SubmitButton label={submitLabel} submission={submission} />
+  );
   return (
-    <Sheet
-      visible
-      title={title}
-      onClose={dirty ? () => setAsking(true) : onClose}
-      footer={<SubmitButton label={submitLabel} submission={submission} />}
-    >
+    <Sheet visible title={title} onClose={dirty ? () => setAsking(true) : onClose} footer={footer}>
       {children}
-      <DiscardSheet visible={asking} onClose={() => setAsking(false)} onDiscard={onClose} />
     </Sheet>
   );
 }

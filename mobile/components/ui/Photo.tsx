@@ -1,9 +1,10 @@
 import { thumbnailUrl } from '@flower/domain/media';
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { useSocketEvent } from '@/hooks/useSocket';
 import { Icon } from './Icon';
 
 interface Props
@@ -19,6 +20,13 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
   const { t } = useTranslation();
   const source = usePhotoSource(thumbnail && url.startsWith('/') ? thumbnailUrl(url) : url);
   const [failed, setFailed] = useState<string>();
+  const [tries, setTries] = useState(0);
+  useSocketEvent('connect', () => failed === url && setTries(tries + 1));
+
+  // In a browser expo-image makes a blob of each photo that it fetches, and never lets go of it.
+  const blob = useRef('');
+  useEffect(() => () => void (blob.current && URL.revokeObjectURL(blob.current)), [url]);
+
   return (
     <View
       className={`items-center justify-center overflow-hidden ${thumbnail ? 'bg-ink/10' : ''} ${className}`}
@@ -30,6 +38,8 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
         </View>
       )}
       <Image
+        // In a browser it would also keep showing the last photo until, or unless, the next one loads.
+        key={Platform.OS === 'web' ? `${url} ${tries}` : tries}
         source={source}
         recyclingKey={url}
         accessibilityLabel={label}
@@ -37,6 +47,7 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
         style={StyleSheet.absoluteFill}
         onError={() => setFailed(url)}
         onLoad={(event) => {
+          if (Platform.OS === 'web' && source?.headers) blob.current = event.source.url;
           setFailed(undefined);
           onLoad?.(event);
         }}

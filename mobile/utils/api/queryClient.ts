@@ -1,8 +1,8 @@
 import { TOPICS, type Topic } from '@flower/domain/live';
 import { QueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useSession } from '@/store/session';
 import { isUnreachable } from '../errors';
+import { forgetDownloads } from '../leftovers';
 import { clearStoredQueries, persistForOwner } from './queryStorage';
 
 const RETRY_EVERY_MS = 15_000;
@@ -36,5 +36,5 @@ export async function refreshTopics(topics: readonly Topic[] = TOPICS): Promise<
 useSession.subscribe(({ me }, before) => {
   if (!before.me || before.me.user.id === me?.user.id) return;
   queryClient.clear();
-  void Promise.allSettled([clearStoredQueries(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  void Promise.allSettled([clearStoredQueries(), forgetDownloads()]);
 });

@@ -6,7 +6,7 @@ import { useSession } from '@/store/session';
 const PREFIX = 'cache:';
 /** Android gives AsyncStorage 6 MB and browsers 5, and the capture queue must always find room. */
 const BUDGET_CHARACTERS = 1_000_000;
-const WRITES_BETWEEN_TRIMS = 20;
+const CHARACTERS_BETWEEN_TRIMS = 200_000;
 
 const userPrefix = (): string => `${PREFIX}${useSession.getState().me?.user.id}`;
 const cacheKeys = async (): Promise<string[]> =>
@@ -28,15 +28,18 @@ async function trim(): Promise<void> {
   await AsyncStorage.multiRemove(excess.map(({ key }) => key));
 }
 
-let writes = 0;
+let sinceTrim = Infinity;
 const storage = {
   getItem: (key: string) => AsyncStorage.getItem(key),
   removeItem: (key: string) => AsyncStorage.removeItem(key),
   async setItem(key: string, value: string) {
     // A reply can arrive after its account has signed out.
     if (!key.startsWith(userPrefix())) return;
-    if (writes++ % WRITES_BETWEEN_TRIMS === 0) await trim();
     await AsyncStorage.setItem(key, value);
+    sinceTrim += value.length;
+    if (sinceTrim < CHARACTERS_BETWEEN_TRIMS) return;
+    sinceTrim = 0;
+    await trim();
   },
 };
 
