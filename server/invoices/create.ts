@@ -17,7 +17,7 @@ import { awaitsInvoice, fileReceipts, fromSources, resumInvoices } from './ledge
 import { selectInvoices } from './read';
 
 /** The embedded database runs on the event loop, so a month is many short transactions and not one long one. */
-const SHOPS_AT_ONCE = 4;
+const SHOPS_AT_ONCE = 3;
 
 async function createForShops(tx: Db, shopIds: string[], yearMonth: string, wanted: SQL | undefined): Promise<void> {
   await lockShops(tx, shopIds);
@@ -48,7 +48,7 @@ export async function createInvoices({ db, live }: Services, scope: InvoiceScope
   const candidates = await db
     .select({ id: shops.id })
     .from(shops)
-    .where(shopId ? eq(shops.id, shopId) : eq(shops.status, 'verified'));
+    .where(shopId ? eq(shops.id, shopId) : undefined);
   if (shopId) found(candidates[0]);
 
   const items: Invoice[] = [];

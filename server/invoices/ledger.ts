@@ -11,15 +11,12 @@ import { discardFiles } from '../storage/discard';
 /** A receipt that needs an invoice and is on none. */
 export const awaitsInvoice = sql`${receipts.status} = 'entered' and ${receipts.evidence} = 'none'`;
 
-const firstDay = sql`to_date(${invoices.yearMonth}, 'YYYY-MM')`;
-
 /** Pairs such a receipt with the one invoice that it may go on. */
 export const belongsOnInvoice = sql`${awaitsInvoice}
   and ${receipts.shopId} = ${invoices.shopId}
   and ${receipts.wholesalerId} = ${invoices.wholesalerId}
   and ${receipts.taxType} = ${invoices.taxType}
-  and ${receipts.purchaseDate} >= ${firstDay}
-  and ${receipts.purchaseDate} < (${firstDay} + interval '1 month')::date`;
+  and to_char(${receipts.purchaseDate}::timestamp, 'YYYY-MM') = ${invoices.yearMonth}`;
 
 export function fromSources(includeScanProxy: boolean | undefined): SQL | undefined {
   return includeScanProxy ? undefined : eq(receipts.source, 'camera');
@@ -43,12 +40,12 @@ export async function discardPdfs(tx: Db, rows: { pdfKey: string | null }[]): Pr
  */
 export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void> {
   if (invoiceIds.length === 0) return;
+  // The lateral join keeps this to one index look-up an invoice, whatever the planner believes of the tables.
   const sums = sql`(
-    select i.id, i.pdf_key, count(r.id) as receipts,
-      coalesce(sum(r.supply_amount), 0) as supply, coalesce(sum(r.vat_amount), 0) as vat
-    from ${invoices} i left join ${receipts} r on r.invoice_id = i.id
-    where i.id = any(${sql.param(invoiceIds)}::uuid[]) and i.closed_at is null
-    group by i.id) sums`;
+    select i.id, i.pdf_key, r.* from ${invoices} i, lateral (
+      select count(*) as receipts, coalesce(sum(supply_amount), 0) as supply, coalesce(sum(vat_amount), 0) as vat
+      from ${receipts} where invoice_id = i.id) r
+    where i.id = any(${sql.param(invoiceIds)}::uuid[]) and i.closed_at is null) sums`;
   const summed = await tx
     .update(invoices)
     .set({
@@ -70,7 +67,7 @@ export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void>
   if (spent.length > 0) await tx.delete(invoices).where(inArray(invoices.id, spent));
 }
 
-/** Puts the waiting receipts that match on their open invoices. Returns those invoices, which then need summing. */
+/** Puts the waiting receipts among these on their open invoices. Returns those invoices, which then need summing. */
 export async function fileReceipts(tx: Db, which: SQL | undefined): Promise<string[]> {
   const filed = tx.$with('filed').as(
     tx

@@ -52,7 +52,7 @@ export const receipts = pgTable(
     index('receipts_awaiting_invoice')
       .on(table.shopId, table.wholesalerId, table.purchaseDate)
       .where(sql`${table.status} = 'entered' and ${table.evidence} = 'none'`),
-    index('receipts_wholesaler').on(table.wholesalerId, table.purchaseDate),
+    index('receipts_wholesaler').on(table.wholesalerId, table.purchaseDate, table.shopId),
     index('receipts_invoice')
       .on(table.invoiceId)
       .where(sql`${table.invoiceId} is not null`),
