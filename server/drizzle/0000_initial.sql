@@ -325,7 +325,7 @@ CREATE INDEX "receipts_shop_date" ON "receipts" USING btree ("shop_id","purchase
 CREATE INDEX "receipts_date" ON "receipts" USING btree ("purchase_date");--> statement-breakpoint
 CREATE INDEX "receipts_queue" ON "receipts" USING btree ("queued_at","id") WHERE "receipts"."status" = 'uploaded';--> statement-breakpoint
 CREATE INDEX "receipts_awaiting_invoice" ON "receipts" USING btree ("shop_id","wholesaler_id","purchase_date") WHERE "receipts"."status" = 'entered' and "receipts"."evidence" = 'none';--> statement-breakpoint
-CREATE INDEX "receipts_wholesaler" ON "receipts" USING btree ("wholesaler_id","purchase_date");--> statement-breakpoint
+CREATE INDEX "receipts_wholesaler" ON "receipts" USING btree ("wholesaler_id","purchase_date","shop_id");--> statement-breakpoint
 CREATE INDEX "receipts_invoice" ON "receipts" USING btree ("invoice_id") WHERE "receipts"."invoice_id" is not null;--> statement-breakpoint
 CREATE INDEX "receipts_scan_request" ON "receipts" USING btree ("scan_request_id") WHERE "receipts"."scan_request_id" is not null;--> statement-breakpoint
 CREATE INDEX "receipts_photo" ON "receipts" USING btree ("photo_url");--> statement-breakpoint
