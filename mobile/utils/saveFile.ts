@@ -7,6 +7,8 @@ import { safeFileName, type FileContent } from './fileTypes';
 import { i18n } from './i18n';
 import { SHARED_FOLDER } from './leftovers';
 
+export const CAN_SHARE: boolean = true;
+
 /** Opens the share sheet. */
 export async function shareFile({ name, mimeType, bytes }: FileContent): Promise<void> {
   const file = new File(Paths.cache, SHARED_FOLDER, safeFileName(name));

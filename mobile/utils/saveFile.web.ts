@@ -11,5 +11,6 @@ export async function saveFile({ name, mimeType, bytes }: FileContent): Promise<
 }
 
 // A browser downloads to its own folder.
+export const CAN_SHARE: boolean = false;
 export const shareFile = saveFile;
 export async function chooseSaveFolder(): Promise<void> {}

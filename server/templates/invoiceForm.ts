@@ -20,6 +20,8 @@ const PLACES = [...'일십백천만십백천억십백천조십백천경'];
 interface Pen {
   label: (box: Box, text: string, style?: TextStyle) => void;
   value: (box: Box, text: string | null, style?: TextStyle) => void;
+  /** Draws a heavy line around cells that belong together. */
+  frame: (box: Box) => void;
   /** Preprinted words with no cell of their own. */
   print: (box: Box, text: string, style?: TextStyle) => void;
 }
@@ -94,6 +96,7 @@ function drawDigits(
   const shares = [countBlanks ? 2 : 0, ...equalShares(figures.length)];
   const [blanksLabel, ...placeCells] = columns(places, shares);
   const [blanksValue, ...digitCells] = columns(digits, shares);
+  pen.frame(box);
   pen.label(heading, title);
   if (countBlanks) pen.label(blanksLabel!, '공란수', { size: 7 });
   placeCells.forEach((cell, index) => pen.label(cell, PLACES[figures.length - 1 - index]!, { size: 7 }));
@@ -179,8 +182,10 @@ export function drawForm(
   mark: string,
 ): void {
   const cells: Box[] = [];
+  const frames: Box[] = [];
   const preprinted: TextStyle = { size: 8, align: 'center', color: copy.color };
   const pen: Pen = {
+    frame: (frame) => frames.push(frame),
     print: (cell, text, style) => canvas.text(cell, text, { ...preprinted, ...style }),
     label: (cell, text, style) => pen.value(cell, text, { ...preprinted, ...style }),
     value: (cell, text, style) => {
@@ -200,5 +205,5 @@ export function drawForm(
   drawPayment(pen, payment, invoice);
 
   canvas.outline(cells, copy.color, 0.4);
-  canvas.outline([...sections, supplier], copy.color, 1.1);
+  canvas.outline([...sections, supplier, ...frames], copy.color, 1.1);
 }
