@@ -1,0 +1,58 @@
+import { MailDev } from 'maildev';
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { openBacking } from '../server/backing';
+import { packagePath } from '../server/paths';
+import { startServer } from '../server/server';
+import { readSettings } from '../server/settings';
+import { DEMO_OPERATOR, DEMO_OWNER, seedDemo } from './seed';
+
+/** A year, and three months more so that the chart has the year before to compare with. */
+const DAYS = 460;
+const FOLDER = packagePath('demo-data');
+/** Written last, so that a half-filled folder is started over. */
+const PASSWORD_FILE = join(FOLDER, 'password.txt');
+
+const filled = existsSync(PASSWORD_FILE);
+if (!filled) await rm(FOLDER, { recursive: true, force: true });
+const password = filled ? await readFile(PASSWORD_FILE, 'utf8') : randomBytes(5).toString('hex');
+
+const mailbox = new MailDev({
+  ip: '127.0.0.1',
+  smtp: 0,
+  webIp: '127.0.0.1',
+  web: 0,
+  mailDirectory: join(FOLDER, 'mail'),
+  silent: true,
+});
+const { smtp, api: webmail } = await mailbox.start();
+
+// Only the address is taken from the environment, so the demo can never touch a real database or mail server.
+const settings = readSettings({
+  PORT: process.env.PORT,
+  HOST: process.env.HOST,
+  DATA_DIR: FOLDER,
+  SMTP_URL: `smtp://127.0.0.1:${smtp.getPort()}`,
+  MAIL_FROM: 'care@example.com',
+  OPERATOR_EMAIL: DEMO_OPERATOR,
+  OPERATOR_PASSWORD: password,
+  LOG_LEVEL: 'warn',
+});
+const server = await startServer(settings, await openBacking(settings));
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close().then(() => mailbox.stop()));
+
+if (!filled) {
+  console.log('Drawing and entering a year of made-up receipts…');
+  await seedDemo(server.url, password, DAYS);
+  await writeFile(PASSWORD_FILE, password);
+}
+console.log(`
+  App       ${server.url}/app/
+  Mailbox   http://127.0.0.1:${webmail?.getPort()}/
+  Owner     ${DEMO_OWNER}
+  Operator  ${DEMO_OPERATOR}
+  Password  ${password}
+
+Delete demo-data/ to start over.`);
