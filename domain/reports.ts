@@ -1,0 +1,133 @@
+import { z } from 'zod';
+import { idSchema } from './api';
+import { COVERAGE_FILTERS } from './coverage';
+import { dateSchema, monthOf, monthPeriod, monthSchema, thisMonth, type Period } from './dates';
+import { amountsSchema, taxTypeSchema } from './money';
+import { monthsPeriod } from './periods';
+import { Refusal } from './problems';
+import { requiredText } from './text';
+
+const spendSchema = z.object({ totalAmount: z.number(), receiptCount: z.number() });
+export type Spend = z.infer<typeof spendSchema>;
+const periodSchema = z.object({ from: z.string(), to: z.string() });
+const periodTotalSchema = periodSchema.extend({ totalAmount: z.number() });
+const stallFields = { wholesalerId: z.string(), name: z.string() };
+
+export const periodQuerySchema = z.object({ from: dateSchema.optional(), to: dateSchema.optional() });
+
+/** Without `to` a period ends with this month, and without `from` it starts with its last month. */
+export function requestedPeriod(query: Partial<Period>): Period {
+  const to = query.to ?? monthPeriod(thisMonth()).to;
+  const from = query.from ?? `${monthOf(to)}-01`;
+  if (from > to) throw new Refusal('period_reversed', { field: 'to' });
+  return { from, to };
+}
+
+export const homeReportSchema = spendSchema.extend({
+  yearMonth: z.string(),
+  lastMonth: periodTotalSchema,
+  /** Last month up to today's day of the month. */
+  sameDays: periodTotalSchema,
+  /** These three count every month. */
+  processingCount: z.number(),
+  retakeCount: z.number(),
+  formCount: z.number(),
+  /** The earliest due date among the forms that she has yet to get back from a stall. */
+  formsDueDate: z.string().nullable(),
+});
+export type HomeReport = z.infer<typeof homeReportSchema>;
+
+export const monthlyQuerySchema = z.object({
+  to: monthSchema.optional(),
+  months: z.coerce.number().int().min(1).max(24).default(12),
+  wholesalerId: idSchema.optional(),
+});
+export type MonthlyQuery = z.infer<typeof monthlyQuerySchema>;
+
+const monthTotalSchema = z.object({ yearMonth: z.string(), ...spendSchema.shape, processingCount: z.number() });
+export type MonthTotal = z.infer<typeof monthTotalSchema>;
+export const monthlyReportSchema = z.object({ months: z.array(monthTotalSchema) });
+export type MonthlyReport = z.infer<typeof monthlyReportSchema>;
+
+const stallSpendSchema = z.object({
+  ...stallFields,
+  marketName: z.string(),
+  ...spendSchema.shape,
+  share: z.number(),
+  averageAmount: z.number(),
+  previousAmount: z.number(),
+});
+export type StallSpend = z.infer<typeof stallSpendSchema>;
+
+export const wholesalerReportSchema = spendSchema.extend({
+  processingCount: z.number(),
+  /** The period that each `previousAmount` is of. */
+  previous: periodTotalSchema,
+  wholesalers: z.array(stallSpendSchema),
+});
+export type WholesalerReport = z.infer<typeof wholesalerReportSchema>;
+
+export const taxReportSchema = spendSchema.extend({
+  taxTypes: z.record(taxTypeSchema, amountsSchema.extend(spendSchema.shape)),
+  coverage: z.record(z.enum(COVERAGE_FILTERS), spendSchema),
+});
+export type TaxReport = z.infer<typeof taxReportSchema>;
+
+const itemFields = { itemKey: z.string(), itemName: z.string(), purchaseCount: z.number() };
+
+/** Every item that has a price to compare, the most often bought first. */
+export const itemListSchema = z.object({ items: z.array(z.object(itemFields)) });
+export type ItemList = z.infer<typeof itemListSchema>;
+
+export const mainItemsSchema = z.object({ items: z.array(z.object({ ...itemFields, totalAmount: z.number() })) });
+export type MainItems = z.infer<typeof mainItemsSchema>;
+
+export const priceQuerySchema = periodQuerySchema.extend({ item: requiredText(100) });
+
+/** Prices are for one unit and include any VAT. */
+const stallPriceSchema = z.object({
+  ...stallFields,
+  unitPrice: z.number(),
+  purchaseCount: z.number(),
+  latestPrice: z.number(),
+  latestDate: z.string(),
+  /** Oldest first. Each date is the first of its step. */
+  trend: z.array(z.object({ date: z.string(), unitPrice: z.number() })),
+});
+export type StallPrice = z.infer<typeof stallPriceSchema>;
+
+export const priceReportSchema = z.object({
+  purchaseCount: z.number(),
+  /** Lines of the item with no quantity or no charge, and returns. */
+  leftOutCount: z.number(),
+  trendStep: z.enum(['day', 'month']),
+  /** Cheapest first. */
+  wholesalers: z.array(stallPriceSchema),
+});
+export type PriceReport = z.infer<typeof priceReportSchema>;
+
+export const exportQuerySchema = z
+  .object({
+    /** Every year if left out. */
+    year: z.coerce.number().int().min(2000).max(2099).optional(),
+    half: z.enum(['1', '2']).optional(),
+    /** `zip` adds the invoice PDFs and the photos. */
+    format: z.enum(['xlsx', 'zip']).default('xlsx'),
+  })
+  .refine(({ year, half }) => year || !half, { error: 'required', path: ['year'] });
+export type ExportQuery = z.infer<typeof exportQuerySchema>;
+
+export function exportPeriod({ year, half }: Omit<ExportQuery, 'format'>): Period {
+  if (!year) return monthsPeriod('2000-01', 1200);
+  return monthsPeriod(`${year}-${half === '2' ? '07' : '01'}`, half ? 6 : 12);
+}
+
+const EXPORT_NAMES = {
+  ko: { stem: '매입자료', all: '전체', 1: '상반기', 2: '하반기' },
+  en: { stem: 'purchases', all: 'all-years', 1: 'H1', 2: 'H2' },
+};
+
+export function exportFileName({ year, half, format }: ExportQuery, language: keyof typeof EXPORT_NAMES): string {
+  const words = EXPORT_NAMES[language];
+  return `${[words.stem, year ?? words.all, half && words[half]].filter(Boolean).join('_')}.${format}`;
+}
