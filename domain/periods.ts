@@ -1,5 +1,9 @@
 import { monthOf, monthPeriod, seoulDate, shiftDate, shiftMonth, type Period } from './dates';
 
+/** The earliest that a date of the API can be. */
+export const FIRST_YEAR = 2000;
+export const FIRST_DATE = `${FIRST_YEAR}-01-01`;
+
 const monthNumber = (date: string): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
 
 export function dayCount({ from, to }: Period): number {
@@ -21,6 +25,19 @@ export function wholeMonths({ from, to }: Period): number {
   return aligned ? monthNumber(to) - monthNumber(from) + 1 : 0;
 }
 
+/** The period of the same length just before or after this one. */
+export function stepPeriod(period: Period, direction: -1 | 1): Period {
+  const months = wholeMonths(period);
+  if (months) return monthsPeriod(shiftMonth(monthOf(period.from), direction * months), months);
+  const days = direction * dayCount(period);
+  return { from: shiftDate(period.from, days), to: shiftDate(period.to, days) };
+}
+
+/** Counting back from this month in twelves, the last month of the twelve that hold `month`. */
+export function twelveMonthsEnd(month: string, today = seoulDate()): string {
+  return shiftMonth(month, (monthNumber(today) - monthNumber(month)) % 12);
+}
+
 /** The same day of an earlier month, or that month's last day if it is shorter. */
 function sameDayBefore(date: string, months: number): string {
   const month = shiftMonth(monthOf(date), -months);
@@ -35,8 +52,9 @@ function sameDayBefore(date: string, months: number): string {
 export function periodBefore(period: Period, today = seoulDate()): Period {
   const running = period.from <= today && today < period.to;
   const months = wholeMonths(period);
-  const earlier = (date: string): string => (months ? sameDayBefore(date, months) : shiftDate(date, -dayCount(period)));
-  return { from: earlier(period.from), to: running ? earlier(today) : shiftDate(period.from, -1) };
+  const before = stepPeriod(period, -1);
+  if (!running) return before;
+  return { ...before, to: months ? sameDayBefore(today, months) : shiftDate(today, -dayCount(period)) };
 }
 
 export const PERIOD_PRESETS = [

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { idSchema, shopPageQuerySchema } from './api';
+import { COVERAGE_FILTERS } from './coverage';
 import { dateSchema, monthSchema, pastDateSchema } from './dates';
 import { photoUrlSchema } from './media';
 import { amountsSchema, taxTypeSchema } from './money';
+import { requiredText } from './text';
 
 /** The statuses on the server. `uploading` exists only in the device's queue. */
 export const RECEIPT_STATUSES = ['uploaded', 'entered', 'invoiced', 'rejected'] as const;
@@ -77,6 +79,12 @@ export const receiptQuerySchema = shopPageQuerySchema.extend({
   taxType: taxTypeSchema.optional(),
   invoiceId: idSchema.optional(),
   scanRequestId: idSchema.optional(),
+  duplicate: z.stringbool().optional(),
+  /** Counted receipts with this evidence behind them. */
+  coverage: z.enum(COVERAGE_FILTERS).optional(),
+  /** Receipts with a line of this item; for `pricedItem`, a line that the price report counts. */
+  item: requiredText(100).optional(),
+  pricedItem: requiredText(100).optional(),
 });
 export type ReceiptQuery = z.infer<typeof receiptQuerySchema>;
 

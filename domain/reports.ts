@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import { idSchema } from './api';
 import { COVERAGE_FILTERS } from './coverage';
-import { dateSchema, monthOf, monthPeriod, monthSchema, thisMonth, type Period } from './dates';
+import { dateSchema, monthOf, monthPeriod, monthSchema, seoulDate, thisMonth, type Period } from './dates';
 import { amountsSchema, taxTypeSchema } from './money';
-import { monthsPeriod } from './periods';
+import { FIRST_YEAR, monthsPeriod } from './periods';
 import { Refusal } from './problems';
 import { requiredText } from './text';
 
 const spendSchema = z.object({ totalAmount: z.number(), receiptCount: z.number() });
 export type Spend = z.infer<typeof spendSchema>;
-const periodSchema = z.object({ from: z.string(), to: z.string() });
-const periodTotalSchema = periodSchema.extend({ totalAmount: z.number() });
+const periodTotalSchema = z.object({ from: z.string(), to: z.string(), totalAmount: z.number() });
 const stallFields = { wholesalerId: z.string(), name: z.string() };
 
-export const periodQuerySchema = z.object({ from: dateSchema.optional(), to: dateSchema.optional() });
+export const periodSchema = z.object({ from: dateSchema, to: dateSchema });
+export const periodQuerySchema = periodSchema.partial();
 
 /** Without `to` a period ends with this month, and without `from` it starts with its last month. */
 export function requestedPeriod(query: Partial<Period>): Period {
@@ -109,7 +109,7 @@ export type PriceReport = z.infer<typeof priceReportSchema>;
 export const exportQuerySchema = z
   .object({
     /** Every year if left out. */
-    year: z.coerce.number().int().min(2000).max(2099).optional(),
+    year: z.coerce.number().int().min(FIRST_YEAR).max(2099).optional(),
     half: z.enum(['1', '2']).optional(),
     /** `zip` adds the invoice PDFs and the photos. */
     format: z.enum(['xlsx', 'zip']).default('xlsx'),
@@ -118,7 +118,7 @@ export const exportQuerySchema = z
 export type ExportQuery = z.infer<typeof exportQuerySchema>;
 
 export function exportPeriod({ year, half }: Omit<ExportQuery, 'format'>): Period {
-  if (!year) return monthsPeriod('2000-01', 1200);
+  if (!year) return monthsPeriod(`${FIRST_YEAR}-01`, 1200);
   return monthsPeriod(`${year}-${half === '2' ? '07' : '01'}`, half ? 6 : 12);
 }
 
@@ -127,7 +127,8 @@ const EXPORT_NAMES = {
   en: { stem: 'purchases', all: 'all-years', 1: 'H1', 2: 'H2' },
 };
 
+/** Ends with today's date, so that a new export never takes the place of an earlier day's. */
 export function exportFileName({ year, half, format }: ExportQuery, language: keyof typeof EXPORT_NAMES): string {
   const words = EXPORT_NAMES[language];
-  return `${[words.stem, year ?? words.all, half && words[half]].filter(Boolean).join('_')}.${format}`;
+  return `${[words.stem, year ?? words.all, half && words[half], seoulDate().replaceAll('-', '')].filter(Boolean).join('_')}.${format}`;
 }

@@ -8,6 +8,7 @@ import { chatRoutes } from './chat/routes';
 import { documentRoutes } from './documents/routes';
 import { queueRoutes } from './entry/queueRoutes';
 import { entryRoutes } from './entry/routes';
+import { exportRoutes } from './export/routes';
 import type { Routes } from './http/api';
 import { invoiceRoutes } from './invoices/routes';
 import type { Job } from './jobs';
@@ -19,6 +20,7 @@ import { mailRoutes } from './mail/routes';
 import { mediaRoutes } from './media/routes';
 import { dropStaleUploads } from './media/staleUploads';
 import { receiptRoutes } from './receipts/routes';
+import { reportRoutes } from './reports/routes';
 import { shopRoutes } from './shops/routes';
 import { removeDiscardedFiles } from './storage/discard';
 import { wholesalerRoutes } from './wholesalers/routes';
@@ -37,6 +39,8 @@ export const ROUTES: Routes[] = [
   invoiceRoutes,
   documentRoutes,
   mailRoutes,
+  reportRoutes,
+  exportRoutes,
   chatRoutes,
 ];
 

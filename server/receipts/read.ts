@@ -10,6 +10,8 @@ import { wholesalers } from '../db/schema/wholesalers';
 import { inScope } from '../http/access';
 import { keyset } from '../http/paging';
 import { ofWholesaler } from '../wholesalers/directory';
+import { hasCoverage } from '../reports/coverage';
+import { isPricedLine, listsItem } from '../reports/lines';
 
 const newestFirst = keyset('desc', {
   purchaseDate: receipts.purchaseDate,
@@ -39,6 +41,10 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
     taxType && eq(receipts.taxType, taxType),
     invoiceId ? eq(receipts.invoiceId, invoiceId) : undefined,
     scanRequestId ? eq(receipts.scanRequestId, scanRequestId) : undefined,
+    query.duplicate === undefined ? undefined : eq(receipts.duplicate, query.duplicate),
+    query.coverage && and(isCountedReceipt, hasCoverage(query.coverage)),
+    query.item ? listsItem(query.item) : undefined,
+    query.pricedItem ? listsItem(query.pricedItem, isPricedLine) : undefined,
   ];
 }
 

@@ -1,0 +1,112 @@
+import JSZip from 'jszip';
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import { beforeAll, expect, test } from 'vitest';
+import { streamZip } from '../export/zip';
+import { addStall, enteredReceipt, uploadedReceipt, verifiedOwner } from './support/client';
+import { readSheets } from './support/reports';
+import { useServer } from './support/server';
+
+const server = useServer();
+let owner, first, waiting;
+beforeAll(async () => {
+  const { operator } = server;
+  owner = await verifiedOwner(operator);
+  const partner = await addStall(operator, { name: '../장미/상회', isPartner: true, bizRegNo: '1234567891' });
+  const plain = await addStall(operator, { name: '@SUM(A1) <&>', bizRegNo: null });
+  const buy = (stall, purchaseDate, entry) =>
+    enteredReceipt(operator, owner, { wholesalerId: stall.id, purchaseDate, ...entry });
+  const lines = [
+    { itemName: '=1+1', quantity: 1.5, unitPrice: 20_000, amount: 30_000 },
+    { itemName: '0012', amount: -5000 },
+  ];
+  first = await buy(partner, '2025-01-01', { lines });
+  await buy(partner, '2025-01-31', { amount: 10_000, taxType: 'taxable' });
+  await buy(plain, '2025-06-30', { amount: 45_000 });
+  await buy(plain, '2025-07-01', { amount: 50_000, evidence: 'card' });
+  await buy(plain, '2024-12-31', { amount: 700 });
+  waiting = await uploadedReceipt(owner, { purchaseDate: '2025-02-01' });
+
+  const { items } = await operator.post('/invoices', { yearMonth: '2025-01', shopId: owner.shop.id });
+  for (const { id } of items) await operator.post(`/invoices/${id}/issue`);
+  await buy(partner, '2025-01-15', { amount: 2000, taxType: 'taxable' });
+  await operator.post(`/invoices/${items.find(({ taxType }) => taxType === 'taxable').id}/revise`, { reason: '누락' });
+});
+
+const sheetsOf = async (params) => readSheets(await owner.get(`/reports/export?${params}`));
+
+test('suppliers are totalled by tax type, and an invoice under revision counts as it was last issued', async () => {
+  expect((await sheetsOf('year=2025&half=1'))['By supplier'].map(Object.values)).toEqual([
+    [2025, 'Exempt', '123-45-67891', '../장미/상회', 1, 25_000, 0, 1, 25_000, 0, 25_000],
+    [2025, 'Exempt', null, '@SUM(A1) <&>', 0, 0, 0, 1, 45_000, 0, 45_000],
+    [2025, 'Taxable', '123-45-67891', '../장미/상회', 1, 10_000, 1000, 2, 12_000, 1200, 13_200],
+    ['Total', null, null, null, 2, 35_000, 1000, 4, 82_000, 1200, 83_200],
+  ]);
+});
+
+test('the ledger has real dates and numbers, and text that looks like either stays text', async () => {
+  const bytes = await owner.get('/reports/export?year=2025');
+  expect((await readSheets(bytes)).Ledger.slice(0, 2)).toMatchObject([
+    {
+      Date: new Date('2025-01-01'),
+      Item: '=1+1',
+      Quantity: 1.5,
+      'Unit price': 20_000,
+      Total: 25_000,
+      Evidence: 'Invoice',
+    },
+    { Item: '0012', Quantity: null, 'Line amount': -5000, Total: null },
+  ]);
+  const ledger = await (await JSZip.loadAsync(bytes)).file('xl/worksheets/sheet2.xml').async('string');
+  expect(ledger).not.toMatch(/<f[ >]/);
+});
+
+test('purchases with no invoice say what they have instead', async () => {
+  const rows = (await sheetsOf('year=2025'))['No invoice'];
+  expect(rows.map((row) => [row.Total, row.Evidence, row['No evidence, over 30,000']])).toEqual([
+    [2200, 'Invoice awaited', null],
+    [11_000, 'Invoice awaited', null],
+    [45_000, 'None', 'Yes'],
+    [50_000, 'Card slip', null],
+  ]);
+});
+
+test.each([
+  ['year=2025&half=2', 50_000],
+  ['year=2024', 700],
+  ['year=2023', 0],
+  ['', 133_900],
+])('the export for "%s" totals %d', async (params, total) => {
+  expect((await sheetsOf(params))['By supplier'].at(-1).Total).toBe(total);
+});
+
+test('the zip holds the spreadsheet, each issued PDF and every photo, under safe names', async () => {
+  const reply = await owner.send('GET', '/reports/export?year=2025&half=1&format=zip', undefined, {
+    'accept-language': 'ko',
+  });
+  expect(decodeURIComponent(reply.headers.get('content-disposition'))).toContain('매입자료_2025_상반기_');
+  const zip = await JSZip.loadAsync(reply.body, { checkCRC32: true });
+  const read = (pattern) => Promise.all(zip.file(pattern).map((file) => file.async('nodebuffer')));
+
+  expect(Object.keys(await readSheets((await read(/\.xlsx$/))[0]))).toContain('매입처별 합계');
+  expect(
+    (await read(/^계산서\/2025-01_장미 상회_(세금)?계산서\.pdf$/)).map((pdf) => pdf.toString('latin1', 0, 4)),
+  ).toEqual(['%PDF', '%PDF']);
+  expect(await read(/\.jpg$/)).toHaveLength(5);
+  expect(await read(/^영수증\/2025-01\/2025-01-01_장미 상회_/)).toEqual([await owner.get(first.photoUrl)]);
+  expect(await read(/^영수증\(합계 제외\)\/2025-02\//)).toEqual([await owner.get(waiting.photoUrl)]);
+});
+
+test('a zip reads no further ahead than its reader', async () => {
+  let reads = 0;
+  const read = async () => Buffer.alloc(200_000, ++reads);
+  const stream = streamZip(Array.from({ length: 30 }, (_, index) => ({ path: `${index}.jpg`, read })));
+  for (let turn = 0; turn < 200; turn++) await setImmediate();
+  expect(reads).toBeLessThanOrEqual(2);
+  expect(Object.keys((await JSZip.loadAsync(await buffer(stream), { checkCRC32: true })).files)).toHaveLength(30);
+});
+
+test('a file that cannot be read breaks the zip instead of leaving a gap', async () => {
+  const stream = streamZip([{ path: 'a.jpg', read: () => Promise.reject(new Error('gone')) }]);
+  await expect(buffer(stream)).rejects.toThrow('gone');
+});
