@@ -1,6 +1,36 @@
 import { wording } from './wording';
 
 export const home = wording({
-  en: {},
-  ko: {},
+  en: {
+    sameDays: 'Same days last month',
+    lastMonth: 'All of last month',
+    capture: 'Capture receipts',
+    captureHint: 'Just take the photo. We type it in.',
+    retake_one: '{{count}} photo to retake',
+    retake_other: '{{count}} photos to retake',
+    retakeHint: 'Not counted until we can read it',
+    retakeTitle: 'Photos to retake',
+    forms_one: '{{count}} invoice to collect',
+    forms_other: '{{count}} invoices to collect',
+    formsDue: 'Take the form to the stall by {{date}}',
+    formsOverdue: 'Overdue since {{date}}',
+    scan: 'Scan proxy',
+    scanHint: 'Mail us your old receipts and we register them',
+  },
+  ko: {
+    sameDays: '지난달 같은 기간',
+    lastMonth: '지난달 전체',
+    capture: '영수증 촬영',
+    captureHint: '찍기만 하면 입력은 저희가 해요',
+    retake_one: '다시 찍을 사진 {{count}}장',
+    retake_other: '다시 찍을 사진 {{count}}장',
+    retakeHint: '다시 찍어 주시면 합계에 넣을게요',
+    retakeTitle: '다시 찍을 사진',
+    forms_one: '직접 받을 계산서 {{count}}건',
+    forms_other: '직접 받을 계산서 {{count}}건',
+    formsDue: '{{date}}까지 도매상에 양식을 전해 주세요',
+    formsOverdue: '기한이 지났어요 · {{date}}',
+    scan: '스캔 대행',
+    scanHint: '모아 둔 영수증을 보내면 대신 등록해 드려요',
+  },
 });

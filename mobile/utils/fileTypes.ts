@@ -20,3 +20,11 @@ export interface FileContent {
 export function safeFileName(name: string): string {
   return name.replace(/[\\/:*?"<>|%#\p{Cc}]/gu, '_');
 }
+
+/** A file on the server that may be too large to hold in memory. */
+export interface LargeFile {
+  path: string;
+  params: object;
+  name: string;
+  mimeType: string;
+}

@@ -34,3 +34,9 @@ const dark: Palette = {
 export const PALETTES: Record<Scheme, Palette> = { light, dark };
 
 export const SOFT_SHADOW = { boxShadow: '0 2px 8px rgba(30, 20, 10, 0.12)' };
+
+/** Fills for the series of a chart. The last is for "all the others". */
+export const SERIES_COLORS: Record<Scheme, string[]> = {
+  light: ['#8B5E3C', '#C98A12', '#4F7F5B', '#B5566B', '#3E6FA3', '#B3A58F'],
+  dark: ['#43B3E5', '#E9C46A', '#9BE6B8', '#FFA9B8', '#C7B8FF', '#93A8BD'],
+};

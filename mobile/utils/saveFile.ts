@@ -29,12 +29,17 @@ export async function chooseSaveFolder(): Promise<Directory | undefined> {
   }
 }
 
+/** Android's remembered folder, asked for if there is none. Undefined if she cancels. */
+export async function saveFolder(): Promise<Directory | undefined> {
+  const uri = usePreferences.getState().saveFolder;
+  const remembered = uri ? new Directory(uri) : undefined;
+  return remembered?.exists ? remembered : chooseSaveFolder();
+}
+
 /** Saves to the remembered folder on Android, and says so. On iOS it opens the share sheet, which has "Save to Files". */
 export async function saveFile(content: FileContent): Promise<void> {
   if (Platform.OS !== 'android') return shareFile(content);
-  const { saveFolder } = usePreferences.getState();
-  const remembered = saveFolder ? new Directory(saveFolder) : undefined;
-  const folder = remembered?.exists ? remembered : await chooseSaveFolder();
+  const folder = await saveFolder();
   if (!folder) return;
   const name = safeFileName(content.name);
   folder.createFile(name, content.mimeType).write(content.bytes);

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title="home">
-      {null}
-    </Screen>
-  );
-}
+export { HomeScreen as default } from '@/components/Home/HomeScreen';

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title="reports">
-      {null}
-    </Screen>
-  );
-}
+export { ReportsScreen as default } from '@/components/Reports/ReportsScreen';

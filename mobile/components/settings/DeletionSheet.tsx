@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExportForm } from '@/components/Export/ExportForm';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
@@ -24,6 +25,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
       onClose={onClose}
     >
       {hasRecords && <Notice tone="warning" message={t('deletion.exportFirst')} />}
+      {hasRecords && <ExportForm everything />}
       <Checkbox label={t('deletion.understood')} value={understood} onChange={setUnderstood} />
     </ConfirmSheet>
   );

@@ -38,11 +38,15 @@ function toApiError(response: AxiosResponse | undefined): ApiError {
     : new ApiError({ code: 'unreachable', message: i18n.t('unreachable') }, 0);
 }
 
+function headersFor(token: string | null): Record<string, string> {
+  return { 'Accept-Language': currentLanguage(), ...(token && { Authorization: `Bearer ${token}` }) };
+}
+
 async function send<Reply>({
   token = useSession.getState().token,
   ...config
 }: AxiosRequestConfig & Pick<CallOptions, 'token'>): Promise<AxiosResponse<Reply>> {
-  const headers = { 'Accept-Language': currentLanguage(), ...(token && { Authorization: `Bearer ${token}` }) };
+  const headers = headersFor(token);
   let response: AxiosResponse<Reply>;
   try {
     response = await http.request<Reply>({ ...config, headers: { ...headers, ...config.headers } });
@@ -123,4 +127,9 @@ export async function download(
     ...options,
   });
   return { name, mimeType: String(headers['content-type']).replace(/;.*/, ''), bytes: new Uint8Array(data) };
+}
+
+/** The address and headers of a GET, for a downloader other than axios. */
+export function signedRequest(url: string, params: object): { url: string; headers: Record<string, string> } {
+  return { url: http.getUri({ url, params }), headers: headersFor(useSession.getState().token) };
 }

@@ -1,0 +1,1 @@
+export { StallScreen as default } from '@/components/Reports/StallScreen';

@@ -1,0 +1,26 @@
+import type { HomeReport } from '@flower/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatMonth } from '@/utils/format';
+import { EarlierRow } from '../Reports/EarlierRow';
+import { ProcessingRow } from '../Reports/ProcessingRow';
+import { TotalCard } from '../Reports/TotalCard';
+
+export function MonthSoFar({ report }: { report: HomeReport }): ReactElement {
+  const { t } = useTranslation(['home', 'reports']);
+  const { yearMonth, totalAmount, sameDays, lastMonth } = report;
+  return (
+    <TotalCard
+      title={t('reports:spentIn', { period: formatMonth(yearMonth) })}
+      spend={report}
+      filter={{ month: yearMonth }}
+      testID="home-total"
+    >
+      <ProcessingRow count={report.processingCount} />
+      {sameDays.totalAmount !== 0 && sameDays.to !== lastMonth.to && (
+        <EarlierRow label={t('sameDays')} earlier={sameDays} now={totalAmount} />
+      )}
+      {lastMonth.totalAmount !== 0 && <EarlierRow label={t('lastMonth')} earlier={lastMonth} now={totalAmount} />}
+    </TotalCard>
+  );
+}

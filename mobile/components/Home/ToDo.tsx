@@ -1,0 +1,36 @@
+import { seoulDate } from '@flower/domain/dates';
+import type { HomeReport } from '@flower/domain/reports';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDay } from '@/utils/format';
+import { showReceipts } from '../Reports/showReceipts';
+import { Card } from '../ui/Card';
+
+/** What only she can do. */
+export function ToDo({ report }: { report: HomeReport }): ReactElement {
+  const { t } = useTranslation('home');
+  const { retakeCount, formCount, formsDueDate } = report;
+  return (
+    <>
+      {retakeCount > 0 && (
+        <Card
+          selected
+          icon="camera-reverse-outline"
+          title={t('retake', { count: retakeCount })}
+          subtitle={t('retakeHint')}
+          onPress={() => showReceipts(t('retakeTitle'), { status: 'rejected', duplicate: 'false' })}
+        />
+      )}
+      {formsDueDate && (
+        <Card
+          selected
+          icon="document-text-outline"
+          title={t('forms', { count: formCount })}
+          subtitle={t(formsDueDate < seoulDate() ? 'formsOverdue' : 'formsDue', { date: formatDay(formsDueDate) })}
+          onPress={() => router.navigate('/invoices')}
+        />
+      )}
+    </>
+  );
+}

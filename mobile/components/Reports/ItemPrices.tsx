@@ -1,0 +1,94 @@
+import type { Period } from '@flower/domain/dates';
+import type { PriceReport } from '@flower/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePriceReport } from '@/hooks/useReports';
+import { formatDay, formatWon } from '@/utils/format';
+import { Meter } from '../Charts/Meter';
+import { PriceLines } from '../Charts/PriceLines';
+import { NAMED_SERIES, useSeriesColors } from '../Charts/useSeriesColors';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { StatusTag } from '../ui/StatusTag';
+import { Text } from '../ui/Text';
+import { FigureRow } from './FigureRow';
+import { Rank } from './Rank';
+import { RowsCard } from './RowsCard';
+import { showReceipts } from './showReceipts';
+
+interface Props {
+  itemName: string;
+  period: Period;
+}
+
+function PriceComparison({ itemName, period, report }: Props & { report: PriceReport }): ReactElement {
+  const { t } = useTranslation('reports');
+  const colorAt = useSeriesColors();
+  const stalls = report.wholesalers;
+  const charted = [...stalls].sort((a, b) => b.purchaseCount - a.purchaseCount).slice(0, NAMED_SERIES);
+  const [lowest, highest] = [stalls[0]!.unitPrice, stalls.at(-1)!.unitPrice];
+  return (
+    <>
+      <Card
+        icon="trending-up"
+        title={t('prices.trend')}
+        subtitle={charted.length < stalls.length ? t('prices.charted', { number: charted.length }) : t('prices.unit')}
+      >
+        <PriceLines stalls={charted} step={report.trendStep} />
+      </Card>
+      <RowsCard
+        icon="pricetags-outline"
+        title={t('prices.ranking')}
+        subtitle={t('prices.restsOn', { count: report.purchaseCount })}
+      >
+        {stalls.map((stall, index) => (
+          <FigureRow
+            key={stall.wholesalerId}
+            testID="price-row"
+            lead={<Rank index={index} />}
+            label={stall.name}
+            value={formatWon(stall.unitPrice)}
+            hint={t('purchases', { count: stall.purchaseCount })}
+            aside={
+              stall.unitPrice === lowest && lowest < highest && <StatusTag tone="good" label={t('prices.cheapest')} />
+            }
+            onPress={() =>
+              showReceipts(`${stall.name} · ${itemName}`, {
+                ...period,
+                wholesalerId: stall.wholesalerId,
+                pricedItem: itemName,
+              })
+            }
+          >
+            <Meter value={stall.unitPrice} of={highest} color={colorAt(charted.indexOf(stall))} />
+            <Text variant="caption" tabular>
+              {t('prices.latest', { price: formatWon(stall.latestPrice), date: formatDay(stall.latestDate) })}
+            </Text>
+          </FigureRow>
+        ))}
+      </RowsCard>
+    </>
+  );
+}
+
+export function ItemPrices(props: Props): ReactElement {
+  const { t } = useTranslation('reports');
+  return (
+    <QueryState query={usePriceReport(props.itemName, props.period)}>
+      {(report) => (
+        <>
+          {report.purchaseCount > 0 ? (
+            <PriceComparison {...props} report={report} />
+          ) : (
+            <EmptyState icon="pricetags-outline" message={t('prices.empty')} />
+          )}
+          {report.leftOutCount > 0 && (
+            <Text variant="caption">{t('prices.leftOut', { count: report.leftOutCount })}</Text>
+          )}
+          <Text variant="caption">{t('prices.method')}</Text>
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { formatMonth, formatWon } from '@/utils/format';
+import { Meter } from '../Charts/Meter';
+import { useSeriesColors } from '../Charts/useSeriesColors';
+import { Text } from '../ui/Text';
+import { Change } from './Change';
+import { showReceipts } from './showReceipts';
+
+export interface Months {
+  first: string;
+  second: string;
+}
+
+interface Props {
+  months: Months;
+  /** With no `wholesalerId`, it is the whole of each month. */
+  pair: { name: string; wholesalerId?: string; first: number; second: number };
+  /** The amount that fills a bar. */
+  largest: number;
+}
+
+export function MonthPair({ months, pair, largest }: Props): ReactElement {
+  const { t } = useTranslation('reports');
+  const colorAt = useSeriesColors();
+  const { name, wholesalerId, first, second } = pair;
+  return (
+    <View className="pb-1 pt-3" testID="month-pair">
+      <Text bold numberOfLines={2}>
+        {name}
+      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="caption" tabular>
+          {first !== second &&
+            t(first > second ? 'compare.more' : 'compare.less', { amount: formatWon(Math.abs(first - second)) })}
+        </Text>
+        <Change now={first} before={second} />
+      </View>
+      {(['first', 'second'] as const).map((side) => (
+        <Pressable
+          key={side}
+          role="button"
+          aria-label={`${name}, ${formatMonth(months[side])}, ${formatWon(pair[side])}`}
+          onPress={() => showReceipts(`${name} · ${formatMonth(months[side])}`, { month: months[side], wholesalerId })}
+          className="min-h-12 justify-center gap-1 active:opacity-60"
+        >
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="caption">{formatMonth(months[side])}</Text>
+            <Text bold={side === 'first'} tabular>
+              {formatWon(pair[side])}
+            </Text>
+          </View>
+          <Meter value={pair[side]} of={largest} color={colorAt(side === 'first' ? 0 : -1)} />
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePricedItems } from '@/hooks/useReports';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { ItemPicker } from './ItemPicker';
+import { ItemPrices } from './ItemPrices';
+import { PeriodPicker, type PeriodProps } from './PeriodPicker';
+
+interface Props extends PeriodProps {
+  /** Until she picks one, it is the item that she buys most often. */
+  itemKey: string | undefined;
+  onItem: (itemKey: string) => void;
+}
+
+export function PricesView({ period, onPeriod, itemKey, onItem }: Props): ReactElement {
+  const { t } = useTranslation('reports');
+  return (
+    <QueryState query={usePricedItems()} offlineTag={false}>
+      {({ items }) => {
+        const chosen = items.find((item) => item.itemKey === itemKey) ?? items[0];
+        if (!chosen) return <EmptyState icon="pricetags-outline" message={t('prices.noItems')} />;
+        return (
+          <>
+            <PeriodPicker period={period} onPeriod={onPeriod} />
+            <ItemPicker items={items} itemName={chosen.itemName} onItem={onItem} />
+            <ItemPrices itemName={chosen.itemName} period={period} />
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

@@ -1,0 +1,76 @@
+import { sum } from '@flower/domain/money';
+import type { StallSpend } from '@flower/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWholesalerReport } from '@/hooks/useReports';
+import { formatPeriod } from '@/utils/formatPeriod';
+import { Legend } from '../Charts/Legend';
+import { Ring } from '../Charts/Ring';
+import { NAMED_SERIES, useSeriesColors } from '../Charts/useSeriesColors';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { Text } from '../ui/Text';
+import { EarlierRow } from './EarlierRow';
+import { PeriodPicker, type PeriodProps } from './PeriodPicker';
+import { ProcessingRow } from './ProcessingRow';
+import { StallRanking } from './StallRanking';
+import { TotalCard } from './TotalCard';
+
+function ShareChart({ stalls }: { stalls: StallSpend[] }): ReactElement {
+  const { t } = useTranslation('reports');
+  const colorAt = useSeriesColors();
+  const named = stalls.slice(0, NAMED_SERIES).map(({ name, share }) => ({ label: name, value: share }));
+  const others = { label: t('stalls.others'), value: sum(stalls.slice(NAMED_SERIES).map(({ share }) => share)) };
+  const slices = [...named, others]
+    .map((slice, index) => ({ ...slice, color: colorAt(index) }))
+    .filter(({ value }) => value > 0);
+  return (
+    <Card className="items-center">
+      <Ring slices={slices}>
+        <Text variant="display">{stalls.length}</Text>
+        <Text variant="caption" className="text-center">
+          {t('stalls.counted', { count: stalls.length })}
+        </Text>
+      </Ring>
+      <Legend entries={slices} />
+    </Card>
+  );
+}
+
+export function WholesalersView({ period, onPeriod }: PeriodProps): ReactElement {
+  const { t } = useTranslation('reports');
+  const query = useWholesalerReport(period);
+  return (
+    <>
+      <PeriodPicker period={period} onPeriod={onPeriod} />
+      <QueryState query={query}>
+        {(report) => (
+          <>
+            {report.receiptCount > 0 ? (
+              <ShareChart stalls={report.wholesalers} />
+            ) : (
+              <Notice message={t('emptyPeriod')} />
+            )}
+            <StallRanking
+              stalls={report.wholesalers}
+              period={period}
+              subtitle={t('stalls.against', { period: formatPeriod(report.previous) })}
+            />
+            <TotalCard
+              title={t('spentIn', { period: formatPeriod(period) })}
+              spend={report}
+              filter={period}
+              testID="period-total"
+            >
+              <ProcessingRow count={report.processingCount} period={period} />
+              {report.previous.totalAmount !== 0 && (
+                <EarlierRow label={t('periodBefore')} earlier={report.previous} now={report.totalAmount} />
+              )}
+            </TotalCard>
+          </>
+        )}
+      </QueryState>
+    </>
+  );
+}
