@@ -1,0 +1,76 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import JSZip from 'jszip';
+import { saveFile } from '@/utils/saveFile';
+import { groupInvoices, invoiceRows, monthsOfPeriod, periodChoices } from '@/utils/invoiceGroups';
+import { answer, openApp, OWNER } from './support/app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@/utils/saveFile', () => ({ ...jest.requireActual('@/utils/saveFile'), saveFile: jest.fn() }));
+
+const invoice = (id, fields = {}) => ({
+  id,
+  wholesalerId: 'rose',
+  wholesalerName: '장미상회',
+  yearMonth: '2026-05',
+  taxType: 'exempt',
+  revision: 1,
+  status: 'emailed',
+  stage: 'emailed',
+  closedAt: '2026-06-02T00:00:00.000Z',
+  dueDate: '2026-06-10',
+  totalAmount: 1000,
+  receiptCount: 1,
+  seenAmounts: [],
+  pdfUrl: `/invoices/${id}/pdf`,
+  ...fields,
+});
+const AWAITED = { status: 'self_issue', stage: 'self_issue', closedAt: null };
+
+test('a group with something to do is open, and shows its newest and its unfinished invoices', () => {
+  const rose = ['a', 'b', 'c', 'd'].map((id) => invoice(id));
+  const lily = invoice('f', { wholesalerId: 'lily', wholesalerName: '백합농원' });
+  const groups = groupInvoices([...rose, invoice('e', AWAITED), lily]);
+  const keys = (chosen) => invoiceRows(groups, chosen).map(({ key }) => key);
+  expect(groups[1]).toMatchObject({
+    totalAmount: 5000,
+    stages: [
+      { stage: 'emailed', count: 4 },
+      { stage: 'self_issue', count: 1 },
+    ],
+  });
+  expect(keys({})).toEqual(['lily', 'rose', 'a', 'b', 'c', 'e', 'rose older']);
+  expect(keys({ lily: 'newest', rose: 'all' })).toEqual(['lily', 'f', 'rose', 'a', 'b', 'c', 'd', 'e']);
+});
+
+test('the periods are all time, then each year with its recent months', () => {
+  expect(periodChoices('2027-01').slice(0, 5)).toEqual(['', '2027', '2027-01', '2026', '2026-12']);
+  expect(monthsOfPeriod('2026')).toEqual({ from: '2026-01', to: '2026-12' });
+});
+
+test('on a phone, a form goes to the share sheet, and the zip holds every page of the list', async () => {
+  const pages = {
+    first: { items: [invoice('a', AWAITED)], nextCursor: 'next' },
+    next: { items: [invoice('b')], nextCursor: null },
+  };
+  answer({
+    'GET /me': OWNER,
+    'GET /invoices': ({ params }) => pages[params.cursor ?? 'first'],
+    'GET /invoices/a/pdf': new Uint8Array([1]).buffer,
+    'GET /invoices/b/pdf': new Uint8Array([2]).buffer,
+  });
+  await openApp('/invoices', OWNER);
+  fireEvent.press(await screen.findByRole('button', { name: 'Send to the stall' }));
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = shareAsync.mock.lastCall;
+  expect(decodeURIComponent(uri)).toMatch(/\/2026-05_장미상회_계산서\.pdf$/);
+  expect([...(await new File(uri).bytes())]).toEqual([1]);
+
+  await screen.findByText('E-mailed 1');
+  jest.useRealTimers();
+  fireEvent.press(screen.getByRole('button', { name: 'Download all' }));
+  await waitFor(() => expect(saveFile).toHaveBeenCalled(), { timeout: 20_000 });
+  const zip = await JSZip.loadAsync(saveFile.mock.lastCall[0].bytes);
+  expect(Object.keys(zip.files)).toEqual(['2026-05_장미상회_계산서.pdf', '2026-05_장미상회_계산서 (2).pdf']);
+});

@@ -1,0 +1,112 @@
+import hoodiecrow from 'hoodiecrow-imap';
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, test } from 'vitest';
+import { readBounceMailbox } from '../mail/mailbox';
+import { deliveryReport, handIn, replyTo } from './support/bounces';
+import { issuedInvoice, useMailServer } from './support/mail';
+
+const imap = hoodiecrow({ users: { 'care@flowers.example': { password: 'p/ss word' } } });
+afterAll(() => imap.close());
+
+const server = useMailServer(async () => {
+  await new Promise((resolve) => imap.listen(0, '127.0.0.1', resolve));
+  return { IMAP_URL: `imap://care%40flowers.example:p%2Fss%20word@127.0.0.1:${imap.server.address().port}` };
+});
+const bounced = async (raw) => (await handIn(server.operator, raw)).body.bounced;
+
+test.each(['RCPT', 'DATA'])(
+  'a refusal at %s leaves it issued with one notice, and it can be sent again',
+  async (stage) => {
+    const invoice = await issuedInvoice(server);
+    server.smtp.refuse(invoice.address, '550 5.1.1 No such user', stage);
+    await invoice.email();
+    expect(await invoice.read()).toMatchObject({ status: 'issued', stage: 'undelivered', emailedAt: null });
+    expect(await invoice.outcomes()).toEqual(['refused']);
+    expect(await invoice.notices()).toMatchObject([{ body: expect.stringContaining(invoice.address) }]);
+
+    server.smtp.accept(invoice.address);
+    await invoice.email();
+    expect((await invoice.read()).status).toBe('emailed');
+  },
+);
+
+test('a returned message takes it back to issued once, however often it comes', async () => {
+  const invoice = await issuedInvoice(server);
+  const report = deliveryReport(await invoice.email());
+  expect((await Promise.all([report, report, report].map(bounced))).sort()).toEqual([false, false, true]);
+  expect(await invoice.read()).toMatchObject({ status: 'issued', emailedAt: null });
+  expect((await invoice.deliveries())[0].attempts).toMatchObject([
+    { outcome: 'accepted' },
+    { outcome: 'returned', detail: '550 5.1.1 No such mailbox' },
+  ]);
+
+  await invoice.email();
+  await bounced(report);
+  expect((await invoice.read()).status).toBe('emailed');
+  expect(await invoice.notices()).toHaveLength(1);
+});
+
+test('a bounce counts when it is written in prose, or carries a large attachment back', async () => {
+  const invoice = await issuedInvoice(server);
+  const prose = replyTo(
+    await invoice.email(),
+    'MAILER-DAEMON@mx.example',
+    'failure notice',
+    'Remote host said: 550 unknown',
+  );
+  expect(await bounced(prose)).toBe(true);
+  const mail = await invoice.email();
+  expect(await bounced(deliveryReport({ ...mail, raw: mail.raw + `${'A'.repeat(76)}\r\n`.repeat(180_000) }))).toBe(
+    true,
+  );
+});
+
+test("a delay warning, a person's reply, another's bounce and plain noise change nothing", async () => {
+  const invoice = await issuedInvoice(server);
+  const mail = await invoice.email();
+  const harmless = [
+    deliveryReport(mail, 'delayed'),
+    deliveryReport(mail, 'delivered'),
+    replyTo(mail, 'MAILER-DAEMON@mx.example', 'Warning: message delayed', 'Host 10.5.1.1 said: 451 later. Size 550 kB'),
+    replyTo(mail, invoice.address, 'Out of office', 'Action: failed? Call 010 550 1234.'),
+    deliveryReport({ ...mail, raw: `Message-ID: <invoice.${randomUUID()}@flowers.example>\r\n\r\n` }),
+    Buffer.from([0, 255, 13, 10, 13, 10, 1]),
+    Buffer.alloc(0),
+  ];
+  for (const raw of harmless) expect(await bounced(raw)).toBe(false);
+  expect((await handIn(invoice.owner, deliveryReport(mail))).status).toBe(403);
+  expect((await server.operator.send('POST', '/mail/bounces', {})).status).toBe(415);
+  expect((await invoice.read()).status).toBe('emailed');
+  expect(await invoice.notices()).toEqual([]);
+});
+
+test('the bounce of an earlier delivery, or of an earlier revision, leaves the invoice alone', async () => {
+  const invoice = await issuedInvoice(server);
+  const [first, second] = [await invoice.email(), await invoice.email({ resend: true })];
+  await bounced(deliveryReport(first));
+  expect(await invoice.read()).toMatchObject({ status: 'emailed', stage: 'emailed' });
+
+  await server.operator.post(`${invoice.path}/revise`, { reason: '금액 정정' });
+  await bounced(deliveryReport(second));
+  expect((await invoice.read()).status).toBe('requested');
+  expect(await invoice.notices()).toEqual([]);
+});
+
+test('the mailbox is read over IMAP, opened messages too, and is left as it was', async () => {
+  const [early, late] = [await issuedInvoice(server), await issuedInvoice(server)];
+  const arrive = (raw, flags = []) => imap.appendMessage('INBOX', flags, new Date(), raw.toString());
+  const check = () => readBounceMailbox.run(server.services, new AbortController().signal);
+
+  const lateMail = await late.email();
+  arrive(deliveryReport(await early.email()));
+  arrive(deliveryReport(lateMail, 'delayed'));
+  await check();
+  expect([(await early.read()).status, (await late.read()).status]).toEqual(['issued', 'emailed']);
+
+  arrive(deliveryReport(lateMail), ['\\Seen']);
+  await check();
+  await check();
+  expect((await late.read()).status).toBe('issued');
+  expect([...(await early.notices()), ...(await late.notices())]).toHaveLength(2);
+  expect(imap.getMailbox('INBOX').messages.map(({ flags }) => flags)).toEqual([[], [], ['\\Seen']]);
+});
