@@ -13,12 +13,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { found } from '../db/results';
 import { invoices } from '../db/schema/invoices';
+import { XLSX_TYPE } from '../http/files';
 import { loadInvoiceContents, type InvoiceContent } from '../invoices/content';
 import { noteHandedOut } from '../invoices/handouts';
 import type { Services } from '../services';
 import { hometaxSheet } from '../templates/hometaxSheet';
-
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 interface Batch {
   name: string;
@@ -91,5 +90,5 @@ export async function exportHometax(
   if (missing) throw new Refusal('hometax_fields_missing', { params: { name: missing.name } });
   const body = await hometaxSheet(taxType, rows);
   await noteHandedOut(services, rows);
-  return { name, type: XLSX, body };
+  return { name, type: XLSX_TYPE, body };
 }

@@ -320,8 +320,10 @@ CREATE INDEX "photos_created" ON "photos" USING btree ("created_at","url");--> s
 CREATE INDEX "deleted_receipts_shop" ON "deleted_receipts" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "receipt_changes_receipt" ON "receipt_changes" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "receipt_lines_receipt" ON "receipt_lines" USING btree ("receipt_id","position");--> statement-breakpoint
-CREATE INDEX "receipt_lines_item" ON "receipt_lines" USING btree ("shop_id","item_key");--> statement-breakpoint
+CREATE INDEX "receipt_lines_item" ON "receipt_lines" USING btree ("shop_id","item_key","item_name","receipt_id","quantity","amount","printed_amount");--> statement-breakpoint
 CREATE INDEX "receipts_shop_date" ON "receipts" USING btree ("shop_id","purchase_date","created_at","id");--> statement-breakpoint
+CREATE INDEX "receipts_totals" ON "receipts" USING btree ("shop_id","purchase_date","status","wholesaler_id","total_amount","vat_amount","tax_type","evidence","invoice_id","id");--> statement-breakpoint
+CREATE INDEX "receipts_uncounted" ON "receipts" USING btree ("shop_id","status","duplicate") WHERE "receipts"."status" in ('uploaded', 'rejected');--> statement-breakpoint
 CREATE INDEX "receipts_date" ON "receipts" USING btree ("purchase_date");--> statement-breakpoint
 CREATE INDEX "receipts_queue" ON "receipts" USING btree ("queued_at","id") WHERE "receipts"."status" = 'uploaded';--> statement-breakpoint
 CREATE INDEX "receipts_awaiting_invoice" ON "receipts" USING btree ("shop_id","wholesaler_id","purchase_date") WHERE "receipts"."status" = 'entered' and "receipts"."evidence" = 'none';--> statement-breakpoint

@@ -7,8 +7,7 @@ import { loadInvoiceContent } from '../invoices/content';
 import { photoKeys } from '../media/photos';
 import type { Services } from '../services';
 import type { ExportRecords } from './records';
-import { receiptNumber } from './workbook';
-import type { ExportWording } from './wording';
+import { receiptNumber, type ExportWording } from './wording';
 import type { ZipEntry } from './zip';
 
 /** Every issued revision's PDF, and every photo. Photos that no total counts yet go in a folder of their own. */

@@ -1,15 +1,23 @@
 import { exportFileName, exportPeriod, exportQuerySchema } from '@flower/domain/reports';
+import { Piscina } from 'piscina';
 import { ownShopId } from '../http/access';
 import type { Routes } from '../http/api';
 import { languageOf } from '../http/errors';
-import { sendDownload } from '../http/files';
+import { sendDownload, XLSX_TYPE } from '../http/files';
+import { packagePath } from '../paths';
 import { attachmentsOf } from './attachments';
 import { readExportRecords } from './records';
 import { EXPORT_WORDING } from './wording';
-import { writeWorkbook } from './workbook';
+import type { WorkbookJob } from './workbook';
 import { streamZip } from './zip';
 
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+/** A busy year takes about a second to write, which other requests must not wait for. */
+const writing = new Piscina<WorkbookJob, Uint8Array>({
+  filename: packagePath('dist/workbook.worker.js'),
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 60_000,
+});
 
 export const exportRoutes: Routes = (api, services) => {
   api.get(
@@ -27,9 +35,9 @@ export const exportRoutes: Routes = (api, services) => {
       const words = EXPORT_WORDING[language];
       const period = exportPeriod(query);
       const records = await readExportRecords(services.db, { shopId: ownShopId(caller), ...period });
-      const workbook = await writeWorkbook(words, records, query.year ? period : undefined);
+      const workbook = Buffer.from(await writing.run({ words, records, period: query.year ? period : undefined }));
       const name = exportFileName(query, language);
-      if (query.format === 'xlsx') return sendDownload(reply, { name, type: XLSX, body: workbook });
+      if (query.format === 'xlsx') return sendDownload(reply, { name, type: XLSX_TYPE, body: workbook });
 
       const sheet = { path: exportFileName({ ...query, format: 'xlsx' }, language), read: async () => workbook };
       const body = streamZip([sheet, ...attachmentsOf(services, words, records)]);

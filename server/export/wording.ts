@@ -90,3 +90,8 @@ const ko: typeof en = {
 
 export type ExportWording = typeof en;
 export const EXPORT_WORDING: Record<Language, ExportWording> = { en, ko };
+
+/** What the ledger and a photo's file name call a receipt. */
+export function receiptNumber({ id }: { id: string }): string {
+  return id.slice(0, 8);
+}

@@ -6,16 +6,13 @@ import { isCounted } from '@flower/domain/receipts';
 import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/node';
 import type { ExportedReceipt, ExportRecords } from './records';
 import { groupBySupplier, type SupplierTotal } from './suppliers';
-import type { ExportWording } from './wording';
+import { receiptNumber, type ExportWording } from './wording';
 
 // A string is always written as text, so a name such as `=1+1` is never a formula.
 const won = (value: number | null): Cell => (value === null ? null : { value, format: '#,##0' });
 const day = (date: string): Cell => ({ value: new Date(date), format: 'yyyy-mm-dd', align: 'left' });
 const regNo = (digits: string | null): Cell => digits && { value: formatBizRegNo(digits), format: '@' };
 const bold = (cell: Cell): Cell => ({ ...(typeof cell === 'object' ? cell : { value: cell }), fontWeight: 'bold' });
-
-/** What the ledger and a photo's file name call a receipt. */
-export const receiptNumber = ({ id }: ExportedReceipt): string => id.slice(0, 8);
 
 type Heading = keyof ExportWording['columns'];
 const WIDE: Partial<Record<Heading, number>> = {
@@ -112,8 +109,15 @@ function aboutRows(
   ];
 }
 
-/** The accountant's spreadsheet. With no `period` it is of every year. */
-export function writeWorkbook(words: ExportWording, records: ExportRecords, period?: Period): Promise<Buffer> {
+export interface WorkbookJob {
+  words: ExportWording;
+  records: ExportRecords;
+  /** Unset for every year. */
+  period?: Period;
+}
+
+/** The accountant's spreadsheet. */
+export function writeWorkbook({ words, records, period }: WorkbookJob): Promise<Buffer> {
   const counted = records.receipts.filter(isCounted);
   return writeXlsxFile([
     table(

@@ -31,6 +31,8 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   return bytes;
 }
 
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export function sendDownload(
   reply: FastifyReply,
   file: { name: string; type: string; body: Buffer | Readable },

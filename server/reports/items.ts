@@ -1,34 +1,38 @@
 import type { ItemList, MainItems } from '@flower/domain/reports';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { countOf, sumOf } from '../db/columns';
+import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { receiptLines, receipts } from '../db/schema/receipts';
-import { isCountedReceipt } from '../receipts/read';
 import { isPricedLine, isReadableLine, paidTenths } from './lines';
 import { inShopPeriod, SHOP_ID, type ShopPeriod } from './scope';
 
 const MAIN_ITEM_COUNT = 8;
 const { itemKey, itemName } = receiptLines;
 
-// Only counted receipts have lines, so this needs no join. An item goes by its commonest spelling.
+const SPELLING = { itemKey, itemName, uses: sql`count(*)`.as('uses') };
+
+/** Folds an item's spellings into one row, under the commonest. */
+function itemOf(spellings: Record<keyof typeof SPELLING, SQLWrapper>) {
+  return {
+    itemKey: sql<string>`${spellings.itemKey}`,
+    itemName: sql<string>`(array_agg(${spellings.itemName} order by ${spellings.uses} desc, ${spellings.itemName}))[1]`,
+    purchaseCount: sumOf(spellings.uses),
+  };
+}
+
 const pricedItems = perDatabase((db) => {
   const spellings = db
-    .select({ itemKey, itemName, uses: countOf().as('uses') })
+    .select(SPELLING)
     .from(receiptLines)
-    .where(and(eq(receiptLines.shopId, SHOP_ID), isPricedLine))
+    .where(and(eq(receiptLines.shopId, SHOP_ID), isPricedLine, isReadableLine))
     .groupBy(itemKey, itemName)
-    .having(isReadableLine)
     .as('spellings');
-  const purchaseCount = sumOf(spellings.uses);
+  const item = itemOf(spellings);
   return db
-    .select({
-      itemKey: spellings.itemKey,
-      itemName: sql<string>`(array_agg(${spellings.itemName} order by ${spellings.uses} desc, ${spellings.itemName}))[1]`,
-      purchaseCount,
-    })
+    .select(item)
     .from(spellings)
     .groupBy(spellings.itemKey)
-    .orderBy(desc(purchaseCount), spellings.itemKey)
+    .orderBy(desc(item.purchaseCount), spellings.itemKey)
     .prepare('priced_items');
 });
 
@@ -37,21 +41,19 @@ export async function listItems(db: Db, shopId: string): Promise<ItemList> {
 }
 
 const stallItems = perDatabase((db) => {
-  const totalAmount = sql`round(sum(${paidTenths}) / 10)`.mapWith(Number);
-  return db
-    .select({
-      itemKey,
-      itemName: sql<string>`mode() within group (order by ${itemName})`,
-      purchaseCount: countOf(),
-      totalAmount,
-    })
+  const spellings = db
+    .select({ ...SPELLING, paid: sql`sum(${paidTenths})`.as('paid') })
     .from(receipts)
     .innerJoin(receiptLines, eq(receiptLines.receiptId, receipts.id))
-    .where(
-      and(inShopPeriod, isCountedReceipt, eq(receipts.wholesalerId, sql.placeholder('wholesalerId')), isReadableLine),
-    )
-    .groupBy(itemKey)
-    .orderBy(desc(totalAmount), itemKey)
+    .where(and(inShopPeriod, eq(receipts.wholesalerId, sql.placeholder('wholesalerId')), isReadableLine))
+    .groupBy(itemKey, itemName)
+    .as('spellings');
+  const totalAmount = sql`round(sum(${spellings.paid})::numeric / 10)`.mapWith(Number);
+  return db
+    .select({ ...itemOf(spellings), totalAmount })
+    .from(spellings)
+    .groupBy(spellings.itemKey)
+    .orderBy(desc(totalAmount), spellings.itemKey)
     .limit(MAIN_ITEM_COUNT)
     .prepare('stall_items');
 });

@@ -3,6 +3,8 @@ import { matchKey } from '@flower/domain/text';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { receiptLines, receipts } from '../db/schema/receipts';
 
+// Only counted receipts have lines: rejecting a receipt removes them.
+
 const { amount, itemKey, printedAmount, quantity } = receiptLines;
 
 export const isReadableLine = ne(itemKey, matchKey(UNREADABLE_ITEM));
@@ -14,8 +16,8 @@ export const isPricedLine = sql`(${quantity} > 0 and ${amount} > 0)`;
  * What a line cost her with any VAT, so that exempt, taxable and VAT-inclusive paper compare alike. It is in tenths
  * of a won, which keeps sums exact, and needs `receipts` joined.
  */
-export const paidTenths = sql`coalesce(${printedAmount}::bigint * 10,
-  ${amount}::bigint * case when ${receipts.taxType} = 'taxable' then 11 else 10 end)`;
+export const paidTenths = sql`coalesce(${printedAmount}::float8 * 10,
+  ${amount}::float8 * case when ${receipts.taxType} = 'taxable' then 11 else 10 end)`;
 
 /** For a query on `receipts`: those with a line of this item. */
 export function listsItem(item: string, which?: SQL): SQL {

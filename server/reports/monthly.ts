@@ -1,12 +1,12 @@
 import { monthPeriod, thisMonth } from '@flower/domain/dates';
 import { monthsEnding } from '@flower/domain/periods';
+import { COUNTED_STATUSES } from '@flower/domain/receipts';
 import type { MonthlyQuery, MonthlyReport } from '@flower/domain/reports';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { countOf, sumOf } from '../db/columns';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { receipts } from '../db/schema/receipts';
-import { isCountedReceipt } from '../receipts/read';
-import { inShopPeriod, isProcessing } from './scope';
+import { inShopPeriod } from './scope';
 
 /** Sums days first, as the index yields them, so that only a few hundred dates are turned into months. */
 function totalsByMonth(name: string, which?: SQL) {
@@ -14,24 +14,25 @@ function totalsByMonth(name: string, which?: SQL) {
     const days = db
       .select({
         date: receipts.purchaseDate,
-        total: sql`sum(${receipts.totalAmount}) filter (where ${isCountedReceipt})`.as('total'),
-        counted: countOf(isCountedReceipt).as('counted'),
-        processing: countOf(isProcessing).as('processing'),
+        status: receipts.status,
+        total: sql`sum(${receipts.totalAmount})`.as('total'),
+        receipts: sql`count(*)`.as('receipts'),
       })
       .from(receipts)
       .where(and(inShopPeriod, which))
-      .groupBy(receipts.purchaseDate)
+      .groupBy(receipts.purchaseDate, receipts.status)
       .as('days');
-    const yearMonth = sql<string>`to_char(${days.date}::timestamp, 'YYYY-MM')`;
+    const month = sql`date_trunc('month', ${days.date}::timestamp)`;
+    const counted = inArray(days.status, [...COUNTED_STATUSES]);
     return db
       .select({
-        yearMonth,
-        totalAmount: sumOf(days.total),
-        receiptCount: sumOf(days.counted),
-        processingCount: sumOf(days.processing),
+        yearMonth: sql<string>`to_char(${month}, 'YYYY-MM')`,
+        totalAmount: sumOf(days.total, counted),
+        receiptCount: sumOf(days.receipts, counted),
+        processingCount: sumOf(days.receipts, eq(days.status, 'uploaded')),
       })
       .from(days)
-      .groupBy(yearMonth)
+      .groupBy(month)
       .prepare(name);
   });
 }

@@ -7,7 +7,6 @@ import { countOf, sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { receiptLines, receipts } from '../db/schema/receipts';
 import { wholesalers } from '../db/schema/wholesalers';
-import { isCountedReceipt } from '../receipts/read';
 import { isPricedLine, isReadableLine, paidTenths } from './lines';
 import { inShopPeriod, SHOP_ID, type ShopPeriod } from './scope';
 
@@ -34,7 +33,6 @@ const daysByStall = perDatabase((db) => {
         eq(receiptLines.itemKey, sql.placeholder('itemKey')),
         isReadableLine,
         inShopPeriod,
-        isCountedReceipt,
       ),
     )
     .groupBy(receipts.wholesalerId, receipts.purchaseDate)

@@ -1,7 +1,7 @@
 import { sum, type TaxType } from '@flower/domain/money';
 import type { Spend, TaxReport } from '@flower/domain/reports';
 import { and, eq, sql } from 'drizzle-orm';
-import { countOf, sumOf } from '../db/columns';
+import { sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
@@ -9,22 +9,38 @@ import { isCountedReceipt } from '../receipts/read';
 import { coverageOf, firstUndueDate, isOverPlainLimit, isUndueReceipt } from './coverage';
 import { inShopPeriod, SHOP_ID, type ShopPeriod } from './scope';
 
-const taxGroups = perDatabase((db) =>
-  db
+/** Sums first and joins after, so that each invoice is looked up once and not once for each of its receipts. */
+const taxGroups = perDatabase((db) => {
+  const { invoiceId, taxType, evidence } = receipts;
+  const alike = db
     .select({
-      taxType: receipts.taxType,
-      coverage: coverageOf(receipts.evidence, isUndueReceipt(sql.placeholder('undueFrom'))),
-      overLimit: sql<boolean>`${isOverPlainLimit}`,
-      totalAmount: sumOf(receipts.totalAmount),
-      vatAmount: sumOf(receipts.vatAmount),
-      receiptCount: countOf(),
+      invoiceId,
+      taxType,
+      evidence,
+      undue: isUndueReceipt(sql.placeholder('undueFrom')).as('undue'),
+      overLimit: sql<boolean>`${isOverPlainLimit}`.as('over_limit'),
+      total: sql`sum(${receipts.totalAmount})`.as('total'),
+      vat: sql`sum(${receipts.vatAmount})`.as('vat'),
+      receipts: sql`count(*)`.as('receipts'),
     })
     .from(receipts)
-    .leftJoin(invoices, and(eq(invoices.id, receipts.invoiceId), eq(invoices.shopId, SHOP_ID)))
     .where(and(inShopPeriod, isCountedReceipt))
+    .groupBy(sql`1, 2, 3, 4, 5`)
+    .as('alike');
+  return db
+    .select({
+      taxType: alike.taxType,
+      coverage: coverageOf(alike.evidence, alike.undue),
+      overLimit: alike.overLimit,
+      totalAmount: sumOf(alike.total),
+      vatAmount: sumOf(alike.vat),
+      receiptCount: sumOf(alike.receipts),
+    })
+    .from(alike)
+    .leftJoin(invoices, and(eq(invoices.id, alike.invoiceId), eq(invoices.shopId, SHOP_ID)))
     .groupBy(sql`1, 2, 3`)
-    .prepare('tax_groups'),
-);
+    .prepare('tax_groups');
+});
 
 const spendOf = (groups: Spend[]): Spend => ({
   totalAmount: sum(groups.map((group) => group.totalAmount)),

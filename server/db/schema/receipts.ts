@@ -45,6 +45,22 @@ export const receipts = pgTable(
   },
   (table) => [
     index('receipts_shop_date').on(table.shopId, table.purchaseDate, table.createdAt, table.id),
+    // Holds every column that a report reads, so that a shop's year is a few pages and not one for each receipt.
+    index('receipts_totals').on(
+      table.shopId,
+      table.purchaseDate,
+      table.status,
+      table.wholesalerId,
+      table.totalAmount,
+      table.vatAmount,
+      table.taxType,
+      table.evidence,
+      table.invoiceId,
+      table.id,
+    ),
+    index('receipts_uncounted')
+      .on(table.shopId, table.status, table.duplicate)
+      .where(sql`${table.status} in ('uploaded', 'rejected')`),
     index('receipts_date').on(table.purchaseDate),
     index('receipts_queue')
       .on(table.queuedAt, table.id)
@@ -86,7 +102,15 @@ export const receiptLines = pgTable(
   },
   (table) => [
     index('receipt_lines_receipt').on(table.receiptId, table.position),
-    index('receipt_lines_item').on(table.shopId, table.itemKey),
+    index('receipt_lines_item').on(
+      table.shopId,
+      table.itemKey,
+      table.itemName,
+      table.receiptId,
+      table.quantity,
+      table.amount,
+      table.printedAmount,
+    ),
   ],
 );
 

@@ -1,0 +1,1 @@
+export { writeWorkbook as default } from './workbook';
