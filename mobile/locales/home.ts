@@ -2,10 +2,10 @@ import { wording } from './wording';
 
 export const home = wording({
   en: {
-    sameDays: 'Same days last month',
-    lastMonth: 'All of last month',
+    sameDays: 'vs. same days',
+    lastMonth: 'vs. last month',
     capture: 'Capture receipts',
-    captureHint: 'Just take the photo. We type it in.',
+    captureHint: 'You shoot, we type it in',
     retake_one: '{{count}} photo to retake',
     retake_other: '{{count}} photos to retake',
     retakeHint: 'Not counted until we can read it',
@@ -18,8 +18,8 @@ export const home = wording({
     scanHint: 'Mail us your old receipts and we register them',
   },
   ko: {
-    sameDays: '지난달 같은 기간',
-    lastMonth: '지난달 전체',
+    sameDays: '지난달 같은 기간 대비',
+    lastMonth: '지난달 전체 대비',
     capture: '영수증 촬영',
     captureHint: '찍기만 하면 입력은 저희가 해요',
     retake_one: '다시 찍을 사진 {{count}}장',

@@ -10,7 +10,7 @@ type Instant = string | number;
 const SEOUL_OFFSET_MS = 9 * 3_600_000;
 
 /** Formats a date or month as it is written, so the device's time zone cannot move it. */
-function written(value: string, korean: string, english: string): string {
+export function written(value: string, korean: string, english: string): string {
   return i18n.language === 'ko' ? format(parseISO(value), korean, { locale: ko }) : format(parseISO(value), english);
 }
 

@@ -1,10 +1,7 @@
 import { monthOf, type Period } from '@flower/domain/dates';
 import { wholeMonths } from '@flower/domain/periods';
-import { formatMonth } from './format';
+import { formatDate, formatMonth, written } from './format';
 import { i18n } from './i18n';
-
-/** `2026-05-01` as `2026.5.1`, the short form that Korean paperwork uses. */
-export const dotted = (date: string): string => date.split('-').map(Number).join('.');
 
 /** A month, a quarter or a year by its name, and anything else by its two ends. */
 export function formatPeriod(period: Period): string {
@@ -16,7 +13,20 @@ export function formatPeriod(period: Period): string {
     return i18n.t('reports:period.quarter', { year, quarter: monthIndex / 3 + 1 });
   }
   if (months === 12 && monthIndex === 0) return i18n.t('reports:period.year', { year });
-  if (months) return `${dotted(monthOf(from))} – ${dotted(monthOf(to))}`;
-  if (from === to) return dotted(from);
-  return `${dotted(from)} – ${dotted(to.startsWith(year) ? to.slice(5) : to)}`;
+  if (months) return `${formatBriefMonth(from)} – ${formatBriefMonth(to)}`;
+  if (from === to) return formatDate(from);
+  const sameYear = to.startsWith(year);
+  // The year is said once: first in Korean, last in English.
+  const start = written(from, 'yyyy.M.d', sameYear ? 'd MMM' : 'd MMM yyyy');
+  return `${start} – ${written(to, sameYear ? 'M.d' : 'yyyy.M.d', 'd MMM yyyy')}`;
+}
+
+/** `2026.5` or `May 2026`. */
+export function formatBriefMonth(date: string): string {
+  return written(date, 'yyyy.M', 'MMM yyyy');
+}
+
+/** `5.1` or `1 May`. */
+export function formatBriefDay(date: string): string {
+  return written(date, 'M.d', 'd MMM');
 }

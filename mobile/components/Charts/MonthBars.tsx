@@ -92,7 +92,7 @@ export function MonthBars({ months, selected, onPress }: Props): ReactElement {
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="caption">{t('monthly.unit')}</Text>
         <Legend
           entries={[

@@ -8,7 +8,7 @@ import { Circle, G, Polyline } from 'react-native-svg';
 import { usePalette } from '@/hooks/usePalette';
 import { axisFor } from '@/utils/chartScale';
 import { formatDate, formatMonth, formatWon } from '@/utils/format';
-import { dotted } from '@/utils/formatPeriod';
+import { formatBriefDay, formatBriefMonth } from '@/utils/formatPeriod';
 import { ChartFrame, type Plot } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
 import { Legend } from './Legend';
@@ -29,7 +29,7 @@ export function PriceLines({ stalls, step }: { stalls: StallPrice[]; step: Price
     points.map((point) => point.unitPrice),
     FINEST_STEP_WON,
   );
-  const short = (date: string): string => dotted(step === 'month' ? monthOf(date) : date.slice(5));
+  const short = step === 'month' ? formatBriefMonth : formatBriefDay;
   const long = (date: string): string => (step === 'month' ? formatMonth(monthOf(date)) : formatDate(date));
   const spoken = stalls.map(
     ({ name, trend }) => `${name}: ${trend.map((at) => `${long(at.date)} ${formatWon(at.unitPrice)}`).join(', ')}`,

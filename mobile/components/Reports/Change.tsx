@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 const ICONS = { up: 'caret-up', down: 'caret-down', same: 'remove' } as const;
 
 /** How a figure moved, in percent. Nothing shows when there was nothing before. Spending more is neither good nor bad. */
-export function Change({ now, before }: { now: number; before: number }): ReactElement | null {
+export function Change({ now, before, large }: { now: number; before: number; large?: boolean }): ReactElement | null {
   const { t } = useTranslation('reports');
   const percent = percentChange(now, before);
   if (percent === null) return null;
@@ -17,7 +17,7 @@ export function Change({ now, before }: { now: number; before: number }): ReactE
   return (
     <View className="flex-row items-center gap-0.5">
       <Icon name={ICONS[direction]} size={14} />
-      <Text variant="caption" bold tabular>
+      <Text variant={large ? 'body' : 'caption'} bold tabular>
         {t(`change.${direction}`, { percent: groupDigits(Math.abs(percent)) })}
       </Text>
     </View>

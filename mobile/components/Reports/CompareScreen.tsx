@@ -10,6 +10,7 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { MonthField } from './MonthField';
 import { MonthPair, type Months } from './MonthPair';
 import { RowsCard } from './RowsCard';
@@ -63,6 +64,7 @@ export function CompareScreen(): ReactElement {
           />
         ))}
       </View>
+      {Object.values(months).includes(thisMonth()) && <Text variant="caption">{t('compare.running')}</Text>}
       <QueryState query={first}>
         {(firstReport) => (
           <QueryState query={second} offlineTag={!first.error}>

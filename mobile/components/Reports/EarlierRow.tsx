@@ -2,6 +2,7 @@ import type { Period } from '@flower/domain/dates';
 import type { ReactElement } from 'react';
 import { formatWon } from '@/utils/format';
 import { formatPeriod } from '@/utils/formatPeriod';
+import { Text } from '../ui/Text';
 import { Change } from './Change';
 import { FigureRow } from './FigureRow';
 import { showReceipts } from './showReceipts';
@@ -14,15 +15,19 @@ interface Props {
   wholesalerId?: string;
 }
 
-/** An earlier period's total, and the change since. */
+/** The change since an earlier period, with that period's total in small print. */
 export function EarlierRow({ label, earlier, now, wholesalerId }: Props): ReactElement {
   const { from, to, totalAmount } = earlier;
   return (
     <FigureRow
       label={label}
       hint={formatPeriod(earlier)}
-      value={formatWon(totalAmount)}
-      aside={<Change now={now} before={totalAmount} />}
+      value={<Change large now={now} before={totalAmount} />}
+      aside={
+        <Text variant="caption" tabular>
+          {formatWon(totalAmount)}
+        </Text>
+      }
       onPress={() => showReceipts(formatPeriod(earlier), { from, to, wholesalerId })}
     />
   );

@@ -5,7 +5,7 @@ import { Text } from '../ui/Text';
 
 interface Props {
   label: string;
-  value: string;
+  value: string | ReactElement;
   /** Small print under the label. */
   hint?: string;
   /** Goes under the value. */
@@ -35,9 +35,15 @@ export function FigureRow({ label, value, hint, aside, lead, children, testID, o
           <Text numberOfLines={2} className="max-w-full">
             {label}
           </Text>
-          <Text bold tabular className="ml-auto">
-            {value}
-          </Text>
+          <View className="ml-auto">
+            {typeof value === 'string' ? (
+              <Text bold tabular>
+                {value}
+              </Text>
+            ) : (
+              value
+            )}
+          </View>
         </View>
         {children}
         {hint || aside ? (

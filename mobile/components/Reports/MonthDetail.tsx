@@ -1,4 +1,4 @@
-import { monthPeriod } from '@flower/domain/dates';
+import { monthPeriod, thisMonth } from '@flower/domain/dates';
 import type { MonthTotal } from '@flower/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -31,7 +31,7 @@ export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEar
         <ProcessingRow count={month.processingCount} period={period} />
         {yearEarlier.receiptCount > 0 && (
           <EarlierRow
-            label={t('monthly.yearEarlier')}
+            label={t(month.yearMonth === thisMonth() ? 'monthly.againstWholeMonth' : 'monthly.againstYear')}
             earlier={{ ...monthPeriod(yearEarlier.yearMonth), totalAmount: yearEarlier.totalAmount }}
             now={month.totalAmount}
           />

@@ -26,14 +26,14 @@ function ShareChart({ stalls }: { stalls: StallSpend[] }): ReactElement {
     .map((slice, index) => ({ ...slice, color: colorAt(index) }))
     .filter(({ value }) => value > 0);
   return (
-    <Card className="items-center">
+    <Card>
       <Ring slices={slices}>
         <Text variant="display">{stalls.length}</Text>
         <Text variant="caption" className="text-center">
           {t('stalls.counted', { count: stalls.length })}
         </Text>
       </Ring>
-      <Legend entries={slices} />
+      <Legend centered entries={slices} />
     </Card>
   );
 }

@@ -36,7 +36,7 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props):
               {receipt.wholesalerName ?? t('noWholesaler')}
             </Text>
             {!queued && isCounted(receipt) && (
-              <Text bold tabular>
+              <Text bold tabular className="shrink-0">
                 {formatWon(receipt.totalAmount)}
               </Text>
             )}

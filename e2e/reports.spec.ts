@@ -1,0 +1,224 @@
+import { seoulDate, shiftMonth, thisMonth } from '@flower/domain/dates';
+import { readFile } from 'node:fs/promises';
+import JSZip from 'jszip';
+import {
+  addStall,
+  enteredReceipt,
+  entryBody,
+  signIn,
+  uploadedReceipt,
+  verifiedOwner,
+} from '../server/__tests__/support/client';
+import { readSheets } from '../server/__tests__/support/reports';
+import { button, expect, field, test, text } from './support/fixtures';
+
+const LAST_YEAR = Number(thisMonth().slice(0, 4)) - 1;
+const MAY = `${LAST_YEAR}-05`;
+
+const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const row = (page, words) => page.getByRole('button').filter({ hasText: words });
+const buyer = (operator, owner) => (stall, purchaseDate, entry) =>
+  enteredReceipt(operator, owner, { wholesalerId: stall.id, purchaseDate, ...entry });
+
+async function chooseMonth(page, opener, month) {
+  await page.getByRole('button', { name: opener }).click();
+  const sheet = page.getByRole('dialog');
+  while (!(await button(sheet, month).count())) await button(sheet, 'Previous year').click();
+  await button(sheet, month).click();
+}
+
+test('check 5: an open Home rises by 50,000 when the operator saves', async ({ open, owner, operator }) => {
+  const page = await open(owner, '/home');
+  await expect(text(page, 'No receipts yet — tap Capture.')).toBeVisible();
+  await expect(shown(page, 'home-total')).toHaveText('₩0');
+
+  const { id } = await uploadedReceipt(owner);
+  await expect(text(page, '1 processing')).toBeVisible();
+  await operator.put(`/receipts/${id}/entry`, entryBody({ wholesalerId: (await addStall(operator)).id }));
+  await expect(shown(page, 'home-total')).toHaveText('₩50,000');
+  await expect(text(page, '1 processing')).toBeHidden();
+  await expect(page.getByText('%')).toHaveCount(0);
+});
+
+test('Home shows the change from last month and what needs her', async ({ open, owner, operator }) => {
+  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
+  const lastMonth = shiftMonth(thisMonth(), -1);
+  await buy(stall, `${lastMonth}-01`, { amount: 40_000 });
+  await buy(stall, seoulDate(), { amount: 50_000 });
+  await operator.post('/invoices', { yearMonth: lastMonth, shopId: owner.shop.id });
+  await operator.post(`/receipts/${(await uploadedReceipt(owner)).id}/reject`, { rejectReason: 'Too dark' });
+
+  const page = await open(owner, '/home');
+  await expect(row(page, 'vs. last month')).toContainText(/Up 25%.*₩40,000/);
+  await expect(text(page, '1 invoice to collect')).toBeVisible();
+  await row(page, '1 photo to retake').click();
+  await expect(page).toHaveURL(/receipt-list.*status=rejected/);
+});
+
+test('check 7: May ranks both wholesalers with shares that make 100%, down to their receipts', async ({
+  open,
+  owner,
+  operator,
+}) => {
+  const buy = buyer(operator, owner);
+  const [small, large] = [await addStall(operator), await addStall(operator)];
+  await buy(small, `${MAY}-01`, { amount: 50_000 });
+  await buy(large, `${MAY}-15`, { amount: 61_000 });
+  await buy(large, `${MAY}-31`, { amount: 39_000 });
+  await buy(large, `${LAST_YEAR}-04-30`, { amount: 80_000 });
+
+  const page = await open(owner, '/reports');
+  await choose(page, 'Wholesalers');
+  await chooseMonth(page, /^Period:/, `May ${LAST_YEAR}`);
+  await expect(shown(page, 'stall-row')).toHaveText([
+    new RegExp(`1${large.name}₩100,00066.7%2 receipts · avg ₩50,000.*Up 25%`),
+    new RegExp(`2${small.name}₩50,00033.3%1 receipt`),
+  ]);
+  await expect(shown(page, 'period-total')).toHaveText('₩150,000');
+
+  await shown(page, 'stall-row').first().click();
+  await expect(row(page, '2 purchases')).toContainText('장미₩100,000');
+  await row(page, `${large.name} · May`).click();
+  await expect(text(page, '₩61,000')).toBeVisible();
+  await expect(text(page, '₩39,000')).toBeVisible();
+  await expect(text(page, '₩80,000')).toBeHidden();
+  await expect(text(page, '₩50,000')).toBeHidden();
+});
+
+test('a bar opens its month, which compares with any other', async ({ open, owner, operator }) => {
+  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
+  await buy(stall, `${MAY}-08`, { amount: 70_000 });
+  await buy(stall, `${MAY}-09`, { amount: 20_000, taxType: 'taxable' });
+  await buy(stall, `${LAST_YEAR - 1}-05-08`, { amount: 46_000 });
+
+  const page = await open(owner, '/reports');
+  await expect(page.getByRole('button', { name: /A year earlier: / })).toHaveCount(12);
+  if (shiftMonth(MAY, 12) <= thisMonth()) await button(page, 'Previous year').click();
+  await button(page, `May ${LAST_YEAR}: ₩92,000. A year earlier: ₩46,000`).click();
+  await expect(shown(page, 'month-total')).toHaveText('₩92,000');
+  for (const figure of ['VAT-exempt₩70,000', 'Taxable, before VAT₩20,000', 'VAT₩2,000', 'Up 100%']) {
+    await expect(row(page, figure)).toBeVisible();
+  }
+
+  await button(page, 'Compare with another month').click();
+  await chooseMonth(page, /^Against:/, `May ${LAST_YEAR - 1}`);
+  await expect(shown(page, 'month-pair').last()).toContainText(`${stall.name}₩46,000 more`);
+});
+
+test('prices name the cheaper stall, not the one where she spent less', async ({ open, owner, operator }) => {
+  const buy = buyer(operator, owner);
+  const [cheap, dear] = [await addStall(operator), await addStall(operator)];
+  const rose = { itemName: '장미', quantity: 1, amount: 9000 };
+  await buy(cheap, seoulDate(), {
+    lines: [rose, rose, rose, { itemName: '리시안셔스', quantity: 10, amount: 80_000 }],
+  });
+  await buy(dear, seoulDate(), { lines: [{ itemName: '리시안 셔스', quantity: 1, amount: 12_000 }] });
+
+  const page = await open(owner, '/reports');
+  await choose(page, 'Prices');
+  await button(page, 'Item: 장미').click();
+  await field(page, 'Search items').fill('ㄹㅅㅇ');
+  await row(page.getByRole('dialog'), '2 purchases').click();
+  await expect(shown(page, 'price-row')).toHaveText([
+    new RegExp(`${cheap.name}₩8,000.*1 purchase.*Cheapest`),
+    new RegExp(`${dear.name}₩12,000`),
+  ]);
+});
+
+test('she sees what has no evidence, and downloads the files for her accountant', async ({ open, owner, operator }) => {
+  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
+  await buy(stall, `${MAY}-08`, { amount: 45_000 });
+  await buy(stall, `${MAY}-09`, { amount: 12_000 });
+
+  const page = await open(owner, '/reports');
+  const download = async (label) => {
+    const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
+    return readFile(await file.path());
+  };
+  await choose(page, 'Tax');
+  await choose(page, String(LAST_YEAR));
+  expect((await readSheets(await download('Download spreadsheet')))['By supplier'].at(-1).Total).toBe(57_000);
+  await page.getByRole('checkbox').click();
+  expect((await JSZip.loadAsync(await download('Download zip'))).file(/\.jpg$/)).toHaveLength(2);
+
+  await page.getByRole('button', { name: /^Period:/ }).click();
+  await choose(page, 'Last year');
+  await expect(row(page, 'No evidence')).toContainText('₩57,000');
+  await button(page, 'See these receipts').click();
+  await expect(page).toHaveURL(/coverage=atRisk/);
+  await expect(text(page, '₩45,000').first()).toBeVisible();
+  await expect(text(page, '₩12,000')).toBeHidden();
+});
+
+test('reports paint from the device while the server is slow or away, then catch up', async ({ open, ownServer }) => {
+  const server = await ownServer();
+  const operator = await signIn(server.url);
+  const owner = await verifiedOwner(operator);
+  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
+  await buy(stall, seoulDate(), { amount: 50_000 });
+  const page = await open(owner, '/reports');
+  await expect(shown(page, 'stall-row')).toHaveCount(1);
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/reports/wholesalers')));
+
+  const reports = (url) => url.pathname.startsWith('/reports/');
+  for (const trouble of [() => {}, (route) => route.abort()]) {
+    await page.route(reports, trouble);
+    await page.reload();
+    await expect(shown(page, 'month-total')).toHaveText('₩50,000');
+    await expect(shown(page, 'stall-row')).toContainText('₩50,000');
+    await expect(text(page, 'Offline')).toBeVisible();
+    await expect(page.getByText(/^As of /)).toBeVisible();
+  }
+
+  await page.unroute(reports);
+  await buy(stall, seoulDate(), { amount: 1000 });
+  await expect(shown(page, 'month-total')).toHaveText('₩51,000');
+  await expect(text(page, 'Offline')).toBeHidden();
+});
+
+/** Names and figures that run past the page's margins or out of their chart. */
+const overflowing = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir=auto], svg text')]
+      .filter((node) => node.checkVisibility() && /\d,\d{3}|Wholesale F/.test(node.textContent))
+      .filter((node) => {
+        const { left, right } = node.getBoundingClientRect();
+        const frame = node.closest('svg')?.getBoundingClientRect() ?? { left: 16, right: innerWidth - 16 };
+        return left < frame.left - 1 || right > frame.right + 1;
+      })
+      .map((node) => node.textContent),
+  );
+
+test('a huge month, a negative one, 100 stalls and long names fit 320 px', async ({ open, owner, operator }) => {
+  const buy = buyer(operator, owner);
+  const name = (index) => `고속버스터미널화훼상가삼층수입생화전문도매 Wholesale Flowers ${index}`;
+  const stalls = await Promise.all(
+    Array.from({ length: 100 }, (_, index) => addStall(operator, { name: name(index) })),
+  );
+  const lines = (amount) => [{ itemName: '장미', quantity: 1, amount }];
+  for (const [index, stall] of stalls.entries())
+    await buy(stall, seoulDate(), { lines: lines(index < 12 ? 1e9 : 1000) });
+  await buy(stalls[0], `${shiftMonth(thisMonth(), -1)}-01`, { amount: -900_000_000 });
+
+  const page = await open(owner, '/home', { viewport: { width: 320, height: 640 } });
+  await expect(shown(page, 'home-total')).toHaveText('₩12,000,088,000');
+  await expect(row(page, 'vs. last month')).toHaveText(/^[^%]*-₩900,000,000[^%]*$/);
+  expect(await overflowing(page)).toEqual([]);
+
+  await page.goto('/app/reports');
+  await button(page, 'Show all 100').click();
+  await expect(shown(page, 'stall-row')).toHaveCount(100);
+  const shares = (await shown(page, 'stall-row').allInnerTexts()).map((words) => Number(/^([\d.]+)%$/m.exec(words)[1]));
+  expect(shares.reduce((tenths, share) => tenths + Math.round(share * 10), 0)).toBe(1000);
+  expect(await overflowing(page)).toEqual([]);
+  for (const [view, sign] of [
+    ['Wholesalers', 'By wholesaler'],
+    ['Prices', 'Price trend'],
+    ['Tax', 'covered'],
+  ]) {
+    await choose(page, view);
+    await expect(text(page, sign)).toBeVisible();
+    expect(await overflowing(page)).toEqual([]);
+  }
+});

@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { beginSession, endSession } from '@/store/session';
+import { SHARED_FOLDER } from '@/utils/leftovers';
+import { saveLargeFile } from '@/utils/saveLargeFile';
+import { OWNER } from './support/app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const ZIP = {
+  path: '/reports/export',
+  params: { year: 2026, half: undefined },
+  name: '매입.zip',
+  mimeType: 'application/zip',
+};
+const cached = () => new File(Paths.cache, SHARED_FOLDER, ZIP.name);
+let download, folder;
+beforeEach(async () => {
+  await beginSession('token-1', OWNER);
+  folder = new Directory(Paths.document, 'chosen');
+  folder.create({ idempotent: true, intermediates: true });
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
+  download = jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
+    file.create({ overwrite: true });
+    file.write('zip');
+    return file;
+  });
+});
+afterEach(() => endSession());
+
+test('the archive is fetched with her sign-in, then put in her folder or shared', async () => {
+  await saveLargeFile(ZIP);
+  const [url, , { headers }] = download.mock.lastCall;
+  expect(url).toMatch(/^http.*\/reports\/export\?year=2026$/);
+  expect(headers.Authorization).toBe('Bearer token-1');
+  if (Platform.OS === 'android') expect(await new File(folder, ZIP.name).text()).toBe('zip');
+  else expect(shareAsync).toHaveBeenCalledWith(cached().uri, { mimeType: ZIP.mimeType });
+});
+
+test('a download that breaks off says so and leaves no part behind', async () => {
+  download.mockImplementation(async (_url, file) => {
+    file.create({ overwrite: true });
+    throw new Error('connection reset');
+  });
+  await expect(saveLargeFile(ZIP)).rejects.toThrow('The download did not finish');
+  expect(cached().exists).toBe(false);
+});
