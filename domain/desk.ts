@@ -1,11 +1,17 @@
 import { z } from 'zod';
+import { idSchema } from './api';
 import { monthSchema } from './dates';
 import { INVOICE_FILTERS } from './invoices';
 
 export const DESK_GROUPINGS = ['wholesaler', 'shop'] as const;
 export type DeskGrouping = (typeof DESK_GROUPINGS)[number];
 
-export const deskQuerySchema = z.object({ yearMonth: monthSchema, by: z.enum(DESK_GROUPINGS).default('wholesaler') });
+export const deskQuerySchema = z.object({
+  yearMonth: monthSchema,
+  by: z.enum(DESK_GROUPINGS).default('wholesaler'),
+  shopId: idSchema.optional(),
+  wholesalerId: idSchema.optional(),
+});
 export type DeskQuery = z.infer<typeof deskQuerySchema>;
 
 /**
@@ -37,7 +43,6 @@ export const deskGroupSchema = tallySchema.extend({
 export type DeskGroup = z.infer<typeof deskGroupSchema>;
 
 export const deskSchema = tallySchema.extend({
-  ...deskQuerySchema.shape,
   dueDate: z.string(),
   groups: z.array(deskGroupSchema),
 });

@@ -16,9 +16,21 @@ const DOWNLOADS_AT_ONCE = 4;
 
 const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
 
-export function usePdfDownload(way: keyof typeof WAYS): { start: (pdf: InvoicePdf) => void; busy: boolean } {
+interface PdfDownload {
+  /** Shows its own failure. */
+  start: (pdf: InvoicePdf) => void;
+  /** Leaves a failure to the caller, as suits a sheet, which would hide the toast. */
+  run: (pdf: InvoicePdf) => Promise<unknown>;
+  busy: boolean;
+}
+
+export function usePdfDownload(way: keyof typeof WAYS): PdfDownload {
   const saving = useApiMutation(async (pdf: InvoicePdf) => WAYS[way](await download(pdf.pdfUrl, invoiceFileName(pdf))));
-  return { start: (pdf) => void saving.mutateAsync(pdf).catch(showFailure), busy: saving.isPending };
+  return {
+    start: (pdf) => void saving.mutateAsync(pdf).catch(showFailure),
+    run: saving.mutateAsync,
+    busy: saving.isPending,
+  };
 }
 
 interface ZipDownload {

@@ -1,13 +1,14 @@
 import { monthPeriod } from '@flower/domain/dates';
 import { DESK_COUNTS, type Desk, type DeskCount, type DeskQuery, type DeskTally } from '@flower/domain/desk';
 import { invoiceDueDate } from '@flower/domain/dueDate';
-import { and, between, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { countOf, sumOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
+import { ofWholesaler } from '../wholesalers/directory';
 import { awaitsInvoice, belongsOnInvoice } from './ledger';
 import { matchesFilter, stage } from './stages';
 
@@ -19,7 +20,11 @@ const emptyTally = (): DeskTally => ({
   counts: Object.fromEntries(DESK_COUNTS.map((name) => [name, 0])) as DeskTally['counts'],
 });
 
-function countInvoices(db: Db, { yearMonth, by }: DeskQuery) {
+const narrowed = (table: typeof invoices | typeof receipts, { shopId, wholesalerId }: DeskQuery): SQL | undefined =>
+  and(shopId ? eq(table.shopId, shopId) : undefined, ofWholesaler(table.wholesalerId, wholesalerId));
+
+function countInvoices(db: Db, query: DeskQuery) {
+  const { yearMonth, by } = query;
   return db
     .select({
       id: invoices[`${by}Id`],
@@ -31,13 +36,14 @@ function countInvoices(db: Db, { yearMonth, by }: DeskQuery) {
       changed: countOf(matchesFilter('changed')),
     })
     .from(invoices)
-    .where(eq(invoices.yearMonth, yearMonth))
+    .where(and(eq(invoices.yearMonth, yearMonth), narrowed(invoices, query)))
     .groupBy(sql`1, 2`);
 }
 
-async function countReceipts(db: Db, { yearMonth, by }: DeskQuery) {
+async function countReceipts(db: Db, query: DeskQuery) {
+  const { yearMonth, by } = query;
   const { from, to } = monthPeriod(yearMonth);
-  const inMonth = between(receipts.purchaseDate, from, to);
+  const inMonth = and(between(receipts.purchaseDate, from, to), narrowed(receipts, query));
   const id = receipts[`${by}Id`];
   const unprocessed = await db
     .select({ id, unprocessed: countOf() })
@@ -90,5 +96,5 @@ export async function readDesk(db: Db, query: DeskQuery): Promise<Desk> {
   );
   const unnamed = tallies.has(null) ? [{ id: null, name: null, detail: null, isPartner: false }] : [];
   const groups = [...named, ...unnamed].map((group) => ({ ...group, ...tallies.get(group.id)! }));
-  return { ...query, ...whole, dueDate: invoiceDueDate(query.yearMonth), groups };
+  return { ...whole, dueDate: invoiceDueDate(query.yearMonth), groups };
 }

@@ -1,0 +1,53 @@
+import type { Desk } from '@flower/domain/desk';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { formatWon } from '@/utils/format';
+import type { BatchResult } from '@/utils/invoiceBatch';
+import { InvoiceSheet } from './InvoiceSheet';
+
+const PADDING = { paddingHorizontal: 20, paddingBottom: 20 };
+
+/** Failures come first, and each opens its invoice to be settled there. `counts` follows the mail as it goes out. */
+export function BatchResults({ results, counts }: { results: BatchResult[]; counts: Desk['counts'] }): ReactElement {
+  const { t } = useTranslation('desk');
+  const [openId, setOpenId] = useState<string>();
+  const sorted = useMemo(() => [...results].sort((a, b) => Number(!a.problem) - Number(!b.problem)), [results]);
+  const failed = results.filter(({ problem }) => problem).length;
+  const mailed = results.some(({ queued }) => queued);
+
+  const summary = (
+    <View role="status" className="gap-2 pb-2">
+      {failed < results.length && <Notice tone="good" message={t('batch.done', { count: results.length - failed })} />}
+      {failed > 0 && <Notice tone="bad" message={t('batch.failed', { count: failed })} />}
+      {mailed && counts.sending > 0 && <Notice tone="info" message={t('batch.sending', { count: counts.sending })} />}
+      {mailed && counts.undelivered > 0 && (
+        <Notice tone="warning" message={t('batch.undelivered', { count: counts.undelivered })} />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={sorted}
+        keyExtractor={({ invoice }) => invoice.id}
+        ListHeaderComponent={summary}
+        contentContainerStyle={PADDING}
+        renderItem={({ item: { invoice, issued, queued, problem } }) => (
+          <OptionRow
+            icon={problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+            danger={Boolean(problem)}
+            label={`${invoice.shopName} · ${invoice.wholesalerName} · ${formatWon(invoice.totalAmount)}`}
+            hint={[issued && t('batch.issued'), queued && t('batch.queued'), problem].filter(Boolean).join(' · ')}
+            onPress={() => setOpenId(invoice.id)}
+          />
+        )}
+      />
+      {openId && <InvoiceSheet id={openId} onClose={() => setOpenId(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Desk } from '@flower/domain/desk';
+import { earlierAmounts } from '@flower/domain/invoiceRules';
+import type { Invoice } from '@flower/domain/invoices';
+import { sum } from '@flower/domain/money';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useInvoiceBatch } from '@/hooks/useDesk';
+import type { DeskSelection } from '@/hooks/useDeskSelection';
+import { formatWon } from '@/utils/format';
+import { batchSubjects, type BatchKind } from '@/utils/invoiceBatch';
+import { BatchResults } from './BatchResults';
+
+interface Props {
+  kind: BatchKind;
+  selection: DeskSelection;
+  counts: Desk['counts'];
+  onClose: () => void;
+}
+
+/** Says what a batch will do, then shows its progress and a result for each invoice. */
+export function BatchSheet({ kind, selection, counts, onClose }: Props): ReactElement {
+  const { t } = useTranslation('desk');
+  const [selected] = useState(selection.invoices);
+  const subjects = batchSubjects(selected, kind);
+  const toIssue = batchSubjects(subjects, 'issue');
+  const { batch, done } = useInvoiceBatch(kind);
+  const title = t(`batch.${kind}`);
+
+  if (batch.data) {
+    return (
+      <Sheet visible scroll={false} title={title} onClose={onClose}>
+        <BatchResults results={batch.data} counts={counts} />
+      </Sheet>
+    );
+  }
+
+  const countOf = (test: (invoice: Invoice) => boolean): number => toIssue.filter(test).length;
+  const warnings = [
+    ['changed', countOf((invoice) => earlierAmounts(invoice).length > 0)],
+    ['waiting', countOf(({ waitingCount }) => waitingCount > 0)],
+    ['unprocessed', toIssue.length && counts.unprocessed],
+  ] as const;
+  const skipped = selected.length - subjects.length;
+  const progress = t('batch.progress', { done, count: subjects.length });
+
+  return (
+    <Sheet visible title={title} onClose={batch.isPending ? () => undefined : onClose}>
+      <ValueRow
+        bold
+        label={t('invoices', { count: subjects.length })}
+        value={formatWon(sum(subjects.map(({ totalAmount }) => totalAmount)))}
+      />
+      {toIssue.length > 0 && <Text>{t('batch.closes', { count: toIssue.length })}</Text>}
+      {skipped > 0 && <Text>{t('batch.skipped', { count: skipped })}</Text>}
+      {warnings.map(
+        ([name, count]) => count > 0 && <Notice key={name} tone="warning" message={t(`batch.${name}`, { count })} />,
+      )}
+      {batch.isPending && (
+        <>
+          <ProgressBar value={done / subjects.length} label={progress} />
+          <Text variant="caption">{progress}</Text>
+        </>
+      )}
+      <Button
+        label={title}
+        busy={batch.isPending}
+        onPress={() => batch.mutate(subjects, { onSuccess: selection.clear })}
+      />
+    </Sheet>
+  );
+}

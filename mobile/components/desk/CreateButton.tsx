@@ -1,0 +1,57 @@
+import type { DeskTally } from '@flower/domain/desk';
+import type { InvoiceScope } from '@flower/domain/invoices';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useCreateInvoices } from '@/hooks/useDesk';
+import { showToast } from '@/store/toast';
+import { errorMessage } from '@/utils/errors';
+
+interface Props {
+  label: string;
+  scope: InvoiceScope;
+  counts: DeskTally['counts'];
+  onCreated?: () => void;
+}
+
+/** Creating is safe to repeat, so it asks nothing first. It shows only while some receipt waits for an invoice. */
+export function CreateButton({ label, scope, counts, onCreated }: Props): ReactElement | null {
+  const { t } = useTranslation('desk');
+  const [includeScanProxy, setIncludeScanProxy] = useState(false);
+  const create = useCreateInvoices();
+  const receiptCount = counts.ready + (includeScanProxy ? counts.scanned : 0);
+
+  function onSuccess(count: number): void {
+    showToast(t('create.done', { count }), 'good');
+    setIncludeScanProxy(false);
+    onCreated?.();
+  }
+
+  if (counts.ready + counts.scanned === 0 && !create.isPending) return null;
+  return (
+    <>
+      {counts.scanned > 0 && (
+        <Checkbox
+          label={t('create.includeScanned', { count: counts.scanned })}
+          hint={t('create.scannedHint')}
+          value={includeScanProxy}
+          onChange={setIncludeScanProxy}
+        />
+      )}
+      <Notice tone="bad" message={create.error && errorMessage(create.error)} />
+      <Button
+        icon="add"
+        label={label}
+        busy={create.isPending}
+        disabled={receiptCount === 0 && !create.isPending}
+        onPress={() => create.mutate({ ...scope, includeScanProxy }, { onSuccess })}
+      />
+      {counts.unprocessed > 0 && (
+        <Text variant="caption">{t('create.unprocessed', { count: counts.unprocessed })}</Text>
+      )}
+    </>
+  );
+}

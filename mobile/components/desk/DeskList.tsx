@@ -1,0 +1,93 @@
+import type { DeskGroup } from '@flower/domain/desk';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDeskRows } from '@/hooks/useDeskRows';
+import type { DeskSelection } from '@/hooks/useDeskSelection';
+import { useRowCursor } from '@/hooks/useRowCursor';
+import { otherParty, type DeskRow, type DeskView } from '@/utils/deskView';
+import { DeskGroupRow } from './DeskGroupRow';
+import { DeskInvoiceRow } from './DeskInvoiceRow';
+import type { DeskSheet } from './DeskSheets';
+import { GroupTools } from './GroupTools';
+
+interface Props {
+  view: DeskView;
+  groups: DeskGroup[];
+  selection: DeskSelection;
+  /** False while a sheet has the keyboard. */
+  keysOn: boolean;
+  header?: ReactElement;
+  empty: ReactElement;
+  onOpen: (sheet: DeskSheet) => void;
+}
+
+const PADDING = { paddingBottom: 24 };
+const UNANCHORED = { disabled: true };
+
+export function DeskList({ view, groups, selection, keysOn, header, empty, onOpen }: Props): ReactElement {
+  const list = useRef<FlashListRef<DeskRow>>(null);
+  const { rows, toggle } = useDeskRows(view, groups);
+
+  function open(row: DeskRow): void {
+    if (row.kind === 'invoice') onOpen({ kind: 'invoice', id: row.invoice.id });
+    else toggle(row.group);
+  }
+
+  function tick(row: DeskRow): void {
+    if (row.kind === 'invoice') selection.toggle(row.invoice);
+    else selection.toggleGroups([row.group]);
+  }
+
+  const cursor = useRowCursor({
+    rows: rows.filter(({ kind }) => kind !== 'tools'),
+    enabled: keysOn,
+    open,
+    tick,
+    reveal: (row) => void list.current?.scrollToIndex({ index: rows.indexOf(row), viewPosition: 0.5 }),
+  });
+
+  function draw(row: DeskRow): ReactElement {
+    switch (row.kind) {
+      case 'group':
+        return <DeskGroupRow group={row.group} open={row.open} {...{ view, selection }} onToggle={() => open(row)} />;
+      case 'tools':
+        return <GroupTools {...{ row, view, onOpen }} />;
+      case 'invoice':
+        return (
+          <DeskInvoiceRow
+            invoice={row.invoice}
+            title={otherParty(row.invoice, view.by)}
+            ticked={selection.has(row.invoice)}
+            onTick={() => tick(row)}
+            onOpen={() => open(row)}
+          />
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item }) => (
+        <View>
+          {draw(item)}
+          {item.key === cursor && (
+            <View
+              className="absolute inset-0 mb-1.5 rounded-xl border-2 border-link"
+              style={{ pointerEvents: 'none' }}
+            />
+          )}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={UNANCHORED}
+      contentContainerStyle={PADDING}
+    />
+  );
+}

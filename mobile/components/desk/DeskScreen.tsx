@@ -1,0 +1,122 @@
+import { shiftMonth, thisMonth } from '@flower/domain/dates';
+import { useIsFocused } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, View, type TextInput } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { MonthStepper } from '@/components/ui/MonthStepper';
+import { OfflineTag } from '@/components/ui/OfflineTag';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useDesk } from '@/hooks/useDesk';
+import { useDeskSelection } from '@/hooks/useDeskSelection';
+import { useDeskView } from '@/hooks/useDeskView';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useLetterKeys } from '@/hooks/useLetterKeys';
+import { shownGroups } from '@/utils/deskView';
+import { batchSubjects, fullestBatch } from '@/utils/invoiceBatch';
+import { DeskFilters } from './DeskFilters';
+import { DeskList } from './DeskList';
+import { DeskSheets, type DeskSheet } from './DeskSheets';
+import { DeskToolbar } from './DeskToolbar';
+import { MonthSummary } from './MonthSummary';
+import { SelectionBar } from './SelectionBar';
+
+export function DeskScreen(): ReactElement {
+  const { t } = useTranslation(['desk', 'common']);
+  const wide = useIsWide();
+  const focused = useIsFocused();
+  const searchRef = useRef<TextInput>(null);
+  const [view, change] = useDeskView();
+  const { yearMonth, by, filter } = view;
+  const query = useDesk({ yearMonth, by });
+  const desk = query.data;
+  const groups = shownGroups(desk?.groups ?? [], view);
+  const selection = useDeskSelection(view);
+  const [sheet, setSheet] = useState<DeskSheet>();
+  // Other sheets come back when she returns to the desk; a batch's would ask to run again.
+  if (!focused && sheet?.kind === 'batch') setSheet(undefined);
+  const keysOn = focused && !sheet;
+
+  useLetterKeys(
+    {
+      Slash: () => searchRef.current?.focus(),
+      BracketLeft: () => change({ yearMonth: shiftMonth(yearMonth, -1) }),
+      BracketRight: () => yearMonth < thisMonth() && change({ yearMonth: shiftMonth(yearMonth, 1) }),
+      KeyA: () => selection.toggleGroups(groups),
+      KeyE() {
+        const batch = fullestBatch(selection.invoices);
+        if (batchSubjects(selection.invoices, batch).length > 0) setSheet({ kind: 'batch', batch });
+      },
+    },
+    keysOn,
+  );
+
+  const overview = (
+    <View className="gap-3 pb-2">
+      <MonthStepper value={yearMonth} onChange={(month) => change({ yearMonth: month })} />
+      <OfflineTag query={query} />
+      {desk && <MonthSummary desk={desk} yearMonth={yearMonth} />}
+      {desk && <DeskFilters desk={desk} value={filter} onChange={(chosen) => change({ filter: chosen })} />}
+    </View>
+  );
+  const toolbar = <DeskToolbar {...{ view, groups, selection, searchRef }} onChange={change} />;
+  const empty = (
+    <QueryState query={query} offlineTag={false}>
+      {(loaded) =>
+        loaded.groups.length === 0 ? (
+          <EmptyState icon="documents-outline" message={t('empty')} />
+        ) : (
+          <EmptyState icon="search-outline" message={t('noMatch')}>
+            <Button
+              variant="secondary"
+              label={t('showAll')}
+              onPress={() => change({ filter: undefined, search: '' })}
+            />
+          </EmptyState>
+        )
+      }
+    </QueryState>
+  );
+  const archive = (
+    <IconButton icon="archive-outline" label={t('orphaned.title')} onPress={() => setSheet({ kind: 'orphaned' })} />
+  );
+
+  return (
+    <Screen tab title={t('common:tabs.desk')} scroll={false} width="full" actions={archive}>
+      <View className="flex-1 flex-row gap-6 px-4">
+        {wide && (
+          <View className="w-72">
+            <ScrollView>{overview}</ScrollView>
+          </View>
+        )}
+        <View className="flex-1">
+          {wide && toolbar}
+          <DeskList
+            key={yearMonth}
+            {...{ view, groups, selection, keysOn, empty }}
+            header={
+              wide ? undefined : (
+                <>
+                  {overview}
+                  {toolbar}
+                </>
+              )
+            }
+            onOpen={setSheet}
+          />
+          <SelectionBar selection={selection} onRun={(batch) => setSheet({ kind: 'batch', batch })} />
+          {wide && Platform.OS === 'web' && (
+            <Text variant="caption" className="py-2 text-center">
+              {t('keys')}
+            </Text>
+          )}
+        </View>
+      </View>
+      {focused && sheet && <DeskSheets {...{ sheet, view, desk, selection }} onClose={() => setSheet(undefined)} />}
+    </Screen>
+  );
+}

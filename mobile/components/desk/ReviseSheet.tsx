@@ -1,0 +1,57 @@
+import { revisionInputSchema, type Invoice } from '@flower/domain/invoices';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Text } from '@/components/ui/Text';
+import { useDesk } from '@/hooks/useDesk';
+import { useReviseInvoice } from '@/hooks/useInvoices';
+import { useSubmit } from '@/hooks/useSubmit';
+
+export function ReviseSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('desk');
+  const { id, yearMonth, shopId, wholesalerId, lateCount } = invoice;
+  const scanned = useDesk({ yearMonth, by: 'shop', shopId: shopId!, wholesalerId }).data?.counts.scanned ?? 0;
+  const revise = useReviseInvoice(id);
+  const form = useForm({
+    resolver: zodResolver(revisionInputSchema),
+    defaultValues: { reason: lateCount > 0 ? t('revise.lateReason') : '', includeScanProxy: false },
+  });
+  const submission = useSubmit(form, (input) => revise.mutateAsync(input).then(onClose));
+  return (
+    <FormSheet
+      title={t('action.revise')}
+      submitLabel={t('action.revise')}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <Text>{t('revise.explanation')}</Text>
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('revise.reason')}
+        hint={t('revise.reasonHint')}
+        autoFocus
+        onSubmitEditing={submission.submit}
+      />
+      {scanned > 0 && (
+        <Controller
+          control={form.control}
+          name="includeScanProxy"
+          render={({ field }) => (
+            <Checkbox
+              label={t('create.includeScanned', { count: scanned })}
+              hint={t('create.scannedHint')}
+              value={Boolean(field.value)}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,14 @@
+import type { DeskCount } from '@flower/domain/desk';
+import { STAGE_LOOKS } from '@/components/invoices/InvoiceStatusTag';
+import type { IconName } from '@/components/ui/Icon';
+import type { StatusTone } from '@/components/ui/statusLooks';
+
+export const COUNT_LOOKS: Record<DeskCount, { tone: StatusTone; icon: IconName }> = {
+  ...STAGE_LOOKS,
+  unprocessed: { tone: 'warning', icon: 'hourglass-outline' },
+  ready: { tone: 'info', icon: 'add-circle-outline' },
+  scanned: { tone: 'neutral', icon: 'scan-outline' },
+  overdue: { tone: 'bad', icon: 'alert-circle-outline' },
+  late: { tone: 'warning', icon: 'alarm-outline' },
+  changed: { tone: 'warning', icon: 'swap-horizontal-outline' },
+};
