@@ -1,12 +1,13 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { amountsFromSupply, groupDigits, sum } from '@flower/domain/money';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { packagePath } from '../server/paths';
 import type { Purchase } from './market';
 import type { Random } from './random';
 
-const FONT = openSync(packagePath('server/assets/fonts/Pretendard-Regular.ttf')) as Font;
+const FONT = create(readFileSync(packagePath('server/assets/fonts/Pretendard-Regular.ttf'))) as Font;
 const PRINT = '#2f5d8a';
 const PEN = '#1c1c38';
 const ROW_HEIGHT = 62;
