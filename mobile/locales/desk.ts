@@ -133,7 +133,7 @@ export const desk = wording({
       unprocessed: '입력 전 영수증',
       ready: '준비된 영수증',
       scanned: '스캔 대행 영수증',
-      to_issue: '발행 대기',
+      to_issue: '발행 요청',
       to_email: '메일 발송 대기',
       sending: '메일 보내는 중',
       undelivered: '메일 전달 실패',

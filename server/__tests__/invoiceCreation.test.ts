@@ -1,3 +1,4 @@
+import { sum } from '@flower/domain/money';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { receipts } from '../db/schema/receipts';
@@ -137,7 +138,32 @@ test('the desk counts a month by wholesaler and by shop, and each count is a fil
     ['넷', { self_issue: 1, overdue: 1, changed: 1, ready: 2 }],
     ['둘', { to_email: 1, late: 1, unprocessed: 1 }],
   ]);
+  const onePair = await operator.get(
+    `/invoices/desk?yearMonth=${yearMonth}&shopId=${b.owner.shop.id}&wholesalerId=${a.stall.id}`,
+  );
+  expect(onePair.groups.map(nonZero)).toEqual([['가', { ready: 1 }]]);
   for (const only of ['to_issue', 'to_email', 'self_issue', 'overdue', 'late', 'changed']) {
     expect((await operator.get(`/invoices?yearMonth=${yearMonth}&only=${only}`)).items).toHaveLength(desk.counts[only]);
   }
+});
+
+test('receipts deleted and corrected while the month is created and issued leave the invoice equal to its own', async () => {
+  const { operator } = server;
+  const { owner, buy, create, correct, invoice } = await tradingPair(operator);
+  const { id } = await invoice(1);
+  const bought = await Promise.all(Array.from({ length: 12 }, (_, index) => buy(100 * (index + 1))));
+  const disturb = (receipt, index) =>
+    index % 2 ? correct(receipt, 7) : owner.send('DELETE', `/receipts/${receipt.id}`);
+  const replies = await Promise.all([
+    ...bought.slice(0, 6).map(disturb),
+    create().then(() => operator.send('POST', `/invoices/${id}/issue`)),
+    ...bought.slice(6).map(disturb),
+  ]);
+  for (const { status } of replies) expect([200, 409]).toContain(status);
+  const own = (await owner.get(`/receipts?invoiceId=${id}`)).items;
+  expect(await owner.get(`/invoices/${id}`)).toMatchObject({
+    status: 'issued',
+    totalAmount: sum(own.map(({ totalAmount }) => totalAmount)),
+    receiptCount: own.length,
+  });
 });

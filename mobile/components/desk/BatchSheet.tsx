@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useInvoiceBatch } from '@/hooks/useDesk';
 import type { DeskSelection } from '@/hooks/useDeskSelection';
+import { sortInvoices } from '@/utils/deskView';
 import { formatWon } from '@/utils/format';
 import { batchSubjects, type BatchKind } from '@/utils/invoiceBatch';
 import { BatchResults } from './BatchResults';
@@ -26,7 +27,7 @@ interface Props {
 /** Says what a batch will do, then shows its progress and a result for each invoice. */
 export function BatchSheet({ kind, selection, counts, onClose }: Props): ReactElement {
   const { t } = useTranslation('desk');
-  const [selected] = useState(selection.invoices);
+  const [selected] = useState(() => sortInvoices(selection.invoices, 'wholesaler'));
   const subjects = batchSubjects(selected, kind);
   const toIssue = batchSubjects(subjects, 'issue');
   const { batch, done } = useInvoiceBatch(kind);

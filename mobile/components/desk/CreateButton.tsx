@@ -42,15 +42,18 @@ export function CreateButton({ label, scope, counts, onCreated }: Props): ReactE
         />
       )}
       <Notice tone="bad" message={create.error && errorMessage(create.error)} />
-      <Button
-        icon="add"
-        label={label}
-        busy={create.isPending}
-        disabled={receiptCount === 0 && !create.isPending}
-        onPress={() => create.mutate({ ...scope, includeScanProxy }, { onSuccess })}
-      />
-      {counts.unprocessed > 0 && (
-        <Text variant="caption">{t('create.unprocessed', { count: counts.unprocessed })}</Text>
+      {(receiptCount > 0 || create.isPending) && (
+        <>
+          <Button
+            icon="add"
+            label={label}
+            busy={create.isPending}
+            onPress={() => create.mutate({ ...scope, includeScanProxy }, { onSuccess })}
+          />
+          {counts.unprocessed > 0 && (
+            <Text variant="caption">{t('create.unprocessed', { count: counts.unprocessed })}</Text>
+          )}
+        </>
       )}
     </>
   );

@@ -27,7 +27,8 @@ export function DeskGroupRow({ group, view, open, selection, onToggle }: Props):
   const name = group.name ?? t(`unnamed.${view.by}`);
   const count = shownInvoiceCount(group, view);
   const partnership = group.id && view.by === 'wholesaler' && t(group.isPartner ? 'partner' : 'nonPartner');
-  const total = group.invoiceCount > 0 && (
+  // The total is the whole group's, so it would mislead beside a part of its invoices.
+  const total = count > 0 && count === group.invoiceCount && (
     <Text bold tabular>
       {formatWon(group.totalAmount)}
     </Text>
