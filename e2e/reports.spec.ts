@@ -86,6 +86,24 @@ test('check 7: May ranks both wholesalers with shares that make 100%, down to th
   await expect(text(page, '₩50,000')).toBeHidden();
 });
 
+test('any two dates make a period, once they are in order', async ({ open, owner, operator }) => {
+  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
+  for (const day of ['04', '05', '08', '09']) await buy(stall, `${MAY}-${day}`, { amount: Number(day) * 1000 });
+
+  const page = await open(owner, '/reports');
+  await choose(page, 'Wholesalers');
+  await page.getByRole('button', { name: /^Period:/ }).click();
+  await choose(page, 'Choose dates');
+  await field(page, 'To').fill(`${MAY}-08`);
+  await expect(text(page, 'The period ends before it starts.')).toBeVisible();
+  await expect(button(page, 'Show this period')).toBeDisabled();
+  await field(page, 'From').fill(`${MAY}-05`);
+  await button(page, 'Show this period').click();
+  await expect(shown(page, 'period-total')).toHaveText('₩13,000');
+  await button(page, 'Next period').click();
+  await expect(shown(page, 'period-total')).toHaveText('₩9,000');
+});
+
 test('a bar opens its month, which compares with any other', async ({ open, owner, operator }) => {
   const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
   await buy(stall, `${MAY}-08`, { amount: 70_000 });
@@ -221,4 +239,8 @@ test('a huge month, a negative one, 100 stalls and long names fit 320 px', async
     await expect(text(page, sign)).toBeVisible();
     expect(await overflowing(page)).toEqual([]);
   }
+  await choose(page, 'Wholesalers');
+  await shown(page, 'stall-row').first().click();
+  await expect(text(page, 'Main items')).toBeVisible();
+  expect(await overflowing(page)).toEqual([]);
 });

@@ -319,7 +319,7 @@ CREATE INDEX "photos_hash" ON "photos" USING btree ("sha256");--> statement-brea
 CREATE INDEX "photos_created" ON "photos" USING btree ("created_at","url");--> statement-breakpoint
 CREATE INDEX "deleted_receipts_shop" ON "deleted_receipts" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "receipt_changes_receipt" ON "receipt_changes" USING btree ("receipt_id");--> statement-breakpoint
-CREATE INDEX "receipt_lines_receipt" ON "receipt_lines" USING btree ("receipt_id","position");--> statement-breakpoint
+CREATE INDEX "receipt_lines_receipt" ON "receipt_lines" USING btree ("receipt_id","position","item_key","item_name","amount","printed_amount");--> statement-breakpoint
 CREATE INDEX "receipt_lines_item" ON "receipt_lines" USING btree ("shop_id","item_key","item_name","receipt_id","quantity","amount","printed_amount");--> statement-breakpoint
 CREATE INDEX "receipts_shop_date" ON "receipts" USING btree ("shop_id","purchase_date","created_at","id");--> statement-breakpoint
 CREATE INDEX "receipts_totals" ON "receipts" USING btree ("shop_id","purchase_date","status","wholesaler_id","total_amount","vat_amount","tax_type","evidence","invoice_id","id");--> statement-breakpoint

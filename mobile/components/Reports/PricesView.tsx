@@ -15,8 +15,9 @@ interface Props extends PeriodProps {
 
 export function PricesView({ period, onPeriod, itemKey, onItem }: Props): ReactElement {
   const { t } = useTranslation('reports');
+  const query = usePricedItems();
   return (
-    <QueryState query={usePricedItems()} offlineTag={false}>
+    <QueryState query={query} offlineTag={query.data?.items.length === 0}>
       {({ items }) => {
         const chosen = items.find((item) => item.itemKey === itemKey) ?? items[0];
         if (!chosen) return <EmptyState icon="pricetags-outline" message={t('prices.noItems')} />;

@@ -101,7 +101,15 @@ export const receiptLines = pgTable(
     printedAmount: integer(),
   },
   (table) => [
-    index('receipt_lines_receipt').on(table.receiptId, table.position),
+    // Both carry what the item reports read.
+    index('receipt_lines_receipt').on(
+      table.receiptId,
+      table.position,
+      table.itemKey,
+      table.itemName,
+      table.amount,
+      table.printedAmount,
+    ),
     index('receipt_lines_item').on(
       table.shopId,
       table.itemKey,
