@@ -15,6 +15,10 @@ const KINDS = 'buy buy buy create create correct correct delete reject close clo
   ' ',
 );
 
+const isOpen = ({ closedAt }) => !closedAt;
+const isIssued = ({ issuedAt }) => issuedAt;
+const SUITS = { close: isOpen, handOut: isOpen, revise: ({ closedAt }) => closedAt, email: isIssued, bounce: isIssued };
+
 const step = fc.record({
   kind: fc.constantFrom(...KINDS),
   target: fc.nat(),
@@ -37,8 +41,7 @@ async function perform({ operator, owner, stalls, receipts, invoices }, { kind, 
   if (kind === 'reject')
     return receipt && operator.send('POST', `/receipts/${receipt.id}/reject`, { rejectReason: '흐림' });
 
-  const mailing = kind === 'email' || kind === 'bounce';
-  const invoice = pick(invoices.filter(({ issuedAt }) => !mailing || issuedAt));
+  const invoice = pick(invoices.filter(SUITS[kind]));
   if (!invoice) return undefined;
   const post = (move, fields) => operator.send('POST', `/invoices/${invoice.id}/${move}`, fields);
   if (kind === 'revise') return post('revise', { reason: '수정' });
@@ -89,7 +92,7 @@ test.each([1, 2])(
     const { operator } = server;
     const owner = await verifiedOwner(operator);
     const stalls = [await addStall(operator, { isPartner: true }), await addStall(operator)];
-    const steps = fc.sample(step, { seed, numRuns: 200, unbiased: true });
+    const steps = fc.sample(step, { seed, numRuns: 260, unbiased: true });
     const closed = new Map();
     const succeeded = new Set();
     let books = { receipts: [], invoices: [] };
