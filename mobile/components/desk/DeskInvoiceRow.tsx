@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { InvoiceTags } from '@/components/invoices/InvoiceTags';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useOneLineRows } from '@/hooks/useOneLineRows';
 import { formatWon } from '@/utils/format';
 import { TickBox } from './TickBox';
 
@@ -20,7 +20,7 @@ interface Props {
 /** One line in a wide window, and a small card on a phone. */
 export function DeskInvoiceRow({ invoice, title, ticked, onTick, onOpen }: Props): ReactElement {
   const { t } = useTranslation(['desk', 'invoiceState']);
-  const wide = useIsWide();
+  const wide = useOneLineRows();
   const form = t(`invoiceState:form.${invoice.taxType}`);
   const facts = (
     <Text variant="caption" className={wide ? 'w-48' : ''}>

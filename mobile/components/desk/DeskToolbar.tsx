@@ -7,7 +7,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { DeskSelection } from '@/hooks/useDeskSelection';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useOneLineRows } from '@/hooks/useOneLineRows';
 import { shownInvoiceCount, type DeskView } from '@/utils/deskView';
 import { TickBox } from './TickBox';
 
@@ -21,7 +21,7 @@ interface Props {
 
 export function DeskToolbar({ view, groups, selection, searchRef, onChange }: Props): ReactElement {
   const { t } = useTranslation('desk');
-  const wide = useIsWide();
+  const wide = useOneLineRows();
   const count = sum(groups.map((group) => shownInvoiceCount(group, view)));
   return (
     <View className={wide ? 'flex-row-reverse items-center gap-3 pb-2' : 'gap-2'}>
