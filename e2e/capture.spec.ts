@@ -5,6 +5,7 @@ import { addStall, uploadedReceipt } from '../server/__tests__/support/client';
 import {
   cutApi,
   jpegFile,
+  loseSignal,
   openTab,
   photograph,
   radio,
@@ -22,7 +23,7 @@ const storedPhoto = async (owner, receipt) => sharp((await owner.send('GET', rec
 test('acceptance 4: two receipts captured in airplane mode upload on reconnecting', async ({ open, owner }) => {
   const page = await open(owner, '/home');
   await expect(text(page, 'No receipts yet — tap Capture.')).toBeVisible();
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await openTab(page, 'Capture');
   await expect(page.getByTestId('frame-guide')).toBeVisible();
   await photograph(page, 2);
@@ -98,7 +99,7 @@ test('with no signal, each photo gets its own stall and date', async ({ open, ow
 test('a photo taken at 04:00 on 1 May in Seoul is of 1 May, whenever it is sent', async ({ open, owner }) => {
   const page = await open(owner, '/capture');
   await page.clock.setFixedTime('2025-04-30T19:00:00Z');
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await photograph(page);
   await expect(rows(page)).toContainText('1 May');
   await page.clock.setFixedTime('2025-06-03T00:00:00Z');
@@ -135,7 +136,9 @@ test('library photos of any shape arrive as upright JPEGs with no metadata', asy
     const { format, width, height, exif } = await photo.metadata();
     expect([format, exif]).toEqual(['jpeg', undefined]);
     const pixels = await photo.greyscale().raw().toBuffer();
-    found[`${width}x${height}`] = [pixels[width - 1], pixels.at(-width)].map((grey) => (grey > 128 ? 'white' : 'black'));
+    found[`${width}x${height}`] = [pixels[width - 1], pixels.at(-width)].map((grey) =>
+      grey > 128 ? 'white' : 'black',
+    );
   }
   const white = ['white', 'white'];
   expect(found).toEqual({ '600x800': ['black', 'white'], '632x6324': white, '2309x1732': white, '390x844': white });
@@ -143,7 +146,11 @@ test('library photos of any shape arrive as upright JPEGs with no metadata', asy
 
 test('a format that the browser cannot read is named as such, and the rest are kept', async ({ open, owner }) => {
   const page = await open(owner, '/capture');
-  const heic = { name: 'IMG_1.heic', mimeType: 'image/heic', buffer: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic') };
+  const heic = {
+    name: 'IMG_1.heic',
+    mimeType: 'image/heic',
+    buffer: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'),
+  };
   await chooseFiles(library(page), heic, jpegFile(await drawPad()));
   await expect(page.getByRole('alert')).toContainText('format cannot be read here');
   await button(page, 'Keep').click();

@@ -4,6 +4,7 @@ import { addStall, PASSWORD, signIn, uploadedReceipt, verifiedOwner } from '../s
 import {
   cutApi,
   loseReplies,
+  loseSignal,
   openTab,
   photograph,
   radio,
@@ -29,7 +30,9 @@ test('queued photos outlast a closed page and a wiped cache', async ({ open, own
   const first = await open(owner, '/capture');
   const reconnect = await cutApi(first);
   await photograph(first, 2);
-  await first.evaluate(() => Object.keys(localStorage).forEach((key) => /^cache/.test(key) && delete localStorage[key]));
+  await first.evaluate(() =>
+    Object.keys(localStorage).forEach((key) => /^cache/.test(key) && delete localStorage[key]),
+  );
   await (await first.context().newCDPSession(first)).send('Network.clearBrowserCache');
   const page = await first.context().newPage();
   await first.close();
@@ -98,8 +101,8 @@ test('a repeat does not bring back a receipt that was deleted elsewhere', async 
   const lost = await loseReplies(page, 'POST', '/receipts');
   await photograph(page);
   await expect.poll(() => lost.count).toBeGreaterThan(0);
-  lost.stop();
   await owner.delete(`/receipts/${(await receiptsOf(owner))[0].id}`);
+  lost.stop();
   await expectSent(page, owner, 0);
 });
 
@@ -203,7 +206,7 @@ test('two tabs share one queue, and send each photo as one receipt', async ({ op
   const right = await left.context().newPage();
   await right.goto('/app/capture');
   await expect(button(right, 'Take photo')).toBeEnabled();
-  await left.context().setOffline(true);
+  await loseSignal(right);
   await Promise.all([photograph(left, 2), photograph(right, 2)]);
   for (const page of [left, right]) await expect(rowsSaying(page, 'Uploading')).toHaveCount(4);
   await left.context().setOffline(false);
@@ -215,7 +218,7 @@ async function retakeOffline({ open, owner, operator }) {
   await operator.post(`/receipts/${receipt.id}/reject`, { rejectReason: '글씨가 흐려요' });
   const page = await open(owner, '/receipts');
   await expect(rows(page)).toContainText('Please retake: 글씨가 흐려요');
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await rows(page).click();
   await button(page, 'Retake photo').click();
   await button(page, 'Take photo').click();

@@ -16,14 +16,18 @@ const mockCamera = { granted: true, take: jest.fn() };
 
 jest.mock('expo-camera', () => {
   const { createPermissionHook } = require('expo-modules-core');
-  const { Component, createElement } = require('react');
+  const { Component } = require('react');
+  const { jsx } = require('react/jsx-runtime');
   const permission = async () => ({ granted: mockCamera.granted });
   class CameraView extends Component {
     takePictureAsync = mockCamera.take;
     componentDidMount = () => void setTimeout(this.props.onCameraReady);
-    render = () => createElement('Camera', { ...this.props, testID: 'camera' });
+    render = () => jsx('Camera', { ...this.props, testID: 'camera' });
   }
-  return { CameraView, useCameraPermissions: createPermissionHook({ getMethod: permission, requestMethod: permission }) };
+  return {
+    CameraView,
+    useCameraPermissions: createPermissionHook({ getMethod: permission, requestMethod: permission }),
+  };
 });
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));

@@ -83,7 +83,10 @@ test('a queue stored in format 1 opens and uploads', async () => {
   photo.write('kept long ago');
   await upload();
   expect(server.photos).toEqual(['kept long ago']);
-  expect(server.receipts.get(record.id)).toMatchObject({ purchaseDate: '2025-05-01', wholesalerId: record.wholesalerId });
+  expect(server.receipts.get(record.id)).toMatchObject({
+    purchaseDate: '2025-05-01',
+    wholesalerId: record.wholesalerId,
+  });
 });
 
 test('newer and damaged records are counted and left as they are', async () => {
@@ -131,6 +134,19 @@ test('with no signal it asks ever more rarely, sends no photo in vain, and never
   answer(server.replies);
   await pass(30_000);
   expect([server.photos, queue().offline]).toEqual([['patient'], false]);
+});
+
+test('an upload too slow for its first try is given longer, and gets through', async () => {
+  const accept = server.replies['POST /media'];
+  server.replies['POST /media'] = (request) =>
+    new Promise((resolve, reject) => {
+      setTimeout(() => request.signal.aborted || resolve(accept(request)), 100_000);
+      request.signal.addEventListener('abort', () => reject(new Error('aborted')));
+    });
+  await keep('slow');
+  await upload();
+  await pass(200_000);
+  expect([server.photos, server.receipts.size]).toEqual([['slow'], 1]);
 });
 
 test('a photo in flight at sign-out goes nowhere as the next account', async () => {

@@ -5,7 +5,8 @@ import { fitInto, panned, WHOLE, zoomed } from '@/utils/zoom';
 /** Squares of ink on paper, each pixel the mean of `smearX` by `smearY` others. */
 function page({ paper = 230, ink = 40, smearX = 1, smearY = 1 }) {
   const size = 120;
-  const cover = (at, smear) => Array.from({ length: smear }, (_, by) => (at + by) % 30 < 12).filter(Boolean).length / smear;
+  const cover = (at, smear) =>
+    Array.from({ length: smear }, (_, by) => (at + by) % 30 < 12).filter(Boolean).length / smear;
   const data = Array.from({ length: size * size }, (_, at) => {
     const grey = Math.round(paper - (paper - ink) * cover(at % size, smearX) * cover(Math.floor(at / size), smearY));
     return [grey, grey, grey, 255];

@@ -24,7 +24,8 @@ export function receiptServer() {
     'GET /receipts': () => ({ items: [...receipts.values()], nextCursor: null }),
     'POST /media': (request) => ({ url: `/media/${photos.push(contentOf(request))}` }),
     'POST /receipts': ({ data }) => {
-      if (!receipts.has(data.id)) receipts.set(data.id, { ...data, status: 'uploaded', wholesalerName: null, version: 0 });
+      if (!receipts.has(data.id))
+        receipts.set(data.id, { ...data, status: 'uploaded', wholesalerName: null, version: 0 });
       return receipts.get(data.id);
     },
   };

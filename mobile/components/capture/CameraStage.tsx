@@ -69,7 +69,7 @@ export function CameraStage({ session, children }: Props): ReactElement {
 
   return (
     <View className="flex-1 gap-2 px-4 pb-2">
-      <View className="flex-1 overflow-hidden rounded-2xl bg-black">
+      <View className="flex-1 overflow-hidden rounded-2xl bg-card">
         {focused && <Viewfinder key={attempt} ref={camera} torch={torch && state === 'ready'} onState={setState} />}
         {cover()}
       </View>

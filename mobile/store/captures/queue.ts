@@ -43,7 +43,11 @@ useSession.subscribe(({ me }, before) => {
 async function readQueue(): Promise<void> {
   const userId = signedInId();
   if (!userId) return;
-  const texts = await readShelf(userId);
+  const texts = await readShelf(userId).catch((error: unknown) => {
+    // Screens that wait for the queue go on without it.
+    useCaptureQueueStore.setState({ loaded: true });
+    throw error;
+  });
   const readable = texts.flatMap((text) => readCapture(text) ?? []);
   const captures = await Promise.all(
     readable.map(async (capture) => ({ ...capture, localUri: await shelvedPhotoUri(capture) })),

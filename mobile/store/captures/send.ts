@@ -6,8 +6,6 @@ import { sizePhoto } from '@/utils/photos';
 import { changeCapture, newId, useCaptureQueueStore, type QueuedCapture } from './queue';
 import type { Capture } from './record';
 
-/** An upload that has not moved for this long is given up, to be tried again. */
-const STALLED_MS = 30_000;
 /** Refusals that pass by themselves. Any other in the 400s would only be repeated. */
 const PASSING_STATUSES = [401, 403, 408, 429];
 /** The refusal of a photo that the device itself can no longer read. */
@@ -27,23 +25,26 @@ const REMEDIES: Record<string, () => Partial<Capture> | null> = {
 export interface Sending {
   /** The sign-in of the account that took the photo. */
   token: string;
+  /** An upload that has not moved for this long is given up, to be tried again. */
+  patienceMs: number;
   onProgress: (fraction: number) => void;
 }
 
-async function uploadShelved({ localUri, sized }: QueuedCapture, { token, onProgress }: Sending): Promise<string> {
+async function uploadShelved({ localUri, sized }: QueuedCapture, sending: Sending): Promise<string> {
+  const { token, patienceMs, onProgress } = sending;
   if (!localUri) throw new DeviceError();
   const uri = sized ? localUri : (await sizePhoto(localUri, 'receipt')).uri;
   const stop = new AbortController();
   let watchdog: ReturnType<typeof setTimeout> | undefined;
   function moved(fraction: number): void {
     clearTimeout(watchdog);
-    watchdog = setTimeout(() => stop.abort(), STALLED_MS);
+    watchdog = setTimeout(() => stop.abort(), patienceMs);
     onProgress(fraction);
   }
   moved(0);
   try {
     const file = { uri, name: 'receipt.jpg', mimeType: 'image/jpeg' };
-    return await uploadPhoto(file, { token, signal: stop.signal, onProgress: moved });
+    return await uploadPhoto(file, { token, timeout: 0, signal: stop.signal, onProgress: moved });
   } finally {
     clearTimeout(watchdog);
     if (!sized) releasePhoto(uri);
@@ -90,6 +91,8 @@ async function advance(capture: QueuedCapture, sending: Sending): Promise<void> 
 function lastingRefusal(error: unknown): string | undefined {
   if (error instanceof DeviceError) return PHOTO_LOST;
   if (!(error instanceof ApiError) || PASSING_STATUSES.includes(error.status)) return undefined;
+  // The app makes only well-formed dates, so one that fails the server's check came from a clock that runs ahead.
+  if (error.fields.purchaseDate) return 'future_date';
   return error.status >= 400 && error.status < 500 ? error.code : undefined;
 }
 

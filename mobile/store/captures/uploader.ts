@@ -7,6 +7,8 @@ import { sendCapture } from './send';
 
 /** One photo that hangs leaves the other lane free. More would only split a weak signal. */
 const LANES = 2;
+/** Progress counts bytes handed to the system, so a weak signal looks like a stall. Each further try waits longer. */
+const PATIENCE_MS = [30_000, 60_000, 120_000, 240_000];
 const PROBE_TIMEOUT_MS = 8000;
 const LONGEST_OFFLINE_WAIT_MS = 30_000;
 const LONGEST_PHOTO_WAIT_MS = 300_000;
@@ -45,6 +47,8 @@ export function startUploads(userId: string, token: string): () => void {
   let probing = false;
   let stopped = false;
 
+  const failuresOf = ({ id }: QueuedCapture): number => waits.get(id)?.failures ?? 0;
+  const endWaits = (): void => waits.forEach((wait) => (wait.until = 0));
   const show: typeof queue.setState = (change) => void (stopped || queue.setState(change));
 
   /** After a call that got no answer, finds out cheaply whether the fault lies with the connection. */
@@ -58,7 +62,7 @@ export function startUploads(userId: string, token: string): () => void {
     );
     probing = false;
     if (stopped) return;
-    if (answered && failedProbes > 0) waits.clear();
+    if (answered && failedProbes > 0) endWaits();
     failedProbes = answered ? 0 : failedProbes + 1;
     show({ offline: !answered });
     if (answered) pump();
@@ -70,11 +74,12 @@ export function startUploads(userId: string, token: string): () => void {
     sending.add(id);
     const onProgress = (share: number): void => show(({ progress }) => ({ progress: { ...progress, [id]: share } }));
     try {
-      await sendCapture(capture, { token, onProgress });
+      const patienceMs = PATIENCE_MS[Math.min(failuresOf(capture), PATIENCE_MS.length - 1)]!;
+      await sendCapture(capture, { token, patienceMs, onProgress });
       show(({ setbacks }) => ({ setbacks: without(setbacks, id) }));
       if (capture.photoUrl && !stopped) void refreshTopics(RECEIPT_TOPICS);
     } catch (error) {
-      const failures = (waits.get(id)?.failures ?? 0) + 1;
+      const failures = failuresOf(capture) + 1;
       waits.set(id, { failures, until: performance.now() + backOff(failures, LONGEST_PHOTO_WAIT_MS) });
       const code = error instanceof ApiError ? error.code : 'unexpected';
       show(({ setbacks }) => ({ setbacks: { ...setbacks, [id]: code } }));
@@ -90,7 +95,6 @@ export function startUploads(userId: string, token: string): () => void {
     if (stopped || probing || failedProbes > 0) return;
     clearTimeout(timer);
     const waitOf = ({ id }: QueuedCapture): number => (waits.get(id)?.until ?? 0) - performance.now();
-    const failuresOf = ({ id }: QueuedCapture): number => waits.get(id)?.failures ?? 0;
     const idle = queue
       .getState()
       .captures.filter((capture) => capture.userId === userId && !capture.refusal && !sending.has(capture.id))
@@ -106,7 +110,7 @@ export function startUploads(userId: string, token: string): () => void {
   }
 
   hurry = () => {
-    for (const wait of waits.values()) wait.until = 0;
+    endWaits();
     if (failedProbes > 0) void probe();
     else void loadQueue();
   };
