@@ -1,7 +1,8 @@
 import { PASSWORD } from '../../server/__tests__/support/client';
 import { button, expect, field } from './fixtures';
 
-export const rows = (page) => page.getByTestId('receipt-row').filter({ visible: true });
+/** Home's rows stay in the page behind another tab, where only their role is hidden. */
+export const rows = (page) => page.getByRole('button').and(page.getByTestId('receipt-row'));
 export const rowsSaying = (page, words) => rows(page).filter({ has: page.getByText(words, { exact: true }) });
 export const radio = (page, name) => page.getByRole('radio', { name }).last();
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
