@@ -55,6 +55,11 @@ export interface PricedEntry extends Amounts {
   lines: Omit<ReceiptLine, 'id' | 'receiptId'>[];
 }
 
+export function mismatch(linesTotal: number, stated: number, field?: string): Refusal {
+  const params = { lines: groupDigits(linesTotal), expected: groupDigits(stated) };
+  return new Refusal('lines_mismatch', { field, params });
+}
+
 /** Turns what the operator typed into the amounts that are stored, or throws the refusal that blocks Save. */
 export function priceEntry(
   entry: Pick<Entry, 'taxType' | 'supplyAmount' | 'vatIncluded' | 'totalAmount' | 'lines'>,
@@ -66,10 +71,7 @@ export function priceEntry(
   if (stated === undefined) throw new Refusal('required', { field });
 
   const typed = entry.lines.map((line) => line.amount);
-  if (sum(typed) !== stated) {
-    const params = { lines: groupDigits(sum(typed)), expected: groupDigits(stated) };
-    throw new Refusal('lines_mismatch', { field, params });
-  }
+  if (sum(typed) !== stated) throw mismatch(sum(typed), stated, field);
 
   const netAmounts = vatIncluded ? linesWithoutVat(typed) : typed;
   return {

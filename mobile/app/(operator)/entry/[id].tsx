@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return <Screen title="entry">{null}</Screen>;
-}
+export { EntryScreen as default } from '@/components/entry/EntryScreen';

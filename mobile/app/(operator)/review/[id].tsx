@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return <Screen title="review">{null}</Screen>;
-}
+export { ShopReviewScreen as default } from '@/components/queue/ShopReviewScreen';

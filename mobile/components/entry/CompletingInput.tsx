@@ -1,0 +1,104 @@
+import type { Completion } from '@flower/domain/completion';
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { SOFT_SHADOW } from '@/utils/palette';
+import { EntryInput, type EntryInputProps } from './EntryInput';
+
+interface Props<Option> extends Omit<EntryInputProps, 'onEnter' | 'onBlur'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  complete: (text: string) => Completion<Option>;
+  describe: (option: Option) => string;
+  onChoose: (option: Option) => void;
+  /** Only an offer will do, not free text. */
+  mustChoose?: boolean;
+  /** After Enter or a tap on an offer, with the offer if one was taken. */
+  onDone: (option: Option | undefined) => void;
+}
+
+const NONE = -1;
+const CLOSED = { offers: [], confident: false };
+/** A click would otherwise blur the input, and close the list before it lands. */
+const KEEP_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
+
+/** An input with offers below it: arrows choose, Enter or Tab takes, Escape keeps what was typed. */
+export function CompletingInput<Option>({
+  complete,
+  describe,
+  onChoose,
+  mustChoose,
+  onDone,
+  onChangeText,
+  keys,
+  ...input
+}: Props<Option>): ReactElement {
+  const [open, setOpen] = useState(false);
+  const [moved, setMoved] = useState<number>();
+  const { offers, confident }: Completion<Option> = open ? complete(input.value) : CLOSED;
+  const active = moved ?? (confident ? 0 : NONE);
+
+  // Enter moves the focus, and the blur that follows must not choose a second time.
+  const undecided = useRef(false);
+
+  function take(option: Option | undefined): void {
+    if (!undecided.current) return;
+    undecided.current = false;
+    setOpen(false);
+    if (option !== undefined) onChoose(option);
+  }
+
+  function finish(option: Option | undefined): void {
+    if (option === undefined && mustChoose && offers.length > 0) return setMoved(0);
+    take(option);
+    onDone(option);
+  }
+
+  const listKeys = {
+    ArrowDown: () => setMoved(Math.min(active + 1, offers.length - 1)),
+    ArrowUp: () => setMoved(Math.max(active - 1, NONE)),
+    Escape: () => take(undefined),
+  };
+
+  return (
+    <View className="z-10">
+      <EntryInput
+        {...input}
+        role="combobox"
+        aria-expanded={offers.length > 0}
+        keys={offers.length > 0 ? { ...keys, ...listKeys } : keys}
+        onEnter={() => finish(offers[active])}
+        onBlur={() => take(offers[active])}
+        onChangeText={(text) => {
+          if (text === input.value) return;
+          undecided.current = true;
+          setOpen(true);
+          setMoved(undefined);
+          onChangeText(text);
+        }}
+      />
+      {offers.length > 0 && (
+        <View
+          {...KEEP_FOCUS}
+          className="absolute inset-x-0 top-full overflow-hidden rounded-xl border border-brand bg-card"
+          style={SOFT_SHADOW}
+        >
+          {offers.map((option, index) => (
+            <Pressable
+              key={index}
+              role="option"
+              tabIndex={-1}
+              aria-selected={index === active}
+              onPress={() => finish(option)}
+              className={`min-h-12 justify-center px-3 active:opacity-70 ${index === active ? 'bg-brand' : ''}`}
+            >
+              <Text numberOfLines={1} bold={index === active} tone={index === active ? 'onBrand' : 'ink'}>
+                {describe(option)}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

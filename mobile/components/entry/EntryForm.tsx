@@ -1,0 +1,84 @@
+import type { Lookalike } from '@flower/domain/duplicates';
+import type { EntryTask } from '@flower/domain/queue';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
+import { useEntryForm } from '@/hooks/useEntryForm';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { EntryRun } from '@/store/entryRun';
+import { DateInput } from './DateInput';
+import { EntryActions } from './EntryActions';
+import { EntryNotices } from './EntryNotices';
+import { FieldFocus, FieldFocusContext, type FieldName } from './fieldFocus';
+import { COLUMNS } from './LineRow';
+import { LinesSection } from './LinesSection';
+import { StallInput } from './StallInput';
+import { TaxSection } from './TaxSection';
+import { TotalsSection } from './TotalsSection';
+import { UnsavedEntries } from './UnsavedEntries';
+
+interface Props {
+  task: EntryTask;
+  run: EntryRun;
+  /** Asks for another receipt's photo beside this one's. */
+  onCompare: (other: Lookalike | undefined) => void;
+}
+
+export function EntryForm({ task, run, onCompare }: Props): ReactElement {
+  const { receipt } = task;
+  const wide = useIsWide();
+  const [focus] = useState(() => new FieldFocus());
+  const editor = useEntryForm(task, run);
+  const { form, submission } = editor;
+  const { getValues } = form;
+
+  const { suspect } = editor.duplicates;
+  useLayoutEffect(() => {
+    onCompare(suspect);
+    return () => onCompare(undefined);
+  }, [suspect, onCompare]);
+
+  // She starts at the first thing that the owner did not give. On a phone the keyboard would hide the photo.
+  useFocusEffect(
+    useCallback(() => {
+      const missing = (['wholesalerId', 'purchaseDate'] as const).filter((name) => !getValues(name));
+      if (wide) focus.moveTo(...missing, 'lines.0.itemName');
+    }, [focus, getValues, wide]),
+  );
+
+  const { submitCount } = form.formState;
+  useEffect(() => {
+    if (submitCount === 0) return;
+    const cells = getValues('lines').flatMap((_, row) => COLUMNS.map((column) => `lines.${row}.${column}` as const));
+    const inOrder: FieldName[] = ['wholesalerId', 'purchaseDate', ...cells, 'stated'];
+    focus.moveTo(...inOrder.filter((name) => form.getFieldState(name).invalid));
+  }, [submitCount, focus, form, getValues]);
+
+  const ending = (
+    <View className={`gap-2 ${wide ? 'px-4 pb-4 pt-2' : ''}`}>
+      <TotalsSection onSave={submission.submit} />
+      <EntryActions receiptId={receipt.id} editor={editor} run={run} />
+    </View>
+  );
+  return (
+    <FormProvider {...form}>
+      <FieldFocusContext value={focus}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 pb-4 pt-2">
+          <UnsavedEntries except={receipt.id} />
+          <EntryNotices task={task} />
+          <View className="z-20 flex-row flex-wrap gap-3">
+            <StallInput receipt={receipt} className="z-10 min-w-64 flex-[3]" />
+            <DateInput className="min-w-36 flex-1" />
+          </View>
+          <TaxSection canSplit={!receipt.paperId} />
+          <LinesSection />
+          {!wide && ending}
+        </ScrollView>
+        {wide && ending}
+        <LeaveGuard active={editor.unsaved} />
+      </FieldFocusContext>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,56 @@
+import { useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { inputBox } from '@/components/ui/Field';
+import { useKeys, type KeyBindings } from '@/hooks/useKeys';
+import { usePalette } from '@/hooks/usePalette';
+import { FieldFocusContext, type FieldName } from './fieldFocus';
+
+export interface EntryInputProps extends TextInputProps {
+  name: FieldName;
+  label: string;
+  error: string | undefined;
+  onEnter: () => void;
+  /** Further keys that act while it has the focus. */
+  keys?: KeyBindings;
+  /** An amount, quantity or date, whose keypad needs `-`, `,` and `.` too. */
+  figure?: boolean;
+}
+
+const FIGURE_KEYPAD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+
+/** A bare input of the entry form, which Enter leaves for the next. */
+export function EntryInput({
+  name,
+  label,
+  error,
+  onEnter,
+  keys,
+  figure,
+  className = '',
+  ...rest
+}: EntryInputProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  const focus = useContext(FieldFocusContext);
+  const { ink } = usePalette();
+  useLayoutEffect(() => focus.register(name, input.current), [focus, name]);
+  useKeys({ Enter: onEnter, ...keys }, () => input.current?.isFocused() ?? false);
+  return (
+    <TextInput
+      ref={input}
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      autoComplete="off"
+      autoCorrect={false}
+      autoCapitalize="none"
+      keyboardType={figure ? FIGURE_KEYPAD : 'default'}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={onEnter}
+      // In a browser this selects a tick late, over the first letter typed.
+      selectTextOnFocus={Platform.OS !== 'web'}
+      placeholderTextColor={`${ink}CC`}
+      className={`${inputBox(error)} w-full py-2 font-regular text-[16px] text-ink ${className}`}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { Lookalike } from '@flower/domain/duplicates';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/components/ui/ScreenHeader';
+import { Spinner } from '@/components/ui/Spinner';
+import { TwoPanes } from '@/components/ui/TwoPanes';
+import { useEntryRun } from '@/hooks/useEntryRun';
+import { NEXT_IN_QUEUE, type EntryRun } from '@/store/entryRun';
+import { errorMessage } from '@/utils/errors';
+import { EntryForm } from './EntryForm';
+import { PhotoPane } from './PhotoPane';
+import { UnsavedEntries } from './UnsavedEntries';
+import { WaitingCount } from './WaitingCount';
+
+function NothingOpen({ run }: { run: EntryRun }): ReactElement {
+  const { t } = useTranslation(['entry', 'common']);
+  if (run.loading || run.single) return <Spinner />;
+  return (
+    <View className="w-full max-w-3xl flex-1 self-center px-4">
+      <UnsavedEntries />
+      {run.error ? (
+        <EmptyState icon="alert-circle-outline" message={errorMessage(run.error)}>
+          <Button variant="secondary" icon="refresh" label={t('common:retry')} onPress={run.fill} />
+        </EmptyState>
+      ) : (
+        <EmptyState icon="checkmark-done" message={t('allDone')}>
+          {run.skipped.length > 0 && <Button label={t('revisit')} onPress={run.revisitSkipped} />}
+          <Button variant="secondary" label={t('toQueue')} onPress={() => router.dismissTo('/queue')} />
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+export function EntryScreen(): ReactElement {
+  const { t } = useTranslation('entry');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const run = useEntryRun(id);
+  const { current, ahead, single } = run;
+  const [other, setOther] = useState<Lookalike>();
+
+  const finished = single && !current;
+  useEffect(() => {
+    if (finished) goBack();
+  }, [finished]);
+
+  // Once she has moved on, a reload must bring her back to the queue's work and not to the first receipt.
+  const movedOn = !single && id !== NEXT_IN_QUEUE && current !== undefined && current.receipt.id !== id;
+  useEffect(() => {
+    if (movedOn) router.setParams({ id: NEXT_IN_QUEUE });
+  }, [movedOn]);
+
+  return (
+    <Screen title={current?.shopName ?? t('title')} scroll={false} width="full" actions={!single && <WaitingCount />}>
+      {current ? (
+        <TwoPanes
+          first={<PhotoPane url={current.receipt.photoUrl} nextUrl={ahead?.receipt.photoUrl} other={other} />}
+          second={<EntryForm key={current.receipt.id} task={current} run={run} onCompare={setOther} />}
+        />
+      ) : (
+        <NothingOpen run={run} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,139 @@
+import { completeItem } from '@flower/domain/completion';
+import { UNREADABLE_ITEM } from '@flower/domain/entry';
+import {
+  BLANK_LINE,
+  FIGURE_READERS,
+  isBlankLine,
+  lineFigures,
+  type DraftLine,
+  type EntryDraft,
+  type Figure,
+} from '@flower/domain/entryDraft';
+import { groupDigits } from '@flower/domain/money';
+import { memo, useContext, type ReactElement } from 'react';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useFieldMessage } from '@/hooks/useFieldMessage';
+import { useIsWide } from '@/hooks/useIsWide';
+import { CompletingInput } from './CompletingInput';
+import { FieldFocusContext } from './fieldFocus';
+import { FigureInput } from './FigureInput';
+import { SHORTCUTS } from './shortcuts';
+
+export const COLUMNS = ['itemName', 'quantity', 'unitPrice', 'amount'] as const;
+export const COLUMN_WIDTHS = { itemName: 'flex-[5]', quantity: 'flex-[2]', unitPrice: 'flex-[3]', amount: 'flex-[3]' };
+
+interface Props {
+  index: number;
+  sold: string[];
+  onRemove: (index: number) => void;
+}
+
+export const LineRow = memo(function LineRow({ index, sold, onRemove }: Props) {
+  const { t } = useTranslation('entry');
+  const wide = useIsWide();
+  const focus = useContext(FieldFocusContext);
+  const { control } = useFormContext<EntryDraft>();
+  const cell = (column: keyof DraftLine, row = index) => `lines.${row}.${column}` as const;
+  const line = useWatch({ control, name: `lines.${index}` }) ?? BLANK_LINE;
+  const { field: name } = useController({ control, name: cell('itemName') });
+  const errors = useFormState({ control, name: `lines.${index}` }).errors.lines?.[index];
+  const faulty = COLUMNS.find((column) => errors?.[column]);
+  const fault = useFieldMessage(faulty && errors?.[faulty]);
+  const figures = lineFigures(line);
+  const number = index + 1;
+
+  function markUnreadable(): void {
+    focus.moveTo(cell('quantity'));
+    name.onChange(UNREADABLE_ITEM);
+  }
+
+  const common = (column: keyof DraftLine) => ({
+    name: cell(column),
+    label: t('line.cell', { column: t(`line.${column}`), number }),
+    error: errors?.[column]?.message,
+    keys: {
+      ArrowUp: () => focus.moveTo(cell(column, index - 1), 'purchaseDate'),
+      ArrowDown: () => focus.moveTo(cell(column, index + 1), 'stated'),
+      [SHORTCUTS.unreadable]: markUnreadable,
+      [SHORTCUTS.removeLine]: () => onRemove(index),
+    },
+  });
+
+  // The unit price is seldom written, so Enter passes over it; Tab stops there.
+  const toAmount = (): void => focus.moveTo(cell('amount'));
+  const toNextLine = (): void => focus.moveTo(cell('itemName', index + 1), 'stated');
+  const afterUnitPrice = figures.amount !== undefined && !line.amount ? toNextLine : toAmount;
+
+  function figureCell(figure: Figure, onEnter: () => void): ReactElement {
+    const derived = figures[figure];
+    const emptyHint = wide ? undefined : t(`line.${figure}`);
+    return (
+      <View className={COLUMN_WIDTHS[figure]}>
+        <FigureInput
+          {...common(figure)}
+          read={FIGURE_READERS[figure]}
+          placeholder={derived === undefined ? emptyHint : `= ${groupDigits(derived)}`}
+          onEnter={onEnter}
+        />
+      </View>
+    );
+  }
+
+  const nameCell = (
+    <View className={`z-10 ${COLUMN_WIDTHS.itemName}`}>
+      <CompletingInput
+        {...common('itemName')}
+        value={name.value}
+        placeholder={wide ? undefined : t('line.itemName')}
+        onChangeText={name.onChange}
+        complete={(typed) => completeItem(typed, sold)}
+        describe={(item) => item}
+        onChoose={name.onChange}
+        onDone={() => focus.moveTo(isBlankLine(line) ? 'stated' : cell('quantity'))}
+      />
+    </View>
+  );
+  const figureCells = (
+    <>
+      {figureCell('quantity', toAmount)}
+      {figureCell('unitPrice', afterUnitPrice)}
+      {figureCell('amount', toNextLine)}
+    </>
+  );
+  const buttons = (
+    <View className="flex-row">
+      <IconButton
+        icon="help-circle-outline"
+        label={t('line.unreadable', { number })}
+        tabIndex={-1}
+        onPress={markUnreadable}
+      />
+      <IconButton
+        icon="close-circle-outline"
+        label={t('line.remove', { number })}
+        tabIndex={-1}
+        onPress={() => onRemove(index)}
+      />
+    </View>
+  );
+
+  return (
+    <View className={wide ? 'gap-1' : 'gap-1.5 rounded-2xl bg-card p-2'}>
+      <View className="z-10 flex-row gap-1.5">
+        {nameCell}
+        {wide && figureCells}
+        {buttons}
+      </View>
+      {!wide && <View className="flex-row gap-1.5">{figureCells}</View>}
+      {faulty && (
+        <Text role="alert" variant="caption" tone="bad">
+          {t(`line.${faulty}`)}: {fault}
+        </Text>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,27 @@
+import type { EntryDraft } from '@flower/domain/entryDraft';
+import { createContext } from 'react';
+import type { Path } from 'react-hook-form';
+import type { TextInput } from 'react-native';
+
+export type FieldName = Path<EntryDraft>;
+
+/** Moves between the form's inputs at once. react-hook-form's own `setFocus` waits a tick, which a fast typist outruns. */
+export class FieldFocus {
+  private readonly inputs = new Map<FieldName, TextInput | null>();
+
+  register(name: FieldName, input: TextInput | null): () => void {
+    this.inputs.set(name, input);
+    return () => void this.inputs.delete(name);
+  }
+
+  /** Goes to the first of these that exists, with its text selected so that typing replaces it. */
+  moveTo(...names: FieldName[]): void {
+    const input: (TextInput & { select?: () => void }) | undefined = names
+      .flatMap((name) => this.inputs.get(name) ?? [])
+      .at(0);
+    input?.focus();
+    input?.select?.();
+  }
+}
+
+export const FieldFocusContext = createContext(new FieldFocus());

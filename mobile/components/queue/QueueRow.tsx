@@ -1,0 +1,48 @@
+import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import type { QueuedBatch, QueuedReceipt, QueuedShop } from '@flower/domain/queue';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '@/components/ui/IconTile';
+import { Photo } from '@/components/ui/Photo';
+import { formatDay, formatWaiting } from '@/utils/format';
+import { QueueCard } from './QueueCard';
+
+export type QueueItem = QueuedShop | QueuedBatch | QueuedReceipt;
+
+export function QueueRow({ item, now }: { item: QueueItem; now: number }): ReactElement {
+  const { t } = useTranslation(['queue', 'receipts']);
+  const card = { title: item.shopName, waited: formatWaiting(item.since, now) };
+  if ('bizRegNo' in item) {
+    return (
+      <QueueCard
+        {...card}
+        picture={<IconTile icon="storefront-outline" size={48} />}
+        subtitle={`${item.representative} · ${formatBizRegNo(item.bizRegNo)}`}
+        onPress={() => router.push(`/review/${item.id}`)}
+      />
+    );
+  }
+  if ('estCount' in item) {
+    return (
+      <QueueCard
+        {...card}
+        picture={<IconTile icon="mail-outline" size={48} />}
+        subtitle={t('batch', { status: t(`batchStatus.${item.status}`), number: item.estCount })}
+        onPress={() => router.push(`/batch/${item.id}`)}
+      />
+    );
+  }
+  const dated = item.source === 'camera' ? formatDay(item.purchaseDate) : t('mailedIn');
+  return (
+    <QueueCard
+      {...card}
+      picture={
+        <Photo url={item.photoUrl} label={t('receipts:photo.label')} thumbnail className="h-12 w-12 rounded-xl" />
+      }
+      subtitle={`${item.wholesalerName ?? t('receipts:noWholesaler')} · ${dated}`}
+      note={item.heldBy ? t('heldBy', { operator: item.heldBy }) : undefined}
+      onPress={() => router.push(`/entry/${item.id}`)}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { QUEUE_KINDS, type QueueKind } from '@flower/domain/queue';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { UnsavedEntries } from '@/components/entry/UnsavedEntries';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { GroupHeader } from '@/components/ui/GroupHeader';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useQueued, useQueueSummary } from '@/hooks/useQueue';
+import { NEXT_IN_QUEUE } from '@/store/entryRun';
+import { formatWaiting } from '@/utils/format';
+import { QueueRow, type QueueItem } from './QueueRow';
+
+type Row = QueueItem | { id: string; heading: QueueKind } | { id: string; more: QueueKind };
+
+const MINUTE_MS = 60_000;
+
+function useMinuteClock(): number {
+  const [, setTicks] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setTicks((ticks) => ticks + 1), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return Date.now();
+}
+
+export function QueueScreen(): ReactElement {
+  const { t } = useTranslation(['queue', 'common']);
+  // Behind the entry screen the lists would be fetched again after every save.
+  const inFront = useIsFocused();
+  const now = useMinuteClock();
+  const { data: summary } = useQueueSummary();
+  const lanes = {
+    shops: useQueued('shops', inFront),
+    batches: useQueued('batches', inFront),
+    receipts: useQueued('receipts', inFront),
+  };
+  const [folded, setFolded] = useState<Partial<Record<QueueKind, boolean>>>({});
+
+  const rows = QUEUE_KINDS.flatMap((kind): Row[] => {
+    const { items, hasNextPage } = lanes[kind];
+    const heading = { id: kind, heading: kind };
+    if (items.length === 0) return [];
+    if (folded[kind]) return [heading];
+    return [heading, ...items, ...(hasNextPage ? [{ id: `more ${kind}`, more: kind }] : [])];
+  });
+
+  function renderRow(row: Row): ReactElement {
+    if ('more' in row) return <Button variant="quiet" label={t('more')} onPress={lanes[row.more].loadMore} />;
+    if (!('heading' in row)) return <QueueRow item={row} now={now} />;
+    const kind = row.heading;
+    const { count = lanes[kind].items.length, oldest } = summary?.[kind] ?? {};
+    return (
+      <GroupHeader
+        title={t(`kinds.${kind}`)}
+        count={count}
+        open={!folded[kind]}
+        onToggle={() => setFolded({ ...folded, [kind]: !folded[kind] })}
+        trailing={oldest && <Text variant="caption">{t('longest', { time: formatWaiting(oldest, now) })}</Text>}
+      />
+    );
+  }
+
+  // The list's loading and error states are those of whichever part is not there yet.
+  const list = Object.values(lanes).find(({ data, error }) => !data || error) ?? lanes.receipts;
+  return (
+    <Screen tab title={t('common:tabs.queue')} scroll={false}>
+      <View className="gap-2 px-4 py-2">
+        <UnsavedEntries />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            icon="create-outline"
+            label={t('start')}
+            className="grow-[3]"
+            disabled={summary?.receipts.count === 0}
+            onPress={() => router.push(`/entry/${NEXT_IN_QUEUE}`)}
+          />
+          <Button
+            variant="secondary"
+            icon="search"
+            label={t('find.open')}
+            className="grow"
+            onPress={() => router.push('/find')}
+          />
+        </View>
+      </View>
+      <PagedList
+        list={list}
+        rows={rows}
+        renderRow={renderRow}
+        keyExtractor={({ id }) => id}
+        getItemType={(row) => Object.keys(row).join()}
+        onEndReached={folded.receipts ? undefined : lanes.receipts.loadMore}
+        empty={<EmptyState icon="checkmark-done" message={t('empty')} />}
+      />
+    </Screen>
+  );
+}

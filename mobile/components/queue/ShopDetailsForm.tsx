@@ -1,0 +1,54 @@
+import type { Shop } from '@flower/domain/shops';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ShopFields } from '@/components/auth/ShopFields';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
+import { Notice } from '@/components/ui/Notice';
+import { StatusTag } from '@/components/ui/StatusTag';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useShopCorrection } from '@/hooks/useShops';
+import { useSubmit } from '@/hooks/useSubmit';
+import { showToast } from '@/store/toast';
+import { shopFormSchema, typedShop } from '@/utils/shopForm';
+import { ShopVerdict } from './ShopVerdict';
+
+const STATUS_TONES = { pending: 'waiting', verified: 'good', rejected: 'bad' } as const;
+const DETAILS = ['address', 'businessType', 'businessItem'] as const;
+
+interface Props {
+  shop: Shop;
+  onSaved: (shop: Shop) => void;
+  /** Shown just above the buttons. */
+  notice: ReactNode;
+}
+
+/** What the owner entered, open to correction from the certificate beside it. */
+export function ShopDetailsForm({ shop, onSaved, notice }: Props): ReactElement {
+  const { t } = useTranslation(['queue', 'settings', 'common']);
+  const form = useForm({ resolver: zodResolver(shopFormSchema), defaultValues: typedShop(shop) });
+  const { isDirty, dirtyFields } = form.formState;
+  const correction = useShopCorrection(shop.id);
+  const submission = useSubmit(form, async (values) => {
+    const changed = Object.entries(values).filter(([name]) => dirtyFields[name as keyof typeof values]);
+    onSaved(await correction.mutateAsync(Object.fromEntries(changed)));
+    showToast(t('common:saved'));
+  });
+
+  return (
+    <FormProvider {...form}>
+      <StatusTag tone={STATUS_TONES[shop.status]} label={t(`review.status.${shop.status}`)} />
+      <Notice message={shop.rejectNote && t('review.noted', { note: shop.rejectNote })} />
+      <ShopFields />
+      {DETAILS.map((name) => (
+        <FormTextField key={name} control={form.control} name={name} label={t(`settings:shop.${name}`)} />
+      ))}
+      {notice}
+      {isDirty && <SubmitButton label={t('review.saveChanges')} submission={submission} />}
+      {!isDirty && shop.status !== 'verified' && <ShopVerdict shop={shop} />}
+      <LeaveGuard active={isDirty} />
+    </FormProvider>
+  );
+}

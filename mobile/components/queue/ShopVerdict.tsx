@@ -1,0 +1,72 @@
+import type { Shop, ShopReview } from '@flower/domain/shops';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { goBack } from '@/components/ui/ScreenHeader';
+import { TextField } from '@/components/ui/TextField';
+import { useShopReview } from '@/hooks/useShops';
+import { showToast } from '@/store/toast';
+import { errorMessage } from '@/utils/errors';
+
+const REASONS = ['unreadable', 'mismatch', 'notCertificate'] as const;
+
+export function ShopVerdict({ shop }: { shop: Shop }): ReactElement {
+  const { t } = useTranslation('queue');
+  const review = useShopReview(shop.id);
+  const [rejecting, setRejecting] = useState(false);
+  const [note, setNote] = useState('');
+
+  async function decide(verdict: ShopReview): Promise<void> {
+    await review.mutateAsync({ ...verdict, version: shop.version });
+    showToast(t(`review.done.${verdict.status}`, { shop: shop.name }));
+    goBack();
+  }
+
+  return (
+    <>
+      <Notice tone="bad" message={review.error && !rejecting ? errorMessage(review.error) : undefined} />
+      <View className="flex-row gap-2">
+        <Button variant="danger" label={t('review.reject')} className="grow" onPress={() => setRejecting(true)} />
+        <Button
+          icon="checkmark"
+          label={t('review.verify')}
+          className="grow-[3]"
+          busy={review.isPending}
+          // A failure shows above, as the mutation's error.
+          onPress={() => decide({ status: 'verified' }).catch(() => undefined)}
+        />
+      </View>
+      <ConfirmSheet
+        danger
+        visible={rejecting}
+        title={t('review.rejectTitle')}
+        confirmLabel={t('review.rejectConfirm')}
+        disabled={!note.trim()}
+        onConfirm={() => decide({ status: 'rejected', rejectNote: note })}
+        onClose={() => setRejecting(false)}
+      >
+        <Chips<string>
+          label={t('review.quick')}
+          options={REASONS.map((reason) => ({
+            value: t(`review.reasons.${reason}`),
+            label: t(`review.short.${reason}`),
+          }))}
+          value={note}
+          onChange={setNote}
+        />
+        <TextField
+          multiline
+          numberOfLines={3}
+          maxLength={500}
+          label={t('review.note')}
+          value={note}
+          onChangeText={setNote}
+        />
+      </ConfirmSheet>
+    </>
+  );
+}

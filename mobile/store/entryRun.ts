@@ -1,0 +1,119 @@
+import { LEASE_MS, MAX_PASSED_OVER, type EntryTask } from '@flower/domain/queue';
+import type { ReceiptDetail } from '@flower/domain/receipts';
+import { createStore, type StoreApi } from 'zustand';
+import { api } from '@/utils/api/client';
+import { loadUnsavedEntries, useUnsavedEntries } from './unsavedEntries';
+
+/** In place of a receipt's id: whichever is next in the queue. */
+export const NEXT_IN_QUEUE = 'next';
+const RENEW_AFTER_MS = LEASE_MS / 5;
+
+/** One sitting at the entry screen: the receipt on show, and the next one, claimed and loaded ahead. */
+export interface EntryRun {
+  current?: EntryTask;
+  ahead?: EntryTask;
+  /** She came to correct or recover one receipt, and goes back after it. */
+  single: boolean;
+  loading: boolean;
+  error: Error | null;
+  skipped: string[];
+  /** Claims whatever is missing. */
+  fill: () => void;
+  advance: () => void;
+  skip: () => void;
+  revisitSkipped: () => void;
+  /** Puts a newer version of the receipt, or the rest of a split, on show. */
+  show: (receipt: ReceiptDetail) => void;
+  /** Tells of her activity. Only that renews her claims, so those of an abandoned window run out. */
+  touch: () => void;
+  close: () => void;
+}
+
+const claim = (id: string): Promise<EntryTask> => api.post(`/receipts/${id}/claim`);
+
+function release(task: EntryTask | undefined): void {
+  // If this fails, the lease runs out instead.
+  if (task?.receipt.status === 'uploaded') api.delete(`/receipts/${task.receipt.id}/claim`).catch(() => undefined);
+}
+
+export function createEntryRun(firstId: string): StoreApi<EntryRun> {
+  let wanted = firstId === NEXT_IN_QUEUE ? undefined : firstId;
+  let closed = false;
+  let renewedAt = Date.now();
+  let work = loadUnsavedEntries().catch(() => undefined);
+
+  return createStore<EntryRun>((set, get) => {
+    /** Requests go one at a time, so that none asks for what another is about to be handed. */
+    function inTurn(step: () => Promise<void>): void {
+      work = work.then(step).then(
+        () => set({ loading: false, error: null }),
+        (error: Error) => set({ loading: false, error }),
+      );
+    }
+
+    async function claimNext(): Promise<EntryTask | null> {
+      const { current, skipped } = get();
+      const busy = [...Object.keys(useUnsavedEntries.getState()), ...(current ? [current.receipt.id] : [])];
+      const except = [...skipped, ...busy].slice(-MAX_PASSED_OVER);
+      return (await api.post<{ task: EntryTask | null }>('/queue/next', { except })).task;
+    }
+
+    async function claimMissing(): Promise<void> {
+      while (!closed && !get().ahead && !get().single) {
+        const task = await (wanted ? claim(wanted) : claimNext());
+        if (!task) return;
+        if (closed) return release(task);
+        const single = wanted ? task.receipt.status !== 'uploaded' || wanted in useUnsavedEntries.getState() : false;
+        wanted = undefined;
+        set(get().current ? { ahead: task } : { current: task, single });
+      }
+    }
+
+    async function renew(): Promise<void> {
+      for (const task of [get().current, get().ahead]) {
+        if (closed || task?.receipt.status !== 'uploaded') continue;
+        const { id } = task.receipt;
+        const renewed = await claim(id).catch(() => undefined);
+        const { current, ahead } = get();
+        if (renewed && current?.receipt.id === id) set({ current: { ...current, heldBy: renewed.heldBy } });
+        const stillHers = renewed?.receipt.status === 'uploaded' && !renewed.heldBy;
+        if (ahead?.receipt.id === id) set({ ahead: stillHers ? renewed : undefined });
+      }
+      await claimMissing();
+    }
+
+    return {
+      single: false,
+      loading: true,
+      error: null,
+      skipped: [],
+      fill: () => inTurn(claimMissing),
+      advance() {
+        get().touch();
+        set({ current: get().ahead, ahead: undefined, loading: true });
+        get().fill();
+      },
+      skip() {
+        const { current, skipped } = get();
+        if (!current) return;
+        release(current);
+        set({ skipped: [...skipped, current.receipt.id] });
+        get().advance();
+      },
+      revisitSkipped() {
+        set({ skipped: [], loading: true });
+        get().fill();
+      },
+      show: (receipt) => set(({ current }) => ({ current: current && { ...current, receipt } })),
+      touch() {
+        if (Date.now() - renewedAt < RENEW_AFTER_MS) return;
+        renewedAt = Date.now();
+        inTurn(renew);
+      },
+      close() {
+        closed = true;
+        [get().current, get().ahead].forEach(release);
+      },
+    };
+  });
+}

@@ -1,0 +1,8 @@
+export interface KeyPress {
+  /** Such as `Enter`, `Ctrl+Enter` or `Alt+R`, named by the key's place so that the Hangul layout changes nothing. */
+  combo: string;
+  inSheet: boolean;
+}
+
+/** Returns whether it used the key. */
+export type KeyListener = (press: KeyPress) => boolean;
