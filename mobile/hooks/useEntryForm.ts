@@ -33,7 +33,7 @@ export interface EntryEditor {
 
 export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): EntryEditor {
   const { t } = useTranslation(['entry', 'common']);
-  const [recovered, setRecovered] = useState(() => useUnsavedEntries.getState()[receipt.id]);
+  const [recovered] = useState(() => useUnsavedEntries.getState()[receipt.id]);
   const [version, setVersion] = useState(recovered?.version ?? receipt.version);
   const [defaultValues] = useState(() => recovered?.draft ?? draftOf(receipt));
   const form = useForm({ resolver: zodResolver(entryDraftSchema), defaultValues, shouldFocusError: false });
@@ -46,16 +46,11 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
   const conflict = now.version > version && !isSubmitting ? now : undefined;
   const deleted = hasCode(latest.error, 'not_found');
 
-  function keepMine(): void {
-    setVersion(now.version);
-    run.show(now);
-  }
+  const keepMine = (): void => setVersion(now.version);
 
   function takeTheirs(): void {
-    keepMine();
     forgetEntry(receipt.id);
-    setRecovered(undefined);
-    form.reset(draftOf(now));
+    run.show(now);
   }
 
   // The owner may set the stall or date while the receipt waits. With nothing typed, there is nothing to ask.

@@ -17,6 +17,8 @@ export interface EntryRun {
   loading: boolean;
   error: Error | null;
   skipped: string[];
+  /** Goes up whenever the form must start afresh on the receipt that is on show. */
+  restarts: number;
   /** Claims whatever is missing. */
   fill: () => void;
   advance: () => void;
@@ -87,6 +89,7 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
       loading: true,
       error: null,
       skipped: [],
+      restarts: 0,
       fill: () => inTurn(claimMissing),
       advance() {
         get().touch();
@@ -104,7 +107,8 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
         set({ skipped: [], loading: true });
         get().fill();
       },
-      show: (receipt) => set(({ current }) => ({ current: current && { ...current, receipt } })),
+      show: (receipt) =>
+        set(({ current, restarts }) => ({ current: current && { ...current, receipt }, restarts: restarts + 1 })),
       touch() {
         if (Date.now() - renewedAt < RENEW_AFTER_MS) return;
         renewedAt = Date.now();

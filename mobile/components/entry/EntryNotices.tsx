@@ -13,7 +13,7 @@ export function EntryNotices({ task: { receipt, heldBy } }: { task: EntryTask })
       {heldBy && <Notice tone="warning" message={t('heldBy', { operator: heldBy })} />}
       {paperId && <Notice tone="info" message={t(`split.half.${taxType}`)} />}
       {isCounted(receipt) && <Notice tone="info" message={t(status === 'invoiced' ? 'onInvoice' : 'correcting')} />}
-      {status === 'rejected' && <Notice tone="warning" message={t('wasRejected', { reason: rejectReason })} />}
+      {status === 'rejected' && <Notice tone="warning" message={t('wasRejected', { reason: rejectReason ?? '' })} />}
     </>
   );
 }

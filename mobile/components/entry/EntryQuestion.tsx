@@ -49,7 +49,7 @@ export function EntryQuestion({ editor, onAnswered, onRejectDuplicate }: Props):
       tone="warning"
       message={t(suspect?.samePhoto ? 'duplicate.samePhoto' : 'duplicate.sameTotal', {
         summary,
-        shop: suspect?.shopName,
+        shop: suspect?.shopName ?? '',
       })}
     >
       <View className={ANSWERS}>

@@ -60,7 +60,9 @@ export function EntryScreen(): ReactElement {
       {current ? (
         <TwoPanes
           first={<PhotoPane url={current.receipt.photoUrl} nextUrl={ahead?.receipt.photoUrl} other={other} />}
-          second={<EntryForm key={current.receipt.id} task={current} run={run} onCompare={setOther} />}
+          second={
+            <EntryForm key={`${current.receipt.id} ${run.restarts}`} task={current} run={run} onCompare={setOther} />
+          }
         />
       ) : (
         <NothingOpen run={run} />

@@ -1,4 +1,4 @@
-import { rejectionSchema } from '@flower/domain/entry';
+import { rejectionSchema, type Rejection } from '@flower/domain/entry';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -25,7 +25,7 @@ interface Props {
 
 export function RejectSheet({ receiptId, version, preset, onRejected, onClose }: Props): ReactElement {
   const { t } = useTranslation('entry');
-  const valuesFor = (reason?: QuickReason) => ({
+  const valuesFor = (reason?: QuickReason): Rejection => ({
     rejectReason: reason ? t(`reject.reasons.${reason}`) : '',
     duplicate: reason === 'duplicate',
   });
