@@ -1,0 +1,146 @@
+import { monthOf } from '@flower/domain/dates';
+import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import PDFDocument from 'pdfkit';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { scanRequests } from '../db/schema/scans';
+import { removeDiscardedFiles } from '../storage/discard';
+import {
+  addStall,
+  client,
+  enteredReceipt,
+  fileForm,
+  newEmail,
+  PASSWORD,
+  uploadedReceipt,
+  verifiedOwner,
+} from './support/client';
+import { connectSocket, useServer } from './support/server';
+import { startSmtp } from './support/smtp';
+
+const purchaseDate = '2024-05-10';
+let smtp;
+beforeAll(async () => void (smtp = await startSmtp()));
+afterAll(() => smtp.close());
+const server = useServer(() => ({ SMTP_URL: smtp.url }));
+
+async function storedFiles() {
+  await server.services.jobs.wake(removeDiscardedFiles);
+  const keys = [];
+  for await (const key of server.services.store.keys()) keys.push(key);
+  return keys.sort();
+}
+
+/** The tables in which any column of any row holds this text. */
+async function tablesHolding(text) {
+  const { db } = server.services;
+  const { rows } = await db.execute(sql`select tablename from pg_tables where schemaname = current_schema()`);
+  const holding = [];
+  for (const { tablename } of rows) {
+    const hits = await db.execute(sql`select 1 from ${sql.identifier(tablename)} t where strpos(t::text, ${text}) > 0`);
+    if (hits.rows.length > 0) holding.push(tablename);
+  }
+  return holding;
+}
+
+async function invoiceOf(owner, amount) {
+  const { operator } = server;
+  const { id: wholesalerId } = await addStall(operator, { isPartner: true });
+  await enteredReceipt(operator, owner, { wholesalerId, amount, purchaseDate });
+  const scope = { yearMonth: monthOf(purchaseDate), shopId: owner.shop.id, wholesalerId };
+  return (await operator.post('/invoices', scope)).items[0];
+}
+
+describe('deleting an account that has used everything', () => {
+  let owner, neighbour, kept, revised, open, pdf, filesBefore;
+
+  beforeAll(async () => {
+    const { operator } = server;
+    neighbour = await verifiedOwner(operator);
+    await uploadedReceipt(neighbour);
+    filesBefore = await storedFiles();
+
+    owner = await verifiedOwner(operator, { invoiceEmail: newEmail() });
+    await owner.upload();
+    await owner.delete(`/receipts/${(await uploadedReceipt(owner)).id}`);
+    await server.services.db
+      .insert(scanRequests)
+      .values({ shopId: owner.shop.id, fromDate: purchaseDate, estCount: 10, returnOption: 'discard' });
+    [kept, revised, open] = [
+      await invoiceOf(owner, 10_000),
+      await invoiceOf(owner, 20_000),
+      await invoiceOf(owner, 30_000),
+    ];
+    for (const { id } of [kept, revised]) await operator.post(`/invoices/${id}/issue`, {});
+    await operator.post(`/invoices/${revised.id}/revise`, { reason: 'A late receipt' });
+
+    const document = new PDFDocument();
+    document.end();
+    pdf = Buffer.concat(await document.toArray());
+    await operator.post(`/invoices/${kept.id}/pdf`, fileForm(pdf, 'issued.pdf'));
+    smtp.refuse(owner.shop.invoiceEmail, '451 Try again later');
+    await operator.post(`/invoices/${kept.id}/email`, {});
+  });
+
+  test('closes her socket and her token', async () => {
+    const socket = await connectSocket(owner);
+    const team = await connectSocket(server.operator);
+    const message = () => ({ id: randomUUID(), shopId: owner.shop.id, body: '사진이에요' });
+    const sent = [
+      await socket.emitWithAck('message:send', { ...message(), attachmentUrl: await owner.upload() }),
+      await team.emitWithAck('message:send', { ...message(), attachmentUrl: await server.operator.upload() }),
+    ];
+    expect(sent.map(({ ok }) => ok)).toEqual([true, true]);
+    expect(await tablesHolding(owner.shop.id)).toEqual(
+      expect.arrayContaining(['deliveries', 'messages', 'scan_requests']),
+    );
+
+    await owner.delete('/account');
+    await expect.poll(() => socket.connected).toBe(false);
+    expect((await owner.send('GET', '/me')).status).toBe(401);
+  });
+
+  test('leaves no row that names her, her shop or a mail to her', async () => {
+    for (const trace of [owner.shop.id, owner.shop.ownerId, owner.email])
+      expect(await tablesHolding(trace)).toEqual([]);
+    expect(await tablesHolding(owner.shop.invoiceEmail)).not.toContain('deliveries');
+    expect((await server.operator.send('POST', `/invoices/${kept.id}/email`, { resend: true })).status).toBe(409);
+  });
+
+  test("removes every file of hers but the issued PDF, and none of anyone else's", async () => {
+    const files = await storedFiles();
+    expect(files).toEqual(expect.arrayContaining(filesBefore));
+    expect(files).toHaveLength(filesBefore.length + 1);
+    expect((await neighbour.get('/receipts')).items).toHaveLength(1);
+  });
+
+  test('keeps closed invoices as orphaned, for operators to find and open', async () => {
+    const { operator } = server;
+    const { items } = await operator.get('/invoices');
+    expect(items.map(({ id }) => id).sort()).toEqual([kept.id, revised.id].sort());
+    expect(await operator.get(`/invoices/${revised.id}`)).toMatchObject({
+      orphaned: true,
+      status: 'issued',
+      totalAmount: 20_000,
+    });
+    expect((await operator.get(`/invoices/${kept.id}/pdf`)).equals(pdf)).toBe(true);
+    expect((await operator.send('GET', `/invoices/${open.id}`)).status).toBe(404);
+  });
+
+  test('frees the e-mail and the number, and a shop that takes them sees none of the old records', async () => {
+    await server.stranger.post('/auth/signup', { email: owner.email, password: PASSWORD });
+    const successor = await verifiedOwner(server.operator, { bizRegNo: owner.shop.bizRegNo });
+    expect((await successor.get('/invoices')).items).toEqual([]);
+    expect((await successor.send('GET', `/invoices/${kept.id}/pdf`)).status).toBe(404);
+  });
+});
+
+test('an account that never submitted a shop can be deleted, with its upload', async () => {
+  const filesBefore = await storedFiles();
+  const email = newEmail();
+  const owner = client(server.url, (await server.stranger.post('/auth/signup', { email, password: PASSWORD })).token);
+  await owner.upload();
+  await owner.delete('/account');
+  expect(await tablesHolding(email)).toEqual([]);
+  expect(await storedFiles()).toEqual(filesBefore);
+});
