@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './api';
 import { receiptDetailSchema, RECEIPT_SOURCES } from './receipts';
+import { SCAN_STATUSES } from './scans';
 
 export const QUEUE_KINDS = ['shops', 'batches', 'receipts'] as const;
 export type QueueKind = (typeof QUEUE_KINDS)[number];
@@ -15,7 +16,7 @@ export const queuedShopSchema = waitingSchema.extend({ representative: z.string(
 export type QueuedShop = z.infer<typeof queuedShopSchema>;
 
 export const queuedBatchSchema = waitingSchema.extend({
-  status: z.enum(['applied', 'awaiting_mail', 'received', 'registering', 'done', 'cancelled']),
+  status: z.enum(SCAN_STATUSES),
   estCount: z.number(),
 });
 export type QueuedBatch = z.infer<typeof queuedBatchSchema>;

@@ -21,6 +21,7 @@ import { mediaRoutes } from './media/routes';
 import { dropStaleUploads } from './media/staleUploads';
 import { receiptRoutes } from './receipts/routes';
 import { reportRoutes } from './reports/routes';
+import { scanRoutes } from './scans/routes';
 import { shopRoutes } from './shops/routes';
 import { removeDiscardedFiles } from './storage/discard';
 import { wholesalerRoutes } from './wholesalers/routes';
@@ -42,6 +43,7 @@ export const ROUTES: Routes[] = [
   reportRoutes,
   exportRoutes,
   chatRoutes,
+  scanRoutes,
 ];
 
 export const JOBS: Job[] = [

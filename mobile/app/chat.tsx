@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return <Screen title="chat">{null}</Screen>;
-}
+export { ChatScreen as default } from '@/components/chat/ChatScreen';

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return <Screen title="scan">{null}</Screen>;
-}
+export { ScanScreen as default } from '@/components/scans/ScanScreen';

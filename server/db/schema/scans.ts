@@ -1,3 +1,4 @@
+import { RETURN_OPTIONS, SCAN_STATUSES } from '@flower/domain/scans';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns';
 import { shops } from './shops';
@@ -11,11 +12,9 @@ export const scanRequests = pgTable(
       .references(() => shops.id, { onDelete: 'cascade' }),
     fromDate: date().notNull(),
     estCount: integer().notNull(),
-    returnOption: text({ enum: ['return', 'discard'] }).notNull(),
+    returnOption: text({ enum: RETURN_OPTIONS }).notNull(),
     returnAddress: text(),
-    status: text({ enum: ['applied', 'awaiting_mail', 'received', 'registering', 'done', 'cancelled'] })
-      .notNull()
-      .default('applied'),
+    status: text({ enum: SCAN_STATUSES }).notNull().default('applied'),
     mailingInstructions: text(),
     note: text(),
     receivedCount: integer(),

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title="inbox">
-      {null}
-    </Screen>
-  );
-}
+export { InboxScreen as default } from '@/components/chat/InboxScreen';

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Route(): ReactElement {
-  return <Screen title="batch">{null}</Screen>;
-}
+export { BatchScreen as default } from '@/components/scans/BatchScreen';
