@@ -85,9 +85,9 @@ export const scans = wording({
     appliedOn: '{{date}} 신청',
     progress: '진행 상황',
     status: {
-      applied: '신청 접수',
+      applied: '신청 완료',
       awaiting_mail: '우편 대기',
-      received: '영수증 도착',
+      received: '수령 완료',
       registering: '등록 중',
       done: '완료',
       cancelled: '취소됨',
@@ -108,7 +108,7 @@ export const scans = wording({
       note: '사장님께 남길 메모',
       moves: {
         awaiting_mail: '안내 보내기',
-        received: '도착 처리',
+        received: '수령 처리',
         registering: '다시 열기',
         done: '완료 처리',
       },

@@ -9,6 +9,8 @@ import { Text } from './Text';
 interface Props extends Pick<SheetProps, 'visible' | 'title' | 'onClose' | 'children'> {
   message?: string;
   confirmLabel: string;
+  /** For a question that is itself about cancelling. */
+  cancelLabel?: string;
   danger?: boolean;
   disabled?: boolean;
   /** The sheet closes when this finishes, and shows the error if it fails. */
@@ -21,6 +23,7 @@ export function ConfirmSheet({
   onClose,
   message,
   confirmLabel,
+  cancelLabel,
   danger,
   disabled,
   onConfirm,
@@ -59,7 +62,7 @@ export function ConfirmSheet({
         disabled={disabled}
         onPress={confirm}
       />
-      <Button label={t('cancel')} variant="quiet" onPress={close} />
+      <Button label={cancelLabel ?? t('cancel')} variant="quiet" onPress={close} />
     </Sheet>
   );
 }
