@@ -45,9 +45,9 @@ export function invoiceEmail(invoice: InvoiceContent): { subject: string; text: 
     subject: `${revised ? '[수정] ' : ''}${describe(invoice)} (${won(invoice.totalAmount)})`,
     text: [opening, table.map((fact) => fact.join(': ')), closing].map((lines) => lines.join('\n')).join('\n\n'),
     html: `<!doctype html>
-<html lang="ko"><body style="margin:0;padding:24px;background:#F3EDE2;color:#6F4626;font:16px/1.6 sans-serif">
+<html lang="ko"><body style="margin:0;padding:24px;background:#F3EDE2;color:#6F4626;font:16px/1.6 sans-serif;word-break:keep-all;overflow-wrap:anywhere">
 ${paragraph(opening)}
-<table style="padding:12px 20px;border-radius:16px;background:#EADDC7;color:#6F4626">${table.map(row).join('\n')}</table>
+<table style="padding:12px 20px;border-radius:16px;background:#EADDC7;color:#6F4626;word-break:keep-all">${table.map(row).join('\n')}</table>
 ${paragraph(closing)}
 </body></html>`,
   };
