@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { packagePath } from '../../paths';
 import { OPERATOR } from './client';
+import { startSmtp } from './smtp';
 
 export const CLI = [process.execPath, packagePath('dist/cli.js')];
 
@@ -70,4 +71,11 @@ export async function serverProcess(env, cli = CLI) {
   const running = launchServer(env, cli);
   const [, url] = await running.printed(/^Listening on (\S+)\n/m);
   return Object.assign(running, { url });
+}
+
+/** A mail server for the length of the test, with the settings that point at it in `env`. */
+export async function mailServer(options?) {
+  const smtp = await startSmtp(options);
+  onTestFinished(smtp.close);
+  return { ...smtp, env: { SMTP_URL: smtp.url, MAIL_FROM: 'invoices@example.com' } };
 }
