@@ -6,7 +6,11 @@ async function write(page, words) {
   await button(page, 'Send').click();
 }
 
-test('10: a link from the care team arrives, copies on a long press and opens', async ({ open, owner, operator }) => {
+test('acceptance 10: a link from the care team arrives, copies on a long press and opens', async ({
+  open,
+  owner,
+  operator,
+}) => {
   const hers = await open(owner, '/chat', { permissions: ['clipboard-read', 'clipboard-write'] });
   const desk = await open(operator, '/inbox', DESKTOP);
   await write(hers, '<b>질문</b>');

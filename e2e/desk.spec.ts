@@ -25,7 +25,7 @@ const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name
 const filter = (page, name) => page.getByRole('radio', { name, exact: true });
 const pdfText = async (bytes) => (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
 
-test('check 9: an issued partner invoice is e-mailed, and the PDF that arrives has its totals', async ({
+test('acceptance 9: an issued partner invoice is e-mailed, and the PDF that arrives has its totals', async ({
   open,
   operator,
   smtp,

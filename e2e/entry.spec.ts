@@ -6,7 +6,7 @@ import { button, DESKTOP, expect, field, text } from './support/fixtures';
 const monthTotal = async (owner) => (await owner.get('/reports/monthly')).months.at(-1).totalAmount;
 const figures = ({ lines }) => lines.map((line) => [line.itemName, line.quantity, line.unitPrice, line.amount]);
 
-test("check 5: lines of 50,000 with supply 50,000 are saved, and the owner's month rises by 50,000", async ({
+test("acceptance 5: lines of 50,000 with supply 50,000 are saved, and the owner's month rises by 50,000", async ({
   open,
   desk,
 }) => {
@@ -31,7 +31,10 @@ test("check 5: lines of 50,000 with supply 50,000 are saved, and the owner's mon
   await expect(text(home, '₩57,000').first()).toBeVisible();
 });
 
-test('check 6: lines of 48,000 against supply 50,000 are blocked with a mismatch message', async ({ open, desk }) => {
+test('acceptance 6: lines of 48,000 against supply 50,000 are blocked with a mismatch message', async ({
+  open,
+  desk,
+}) => {
   const receipt = await desk.waiting();
   const page = await open(desk.operator, '/entry/next', DESKTOP);
   await typeEntry(page, '장미⏎⏎48000⏎⏎50000');

@@ -13,7 +13,7 @@ async function downloadBy(control) {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
-test('check 8: a non-partner invoice is self-issue, and its form has the matching totals', async ({
+test('acceptance 8: a non-partner invoice is self-issue, and its form has the matching totals', async ({
   open,
   operator,
 }) => {
@@ -37,7 +37,7 @@ test('check 8: a non-partner invoice is self-issue, and its form has the matchin
   await expect(button(page, 'Download form')).toBeHidden();
 });
 
-test('check 12: an invoiced receipt links to its invoice and offers no delete', async ({ open, operator }) => {
+test('acceptance 12: an invoiced receipt links to its invoice and offers no delete', async ({ open, operator }) => {
   const pair = await tradingPair(operator, NON_PARTNER);
   const receipt = await pair.buy(50_000);
   const page = await open(pair.owner, `/receipt/${receipt.id}`);

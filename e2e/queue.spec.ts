@@ -4,7 +4,7 @@ import { button, DESKTOP, expect, field, text } from './support/fixtures';
 
 const expectDate = (page, date) => expect(field(page, 'Purchase date')).toHaveValue(date);
 
-test("check 3: Verify turns the owner's Pending screen into an empty Home", async ({ open, desk }) => {
+test("acceptance 3: Verify turns the owner's Pending screen into an empty Home", async ({ open, desk }) => {
   const owner = await pendingOwner(desk.operator.url, { name: '확인꽃집' });
   const phone = await open(owner);
   await expect(text(phone, 'pending')).toBeVisible();

@@ -28,7 +28,7 @@ async function chooseMonth(page, opener, month) {
   await button(sheet, month).click();
 }
 
-test('check 5: an open Home rises by 50,000 when the operator saves', async ({ open, owner, operator }) => {
+test('acceptance 5: an open Home rises by 50,000 when the operator saves', async ({ open, owner, operator }) => {
   const page = await open(owner, '/home');
   await expect(text(page, 'No receipts yet — tap Capture.')).toBeVisible();
   await expect(shown(page, 'home-total')).toHaveText('₩0');
@@ -56,7 +56,7 @@ test('Home shows the change from last month and what needs her', async ({ open, 
   await expect(page).toHaveURL(/receipt-list.*status=rejected/);
 });
 
-test('check 7: May ranks both wholesalers with shares that make 100%, down to their receipts', async ({
+test('acceptance 7: May ranks both wholesalers with shares that make 100%, down to their receipts', async ({
   open,
   owner,
   operator,

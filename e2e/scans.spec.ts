@@ -1,7 +1,7 @@
 import { newPhoto } from '../server/__tests__/support/client';
 import { button, chooseFiles, DESKTOP, expect, field, test, text } from './support/fixtures';
 
-test('11: a request can be cancelled until it is received', async ({ open, owner, operator }) => {
+test('acceptance 11: a request can be cancelled until it is received', async ({ open, owner, operator }) => {
   const hers = await open(owner, '/scan');
   async function applyAndAskToCancel() {
     await field(hers, 'Estimated receipts').fill('1,200');
