@@ -6,7 +6,7 @@ export const ROLES = ['owner', 'operator'] as const;
 export type Role = (typeof ROLES)[number];
 
 const typedPasswordSchema = z.string('required').normalize('NFC').max(200, 'too_long');
-export const passwordSchema = typedPasswordSchema.min(1, 'required');
+const passwordSchema = typedPasswordSchema.min(1, 'required');
 export const newPasswordSchema = typedPasswordSchema.min(8, 'short_password');
 
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
@@ -19,14 +19,13 @@ export const firstOperatorSchema = signUpSchema.extend({ code: z.string().max(10
 export const signedInSchema = z.object({ token: z.string(), role: z.enum(ROLES) });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.string(),
   authId: z.string(),
   role: z.enum(ROLES),
   email: z.string(),
   createdAt: z.string(),
 });
-export type User = z.infer<typeof userSchema>;
 
 export const meSchema = z.object({ user: userSchema, shop: shopSchema.nullable() });
 export type Me = z.infer<typeof meSchema>;

@@ -18,8 +18,7 @@ export type DeskQuery = z.infer<typeof deskQuerySchema>;
  * A month's receipts that are on no invoice: `unprocessed` are not entered yet, `ready` go on one when the month is
  * created, and `scanned` came by scan proxy and go on one only when included.
  */
-export const RECEIPT_BACKLOGS = ['unprocessed', 'ready', 'scanned'] as const;
-export type ReceiptBacklog = (typeof RECEIPT_BACKLOGS)[number];
+const RECEIPT_BACKLOGS = ['unprocessed', 'ready', 'scanned'] as const;
 
 /** Those count receipts; the rest count invoices. */
 export const DESK_COUNTS = [...RECEIPT_BACKLOGS, ...INVOICE_FILTERS] as const;
@@ -32,7 +31,7 @@ const tallySchema = z.object({
 });
 export type DeskTally = z.infer<typeof tallySchema>;
 
-export const deskGroupSchema = tallySchema.extend({
+const deskGroupSchema = tallySchema.extend({
   /** Null gathers the receipts that name no wholesaler, or the invoices of deleted shops. */
   id: z.string().nullable(),
   name: z.string().nullable(),

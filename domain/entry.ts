@@ -21,7 +21,7 @@ export const MAX_LINES = 200;
 /** The item name of a line whose handwriting cannot be read. */
 export const UNREADABLE_ITEM = '판독 불가';
 
-export const entryLineSchema = z.object({
+const entryLineSchema = z.object({
   itemName: requiredText(100),
   quantity: z.number().min(-MAX_QUANTITY, 'out_of_range').max(MAX_QUANTITY, 'out_of_range').nullish(),
   unitPrice: wonSchema.nullish(),

@@ -23,7 +23,7 @@ export const INVOICE_STAGES = [
 export type InvoiceStage = (typeof INVOICE_STAGES)[number];
 
 /** What may need attention at any stage: a missed due date, late receipts, a total that changed after it went out. */
-export const INVOICE_ALERTS = ['overdue', 'late', 'changed'] as const;
+const INVOICE_ALERTS = ['overdue', 'late', 'changed'] as const;
 
 export const INVOICE_FILTERS = [...INVOICE_STAGES, ...INVOICE_ALERTS] as const;
 export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
@@ -33,7 +33,7 @@ export const MAX_INVOICE_PDF_BYTES = 10 * 1024 * 1024;
 export const MAX_SELECTION = 200;
 
 /** The supplier or the buyer, as an invoice prints it. */
-export const partySchema = z.object({
+const partySchema = z.object({
   name: z.string(),
   bizRegNo: z.string().nullable(),
   representative: z.string().nullable(),
@@ -43,7 +43,7 @@ export const partySchema = z.object({
 export type Party = z.infer<typeof partySchema>;
 
 /** A receipt as an invoice lists it. `itemName` is that of its largest line. */
-export const listedReceiptSchema = z.object({
+const listedReceiptSchema = z.object({
   id: z.string(),
   purchaseDate: z.string(),
   itemName: z.string(),
@@ -96,8 +96,7 @@ export type Invoice = z.infer<typeof invoiceSchema>;
 
 const contentFields = { supplier: partySchema, buyer: partySchema, receipts: z.array(listedReceiptSchema) };
 
-export const pastRevisionSchema = z.object({ ...revisionFields, ...contentFields });
-export type PastRevision = z.infer<typeof pastRevisionSchema>;
+const pastRevisionSchema = z.object({ ...revisionFields, ...contentFields });
 
 export const INVOICE_ACTIONS = [
   'issued',
@@ -112,7 +111,7 @@ export const INVOICE_ACTIONS = [
 ] as const;
 export type InvoiceAction = (typeof INVOICE_ACTIONS)[number];
 
-export const invoiceEventSchema = z.object({
+const invoiceEventSchema = z.object({
   revision: z.number(),
   action: z.enum(INVOICE_ACTIONS),
   /** The operator who did it, shown to operators only. */
@@ -120,7 +119,6 @@ export const invoiceEventSchema = z.object({
   note: z.string().nullable(),
   at: z.string(),
 });
-export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
 
 export const invoiceDetailSchema = invoiceSchema.extend({
   ...contentFields,

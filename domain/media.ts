@@ -3,9 +3,8 @@ import { z } from 'zod';
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 /** The largest frame that phones sell as 50 MP. */
 export const MAX_PHOTO_PIXELS = 8192 * 6144;
-export const RECEIPT_PIXELS = 4_000_000;
-export const CERTIFICATE_LONG_EDGE = 2000;
-export const MAX_CERTIFICATE_BYTES = 5 * 1024 * 1024;
+const RECEIPT_PIXELS = 4_000_000;
+const CERTIFICATE_LONG_EDGE = 2000;
 
 export interface Size {
   width: number;

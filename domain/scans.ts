@@ -9,7 +9,7 @@ export const SCAN_STATUSES = [...SCAN_STEPS, 'cancelled'] as const;
 export type ScanStatus = (typeof SCAN_STATUSES)[number];
 
 export const RETURN_OPTIONS = ['return', 'discard'] as const;
-export const MAX_SCAN_COUNT = 100_000;
+const MAX_SCAN_COUNT = 100_000;
 
 export const scanRequestSchema = z.object({
   id: z.string(),

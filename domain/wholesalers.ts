@@ -21,7 +21,7 @@ export const wholesalerSchema = z.object({
 });
 export type Wholesaler = z.infer<typeof wholesalerSchema>;
 
-export const wholesalerFieldsSchema = z.object({
+const wholesalerFieldsSchema = z.object({
   name: requiredText(100),
   marketName: oneLine(100),
   bizRegNo: optionalText(40)

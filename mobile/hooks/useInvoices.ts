@@ -10,7 +10,7 @@ export function useInvoiceList(params: Partial<InvoiceQuery> = {}): PagedResult<
   return usePagedList<Invoice>('invoices', '/invoices', { params });
 }
 
-export function useInvoice(id: string): UseQueryResult<InvoiceDetail> {
+export function useInvoiceDetail(id: string): UseQueryResult<InvoiceDetail> {
   return useApiQuery<InvoiceDetail>('invoices', `/invoices/${id}`);
 }
 

@@ -40,7 +40,7 @@ export function formatShortMonth(month: string): string {
 }
 
 /** `04:05`, in Seoul. */
-export function formatTime(instant: Instant): string {
+function formatTime(instant: Instant): string {
   return new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString().slice(11, 16);
 }
 

@@ -38,7 +38,7 @@ function describedFailure({ from, subject = '', text = '', headers }: Email): st
 }
 
 /** The delivery that a message reports as failed for good, and why. */
-export async function readBounce(raw: Buffer): Promise<{ deliveryId: string; reason: string } | undefined> {
+async function readBounce(raw: Buffer): Promise<{ deliveryId: string; reason: string } | undefined> {
   const head = raw.subarray(0, BOUNCE_HEAD_BYTES);
   const message = await PostalMime.parse(head, { forceRfc822Attachments: true }).catch(() => undefined);
   if (!message) return undefined;

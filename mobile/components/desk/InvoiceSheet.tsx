@@ -3,31 +3,31 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliveryHistory } from '@/components/invoices/DeliveryHistory';
-import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { InvoiceOverview } from '@/components/invoices/InvoiceOverview';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useInvoice } from '@/hooks/useInvoices';
+import { useInvoiceDetail } from '@/hooks/useInvoices';
 import { formatMonth } from '@/utils/format';
 import { InvoiceActions } from './InvoiceActions';
 
 /** One invoice with everything that an operator can do to it. It stays open, and current, from one step to the next. */
 export function InvoiceSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation('desk');
-  const query = useInvoice(id);
+  const query = useInvoiceDetail(id);
   const showDetail = (): void => router.push(`/invoice/${id}`);
   return (
     <Sheet visible title={query.data?.shopName ?? ''} onClose={onClose}>
       <QueryState query={query}>
         {(invoice) => (
           <>
-            <InvoiceCard
+            <InvoiceOverview
               invoice={invoice}
               title={`${invoice.wholesalerName} · ${formatMonth(invoice.yearMonth)}`}
               onPress={showDetail}
             >
               {invoice.approvalNo && <ValueRow label={t('approvalNo')} value={formatApprovalNo(invoice.approvalNo)} />}
-            </InvoiceCard>
+            </InvoiceOverview>
             <InvoiceActions invoice={invoice} onShowDetail={showDetail} />
             <DeliveryHistory invoiceId={id} />
           </>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { InvoiceOverview } from '@/components/invoices/InvoiceOverview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Sheet } from '@/components/ui/Sheet';
@@ -20,7 +20,7 @@ export function OrphanedSheet({ onClose }: { onClose: () => void }): ReactElemen
         keyExtractor={({ id }) => id}
         empty={<EmptyState icon="archive-outline" message={t('orphaned.none')} />}
         renderRow={(invoice) => (
-          <InvoiceCard
+          <InvoiceOverview
             invoice={invoice}
             title={`${invoice.shopName} · ${invoice.wholesalerName} · ${formatMonth(invoice.yearMonth)}`}
             onPress={() => router.push(`/invoice/${invoice.id}`)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useInvoice } from '@/hooks/useInvoices';
+import { useInvoiceDetail } from '@/hooks/useInvoices';
 import { useIsOperator } from '@/hooks/useMe';
 import { CloseInvoiceSheet } from './CloseInvoiceSheet';
 import { DeliveryHistory } from './DeliveryHistory';
@@ -17,7 +17,7 @@ import { PdfButtons } from './PdfButtons';
 export function InvoiceScreen(): ReactElement {
   const { t } = useTranslation(['invoices', 'invoiceState']);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useInvoice(id);
+  const query = useInvoiceDetail(id);
   const isOperator = useIsOperator();
   const [receiving, setReceiving] = useState(false);
   return (

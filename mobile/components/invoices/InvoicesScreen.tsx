@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useOwnInvoices } from '@/hooks/useOwnInvoices';
 import { groupInvoices, invoiceRows, type GroupView, type InvoiceRow } from '@/utils/invoiceGroups';
 import { CloseInvoiceSheet } from './CloseInvoiceSheet';
-import { InvoiceCard } from './InvoiceCard';
+import { InvoiceOverview } from './InvoiceOverview';
 import { InvoiceGroupHeader } from './InvoiceGroupHeader';
 import { InvoicesToolbar } from './InvoicesToolbar';
 import { PdfButtons } from './PdfButtons';
@@ -42,11 +42,11 @@ export function InvoicesScreen(): ReactElement {
     }
     const { invoice } = row;
     return (
-      <InvoiceCard invoice={invoice} onPress={() => router.push(`/invoice/${invoice.id}`)}>
+      <InvoiceOverview invoice={invoice} onPress={() => router.push(`/invoice/${invoice.id}`)}>
         {invoice.stage === 'self_issue' && (
           <PdfButtons key={invoice.id} invoice={invoice} onReceive={() => startReceiving(invoice)} />
         )}
-      </InvoiceCard>
+      </InvoiceOverview>
     );
   }
 

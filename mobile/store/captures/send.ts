@@ -9,7 +9,7 @@ import type { Capture } from './record';
 /** Refusals that pass by themselves. Any other in the 400s would only be repeated. */
 const PASSING_STATUSES = [401, 403, 408, 429];
 /** The refusal of a photo that the device itself can no longer read. */
-export const PHOTO_LOST = 'photo_lost';
+const PHOTO_LOST = 'photo_lost';
 
 /** Refusals that need no decision from her, with the change that gets past each. */
 const REMEDIES: Record<string, () => Partial<Capture> | null> = {

@@ -18,7 +18,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function InvoiceCard({ invoice, title, onPress, children }: Props): ReactElement {
+export function InvoiceOverview({ invoice, title, onPress, children }: Props): ReactElement {
   const { t } = useTranslation('invoiceState');
   const facts: string[] = [t(`form.${invoice.taxType}`), t('receipts', { count: invoice.receiptCount })];
   if (isOpen(invoice) && invoice.revision === 1) facts.push(t('due', { date: formatDay(invoice.dueDate) }));
