@@ -2,8 +2,9 @@ import { monthOf } from '@flower/domain/dates';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import PDFDocument from 'pdfkit';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { scanRequests } from '../db/schema/scans';
+import { storePhoto } from '../media/photos';
 import { removeDiscardedFiles } from '../storage/discard';
 import {
   addStall,
@@ -11,6 +12,7 @@ import {
   enteredReceipt,
   fileForm,
   newEmail,
+  newPhoto,
   PASSWORD,
   uploadedReceipt,
   verifiedOwner,
@@ -142,5 +144,23 @@ test('an account that never submitted a shop can be deleted, with its upload', a
   await owner.upload();
   await owner.delete('/account');
   expect(await tablesHolding(email)).toEqual([]);
+  expect(await storedFiles()).toEqual(filesBefore);
+});
+
+test('an upload that the deletion overtakes is refused and leaves no file', async () => {
+  const { store } = server.services;
+  const filesBefore = await storedFiles();
+  const owner = await verifiedOwner(server.operator);
+  const { put } = store;
+  let deleted;
+  const slowPut = vi.spyOn(store, 'put').mockImplementation(async (key, bytes) => {
+    await (deleted ??= owner.delete('/account').then(storedFiles));
+    return put(key, bytes);
+  });
+  const reply = await owner.send('POST', '/media', fileForm(await newPhoto())).finally(() => slowPut.mockRestore());
+  expect(reply.status).toBe(401);
+  await expect(storePhoto(server.services, owner.shop.ownerId, await newPhoto())).rejects.toMatchObject({
+    code: 'unauthorized',
+  });
   expect(await storedFiles()).toEqual(filesBefore);
 });

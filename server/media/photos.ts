@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { sha256 } from '../accounts/secrets';
 import type { Caller } from '../accounts/sessions';
 import { perDatabase, type Db } from '../db/database';
+import { onViolation } from '../db/results';
 import { messages } from '../db/schema/chat';
 import { photos } from '../db/schema/media';
 import { receipts } from '../db/schema/receipts';
@@ -22,16 +23,6 @@ export function photoKeys(url: string): { photo: string; thumbnail: string } {
   return { photo: `${stem}.jpg`, thumbnail: `${stem}.thumb.jpg` };
 }
 
-/** The record comes first, so a crash can leave only an unused record, which the clean-up finds with its files. */
-export async function storePhoto({ db, store }: Services, ownerId: string, bytes: Buffer): Promise<string> {
-  const { photo, thumbnail } = await preparePhoto(bytes);
-  const url = photoUrlOf(randomUUID());
-  const keys = photoKeys(url);
-  await db.insert(photos).values({ url, ownerId, sha256: sha256(bytes) });
-  await Promise.all([store.put(keys.photo, photo), store.put(keys.thumbnail, thumbnail)]);
-  return url;
-}
-
 const ownerQuery = perDatabase((db) =>
   db
     .select({ ownerId: photos.ownerId })
@@ -39,6 +30,26 @@ const ownerQuery = perDatabase((db) =>
     .where(eq(photos.url, sql.placeholder('url')))
     .prepare('photo_owner'),
 );
+
+/** The record comes first, so a crash can leave only an unused record, which the clean-up finds with its files. */
+export async function storePhoto({ db, store }: Services, ownerId: string, bytes: Buffer): Promise<string> {
+  const { photo, thumbnail } = await preparePhoto(bytes);
+  const url = photoUrlOf(randomUUID());
+  const keys = photoKeys(url);
+  await db
+    .insert(photos)
+    .values({ url, ownerId, sha256: sha256(bytes) })
+    .catch(onViolation('photos_owner_id_users_id_fk', 'unauthorized'));
+  const writes = [store.put(keys.photo, photo), store.put(keys.thumbnail, thumbnail)];
+  await Promise.allSettled(writes);
+  // The account may have been deleted meanwhile, and its files removed before these were there.
+  if ((await ownerQuery(db).execute({ url })).length === 0) {
+    await Promise.all(Object.values(keys).map((key) => store.delete(key)));
+    throw new Refusal('unauthorized');
+  }
+  await Promise.all(writes);
+  return url;
+}
 
 export async function readPhoto(
   { db, store }: Services,
