@@ -14,6 +14,9 @@ function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
 
+const SENDER = /^\s*([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)\s*$/;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
@@ -37,7 +40,10 @@ const settingsSchema = z.object({
   S3_SECRET_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(SENDER, 'must be an address such as care@example.com or "Care team <care@example.com>"')
+    .optional(),
   IMAP_URL: address(/^imaps?$/, 'imaps://user:password@mail.example.com'),
   OPERATOR_EMAIL: emailSchema.optional(),
   OPERATOR_PASSWORD: newPasswordSchema.optional(),
@@ -71,6 +77,11 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   for (const group of GROUPS) {
     const given = group.find((name) => env[name]);
     if (given) for (const name of group) if (!env[name]) faults.add(`${name} must be set, because ${given} is.`);
+  }
+  // Only a listener on this machine, such as a test's, can be expected to take mail from a made-up sender.
+  const { SMTP_URL = '', MAIL_FROM } = env;
+  if (!MAIL_FROM && URL.canParse(SMTP_URL) && !LOOPBACK.test(new URL(SMTP_URL).hostname)) {
+    faults.add('MAIL_FROM must be set, because SMTP_URL names another machine.');
   }
   if (!result.success || faults.size > 0) throw new StartError([...faults].join('\n'));
   return result.data;

@@ -17,6 +17,9 @@ export async function serve(settings: Settings): Promise<void> {
     process.exit(1);
   });
   process.on('unhandledRejection', (err) => log.error({ err }, 'background work failed'));
+  if (settings.SMTP_URL && !settings.MAIL_FROM) {
+    log.warn('MAIL_FROM is not set, so mail has a made-up sender, which real mail servers refuse');
+  }
 
   const backing: Promise<Backing> = openBacking(settings, (peer) => void answerCall(peer, () => backing));
   const server = await startServer(settings, await backing, log);
