@@ -51,7 +51,8 @@ test('database connections cut 40 times, then the database killed', async () => 
   });
   await pause(3000);
   await postgres.start();
-  expect(Object.keys((await finish(trade)).setbacks)).toEqual(['unavailable']);
+  const { setbacks, repeatedMails } = await finish(trade);
+  expect([Object.keys(setbacks), repeatedMails]).toEqual([['unavailable'], 0]);
 });
 
 test('the file store killed', async () => {

@@ -1,7 +1,7 @@
 import type { AttemptOutcome } from '@flower/domain/mail';
-import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import type { NodemailerError } from 'nodemailer';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as letOthersRun, setTimeout as pause } from 'node:timers/promises';
 import { fromNow, NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { deliveries } from '../db/schema/mail';
@@ -9,6 +9,7 @@ import { shops } from '../db/schema/shops';
 import { invoicePdf } from '../documents/pdfs';
 import { loadInvoiceContent } from '../invoices/content';
 import type { Job } from '../jobs';
+import { outageCode } from '../outage';
 import type { Services } from '../services';
 import { invoiceEmail } from '../templates/invoiceEmail';
 import { messageIdOf } from './bounces';
@@ -18,6 +19,7 @@ import { recordOutcome, type DeliveryRow } from './outcomes';
 /** Messages under way at once, each on its own connection. */
 const LANES = 4;
 const CLAIM_MS = 60_000;
+const RECORD_AGAIN_MS = 500;
 const ANNOUNCE_EVERY_MS = 1_000;
 
 /** Takes the next due delivery, for the address that its shop has now. No two servers get the same one. */
@@ -81,6 +83,30 @@ async function attempt(
   }
 }
 
+/** Waits out a database outage, since a message whose acceptance is never recorded is sent again. */
+async function recordPatiently(
+  services: Services,
+  delivery: DeliveryRow,
+  result: [AttemptOutcome, string],
+  stopping: AbortSignal,
+): Promise<void> {
+  const stillClaimed = and(
+    eq(deliveries.id, delivery.id),
+    eq(deliveries.state, 'pending'),
+    isNotNull(deliveries.claimedUntil),
+  );
+  for (let isRepeat = false; ; isRepeat = true) {
+    try {
+      // The try before may have been committed with only its answer lost.
+      if (isRepeat && (await services.db.$count(deliveries, stillClaimed)) === 0) return;
+      return void (await recordOutcome(services, delivery, ...result));
+    } catch (error) {
+      if (!outageCode(error) || stopping.aborted) throw error;
+      await pause(RECORD_AGAIN_MS);
+    }
+  }
+}
+
 /** Sends until nothing is due. Screens hear of it once a second, so that a month's run does not flood them. */
 export const sendDeliveries: Job = {
   name: 'send invoice e-mails',
@@ -101,7 +127,7 @@ export const sendDeliveries: Job = {
       for (let delivery = claimed ?? (await claim(services.db)); delivery; delivery = await claim(services.db)) {
         const holding = holdClaim(services, delivery);
         const result = await attempt(services, mailer, delivery).finally(() => clearInterval(holding));
-        if (result) await recordOutcome(services, delivery, ...result);
+        if (result) await recordPatiently(services, delivery, result, stopping);
         touched.push(delivery.shopId);
         await letOthersRun();
         if (stopping.aborted) return;

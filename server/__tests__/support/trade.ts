@@ -10,6 +10,8 @@ import { somePdf } from './story';
 const MONTHS = 300;
 const STALLS = 10;
 const GIVE_UP_MS = 180_000;
+/** One call may have to sit out a whole fault, and filling a disk to the last byte is slow. */
+const CALL_PATIENCE_MS = 15 * 60_000;
 /** A dead server's claim on a message lapses after a minute, and retries back off. */
 const MAIL_PATIENCE = { timeout: 240_000, interval: 500 };
 
@@ -35,7 +37,11 @@ export async function startTrade(urls, smtp, { shops = 3 } = {}) {
 
   /** `doneAlready` is a refusal that means an earlier, unanswered try went through. */
   async function insist({ token }, method, path, body?, doneAlready?) {
-    for (let tries = 0, until = Date.now() + GIVE_UP_MS; Date.now() < until && state !== 'abandoned'; tries += 1) {
+    for (
+      let tries = 0, until = Date.now() + CALL_PATIENCE_MS;
+      Date.now() < until && state !== 'abandoned';
+      tries += 1
+    ) {
       const reply = await client(urls[turn++ % urls.length], token)
         .send(method, path, body)
         .catch(() => undefined);
