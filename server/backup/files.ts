@@ -9,20 +9,23 @@ import { inBatches } from './records';
 
 const PHOTO_FOLDER = 'photos/';
 
-/** Whether any row of any table points at the photo. Only an upload that never finished may lack its files. */
-async function isPhotoUsed(db: Db, url: string): Promise<boolean> {
+/** Those of the photos that a row of any table points at. Only an upload that never finished may lack its files. */
+async function usedPhotos(db: Db, urls: string[]): Promise<string[]> {
+  if (urls.length === 0) return [];
   const uses = await rawRows<{ table: string; column: string }>(
     db,
     sql`select conrelid::regclass::text as table, quote_ident(attname) as column
         from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
         where contype = 'f' and confrelid = 'photos'::regclass`,
   );
-  for (const { table, column } of uses) {
-    const query = sql`select from ${sql.raw(table)} where ${sql.raw(column)} = ${url} limit 1`;
-    if ((await rawRows(db, query)).length > 0) return true;
-  }
-  return false;
+  const queries = uses.map(
+    ({ table, column }) =>
+      sql`select ${sql.raw(column)} as url from ${sql.raw(table)} where ${sql.raw(column)} = any(${sql.param(urls)})`,
+  );
+  return (await rawRows<{ url: string }>(db, sql.join(queries, sql` union `))).map(({ url }) => url);
 }
+
+const keysOf = (url: string): string[] => Object.values(photoKeys(url));
 
 /**
  * Copies the files of the records in `snapshot`. Photos are found by their records, which leaves out those uploaded
@@ -60,11 +63,10 @@ export async function copyFiles(
   };
 
   for await (const urls of inBatches(snapshot, sql`select ${photos.url} as value from ${photos}`)) {
-    const missing = await copy(urls.flatMap((url) => Object.values(photoKeys(url))));
-    for (const url of urls) {
-      const keys = Object.values(photoKeys(url)).filter((key) => missing.has(key));
-      if (keys.length > 0 && (await isPhotoUsed(snapshot, url))) lostFiles.push(...keys);
-    }
+    const missing = await copy(urls.flatMap(keysOf));
+    const isMissing = (key: string): boolean => missing.has(key);
+    const incomplete = urls.filter((url) => keysOf(url).some(isMissing));
+    lostFiles.push(...(await usedPhotos(snapshot, incomplete)).flatMap(keysOf).filter(isMissing));
   }
 
   const others: string[] = [];
