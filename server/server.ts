@@ -29,11 +29,14 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-/** Many clients send the JSON content type on calls that have no body. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Many clients send the JSON or the form content type on calls that have no body. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parse(request, body, done),
+  );
+  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
+    done(body === '' ? null : new Refusal('wrong_content_type')),
   );
 }
 
@@ -47,7 +50,7 @@ function createApp(settings: Settings, log: FastifyBaseLogger): FastifyInstance 
     connectionTimeout: SILENCE_TIMEOUT_MS,
     return503OnClosing: false,
   });
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
   app.addHook('onRequest', (_request, reply, done) => {

@@ -18,6 +18,7 @@ import { loadInvoiceContents, type InvoiceContent } from '../invoices/content';
 import { noteHandedOut } from '../invoices/handouts';
 import type { Services } from '../services';
 import { hometaxSheet } from '../templates/hometaxSheet';
+import { ofWholesaler } from '../wholesalers/directory';
 
 interface Batch {
   name: string;
@@ -29,7 +30,11 @@ interface Batch {
 function loadRequested(db: Db, { yearMonth, wholesalerId }: HometaxQuery): Promise<InvoiceContent[]> {
   return loadInvoiceContents(
     db,
-    and(eq(invoices.wholesalerId, wholesalerId), eq(invoices.yearMonth, yearMonth), eq(invoices.status, 'requested')),
+    and(
+      ofWholesaler(invoices.wholesalerId, wholesalerId),
+      eq(invoices.yearMonth, yearMonth),
+      eq(invoices.status, 'requested'),
+    ),
   );
 }
 

@@ -6,6 +6,7 @@ import { photos } from '../db/schema/media';
 import { receipts } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
 import { isCountedReceipt, receiptFields } from '../receipts/read';
+import { ofWholesaler } from '../wholesalers/directory';
 
 const MAX_OF_A_KIND = 100;
 
@@ -36,7 +37,7 @@ export async function findLookalikes(db: Db, receipt: Receipt, query: LookalikeQ
   const sameVisit = and(
     eq(receipts.shopId, receipt.shopId),
     eq(receipts.purchaseDate, purchaseDate),
-    eq(receipts.wholesalerId, wholesalerId),
+    ofWholesaler(receipts.wholesalerId, wholesalerId),
     isCountedReceipt,
   );
   const byVisit = await others(sameVisit, false);

@@ -1,8 +1,9 @@
 import { UNREADABLE_ITEM } from '@flower/domain/entry';
-import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, count, desc, ne, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { receiptLines, receipts } from '../db/schema/receipts';
 import { isCountedReceipt } from '../receipts/read';
+import { ofWholesaler } from '../wholesalers/directory';
 
 /** Enough to know a stall's range, few enough to follow the season and to cost the same for any stall. */
 const RECENT_RECEIPTS = 300;
@@ -13,7 +14,7 @@ export async function listSoldItems(db: Db, wholesalerId: string): Promise<strin
   const recent = db
     .select({ id: receipts.id })
     .from(receipts)
-    .where(and(eq(receipts.wholesalerId, wholesalerId), isCountedReceipt))
+    .where(and(ofWholesaler(receipts.wholesalerId, wholesalerId), isCountedReceipt))
     .orderBy(desc(receipts.purchaseDate))
     .limit(RECENT_RECEIPTS);
   const rows = await db

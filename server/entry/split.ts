@@ -1,12 +1,13 @@
 import type { Entry } from '@flower/domain/entry';
 import { Refusal } from '@flower/domain/problems';
 import type { ReceiptDetail } from '@flower/domain/receipts';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Caller } from '../accounts/sessions';
 import { checkVersion } from '../db/results';
 import { receipts } from '../db/schema/receipts';
 import { withReceipt } from '../receipts/change';
+import { endBrokenSplit } from '../receipts/halves';
 import { recordChange } from '../receipts/history';
 import { readReceipt } from '../receipts/read';
 import type { Services } from '../services';
@@ -25,10 +26,9 @@ export function splitReceipt(
 ): Promise<{ entered: ReceiptDetail; rest: ReceiptDetail }> {
   return withReceipt(services, caller, id, async (tx, receipt) => {
     checkVersion(receipt, entry.version);
-    const paperId = receipt.paperId ?? id;
-    const otherHalf = and(eq(receipts.shopId, receipt.shopId), eq(receipts.paperId, paperId), ne(receipts.id, id));
-    if (receipt.paperId && (await tx.$count(receipts, otherHalf))) throw new Refusal('already_split');
+    if (!(await endBrokenSplit(tx, receipt))) throw new Refusal('already_split');
 
+    const paperId = id;
     await tx.update(receipts).set({ paperId }).where(eq(receipts.id, id));
     const entered = await saveEntry(tx, caller, { ...receipt, paperId }, entry);
     const { shopId, wholesalerId, photoUrl, purchaseDate, source, scanRequestId, evidence } = entered;

@@ -35,6 +35,7 @@ export interface IssuedInvoice extends Amounts {
   wholesalerId: string;
   yearMonth: string;
   taxType: TaxType;
+  receiptCount: number;
   supplier: Party;
 }
 
@@ -75,9 +76,10 @@ async function readIssued(tx: Db, { shopId, from, to }: ShopPeriod): Promise<Iss
     supplyAmount,
     vatAmount,
     totalAmount,
+    receiptCount,
     supplier,
   }: typeof invoices | typeof invoiceRevisions) => ({
-    ...{ id, wholesalerId, yearMonth, taxType, revision, supplyAmount, vatAmount, totalAmount },
+    ...{ id, wholesalerId, yearMonth, taxType, revision, supplyAmount, vatAmount, totalAmount, receiptCount },
     supplier: sql`${supplier}` as SQL<Party>,
   });
   const replaced = await tx

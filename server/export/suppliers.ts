@@ -15,7 +15,7 @@ export interface SupplierTotal extends Supplier {
 
 /**
  * The filing goes by year, tax type and registration number, so stalls that share a number share a row. A revised
- * invoice counts once, as it was last issued.
+ * invoice counts once, as it was last issued, and not at all if that left it no receipts.
  */
 export function groupBySupplier(counted: ExportedReceipt[], issued: IssuedInvoice[]): SupplierTotal[] {
   const rows = new Map<string, SupplierTotal>();
@@ -24,11 +24,14 @@ export function groupBySupplier(counted: ExportedReceipt[], issued: IssuedInvoic
     return rows.get(key) ?? rows.set(key, { ...supplier, invoices: [], receipts: [] }).get(key)!;
   };
   const yearOf = (date: string): number => Number(date.slice(0, 4));
+  // A stall's number may have been added only after its invoice closed.
+  const numbers = new Map(counted.map(({ wholesalerId, bizRegNo }) => [wholesalerId, bizRegNo]));
 
   for (const invoice of new Map(issued.map((revision) => [revision.id, revision])).values()) {
     const { yearMonth, taxType, supplier, wholesalerId } = invoice;
-    const { bizRegNo, name } = supplier;
-    rowOf({ year: yearOf(yearMonth), taxType, bizRegNo, name }, wholesalerId).invoices.push(invoice);
+    if (invoice.receiptCount === 0) continue;
+    const bizRegNo = supplier.bizRegNo ?? numbers.get(wholesalerId) ?? null;
+    rowOf({ year: yearOf(yearMonth), taxType, bizRegNo, name: supplier.name }, wholesalerId).invoices.push(invoice);
   }
   for (const receipt of counted) {
     const { purchaseDate, taxType, bizRegNo, wholesalerName, wholesalerId } = receipt;

@@ -80,9 +80,10 @@ export async function mountApi(api: Api, services: Services, routes: Routes[]): 
     if (access === 'anyone') return;
     request.caller = checkAccess(access, await findCaller(services.db, bearerToken(request.headers.authorization)));
   });
-  // A call whose fields are all optional may come with no body.
+  // A call whose fields are all optional may come with no body, and a blank query parameter is one left out.
   api.addHook('preValidation', async (request) => {
     if (request.method !== 'GET') request.body ??= {};
+    request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
   });
 
   await api.register(rateLimit, {

@@ -27,8 +27,8 @@ export interface Live {
 }
 
 export function createLive(http: HttpServer, getServices: () => Services, events: SocketEvents[]): Live {
-  // WebSocket alone: long polling would need sticky sessions.
-  const io = new Server(http, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 100_000 });
+  // The app goes straight to a WebSocket. Other clients begin by polling, which across servers needs sticky sessions.
+  const io = new Server(http, { serveClient: false, maxHttpBufferSize: 100_000 });
 
   io.use((socket, next) => {
     findCaller(getServices().db, socketToken(socket)).then(

@@ -14,6 +14,7 @@ import { attachPhoto, releasePhoto } from '../media/photos';
 import type { Services } from '../services';
 import { removeDiscardedFiles } from '../storage/discard';
 import { applyChange, withReceipt } from './change';
+import { endBrokenSplit } from './halves';
 import { stallFields } from './register';
 
 /** An owner's edit of the date or stall, or her retake of a rejected photo. */
@@ -34,6 +35,7 @@ export async function amendReceipt(
     if (photoUrl === receipt.photoUrl) return receipt;
     if (!ownerCanRetake(receipt)) throw new Refusal('receipt_not_rejected');
     await attachPhoto(tx, caller, photoUrl, caller.userId);
+    await endBrokenSplit(tx, receipt);
     const retaken = await applyChange(tx, caller, receipt, {
       action: 'retaken',
       fields: { ...fields, photoUrl, status: 'uploaded', rejectReason: null, duplicate: false, queuedAt: NOW },

@@ -2,7 +2,7 @@ import { monthOf, monthPeriod, seoulDate, shiftMonth } from '@flower/domain/date
 import { invoiceDueDate } from '@flower/domain/dueDate';
 import { periodBefore } from '@flower/domain/periods';
 import type { HomeReport } from '@flower/domain/reports';
-import { and, between, eq, gte, isNull, lt, lte, min, not, sql } from 'drizzle-orm';
+import { and, between, eq, gte, isNull, lt, lte, not, sql } from 'drizzle-orm';
 import { countOf, sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { invoices } from '../db/schema/invoices';
@@ -31,7 +31,13 @@ const homeQuery = perDatabase((db) => {
     .where(and(inShop, sql`${receipts.status} in ('uploaded', 'rejected')`))
     .as('uncounted');
   const forms = db
-    .select({ formCount: countOf().as('form_count'), firstMonth: min(invoices.yearMonth).as('first_month') })
+    .select({
+      formCount: countOf().as('form_count'),
+      // Only a first revision has a due date to miss.
+      firstMonth: sql<string | null>`min(${invoices.yearMonth}) filter (where ${invoices.revision} = 1)`.as(
+        'first_month',
+      ),
+    })
     .from(invoices)
     .where(and(eq(invoices.shopId, SHOP_ID), eq(invoices.status, 'self_issue'), isNull(invoices.closedAt)))
     .as('forms');

@@ -3,6 +3,7 @@ import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { receiptLines, receipts } from '../db/schema/receipts';
+import { ofWholesaler } from '../wholesalers/directory';
 import { isPricedLine, isReadableLine, paidTenths } from './lines';
 import { inShopPeriod, SHOP_ID, type ShopPeriod } from './scope';
 
@@ -45,7 +46,7 @@ const stallItems = perDatabase((db) => {
     .select({ ...SPELLING, paid: sql`sum(${paidTenths})`.as('paid') })
     .from(receipts)
     .innerJoin(receiptLines, eq(receiptLines.receiptId, receipts.id))
-    .where(and(inShopPeriod, eq(receipts.wholesalerId, sql.placeholder('wholesalerId')), isReadableLine))
+    .where(and(inShopPeriod, ofWholesaler(receipts.wholesalerId, sql.placeholder('wholesalerId')), isReadableLine))
     .groupBy(itemKey, itemName)
     .as('spellings');
   const totalAmount = sql`round(sum(${spellings.paid})::numeric / 10)`.mapWith(Number);

@@ -6,6 +6,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { receipts } from '../db/schema/receipts';
+import { ofWholesaler } from '../wholesalers/directory';
 import { inShopPeriod } from './scope';
 
 /** Sums days first, as the index yields them, so that only a few hundred dates are turned into months. */
@@ -38,7 +39,7 @@ function totalsByMonth(name: string, which?: SQL) {
 }
 
 const shopMonths = totalsByMonth('shop_months');
-const stallMonths = totalsByMonth('stall_months', eq(receipts.wholesalerId, sql.placeholder('wholesalerId')));
+const stallMonths = totalsByMonth('stall_months', ofWholesaler(receipts.wholesalerId, sql.placeholder('wholesalerId')));
 
 export async function monthlyReport(db: Db, shopId: string, query: MonthlyQuery): Promise<MonthlyReport> {
   const { to: last = thisMonth(), wholesalerId } = query;

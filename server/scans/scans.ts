@@ -26,18 +26,22 @@ import type { Services } from '../services';
 
 const newestFirst = keyset('desc', { createdAt: scanRequests.createdAt, id: scanRequests.id });
 
+const anyWaiting = sql`bool_or(${receipts.status} = 'uploaded')`;
+const anyCounted = sql`bool_or(${isCountedReceipt})`;
+
+/** How many of a batch's papers meet a condition on their one or two receipts. */
 const papers = (which: SQL): SQL<number> =>
-  sql`(select count(distinct coalesce(${receipts.paperId}, ${receipts.id})) from ${receipts}
-    where ${receipts.scanRequestId} = ${scanRequests.id} and ${which})`.mapWith(Number);
+  sql`(select count(*) from (select from ${receipts} where ${receipts.scanRequestId} = ${scanRequests.id}
+    group by coalesce(${receipts.paperId}, ${receipts.id}) having ${which}) papers)`.mapWith(Number);
 
 function selectRequests(db: Db, which: SQL | undefined, limit: number): Promise<ScanRequest[]> {
   return db
     .select({
       ...getTableColumns(scanRequests),
       shopName: shops.name,
-      registeredCount: papers(isCountedReceipt),
-      processingCount: papers(eq(receipts.status, 'uploaded')),
-      rejectedCount: papers(eq(receipts.status, 'rejected')),
+      registeredCount: papers(sql`${anyCounted} and not ${anyWaiting}`),
+      processingCount: papers(anyWaiting),
+      rejectedCount: papers(sql`not ${anyCounted} and not ${anyWaiting}`),
     })
     .from(scanRequests)
     .innerJoin(shops, eq(shops.id, scanRequests.shopId))

@@ -1,5 +1,5 @@
 import { RECEIPT_TOPICS } from '@flower/domain/live';
-import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { eq, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { lockAllShops } from '../db/locks';
 import { wholesalers } from '../db/schema/wholesalers';
@@ -8,7 +8,7 @@ import type { Services } from '../services';
 export type StallRow = typeof wholesalers.$inferSelect;
 
 /** A list's optional wholesaler filter. A merged stall's id finds the rows of the one that took its place. */
-export function ofWholesaler(column: Column, id: string | undefined): SQL | undefined {
+export function ofWholesaler(column: Column, id: string | Placeholder | undefined): SQL | undefined {
   return id
     ? eq(column, sql`(select coalesce(stall.merged_into, stall.id) from ${wholesalers} stall where stall.id = ${id})`)
     : undefined;

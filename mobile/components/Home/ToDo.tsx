@@ -22,12 +22,16 @@ export function ToDo({ report }: { report: HomeReport }): ReactElement {
           onPress={() => showReceipts(t('retakeTitle'), { status: 'rejected', duplicate: 'false' })}
         />
       )}
-      {formsDueDate && (
+      {formCount > 0 && (
         <Card
           selected
           icon="document-text-outline"
           title={t('forms', { count: formCount })}
-          subtitle={t(formsDueDate < seoulDate() ? 'formsOverdue' : 'formsDue', { date: formatDay(formsDueDate) })}
+          subtitle={
+            formsDueDate
+              ? t(formsDueDate < seoulDate() ? 'formsOverdue' : 'formsDue', { date: formatDay(formsDueDate) })
+              : undefined
+          }
           onPress={() => router.navigate('/invoices')}
         />
       )}
