@@ -5,6 +5,9 @@ import type { KeyPress } from '@/utils/keyTypes';
 
 export type KeyBindings = Record<string, (() => unknown) | undefined>;
 
+/** The `when` of bare letters and arrows, which a text field keeps for itself. */
+export const notTyping = ({ inSheet, inField }: KeyPress): boolean => !inSheet && !inField;
+
 /** Binds key combinations while this screen is in front and, unless `when` says otherwise, no sheet covers it. */
 export function useKeys(bindings: KeyBindings, when = (press: KeyPress): boolean => !press.inSheet): void {
   const navigation = useNavigation();

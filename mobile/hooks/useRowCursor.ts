@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useLetterKeys } from './useLetterKeys';
+import { Keyboard } from 'react-native';
+import { notTyping, useKeys } from './useKeys';
 
 interface Options<Row> {
   rows: Row[];
-  enabled: boolean;
   open: (row: Row) => void;
   tick: (row: Row) => void;
   reveal: (row: Row) => void;
@@ -11,7 +11,7 @@ interface Options<Row> {
 
 /** The key of the row that the arrow keys are on. A recycling list reorders its elements, so Tab cannot walk it. */
 export function useRowCursor<Row extends { key: string }>(options: Options<Row>): string | undefined {
-  const { rows, enabled, open, tick, reveal } = options;
+  const { rows, open, tick, reveal } = options;
   const [last, setLast] = useState<{ key: string; index: number }>();
   const found = rows.findIndex(({ key }) => key === last?.key);
   // When its row leaves the list, as a settled invoice leaves a filter, the next takes its place.
@@ -25,14 +25,20 @@ export function useRowCursor<Row extends { key: string }>(options: Options<Row>)
     reveal(row);
   }
 
-  useLetterKeys(
+  useKeys({
+    ArrowDown() {
+      // This also leads out of the search box.
+      Keyboard.dismiss();
+      moveTo(index + 1);
+    },
+  });
+  useKeys(
     {
-      ArrowDown: () => moveTo(index + 1),
       ArrowUp: () => moveTo(index - 1),
       ArrowRight: () => current && open(current),
-      KeyX: () => current && tick(current),
+      X: () => current && tick(current),
     },
-    enabled,
+    notTyping,
   );
   return current?.key;
 }

@@ -46,7 +46,7 @@ export const desk = wording({
     selected: '{{count, number}} selected',
     clearSelection: 'Clear the selection',
     approvalNo: 'Approval number',
-    keys: '↑ ↓ move · → open · X select · A select all · E issue and e-mail · [ ] month · / find',
+    keys: 'C create · ↑ ↓ move · → open · X select · A select all · E issue and e-mail · [ ] month · / find',
     create: {
       month: 'Create the month’s invoices',
       group: 'Create invoices',
@@ -60,6 +60,7 @@ export const desk = wording({
     },
     batch: {
       issueAndEmail: 'Issue and e-mail',
+      keys: 'Ctrl+Enter start · Esc close',
       issue: 'Issue only',
       email: 'E-mail',
       nothing: 'None of these needs issuing or e-mailing.',
@@ -162,7 +163,7 @@ export const desk = wording({
     selected: '{{count, number}}건 선택',
     clearSelection: '선택 해제',
     approvalNo: '승인번호',
-    keys: '↑ ↓ 이동 · → 열기 · X 선택 · A 전체 선택 · E 발행·발송 · [ ] 달 바꾸기 · / 찾기',
+    keys: 'C 만들기 · ↑ ↓ 이동 · → 열기 · X 선택 · A 전체 선택 · E 발행·발송 · [ ] 달 바꾸기 · / 찾기',
     create: {
       month: '이 달 계산서 만들기',
       group: '계산서 만들기',
@@ -176,6 +177,7 @@ export const desk = wording({
     },
     batch: {
       issueAndEmail: '발행하고 메일 보내기',
+      keys: 'Ctrl+Enter 시작 · Esc 닫기',
       issue: '발행만',
       email: '메일 보내기',
       nothing: '발행하거나 메일로 보낼 계산서가 없어요.',

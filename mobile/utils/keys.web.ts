@@ -22,7 +22,11 @@ function comboOf(event: KeyboardEvent): string {
 }
 
 function dispatch(event: KeyboardEvent): boolean {
-  const press = { combo: comboOf(event), inSheet: document.querySelector('[aria-modal="true"]') !== null };
+  const press = {
+    combo: comboOf(event),
+    inSheet: document.querySelector('[aria-modal="true"]') !== null,
+    inField: event.target instanceof Element && event.target.matches('input, textarea'),
+  };
   return [...listeners].some((listener) => listener(press));
 }
 

@@ -5,6 +5,7 @@ import { sum } from '@flower/domain/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { KeyHint } from '@/components/ui/KeyHint';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useInvoiceBatch } from '@/hooks/useDesk';
 import type { DeskSelection } from '@/hooks/useDeskSelection';
+import { useKeys } from '@/hooks/useKeys';
 import { sortInvoices } from '@/utils/deskView';
 import { formatWon } from '@/utils/format';
 import { batchSubjects, type BatchKind } from '@/utils/invoiceBatch';
@@ -32,6 +34,8 @@ export function BatchSheet({ kind, selection, counts, onClose }: Props): ReactEl
   const toIssue = batchSubjects(subjects, 'issue');
   const { batch, done } = useInvoiceBatch(kind);
   const title = t(`batch.${kind}`);
+  const start = (): void => batch.mutate(subjects, { onSuccess: selection.clear });
+  useKeys({ 'Ctrl+Enter': batch.isPending || batch.data ? undefined : start }, ({ inSheet }) => inSheet);
 
   if (batch.data) {
     return (
@@ -68,11 +72,8 @@ export function BatchSheet({ kind, selection, counts, onClose }: Props): ReactEl
           <Text variant="caption">{progress}</Text>
         </>
       )}
-      <Button
-        label={title}
-        busy={batch.isPending}
-        onPress={() => batch.mutate(subjects, { onSuccess: selection.clear })}
-      />
+      <Button label={title} busy={batch.isPending} onPress={start} />
+      <KeyHint keys={t('batch.keys')} />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useCreateInvoices } from '@/hooks/useDesk';
+import { notTyping, useKeys } from '@/hooks/useKeys';
 import { showToast } from '@/store/toast';
 import { errorMessage } from '@/utils/errors';
 
@@ -14,11 +15,13 @@ interface Props {
   label: string;
   scope: InvoiceScope;
   counts: DeskTally['counts'];
+  /** A key that presses it. */
+  shortcut?: string;
   onCreated?: () => void;
 }
 
 /** Creating is safe to repeat, so it asks nothing first. It shows only while some receipt waits for an invoice. */
-export function CreateButton({ label, scope, counts, onCreated }: Props): ReactElement | null {
+export function CreateButton({ label, scope, counts, shortcut, onCreated }: Props): ReactElement | null {
   const { t } = useTranslation('desk');
   const [includeScanProxy, setIncludeScanProxy] = useState(false);
   const create = useCreateInvoices();
@@ -29,6 +32,11 @@ export function CreateButton({ label, scope, counts, onCreated }: Props): ReactE
     setIncludeScanProxy(false);
     onCreated?.();
   }
+
+  function start(): void {
+    if (receiptCount > 0 && !create.isPending) create.mutate({ ...scope, includeScanProxy }, { onSuccess });
+  }
+  useKeys(shortcut ? { [shortcut]: start } : {}, notTyping);
 
   if (counts.ready + counts.scanned === 0 && !create.isPending) return null;
   return (
@@ -44,12 +52,7 @@ export function CreateButton({ label, scope, counts, onCreated }: Props): ReactE
       <Notice tone="bad" message={create.error && errorMessage(create.error)} />
       {(receiptCount > 0 || create.isPending) && (
         <>
-          <Button
-            icon="add"
-            label={label}
-            busy={create.isPending}
-            onPress={() => create.mutate({ ...scope, includeScanProxy }, { onSuccess })}
-          />
+          <Button icon="add" label={label} busy={create.isPending} onPress={start} />
           {counts.unprocessed > 0 && (
             <Text variant="caption">{t('create.unprocessed', { count: counts.unprocessed })}</Text>
           )}

@@ -15,8 +15,6 @@ interface Props {
   view: DeskView;
   groups: DeskGroup[];
   selection: DeskSelection;
-  /** False while a sheet has the keyboard. */
-  keysOn: boolean;
   header?: ReactElement;
   empty: ReactElement;
   onOpen: (sheet: DeskSheet) => void;
@@ -25,7 +23,7 @@ interface Props {
 const PADDING = { paddingBottom: 24 };
 const UNANCHORED = { disabled: true };
 
-export function DeskList({ view, groups, selection, keysOn, header, empty, onOpen }: Props): ReactElement {
+export function DeskList({ view, groups, selection, header, empty, onOpen }: Props): ReactElement {
   const list = useRef<FlashListRef<DeskRow>>(null);
   const { rows, toggle } = useDeskRows(view, groups);
 
@@ -41,7 +39,6 @@ export function DeskList({ view, groups, selection, keysOn, header, empty, onOpe
 
   const cursor = useRowCursor({
     rows: rows.filter(({ kind }) => kind !== 'tools'),
-    enabled: keysOn,
     open,
     tick,
     reveal: (row) => void list.current?.scrollToIndex({ index: rows.indexOf(row), viewPosition: 0.5 }),
@@ -77,7 +74,7 @@ export function DeskList({ view, groups, selection, keysOn, header, empty, onOpe
           {draw(item)}
           {item.key === cursor && (
             <View
-              className="absolute inset-0 mb-1.5 rounded-xl border-2 border-link"
+              className={`absolute inset-0 rounded-xl border-2 border-link ${item.kind === 'invoice' ? 'mb-1.5' : 'mb-0.5'}`}
               style={{ pointerEvents: 'none' }}
             />
           )}

@@ -2,20 +2,20 @@ import { shiftMonth, thisMonth } from '@flower/domain/dates';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyHint } from '@/components/ui/KeyHint';
 import { MonthStepper } from '@/components/ui/MonthStepper';
 import { OfflineTag } from '@/components/ui/OfflineTag';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useDesk } from '@/hooks/useDesk';
 import { useDeskSelection } from '@/hooks/useDeskSelection';
 import { useDeskView } from '@/hooks/useDeskView';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useLetterKeys } from '@/hooks/useLetterKeys';
+import { notTyping, useKeys } from '@/hooks/useKeys';
 import { shownGroups } from '@/utils/deskView';
 import { batchSubjects, fullestBatch } from '@/utils/invoiceBatch';
 import { DeskFilters } from './DeskFilters';
@@ -39,20 +39,19 @@ export function DeskScreen(): ReactElement {
   const [sheet, setSheet] = useState<DeskSheet>();
   // Other sheets come back when she returns to the desk; a batch's would ask to run again.
   if (!focused && sheet?.kind === 'batch') setSheet(undefined);
-  const keysOn = focused && !sheet;
 
-  useLetterKeys(
+  useKeys(
     {
       Slash: () => searchRef.current?.focus(),
       BracketLeft: () => change({ yearMonth: shiftMonth(yearMonth, -1) }),
       BracketRight: () => yearMonth < thisMonth() && change({ yearMonth: shiftMonth(yearMonth, 1) }),
-      KeyA: () => selection.toggleGroups(groups),
-      KeyE() {
+      A: () => selection.toggleGroups(groups),
+      E() {
         const batch = fullestBatch(selection.invoices);
         if (batchSubjects(selection.invoices, batch).length > 0) setSheet({ kind: 'batch', batch });
       },
     },
-    keysOn,
+    notTyping,
   );
 
   const overview = (
@@ -97,7 +96,7 @@ export function DeskScreen(): ReactElement {
           {wide && toolbar}
           <DeskList
             key={yearMonth}
-            {...{ view, groups, selection, keysOn, empty }}
+            {...{ view, groups, selection, empty }}
             header={
               wide ? undefined : (
                 <>
@@ -109,11 +108,7 @@ export function DeskScreen(): ReactElement {
             onOpen={setSheet}
           />
           <SelectionBar selection={selection} onRun={(batch) => setSheet({ kind: 'batch', batch })} />
-          {wide && Platform.OS === 'web' && (
-            <Text variant="caption" className="py-2 text-center">
-              {t('keys')}
-            </Text>
-          )}
+          <KeyHint keys={t('keys')} />
         </View>
       </View>
       {focused && sheet && <DeskSheets {...{ sheet, view, desk, selection }} onClose={() => setSheet(undefined)} />}

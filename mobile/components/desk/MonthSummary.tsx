@@ -39,7 +39,7 @@ export function MonthSummary({ desk, yearMonth }: { desk: Desk; yearMonth: strin
           <Text variant="caption">{progress}</Text>
         </>
       )}
-      <CreateButton key={yearMonth} label={t('create.month')} counts={counts} scope={{ yearMonth }} />
+      <CreateButton key={yearMonth} label={t('create.month')} counts={counts} scope={{ yearMonth }} shortcut="C" />
     </Card>
   );
 }

@@ -1,9 +1,8 @@
 import type { Completion } from '@flower/domain/completion';
-import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
-import { SOFT_SHADOW } from '@/utils/palette';
+import { useId, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { EntryInput, type EntryInputProps } from './EntryInput';
+import { OfferList } from './OfferList';
 
 interface Props<Option> extends Omit<EntryInputProps, 'onEnter' | 'onBlur'> {
   value: string;
@@ -19,8 +18,6 @@ interface Props<Option> extends Omit<EntryInputProps, 'onEnter' | 'onBlur'> {
 
 const NONE = -1;
 const CLOSED = { offers: [], confident: false };
-/** A click would otherwise blur the input, and close the list before it lands. */
-const KEEP_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
 
 /** An input with offers below it: arrows choose, Enter or Tab takes, Escape keeps what was typed. */
 export function CompletingInput<Option>({
@@ -33,6 +30,7 @@ export function CompletingInput<Option>({
   keys,
   ...input
 }: Props<Option>): ReactElement {
+  const listId = useId();
   const [open, setOpen] = useState(false);
   const [moved, setMoved] = useState<number>();
   const { offers, confident }: Completion<Option> = open ? complete(input.value) : CLOSED;
@@ -66,6 +64,8 @@ export function CompletingInput<Option>({
         {...input}
         role="combobox"
         aria-expanded={offers.length > 0}
+        aria-controls={offers.length > 0 ? listId : undefined}
+        aria-activedescendant={offers[active] === undefined ? undefined : `${listId}-${active}`}
         keys={offers.length > 0 ? { ...keys, ...listKeys } : keys}
         onEnter={() => finish(offers[active])}
         onBlur={() => take(offers[active])}
@@ -78,26 +78,13 @@ export function CompletingInput<Option>({
         }}
       />
       {offers.length > 0 && (
-        <View
-          {...KEEP_FOCUS}
-          className="absolute inset-x-0 top-full overflow-hidden rounded-xl border border-brand bg-card"
-          style={SOFT_SHADOW}
-        >
-          {offers.map((option, index) => (
-            <Pressable
-              key={index}
-              role="option"
-              tabIndex={-1}
-              aria-selected={index === active}
-              onPress={() => finish(option)}
-              className={`min-h-12 justify-center px-3 active:opacity-70 ${index === active ? 'bg-brand' : ''}`}
-            >
-              <Text numberOfLines={1} bold={index === active} tone={index === active ? 'onBrand' : 'ink'}>
-                {describe(option)}
-              </Text>
-            </Pressable>
-          ))}
-        </View>
+        <OfferList
+          id={listId}
+          label={input.label}
+          offers={offers.map(describe)}
+          active={active}
+          onPress={(index) => finish(offers[index])}
+        />
       )}
     </View>
   );

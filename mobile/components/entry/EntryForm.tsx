@@ -3,19 +3,17 @@ import type { EntryTask } from '@flower/domain/queue';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { EntryRun } from '@/store/entryRun';
-import { DateInput } from './DateInput';
 import { EntryActions } from './EntryActions';
+import { EntryFields } from './EntryFields';
 import { EntryNotices } from './EntryNotices';
 import { FieldFocus, FieldFocusContext, type FieldName } from './fieldFocus';
 import { COLUMNS } from './LineRow';
-import { LinesSection } from './LinesSection';
-import { StallInput } from './StallInput';
-import { TaxSection } from './TaxSection';
+import { RevealingScroll } from './RevealingScroll';
 import { TotalsSection } from './TotalsSection';
 import { UnsavedEntries } from './UnsavedEntries';
 
@@ -58,27 +56,22 @@ export function EntryForm({ task, run, onCompare }: Props): ReactElement {
 
   const ending = (
     <View className={`gap-2 ${wide ? 'px-4 pb-4 pt-2' : ''}`}>
-      <TotalsSection onSave={submission.submit} />
+      <FormProvider {...form}>
+        <TotalsSection onSave={submission.submit} />
+      </FormProvider>
       <EntryActions receiptId={receipt.id} editor={editor} run={run} />
     </View>
   );
   return (
-    <FormProvider {...form}>
-      <FieldFocusContext value={focus}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 pb-4 pt-2">
-          <UnsavedEntries except={receipt.id} />
-          <EntryNotices task={task} />
-          <View className="z-20 flex-row flex-wrap gap-3">
-            <StallInput receipt={receipt} className="z-10 min-w-64 flex-[3]" />
-            <DateInput className="min-w-36 flex-1" />
-          </View>
-          <TaxSection canSplit={!receipt.paperId} />
-          <LinesSection />
-          {!wide && ending}
-        </ScrollView>
-        {wide && ending}
-        <LeaveGuard active={editor.unsaved} />
-      </FieldFocusContext>
-    </FormProvider>
+    <FieldFocusContext value={focus}>
+      <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 pb-4 pt-2">
+        <UnsavedEntries except={receipt.id} />
+        <EntryNotices task={task} />
+        <EntryFields form={form} receipt={receipt} />
+        {!wide && ending}
+      </RevealingScroll>
+      {wide && ending}
+      <LeaveGuard active={editor.unsaved} />
+    </FieldFocusContext>
   );
 }

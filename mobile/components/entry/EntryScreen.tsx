@@ -1,6 +1,6 @@
 import type { Lookalike } from '@flower/domain/duplicates';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { Activity, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -55,14 +55,25 @@ export function EntryScreen(): ReactElement {
     if (movedOn) router.setParams({ id: NEXT_IN_QUEUE });
   }, [movedOn]);
 
+  // The next form is built unseen while she types, as its photo is, and both take over in the same frame.
+  const forms = [current, ahead].map(
+    (task) =>
+      task && (
+        <Activity
+          key={`${task.receipt.id} ${task.receipt.version} ${run.restarts}`}
+          mode={task === current ? 'visible' : 'hidden'}
+        >
+          <EntryForm task={task} run={run} onCompare={setOther} />
+        </Activity>
+      ),
+  );
+
   return (
     <Screen title={current?.shopName ?? t('title')} scroll={false} width="full" actions={!single && <WaitingCount />}>
       {current ? (
         <TwoPanes
           first={<PhotoPane url={current.receipt.photoUrl} nextUrl={ahead?.receipt.photoUrl} other={other} />}
-          second={
-            <EntryForm key={`${current.receipt.id} ${run.restarts}`} task={current} run={run} onCompare={setOther} />
-          }
+          second={forms}
         />
       ) : (
         <NothingOpen run={run} />

@@ -14,6 +14,7 @@ import { errorMessage } from '@/utils/errors';
 import { formatWon } from '@/utils/format';
 import { FieldFocusContext } from './fieldFocus';
 import { FigureInput } from './FigureInput';
+import { Revealed } from './RevealingScroll';
 
 /** The paper's own sum, and how the lines stand against it. Enter here saves. */
 export function TotalsSection({ onSave }: { onSave: () => void }): ReactElement {
@@ -60,9 +61,11 @@ export function TotalsSection({ onSave }: { onSave: () => void }): ReactElement 
         </View>
       </View>
       {error ? (
-        <Text role="alert" tone="bad" bold>
-          {error}
-        </Text>
+        <Revealed>
+          <Text role="alert" tone="bad" bold>
+            {error}
+          </Text>
+        </Revealed>
       ) : null}
     </View>
   );

@@ -26,6 +26,7 @@ export function FindScreen(): ReactElement {
         label={t('find.search')}
         value={typed}
         onChangeText={setTyped}
+        onSubmitEditing={() => shops.isFetching || setChosen(shops.items[0])}
         maxLength={100}
         autoFocus={wide}
         autoCorrect={false}

@@ -24,10 +24,10 @@ export function QueueCard({ picture, title, subtitle, waited, note, onPress }: P
             {title}
           </Text>
           <Text variant="caption">{subtitle}</Text>
-          {note ? <StatusTag tone="info" icon="person-outline" label={note} /> : null}
         </View>
         <StatusTag tone="waiting" icon="time-outline" label={waited} />
       </View>
+      {note ? <StatusTag tone="info" icon="person-outline" label={note} /> : null}
     </Card>
   );
 }

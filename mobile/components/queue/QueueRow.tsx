@@ -11,7 +11,7 @@ import { QueueCard } from './QueueCard';
 export type QueueItem = QueuedShop | QueuedBatch | QueuedReceipt;
 
 export function QueueRow({ item, now }: { item: QueueItem; now: number }): ReactElement {
-  const { t } = useTranslation(['queue', 'receipts']);
+  const { t } = useTranslation(['queue', 'receipts', 'scans']);
   const card = { title: item.shopName, waited: formatWaiting(item.since, now) };
   if ('bizRegNo' in item) {
     return (
@@ -28,7 +28,7 @@ export function QueueRow({ item, now }: { item: QueueItem; now: number }): React
       <QueueCard
         {...card}
         picture={<IconTile icon="mail-outline" size={48} />}
-        subtitle={t('batch', { status: t(`batchStatus.${item.status}`), number: item.estCount })}
+        subtitle={t('batch', { status: t(`scans:status.${item.status}`), number: item.estCount })}
         onPress={() => router.push(`/batch/${item.id}`)}
       />
     );

@@ -7,9 +7,11 @@ import { UnsavedEntries } from '@/components/entry/UnsavedEntries';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupHeader } from '@/components/ui/GroupHeader';
+import { KeyHint } from '@/components/ui/KeyHint';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { notTyping, useKeys } from '@/hooks/useKeys';
 import { useQueued, useQueueSummary } from '@/hooks/useQueue';
 import { NEXT_IN_QUEUE } from '@/store/entryRun';
 import { formatWaiting } from '@/utils/format';
@@ -40,6 +42,9 @@ export function QueueScreen(): ReactElement {
     receipts: useQueued('receipts', inFront),
   };
   const [folded, setFolded] = useState<Partial<Record<QueueKind, boolean>>>({});
+  const start = (): void => router.push(`/entry/${NEXT_IN_QUEUE}`);
+  const find = (): void => router.push('/find');
+  useKeys({ S: start, Slash: find }, notTyping);
 
   const rows = QUEUE_KINDS.flatMap((kind): Row[] => {
     const { items, hasNextPage } = lanes[kind];
@@ -54,13 +59,14 @@ export function QueueScreen(): ReactElement {
     if (!('heading' in row)) return <QueueRow item={row} now={now} />;
     const kind = row.heading;
     const { count = lanes[kind].items.length, oldest } = summary?.[kind] ?? {};
+    const waited = oldest && now - Date.parse(oldest) >= MINUTE_MS && formatWaiting(oldest, now);
     return (
       <GroupHeader
         title={t(`kinds.${kind}`)}
         count={count}
         open={!folded[kind]}
         onToggle={() => setFolded({ ...folded, [kind]: !folded[kind] })}
-        trailing={oldest && <Text variant="caption">{t('longest', { time: formatWaiting(oldest, now) })}</Text>}
+        trailing={waited && <Text variant="caption">{t('longest', { time: waited })}</Text>}
       />
     );
   }
@@ -77,15 +83,9 @@ export function QueueScreen(): ReactElement {
             label={t('start')}
             className="grow-[3]"
             disabled={summary?.receipts.count === 0}
-            onPress={() => router.push(`/entry/${NEXT_IN_QUEUE}`)}
+            onPress={start}
           />
-          <Button
-            variant="secondary"
-            icon="search"
-            label={t('find.open')}
-            className="grow"
-            onPress={() => router.push('/find')}
-          />
+          <Button variant="secondary" icon="search" label={t('find.open')} className="grow" onPress={find} />
         </View>
       </View>
       <PagedList
@@ -97,6 +97,7 @@ export function QueueScreen(): ReactElement {
         onEndReached={folded.receipts ? undefined : lanes.receipts.loadMore}
         empty={<EmptyState icon="checkmark-done" message={t('empty')} />}
       />
+      <KeyHint keys={t('keys')} />
     </Screen>
   );
 }

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { KeyHint } from '@/components/ui/KeyHint';
 import { Notice } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
+import { useKeys } from '@/hooks/useKeys';
 import { useShopReview } from '@/hooks/useShops';
 import { showToast } from '@/store/toast';
 import { errorMessage } from '@/utils/errors';
@@ -26,6 +28,10 @@ export function ShopVerdict({ shop }: { shop: Shop }): ReactElement {
     goBack();
   }
 
+  // A failure shows above the buttons, as the mutation's error.
+  const verify = (): void => void decide({ status: 'verified' }).catch(() => undefined);
+  useKeys(review.isPending ? {} : { 'Ctrl+Enter': verify, 'Alt+X': () => setRejecting(true) });
+
   return (
     <>
       <Notice tone="bad" message={review.error && !rejecting ? errorMessage(review.error) : undefined} />
@@ -36,10 +42,10 @@ export function ShopVerdict({ shop }: { shop: Shop }): ReactElement {
           label={t('review.verify')}
           className="grow-[3]"
           busy={review.isPending}
-          // A failure shows above, as the mutation's error.
-          onPress={() => decide({ status: 'verified' }).catch(() => undefined)}
+          onPress={verify}
         />
       </View>
+      <KeyHint keys={t('review.keys')} />
       <ConfirmSheet
         danger
         visible={rejecting}

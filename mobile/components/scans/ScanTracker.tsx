@@ -12,7 +12,7 @@ export function ScanTracker({ status }: { status: ScanStatus }): ReactElement {
     <View role="list" aria-label={t('progress')} className="gap-2">
       {SCAN_STEPS.map((step, index) => {
         const passed = index < reached || status === 'done';
-        const icon = passed ? 'checkmark-circle' : index === reached ? 'radio-button-on' : 'ellipse-outline';
+        const icon = passed ? 'checkmark-circle' : index === reached ? 'arrow-forward-circle' : 'ellipsis-vertical';
         return (
           <View key={step} role="listitem" className="flex-row gap-2">
             <Icon name={icon} size={24} tone={passed ? 'good' : 'ink'} />

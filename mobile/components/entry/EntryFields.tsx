@@ -1,0 +1,33 @@
+import type { Receipt } from '@flower/domain/receipts';
+import { memo } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
+import type { EntryEditor } from '@/hooks/useEntryForm';
+import { useIsWide } from '@/hooks/useIsWide';
+import { DateInput } from './DateInput';
+import { LinesSection } from './LinesSection';
+import { StallInput } from './StallInput';
+import { TaxSection } from './TaxSection';
+
+interface Props {
+  form: EntryEditor['form'];
+  receipt: Receipt;
+}
+
+/** Each field follows its own value, so that saving, and news from the server, draw none of them again. */
+export const EntryFields = memo(function EntryFields({ form, receipt }: Props) {
+  const wide = useIsWide();
+  const tax = <TaxSection canSplit={!receipt.paperId} />;
+  return (
+    <FormProvider {...form}>
+      <View className="z-20 flex-row flex-wrap gap-3">
+        <StallInput receipt={receipt} className="z-10 min-w-64 flex-[3]" />
+        <DateInput className="min-w-36 flex-1" />
+      </View>
+      {wide && tax}
+      <LinesSection />
+      {/* It is seldom changed, and on a phone would push the lines out of sight. */}
+      {!wide && tax}
+    </FormProvider>
+  );
+});
