@@ -185,8 +185,7 @@ test("one invoice is created alone, issued from the keyboard, and outlives its s
   await expect(text(page, '1 selected · ₩20,000')).toBeVisible();
   await page.keyboard.press('e');
   await expect(sheet(page, 'Issue and e-mail')).toBeVisible();
-  await page.keyboard.press('Tab');
-  await page.keyboard.press('Enter');
+  await page.keyboard.press('Control+Enter');
   await expect(text(page, '1 done.')).toBeVisible();
   await page.keyboard.press('Escape');
 

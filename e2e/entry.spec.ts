@@ -2,6 +2,7 @@ import { disassemble } from 'es-hangul';
 import { enteredReceipt, newBizRegNo, newPhoto, OPERATOR } from '../server/__tests__/support/client';
 import { notice, photoAhead, test, typeEntry } from './support/entry';
 import { button, DESKTOP, expect, field, text } from './support/fixtures';
+import { enterWhileComposing, IME_ENTER_ORDERS } from './support/ime';
 
 const monthTotal = async (owner) => (await owner.get('/reports/monthly')).months.at(-1).totalAmount;
 const figures = ({ lines }) => lines.map((line) => [line.itemName, line.quantity, line.unitPrice, line.amount]);
@@ -91,29 +92,10 @@ test('Enter inside a Hangul syllable keeps it once and moves on once, in each or
 }) => {
   await desk.waiting();
   const page = await open(desk.operator, '/entry/next', DESKTOP);
-  const cdp = await page.context().newCDPSession(page);
-  const enter = (type, windowsVirtualKeyCode, key = 'Enter') =>
-    cdp.send('Input.dispatchKeyEvent', { type, key, code: 'Enter', windowsVirtualKeyCode });
-  const steps = {
-    composing: () => enter('rawKeyDown', 229),
-    process: () => enter('rawKeyDown', 229, 'Process'),
-    commit: () => cdp.send('Input.insertText', { text: '근' }),
-    plain: () => enter('rawKeyDown', 13),
-    up: () => enter('keyUp', 13),
-  };
-  const orders = [
-    'composing commit plain up',
-    'process commit plain up up',
-    'commit composing up',
-    'composing commit up',
-    'plain up',
-  ];
-  for (const [index, order] of orders.entries()) {
+  for (const [index, order] of IME_ENTER_ORDERS.entries()) {
     await expect(field(page, `Item ${index + 1}`)).toBeFocused();
     await page.keyboard.insertText('백');
-    for (const text of ['ㄱ', '그', '근'])
-      await cdp.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
-    for (const step of order.split(' ')) await steps[step]();
+    await enterWhileComposing(page, ['ㄱ', '그', '근'], order);
     await expect(field(page, `Quantity ${index + 1}`), order).toBeFocused();
     await page.keyboard.type('2\n5-\n');
     await expect(field(page, `Item ${index + 1}`), order).toHaveValue('백근');
@@ -121,6 +103,7 @@ test('Enter inside a Hangul syllable keeps it once and moves on once, in each or
   }
 
   // A lone initial that is still being composed completes too.
+  const cdp = await page.context().newCDPSession(page);
   await cdp.send('Input.imeSetComposition', { text: 'ㅌ', selectionStart: 1, selectionEnd: 1 });
   await page.keyboard.press('Enter');
   await expect(field(page, 'Quantity 6')).toBeFocused();

@@ -105,3 +105,29 @@ test('a save that fails after she has moved on is shown, survives a reload, and 
   await expect(button(page, 'Open what I typed')).toBeHidden();
   expect(await desk.read(receipt)).toMatchObject({ status: 'entered', totalAmount: 15_000 });
 });
+
+test('each form appears with its own photo, even while that photo is still on its way', async ({ open, desk }) => {
+  await desk.waiting({ purchaseDate: '2026-05-01' });
+  const slow = await desk.waiting({ purchaseDate: '2026-05-02' });
+  const page = await open(desk.operator, '/queue', DESKTOP);
+  const held = new Promise((resolve) => page.route(`**${slow.photoUrl}`, resolve));
+  await expect(page.getByTestId('queue-row').first()).toBeVisible();
+  await page.keyboard.press('s');
+  const photo = page.getByTestId('photo-open').locator('img[src]');
+  await expect(photo).toBeVisible();
+
+  await typeEntry(page, '장미⏎⏎9-⏎⏎9-⏎');
+  await expectDate(page, '2026-05-02');
+  expect(await photo.count()).toBe(0);
+  await (await held).continue();
+  await expect(photo).toBeVisible();
+});
+
+test('on a phone, the offers and the mismatch sentence scroll into view', async ({ open, desk }) => {
+  await desk.waiting();
+  const page = await open(desk.operator, '/entry/next', { viewport: { width: 360, height: 480 } });
+  await field(page, 'Item 1').fill('ㅈㅁ');
+  await expect(page.getByRole('option', { name: '장미' })).toBeInViewport({ ratio: 0.95 });
+  await page.keyboard.type('\n\n48-\n\n50-\n');
+  await expect(notice(page, 'The lines add up to 48,000')).toBeInViewport({ ratio: 0.95 });
+});

@@ -1,5 +1,7 @@
-import { newPhoto } from '../server/__tests__/support/client';
-import { button, chooseFiles, DESKTOP, expect, field, test, text } from './support/fixtures';
+import { seoulDate } from '@flower/domain/dates';
+import { entryBody, newPhoto } from '../server/__tests__/support/client';
+import { test } from './support/entry';
+import { button, chooseFiles, DESKTOP, expect, field, text } from './support/fixtures';
 
 test('acceptance 11: a request can be cancelled until it is received', async ({ open, owner, operator }) => {
   const hers = await open(owner, '/scan');
@@ -25,4 +27,42 @@ test('acceptance 11: a request can be cancelled until it is received', async ({ 
   await button(hers, 'Yes, cancel it').click();
   await expect(hers.getByText('can no longer be cancelled')).toBeVisible();
   expect(await owner.get(`/scan-requests/${request.id}`)).toMatchObject({ status: 'registering', processingCount: 2 });
+});
+
+test('a batch goes from its row in the queue through instructions and entry to done', async ({ open, desk }) => {
+  const { id } = await desk.owner.post('/scan-requests', {
+    fromDate: seoulDate(),
+    estCount: 40,
+    returnOption: 'discard',
+  });
+  const hers = await open(desk.owner, '/scan');
+  const page = await open(desk.operator, '/queue', DESKTOP);
+  await text(page, 'Applied · about 40 receipts').click();
+  await button(page, 'Send instructions').click();
+  await expect(field(page, 'Mailing instructions')).toBeFocused();
+  await page.keyboard.insertText('서울 예시구 꽃길 1로 보내 주세요');
+  await button(page, 'Send instructions').click();
+  await expect(text(hers, '서울 예시구 꽃길 1로 보내 주세요')).toBeVisible();
+  await expect(button(page, 'Send instructions')).toBeHidden();
+  await button(page, 'Back').click();
+
+  await text(page, 'Awaiting mail · about 40 receipts').click();
+  await field(page, 'Count received').fill('1');
+  await button(page, 'Mark received').click();
+  await chooseFiles(button(page, 'Add photos'), { name: 'a.jpg', mimeType: 'image/jpeg', buffer: await newPhoto() });
+  await expect(text(page, '1 of 1 added')).toBeVisible();
+  const [refusal] = await Promise.all([
+    page.waitForResponse((reply) => reply.status() === 409),
+    button(page, 'Mark done').click(),
+  ]);
+  await expect(text(page, (await refusal.json()).message)).toBeVisible();
+
+  const [receipt] = (await desk.owner.get('/receipts')).items;
+  await desk.operator.put(`/receipts/${receipt.id}/entry`, entryBody({ wholesalerId: desk.stall.id }));
+  await button(page, 'Mark done').click();
+  await expect(button(hers, 'New request')).toBeVisible();
+  expect(await desk.owner.get(`/scan-requests/${id}`)).toMatchObject({ status: 'done', registeredCount: 1 });
+  await expect(button(page, 'Reopen')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText(/^Nothing is waiting/)).toBeVisible();
 });

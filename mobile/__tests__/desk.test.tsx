@@ -1,9 +1,7 @@
 import { DESK_COUNTS } from '@flower/domain/desk';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { runBatch } from '@/utils/invoiceBatch';
-import { answer, openApp, refusal } from './support/app';
-
-const OPERATOR = { user: { id: 'user-2', role: 'operator', email: 'operator@example.com' }, shop: null };
+import { answer, openApp, OPERATOR, refusal } from './support/app';
 
 const requested = (id) => ({
   id,

@@ -17,6 +17,7 @@ export const SHOP = {
   rejectNote: null,
 };
 export const OWNER = { user: { id: 'user-1', role: 'owner', email: 'owner@example.com' }, shop: SHOP };
+export const OPERATOR = { user: { id: 'user-2', role: 'operator', email: 'operator@example.com' }, shop: null };
 
 /** A reply with an error status, for `answer`. */
 export const refusal = (status, code, message = code) => ({ refusedWith: status, code, message });

@@ -1,0 +1,51 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { answer, openApp, OPERATOR } from './support/app';
+
+const STALL = { id: '00000000-0000-4000-8000-0000000000aa', name: '장미상회', marketName: '양재', active: true };
+
+const task = (id, purchaseDate) => ({
+  shopName: '새벽꽃집',
+  heldBy: null,
+  receipt: {
+    id,
+    purchaseDate,
+    wholesalerId: STALL.id,
+    wholesalerName: STALL.name,
+    photoUrl: `/media/${id}`,
+    source: 'camera',
+    status: 'uploaded',
+    taxType: 'exempt',
+    vatIncluded: false,
+    evidence: 'none',
+    version: 1,
+    lines: [],
+  },
+});
+
+test('on a phone, a receipt is entered from an offer and saved, and the next one opens', async () => {
+  const waiting = [task('first', '2025-05-01'), task('second', '2025-05-02')];
+  const requests = answer({
+    'GET /me': OPERATOR,
+    'POST /queue/next': () => ({ task: waiting.shift() ?? null }),
+    'PUT /receipts/first/entry': {},
+  });
+  await openApp('/entry/next', OPERATOR);
+  fireEvent.changeText(await screen.findByLabelText('Item 1'), 'ㅈㅁ');
+  fireEvent.press(screen.getByRole('option', { name: '장미' }));
+  fireEvent.changeText(screen.getByLabelText('Quantity 1'), '2');
+  fireEvent.changeText(screen.getByLabelText('Amount 1'), '24-');
+  fireEvent.changeText(screen.getByLabelText('Supply amount'), '24,000');
+  fireEvent.press(screen.getByRole('button', { name: 'Save and next' }));
+
+  await waitFor(() => expect(screen.getByLabelText('Purchase date')).toHaveDisplayValue('2025-05-02'));
+  expect(screen.getByLabelText('Item 1')).toHaveDisplayValue('');
+  expect(requests.filter(({ method }) => method === 'put').map(({ data }) => data)).toMatchObject([
+    {
+      version: 1,
+      wholesalerId: STALL.id,
+      purchaseDate: '2025-05-01',
+      supplyAmount: 24_000,
+      lines: [{ itemName: '장미', quantity: 2, amount: 24_000 }],
+    },
+  ]);
+});
