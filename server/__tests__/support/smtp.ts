@@ -20,7 +20,9 @@ export async function startSmtp({ port = 0 } = {}) {
     closeTimeout: 50,
     onRcptTo: ({ address }, _session, done) => done(refusal(address, 'RCPT')),
     onData: async (stream, { envelope }, done) => {
-      const raw = Buffer.concat(await stream.toArray());
+      // A sender that is killed halfway has delivered nothing.
+      const raw = await stream.toArray().then(Buffer.concat, () => undefined);
+      if (!raw) return;
       const recipient = envelope.rcptTo[0].address;
       const refused = refusal(recipient, 'DATA');
       if (!refused) messages.push({ ...(await PostalMime.parse(raw)), raw, recipient });
