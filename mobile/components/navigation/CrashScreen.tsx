@@ -1,0 +1,21 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+
+/** Stands in for the whole app when a screen throws while it draws. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ThemeScope>
+      <View className="flex-1 bg-page">
+        <EmptyState icon="alert-circle-outline" message={t('unexpected')}>
+          <Button label={t('retry')} onPress={retry} />
+        </EmptyState>
+      </View>
+    </ThemeScope>
+  );
+}
