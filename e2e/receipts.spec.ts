@@ -19,10 +19,10 @@ test('the list filters by month, wholesaler and status, also with no signal', as
   await button(page, 'Wholesaler').click();
   await radio(page, rose.name).click();
   await expect(rows(page)).toHaveText([/Processing/, /₩11,000/]);
-  await button(page, 'All months').click();
+  await button(page, 'Month').click();
   await page.getByRole('radio').nth(2).click();
   await expect(rows(page)).toHaveText([/₩11,000/]);
-  await button(page, 'All statuses').click();
+  await button(page, 'Status').click();
   await radio(page, 'Rejected').click();
   await button(page, 'Clear filters').click();
   await expect(rows(page)).toHaveCount(3);
@@ -30,7 +30,7 @@ test('the list filters by month, wholesaler and status, also with no signal', as
   await cutApi(page);
   await page.reload();
   await expect(text(page, 'Offline')).toBeVisible();
-  await button(page, 'All statuses').click();
+  await button(page, 'Status').click();
   await radio(page, 'Entered').click();
   await expect(rows(page)).toHaveText([/₩22,000/, /₩11,000/]);
   await rows(page).first().click();
@@ -38,9 +38,13 @@ test('the list filters by month, wholesaler and status, also with no signal', as
   await expect(text(page, '₩22,000')).toHaveCount(3);
 });
 
-test('the list loads further pages as she scrolls', async ({ open, owner }) => {
+test('the list loads further pages as she scrolls, and back at the top a change reads only two', async ({
+  open,
+  owner,
+  operator,
+}) => {
   const { photoUrl } = await uploadedReceipt(owner, { purchaseDate: '2021-01-01' });
-  await Promise.all(Array.from({ length: 110 }, () => uploadedReceipt(owner, { photoUrl })));
+  await Promise.all(Array.from({ length: 260 }, () => uploadedReceipt(owner, { photoUrl })));
   const page = await open(owner, '/receipts');
   await rows(page).first().hover();
   await expect(async () => {
@@ -48,6 +52,36 @@ test('the list loads further pages as she scrolls', async ({ open, owner }) => {
     await expect(text(page, '1 Jan 2021')).toBeVisible({ timeout: 500 });
   }).toPass();
   expect(await rows(page).count()).toBeLessThan(50);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -100_000);
+    await expect(page.getByTestId('receipt-list').locator('> div').first()).toHaveJSProperty('scrollTop', 0, {
+      timeout: 500,
+    });
+    await expect(text(page, '1 Jan 2021')).toHaveCount(0, { timeout: 500 });
+  }).toPass();
+  const cursors = new Set();
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/receipts') cursors.add(searchParams.get('cursor'));
+  });
+  const stall = await addStall(operator);
+  await uploadedReceipt(owner, { wholesalerId: stall.id });
+  await expect(text(page, stall.name)).toBeVisible();
+  expect(cursors.size).toBe(2);
+});
+
+test('a row never shows its old photo in place of a new one that will not load', async ({ open, owner, operator }) => {
+  const { id } = await uploadedReceipt(owner);
+  await operator.post(`/receipts/${id}/reject`, { rejectReason: 'Blurred' });
+  const page = await open(owner, '/receipts');
+  const photo = rows(page).locator('img[src^="blob:"]');
+  await expect(photo).toHaveJSProperty('naturalWidth', 180);
+  await page.route('**/media/**', (route) => route.abort());
+  await owner.patch(`/receipts/${id}`, { photoUrl: await owner.upload() });
+  await expect(rows(page)).toContainText('Processing');
+  await expect(photo).toHaveCount(0);
+  await expect(page.getByRole('img', { name: 'The photo could not be loaded.' })).toBeVisible();
 });
 
 test('an open receipt shows its amounts as soon as it is entered', async ({ open, owner, operator }) => {

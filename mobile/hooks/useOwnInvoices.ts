@@ -1,17 +1,13 @@
-import { MAX_PAGE_SIZE } from '@flower/domain/api';
 import type { Invoice } from '@flower/domain/invoices';
-import { useEffect } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getAllPages } from '@/utils/api/allPages';
 import { monthsOfPeriod } from '@/utils/invoiceGroups';
-import { useInvoiceList } from './useInvoices';
-import type { PagedResult } from './usePagedList';
 
 /** Reads every page of a period, since the groups' totals and the zip need them all. */
-export function useOwnInvoices(period: string): PagedResult<Invoice> {
-  const list = useInvoiceList({ ...monthsOfPeriod(period), limit: MAX_PAGE_SIZE });
-  const { fetchNextPage } = list;
-  const wantsMore = list.hasNextPage && !list.isFetching && !list.isError;
-  useEffect(() => {
-    if (wantsMore) void fetchNextPage();
-  }, [wantsMore, fetchNextPage, list.items]);
-  return list;
+export function useOwnInvoices(period: string): UseQueryResult<Invoice[]> {
+  const params = monthsOfPeriod(period);
+  return useQuery({
+    queryKey: ['invoices', '/invoices', params, 'all'],
+    queryFn: () => getAllPages<Invoice>('/invoices', params),
+  });
 }

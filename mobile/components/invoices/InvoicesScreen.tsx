@@ -20,8 +20,8 @@ export function InvoicesScreen(): ReactElement {
   const [views, setViews] = useState<Record<string, GroupView>>({});
   const [receivingId, setReceivingId] = useState<string>();
   const list = useOwnInvoices(period);
-  const rows = useMemo(() => invoiceRows(groupInvoices(list.items), views), [list.items, views]);
-  const receiving = list.items.find(({ id }) => id === receivingId);
+  const rows = useMemo(() => invoiceRows(groupInvoices(list.data ?? []), views), [list.data, views]);
+  const receiving = list.data?.find(({ id }) => id === receivingId);
 
   const setView = (wholesalerId: string, view: GroupView): void => setViews({ ...views, [wholesalerId]: view });
 
@@ -52,7 +52,7 @@ export function InvoicesScreen(): ReactElement {
 
   return (
     <Screen tab scroll={false} title={t('common:tabs.invoices')}>
-      <InvoicesToolbar period={period} onPeriod={setPeriod} invoices={list.hasNextPage ? [] : list.items} />
+      <InvoicesToolbar period={period} onPeriod={setPeriod} invoices={list.data ?? []} />
       <PagedList
         list={list}
         rows={rows}

@@ -29,6 +29,7 @@ export function ReceiptFilters({ filter, onChange }: Props): ReactElement {
       <Select
         chip
         label={t('filter.month')}
+        restingLabel={t('filter.month')}
         options={[
           { value: undefined, label: t('filter.allMonths') },
           ...months.map((month) => ({ value: month, label: formatMonth(month) })),
@@ -53,6 +54,7 @@ export function ReceiptFilters({ filter, onChange }: Props): ReactElement {
       <Select<TabFilter['status']>
         chip
         label={t('filter.status')}
+        restingLabel={t('filter.status')}
         options={[
           { value: undefined, label: t('filter.allStatuses') },
           ...STATUSES.map((status) => ({ value: status, label: t(`status.${status}`) })),

@@ -2,12 +2,14 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PagedResult } from '@/hooks/usePagedList';
+import type { QueryLike } from '@/hooks/useShowsOldData';
 import { OfflineTag } from './OfflineTag';
 import { QueryState } from './QueryState';
 import { Spinner } from './Spinner';
 
 interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'renderItem' | 'ListEmptyComponent'> {
-  list: PagedResult<unknown>;
+  /** A paged list, or a query that has read the whole of one. */
+  list: QueryLike & Partial<Pick<PagedResult<unknown>, 'isFetchingNextPage' | 'loadMore' | 'forgetTail'>>;
   /** The list's items, or rows made from them. */
   rows: readonly Row[];
   renderRow: (row: Row) => ReactElement | null;
@@ -41,6 +43,7 @@ export function PagedList<Row>({ list, rows, renderRow, empty, ...rest }: Props<
           </QueryState>
         }
         ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
+        onStartReached={list.forgetTail}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         refreshing={pulled}

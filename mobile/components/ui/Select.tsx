@@ -11,14 +11,17 @@ import { Sheet } from './Sheet';
 interface Props<Value> extends ChoiceProps<Value>, FieldProps {
   /** Draws it as a filter chip, which is lit unless the first option is chosen. */
   chip?: boolean;
+  /** What the chip says while it is not lit, where the first option's label is too long. */
+  restingLabel?: string;
 }
 
 /** A choice whose options slide up in a sheet. */
-export function Select<Value>({ options, value, onChange, chip, ...field }: Props<Value>): ReactElement {
+export function Select<Value>({ options, value, onChange, chip, restingLabel, ...field }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const text = chosen?.label ?? t('choose');
+  const resting = chosen === options[0];
+  const text = (resting && restingLabel) || (chosen?.label ?? t('choose'));
 
   function choose(next: Value): void {
     setOpen(false);
@@ -28,7 +31,7 @@ export function Select<Value>({ options, value, onChange, chip, ...field }: Prop
   return (
     <>
       {chip ? (
-        <Chip label={text} icon="chevron-down" selected={chosen !== options[0]} onPress={() => setOpen(true)} />
+        <Chip label={text} icon="chevron-down" selected={!resting} onPress={() => setOpen(true)} />
       ) : (
         <PickerField {...field} text={text} onPress={() => setOpen(true)} />
       )}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
 import type { InfiniteData, QueryPersister } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { useSession } from '@/store/session';
 
 const PREFIX = 'cache:';
@@ -43,7 +44,7 @@ const storage = {
   },
 };
 
-const STORED_PAGES = 4;
+const STORED_PAGES = 2;
 
 function serialize(query: PersistedQuery): string {
   const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
@@ -58,6 +59,15 @@ function serialize(query: PersistedQuery): string {
 export const persistForOwner: QueryPersister = (fetchQuery, context, query) => {
   const keeps = useSession.getState().me?.user.role === 'owner' && query.meta?.persist !== false;
   if (!keeps) return fetchQuery(context);
-  const options = { storage, serialize, prefix: userPrefix(), maxAge: Infinity, refetchOnRestore: 'always' } as const;
+  // Another version of the app may expect replies of another shape.
+  const buster = Constants.expoConfig?.version;
+  const options = {
+    storage,
+    buster,
+    serialize,
+    prefix: userPrefix(),
+    maxAge: Infinity,
+    refetchOnRestore: 'always',
+  } as const;
   return experimental_createQueryPersister(options).persisterFn(fetchQuery, context, query);
 };
