@@ -97,7 +97,7 @@ export const auth = wording({
       chat: '고객센터에 문의',
     },
     reset: {
-      title: '비밀번호 재설정',
+      title: '비밀번호 찾기',
       intro: '가입한 이메일을 입력하면 인증번호를 보내 드려요.',
       send: '인증번호 받기',
       sent: '{{email}} 주소로 가입한 계정이 있다면 인증번호가 곧 도착해요. {{minutes}}분 안에 입력해 주세요.',

@@ -25,6 +25,7 @@ export const invoiceState = wording({
     close: {
       issue: 'Mark issued',
       receive: 'Mark received',
+      receiveTitle: 'Did the stall give you this invoice?',
       issueHint: 'Once issued, its amount and receipts can change only by a revision.',
       receiveHint: 'Check that the stall’s invoice shows this amount. After this, only the care team can change it.',
       waiting_one: '{{count}} newer receipt is not on this invoice yet.',
@@ -63,6 +64,7 @@ export const invoiceState = wording({
     close: {
       issue: '발행 완료로 표시',
       receive: '받았어요',
+      receiveTitle: '계산서를 받으셨나요?',
       issueHint: '발행 완료 후에는 수정 발행으로만 금액과 영수증을 바꿀 수 있어요.',
       receiveHint: '도매상에서 받은 계산서의 금액이 같은지 확인해 주세요. 이후에는 고객센터에서만 바꿀 수 있어요.',
       waiting_one: '새로 입력된 영수증 {{count}}장이 아직 이 계산서에 들어 있지 않아요.',

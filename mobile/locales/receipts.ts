@@ -126,7 +126,7 @@ export const receipts = wording({
       duplicate: '중복',
     },
     filter: {
-      month: '월',
+      month: '기간',
       allMonths: '전체 기간',
       allWholesalers: '전체 도매상',
       status: '상태',
@@ -137,7 +137,7 @@ export const receipts = wording({
       search: '도매상 검색',
       searchHint: '상호나 초성으로 검색 (예: ㅈㅁ)',
       leaveBlank: '선택 안 함',
-      notFound: '찾는 도매상이 없어요. 비워 두시면 담당자가 영수증을 보고 입력해 드려요.',
+      notFound: '찾는 도매상이 없어요. 비워 두시면 고객센터에서 영수증을 보고 입력해 드려요.',
       partner: '제휴',
       recent: '최근 거래',
     },
@@ -172,7 +172,7 @@ export const receipts = wording({
     detail: {
       title: '영수증 상세',
       status: '상태',
-      processing: '담당자가 영수증을 확인하고 있어요. 입력이 끝나면 금액이 표시돼요.',
+      processing: '고객센터에서 영수증을 확인하고 있어요. 입력이 끝나면 금액이 표시돼요.',
       rejected: '영수증을 입력하지 못했어요: {{reason}}',
       duplicate: '이미 등록된 영수증이라 합계에 넣지 않았어요. {{reason}}',
       items: '품목',

@@ -34,6 +34,11 @@ export function formatMonth(month: string): string {
   return written(month, 'yyyy년 M월', 'MMMM yyyy');
 }
 
+/** `2026년 9월` or `Sep 2026`. */
+export function formatShortMonthOfYear(month: string): string {
+  return written(month, 'yyyy년 M월', 'MMM yyyy');
+}
+
 /** `5월` or `May`. */
 export function formatShortMonth(month: string): string {
   return written(month, 'M월', 'MMM');

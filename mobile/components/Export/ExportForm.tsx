@@ -16,7 +16,7 @@ const PAST_YEARS = 5;
 /** Until the income tax return in May, it is last year that an accountant asks for. */
 const LAST_FILING_MONTH = 5;
 
-/** Chooses and saves the accountant's file. With `everything`, it starts at all years with their photos and PDFs. */
+/** Chooses and saves the accountant's file. With `everything`, it is of all years, with photos and PDFs at first. */
 export function ExportForm({ everything = false }: { everything?: boolean }): ReactElement {
   const { t } = useTranslation('reports');
   const [thisYear, month] = thisMonth().split('-').map(Number) as [number, number];
@@ -28,15 +28,17 @@ export function ExportForm({ everything = false }: { everything?: boolean }): Re
   const years = Array.from({ length: PAST_YEARS + 1 }, (_, back) => thisYear - back);
   return (
     <View className="gap-3">
-      <Chips
-        label={t('export.year')}
-        options={[
-          ...years.map((value) => ({ value, label: t('period.year', { year: value }) })),
-          { value: undefined, label: t('export.allYears') },
-        ]}
-        value={year}
-        onChange={setYear}
-      />
+      {!everything && (
+        <Chips
+          label={t('export.year')}
+          options={[
+            ...years.map((value) => ({ value, label: t('period.year', { year: value }) })),
+            { value: undefined, label: t('export.allYears') },
+          ]}
+          value={year}
+          onChange={setYear}
+        />
+      )}
       {year !== undefined && (
         <Segmented<ExportQuery['half']>
           label={t('export.part')}

@@ -11,7 +11,6 @@ export function CaptureButton(): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={t('capture')}
       onPress={() => router.navigate('/capture')}
       className="min-h-20 flex-row items-center gap-3 rounded-2xl bg-brand p-4 active:opacity-80"
       style={SOFT_SHADOW}

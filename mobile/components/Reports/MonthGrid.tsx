@@ -3,7 +3,7 @@ import { FIRST_YEAR, monthsEnding } from '@flower/domain/periods';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatMonth, formatShortMonth } from '@/utils/format';
+import { formatShortMonth, formatShortMonthOfYear } from '@/utils/format';
 import { Button } from '../ui/Button';
 import { Stepper } from './Stepper';
 
@@ -31,7 +31,7 @@ export function MonthGrid({ near, chosen, onChoose }: Props): ReactElement {
           <View key={month} className="w-1/4 p-1">
             <Button
               label={formatShortMonth(month)}
-              aria-label={formatMonth(month)}
+              aria-label={formatShortMonthOfYear(month)}
               variant={month === chosen ? 'primary' : 'secondary'}
               disabled={month > thisMonth()}
               onPress={() => onChoose(month)}

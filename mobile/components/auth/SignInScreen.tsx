@@ -50,7 +50,7 @@ export function SignInScreen(): ReactElement {
     >
       <View className="grow justify-center gap-4">
         <View className="items-center gap-2 pb-2">
-          <Image source={LOGO} alt="" style={{ width: 88, height: 88 }} />
+          <Image source={LOGO} accessibilityLabel={t('common:appName')} style={{ width: 88, height: 88 }} />
           <Text variant="display">{t('common:appName')}</Text>
           <Text className="text-center">{t('tagline')}</Text>
         </View>

@@ -42,6 +42,12 @@ export function CameraStage({ session, children }: Props): ReactElement {
         </ScrollView>
       );
     }
+    if (state === 'starting')
+      return (
+        <View className="absolute inset-0">
+          <Spinner />
+        </View>
+      );
     if (!blocked) return <FrameGuide />;
     const retry = (): void => setAttempt(attempt + 1);
     return <NoCamera denied={state === 'denied'} onRetry={retry} onLibrary={session.pickFromLibrary} />;

@@ -14,7 +14,7 @@ export function KeepBar({ session, shot }: { session: CaptureSession; shot: Shot
         label={t(session.pending.length > 1 ? 'skip' : 'retake')}
         variant="secondary"
         onPress={() => session.drop(shot)}
-        className="min-h-16 basis-[32%]"
+        className="min-h-16 min-w-[32%]"
       />
       <Button label={t('keep')} icon="checkmark" onPress={() => session.keep([shot])} className="min-h-16 flex-1" />
       {fitting.length > 1 && (

@@ -38,7 +38,12 @@ export function CloseInvoiceSheet({ invoice, onClose }: Props): ReactElement {
   });
 
   return (
-    <Sheet visible title={t(move)} onClose={onClose} closeOnBackdrop={!form.formState.isDirty}>
+    <Sheet
+      visible
+      title={t(move === 'issue' ? 'issue' : 'receiveTitle')}
+      onClose={onClose}
+      closeOnBackdrop={!form.formState.isDirty}
+    >
       <ValueRow
         bold
         label={`${invoice.wholesalerName} · ${formatMonth(invoice.yearMonth)}`}

@@ -5,6 +5,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useAccountExit } from '@/hooks/useAccountExit';
+import { useIsExporting } from '@/hooks/useExport';
 import { useStanding } from '@/hooks/useMe';
 import { showToast } from '@/store/toast';
 
@@ -12,6 +13,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
   const { t } = useTranslation('settings');
   const { deleteAccount } = useAccountExit();
   const hasRecords = useStanding() === 'owner';
+  const exporting = useIsExporting();
   const [understood, setUnderstood] = useState(false);
   return (
     <ConfirmSheet
@@ -20,7 +22,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
       title={t('deletion.action')}
       message={t('deletion.message')}
       confirmLabel={t('deletion.confirm')}
-      disabled={!understood}
+      disabled={!understood || exporting}
       onConfirm={() => deleteAccount().then(() => showToast(t('deletion.done')))}
       onClose={onClose}
     >
