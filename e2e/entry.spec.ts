@@ -223,7 +223,8 @@ test('a saved receipt is found by shop and month and corrected, and the history 
   const lines = [{ itemName: '장미', quantity: 2, unitPrice: 12_000, amount: 24_000 }];
   const receipt = await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.stall.id, lines });
   const page = await open(desk.operator, '/queue', DESKTOP);
-  await button(page, 'Find').click();
+  await expect(button(page, 'Find')).toBeVisible();
+  await page.keyboard.press('/');
   await field(page, 'Shop name or registration number').fill(desk.owner.shop.bizRegNo);
   await page.getByRole('button', { name: desk.owner.shop.bizRegNo.slice(5) }).click();
   await page.getByTestId('receipt-row').click();

@@ -22,12 +22,12 @@ test('details that changed unseen are not verified, and a rejection carries its 
   const page = await open(desk.operator, `/review/${owner.shop.id}`);
   await expect(field(page, 'Representative')).toHaveValue('홍길동');
   await owner.patch(`/shops/${owner.shop.id}`, { representative: '성춘향' });
-  await button(page, 'Verify').click();
+  await page.keyboard.press('Control+Enter');
   await expect(text(page, 'Someone else changed this in the meantime.')).toBeVisible();
   await button(page, 'Show the latest').click();
   await expect(field(page, 'Representative')).toHaveValue('성춘향');
 
-  await button(page, 'Reject').click();
+  await page.keyboard.press('Alt+X');
   await field(page, 'Note to the owner').fill('대표자가 달라요');
   await button(page, 'Reject and tell the owner').click();
   await expect

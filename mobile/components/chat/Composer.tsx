@@ -7,12 +7,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import type { Conversation } from '@/hooks/useConversation';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { useKeys } from '@/hooks/useKeys';
 import { setDraft, useChatOutbox } from '@/store/chatOutbox';
 import { showToast } from '@/store/toast';
 import { errorMessage } from '@/utils/errors';
-import { HAS_SHORTCUTS } from '@/utils/keys';
 import { pickPhotos, sizePhoto } from '@/utils/photos';
 
 export function Composer({
@@ -21,7 +20,7 @@ export function Composer({
   send,
 }: Pick<Conversation, 'connected' | 'send'> & { shopId: string }): ReactElement {
   const { t } = useTranslation('chat');
-  const wide = useIsWide();
+  const hasKeyboard = useHasKeyboard();
   const input = useRef<TextInput>(null);
   const draft = useChatOutbox(({ drafts }) => drafts[shopId] ?? '');
   const excess = (text: string): number => text.normalize('NFC').trim().length - MAX_MESSAGE_LENGTH;
@@ -58,7 +57,7 @@ export function Composer({
           label={t('message')}
           hideLabel
           placeholder={t('placeholder')}
-          autoFocus={HAS_SHORTCUTS && wide}
+          autoFocus={hasKeyboard}
           multiline
           numberOfLines={Platform.OS === 'web' ? 1 : undefined}
           value={draft}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { ZoomablePhoto, type PhotoControls } from '@/components/ui/ZoomablePhoto';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useKeys } from '@/hooks/useKeys';
-import { HAS_SHORTCUTS } from '@/utils/keys';
 import { ShortcutLegend } from './ShortcutLegend';
 import { SHORTCUTS } from './shortcuts';
 
@@ -54,6 +54,7 @@ interface Props {
 export function PhotoPane({ url, nextUrl = url, other }: Props): ReactElement {
   const { t } = useTranslation('entry');
   const wide = useIsWide();
+  const hasKeyboard = useHasKeyboard();
   return (
     <View className={`flex-1 gap-2 ${wide ? 'pb-4 pl-4 pt-2' : 'px-4 pb-1'}`}>
       <View className="flex-1 flex-row gap-2">
@@ -69,7 +70,7 @@ export function PhotoPane({ url, nextUrl = url, other }: Props): ReactElement {
           </View>
         )}
       </View>
-      {wide && HAS_SHORTCUTS && <ShortcutLegend />}
+      {hasKeyboard && <ShortcutLegend />}
     </View>
   );
 }

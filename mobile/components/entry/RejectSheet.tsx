@@ -7,10 +7,10 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Chips } from '@/components/ui/Chips';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { useKeys } from '@/hooks/useKeys';
 import { useRejection } from '@/hooks/useReceiptEntry';
 import { useSubmit } from '@/hooks/useSubmit';
-import { HAS_SHORTCUTS } from '@/utils/keys';
 
 const REASONS = ['blurred', 'dark', 'cutOff', 'notReceipt', 'duplicate'] as const;
 export type QuickReason = (typeof REASONS)[number];
@@ -25,6 +25,7 @@ interface Props {
 
 export function RejectSheet({ receiptId, version, preset, onRejected, onClose }: Props): ReactElement {
   const { t } = useTranslation('entry');
+  const hasKeyboard = useHasKeyboard();
   const valuesFor = (reason?: QuickReason): Rejection => ({
     rejectReason: reason ? t(`reject.reasons.${reason}`) : '',
     duplicate: reason === 'duplicate',
@@ -57,8 +58,8 @@ export function RejectSheet({ receiptId, version, preset, onRejected, onClose }:
         control={form.control}
         name="rejectReason"
         label={t('reject.reason')}
-        hint={HAS_SHORTCUTS ? t('reject.keys') : undefined}
-        autoFocus={HAS_SHORTCUTS}
+        hint={hasKeyboard ? t('reject.keys') : undefined}
+        autoFocus={hasKeyboard}
         onSubmitEditing={submission.submit}
       />
       <Checkbox

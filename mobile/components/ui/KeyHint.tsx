@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/hooks/useIsWide';
-import { HAS_SHORTCUTS } from '@/utils/keys';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 
 /** Names a screen's keys, where there is likely to be a keyboard. */
 export function KeyHint({ keys }: { keys: string }): ReactElement | null {
-  if (!useIsWide() || !HAS_SHORTCUTS) return null;
+  if (!useHasKeyboard()) return null;
   return (
     <Text variant="caption" className="py-2 text-center">
       {keys}
