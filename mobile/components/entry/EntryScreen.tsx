@@ -10,6 +10,7 @@ import { goBack } from '@/components/ui/ScreenHeader';
 import { Spinner } from '@/components/ui/Spinner';
 import { TwoPanes } from '@/components/ui/TwoPanes';
 import { useEntryRun } from '@/hooks/useEntryRun';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { NEXT_IN_QUEUE, type EntryRun } from '@/store/entryRun';
 import { errorMessage } from '@/utils/errors';
 import { EntryForm } from './EntryForm';
@@ -42,6 +43,7 @@ export function EntryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const run = useEntryRun(id);
   const { current, ahead, single } = run;
+  const hasKeyboard = useHasKeyboard();
   const [other, setOther] = useState<Lookalike>();
 
   const finished = single && !current;
@@ -55,8 +57,8 @@ export function EntryScreen(): ReactElement {
     if (movedOn) router.setParams({ id: NEXT_IN_QUEUE });
   }, [movedOn]);
 
-  // The next form is built unseen while she types, as its photo is, and both take over in the same frame.
-  const forms = [current, ahead].map(
+  // At a desk the next form is built unseen while she types, as its photo is, and both take over in one frame.
+  const forms = [current, hasKeyboard && ahead].map(
     (task) =>
       task && (
         <Activity
