@@ -1,0 +1,41 @@
+// A failure here means that a release's data no longer opens. Add a migration: never rewrite a released fixture.
+import { sql } from 'drizzle-orm';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { CLUSTER, newClusterEnv } from '../support/backing';
+import { signIn } from '../support/client';
+import { mailServer, runCommand, scratchFolder, serverProcess } from '../support/command';
+import { withBacking } from '../support/contents';
+import { readStory, tellStory } from '../support/story';
+import { ARCHIVES, unpackFolder } from './archive';
+
+describe.each(readdirSync(ARCHIVES))('what was stored in %s', (name) => {
+  function unpack() {
+    const folder = scratchFolder();
+    unpackFolder(readFileSync(join(ARCHIVES, name)), folder);
+    return { folder, ...JSON.parse(readFileSync(join(folder, 'story.json'), 'utf8')) };
+  }
+
+  test('its data folder reads the same, and takes new work', async () => {
+    const { folder, credentials, story } = unpack();
+    const { url } = await serverProcess({ DATA_DIR: join(folder, 'data'), ...(await mailServer()).env });
+    expect(await readStory(url, credentials)).toMatchObject(story);
+    await tellStory(await signIn(url));
+  });
+
+  test('its backup restores, and is refused once a newer version has had it', async () => {
+    const { folder, credentials, story } = unpack();
+    const env = CLUSTER ? await newClusterEnv() : { DATA_DIR: join(folder, 'restored') };
+    expect(await runCommand(['restore', join(folder, 'backup')], env)).toMatchObject({ code: 0 });
+    const server = await serverProcess(env);
+    expect(await readStory(server.url, credentials)).toMatchObject(story);
+    await server.stop();
+
+    await withBacking(env, ({ db }) => db.execute(sql`insert into housekeeping.migrations values (99999999999999)`));
+    expect(await runCommand(['serve'], { ...env, PORT: '0' })).toEqual({
+      code: 1,
+      output: expect.stringMatching(/^The database was written by a newer version/),
+    });
+  });
+});
