@@ -18,6 +18,11 @@ test('a shared file has a safe name, and is gone after sign-out', async () => {
   expect(file.exists).toBe(false);
 });
 
+test("a name with brackets makes an address that Android's java.net.URI accepts", async () => {
+  await shareFile(form('[양재] 장미^^ {상회}.pdf'));
+  expect(shareAsync.mock.lastCall[0]).toMatch(/^file:[\w/.%-]+$/);
+});
+
 if (Platform.OS === 'android') {
   test('saving asks for a folder once, and again only when that folder has gone', async () => {
     const folder = new Directory(Paths.document, 'tax');

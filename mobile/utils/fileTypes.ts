@@ -16,9 +16,9 @@ export interface FileContent {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-/** Replaces what a file system would read as a path, or refuses. */
+/** Replaces what a file system would read as a path, or refuses. Android also throws on `[`, `]` or `^` in a file's URI. */
 export function safeFileName(name: string): string {
-  return name.replace(/[\\/:*?"<>|%#\p{Cc}]/gu, '_');
+  return name.replace(/[\\/:*?"<>|%#[\]^\p{Cc}]/gu, '_');
 }
 
 /** A file on the server that may be too large to hold in memory. */
