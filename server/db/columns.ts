@@ -1,10 +1,16 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
+
+/** Both drivers' sessions are in UTC, so this only rearranges `2027-01-06 08:09:33.5+00`; a `Date` costs far more. */
+function isoOf(value: string): string {
+  if (!value.endsWith('+00')) return new Date(value).toISOString();
+  return `${value.slice(0, 10)}T${value.slice(11, 19)}.${value.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+}
 
 /** A point in time, held in code as the ISO string that the API sends. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: isoOf,
 });
 
 export const NOW = sql`now()`;
@@ -20,4 +26,9 @@ export function sumOf(value: SQLWrapper, where: SQLWrapper = sql`true`): SQL<num
 
 export function countOf(where: SQLWrapper = sql`true`): SQL<number> {
   return sql`count(*) filter (where ${where})`.mapWith(Number);
+}
+
+/** A placeholder of its own name for each field of a prepared insert. */
+export function placeholders<Name extends string>(...names: Name[]): Record<Name, Placeholder> {
+  return Object.fromEntries(names.map((name) => [name, sql.placeholder<string>(name)])) as Record<Name, Placeholder>;
 }

@@ -17,10 +17,10 @@ export interface Database {
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-/** Builds something once for each database, such as a prepared query. */
+/** Builds something once for each database, such as a prepared query, and once for each connection's transactions. */
 export function perDatabase<Value>(build: (db: Db) => Value): (db: Db) => Value {
-  const built = new WeakMap<Db, Value>();
-  return (db) => built.get(db) ?? built.set(db, build(db)).get(db)!;
+  const built = new WeakMap<object, Value>();
+  return (db) => built.get(db._.session) ?? built.set(db._.session, build(db)).get(db._.session)!;
 }
 
 /** The rows of a raw query. The drivers disagree on 64-bit integers, so cast those. */

@@ -11,12 +11,7 @@ import type {
   RawRequestDefaultExpression,
   RawServerDefault,
 } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { bearerToken, findCaller, type Caller } from '../accounts/sessions';
 import type { Services } from '../services';
@@ -46,6 +41,16 @@ export type Routes = (api: Api, services: Services) => void;
 export const doneSchema = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
 
+/** Checks a reply and drops the fields that its schema does not name. The schema is compiled when first used. */
+function replySerializer({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => {
+    const { data, error } = (compiled ??= z.compile(schema)).safeParse(reply);
+    if (error) throw new Error('A reply does not match its schema', { cause: error });
+    return JSON.stringify(data);
+  };
+}
+
 async function publishOpenApi(api: Api): Promise<void> {
   await api.register(swagger, {
     openapi: {
@@ -68,7 +73,7 @@ async function publishOpenApi(api: Api): Promise<void> {
 /** Mounts the routes behind sign-in, role and rate checks. A route that does not state its `access` stops the start. */
 export async function mountApi(api: Api, services: Services, routes: Routes[]): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(replySerializer);
   api.decorateRequest('caller');
 
   api.addHook('onRoute', ({ method, url, config }) => {

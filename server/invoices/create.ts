@@ -48,7 +48,12 @@ export async function createInvoices({ db, live }: Services, scope: InvoiceScope
   const candidates = await db
     .select({ id: shops.id })
     .from(shops)
-    .where(shopId ? eq(shops.id, shopId) : undefined);
+    .where(
+      shopId
+        ? eq(shops.id, shopId)
+        : sql`${shops.id} in (select ${receipts.shopId} from ${receipts} where ${and(awaitsInvoice, wanted)}
+            union select ${invoices.shopId} from ${invoices} where ${inScope})`,
+    );
   if (shopId) found(candidates[0]);
 
   const items: Invoice[] = [];

@@ -1,10 +1,19 @@
 import { MAX_PHOTO_PIXELS, receiptSize } from '@flower/domain/media';
 import { Refusal } from '@flower/domain/problems';
+import fastq from 'fastq';
 import sharp, { type Metadata } from 'sharp';
 
 const THUMBNAIL_EDGE = 180;
 /** JPEG's own limit is 65,500 pixels a side. */
 const MAX_EDGE = 65_000;
+
+/** Leaves one of Node's four threads for files, and paces a rush of uploads so that other requests get their turn. */
+const PHOTOS_AT_ONCE = 3;
+
+interface PreparedPhoto {
+  photo: Buffer;
+  thumbnail: Buffer;
+}
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -22,7 +31,7 @@ function isClean(image: Metadata, bytes: Buffer): boolean {
 }
 
 /** Makes the stored photo and its thumbnail. Decoding for the thumbnail is also what proves the file whole. */
-export async function preparePhoto(bytes: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
+async function convert(bytes: Buffer): Promise<PreparedPhoto> {
   const image = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(() => undefined);
@@ -51,4 +60,10 @@ export async function preparePhoto(bytes: Buffer): Promise<{ photo: Buffer; thum
   } catch {
     throw new Refusal('photo_damaged', { field: 'file' });
   }
+}
+
+const conversions = fastq.promise(convert, PHOTOS_AT_ONCE);
+
+export function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
+  return conversions.push(bytes);
 }

@@ -3,6 +3,7 @@ import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { sha256 } from '../accounts/secrets';
 import type { Caller } from '../accounts/sessions';
+import { placeholders } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { onViolation } from '../db/results';
 import { messages } from '../db/schema/chat';
@@ -62,6 +63,16 @@ export async function readPhoto(
   return store.get(photoKeys(url)[size]);
 }
 
+const handOver = perDatabase((tx) => {
+  const { url, userId, shopOwnerId } = placeholders('url', 'userId', 'shopOwnerId');
+  return tx
+    .update(photos)
+    .set({ ownerId: sql`${shopOwnerId}` })
+    .where(and(eq(photos.url, url), inArray(photos.ownerId, [userId, shopOwnerId])))
+    .returning({ url: photos.url })
+    .prepare('attach_photo');
+});
+
 /** Checks that the caller may put this photo on a record of that owner's shop, and makes it that shop's. */
 export async function attachPhoto(
   tx: Db,
@@ -70,11 +81,7 @@ export async function attachPhoto(
   shopOwnerId: string,
   field = 'photoUrl',
 ): Promise<void> {
-  const attached = await tx
-    .update(photos)
-    .set({ ownerId: shopOwnerId })
-    .where(and(eq(photos.url, url), inArray(photos.ownerId, [caller.userId, shopOwnerId])))
-    .returning({ url: photos.url });
+  const attached = await handOver(tx).execute({ url, userId: caller.userId, shopOwnerId });
   if (attached.length === 0) throw new Refusal('photo_missing', { field });
 }
 

@@ -1,13 +1,13 @@
 import type { Page } from '@flower/domain/api';
 import { monthPeriod } from '@flower/domain/dates';
 import { COUNTED_STATUSES, type Receipt, type ReceiptDetail, type ReceiptQuery } from '@flower/domain/receipts';
-import { and, between, eq, getTableColumns, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, inArray, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
-import type { Db } from '../db/database';
+import { perDatabase, type Db } from '../db/database';
 import { found } from '../db/results';
 import { receiptLines, receipts } from '../db/schema/receipts';
 import { wholesalers } from '../db/schema/wholesalers';
-import { inScope } from '../http/access';
+import { inScope, scopedShopId } from '../http/access';
 import { keyset } from '../http/paging';
 import { ofWholesaler } from '../wholesalers/directory';
 import { hasCoverage } from '../reports/coverage';
@@ -48,30 +48,52 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
   ];
 }
 
-export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery): Promise<Page<Receipt>> {
-  const rows = await db
-    .select(receiptFields)
-    .from(receipts)
-    .where(and(inScope(receipts.shopId, caller, query.shopId), ...filters(query), newestFirst.after(query.cursor)))
+function selectReceipts(db: Db, which: SQL | undefined) {
+  return db.select(receiptFields).from(receipts).where(which);
+}
+
+/** The size is written into the statement, since PostgreSQL keeps no plan for a limit that it cannot see. */
+function selectPage(db: Db, which: SQL | undefined, limit: number) {
+  return selectReceipts(db, which)
     .orderBy(...newestFirst.orderBy)
-    .limit(query.limit + 1);
+    .limit(sql.raw(String(limit + 1)) as unknown as Placeholder);
+}
+
+/** A shop's newest receipts, which every owner asks for all day, prepared once for each page size. */
+const firstPage = perDatabase((db) => {
+  const prepare = (limit: number) =>
+    selectPage(db, eq(receipts.shopId, sql.placeholder('shopId')), limit).prepare(`newest_${limit}_receipts`);
+  const bySize: ReturnType<typeof prepare>[] = [];
+  return (limit: number) => (bySize[limit] ??= prepare(limit));
+});
+
+export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery): Promise<Page<Receipt>> {
+  const shopId = scopedShopId(caller, query.shopId);
+  const narrowed = and(...filters(query), newestFirst.after(query.cursor));
+  const rows = await (shopId && !narrowed
+    ? firstPage(db)(query.limit).execute({ shopId })
+    : selectPage(db, and(inScope(receipts.shopId, caller, shopId), narrowed), query.limit));
   return newestFirst.page(rows, query);
 }
 
+const ID = sql.placeholder('id');
+const receiptById = perDatabase((db) => selectReceipts(db, eq(receipts.id, ID)).prepare('receipt'));
+const linesOfReceipt = perDatabase((db) =>
+  db
+    .select()
+    .from(receiptLines)
+    .where(eq(receiptLines.receiptId, ID))
+    .orderBy(receiptLines.position)
+    .prepare('receipt_lines'),
+);
+
 export async function findReceipt(db: Db, caller: Caller, id: string): Promise<Receipt | undefined> {
-  const [receipt] = await db
-    .select(receiptFields)
-    .from(receipts)
-    .where(and(eq(receipts.id, id), inScope(receipts.shopId, caller)));
-  return receipt;
+  const shopId = scopedShopId(caller);
+  const [receipt] = await receiptById(db).execute({ id });
+  return !shopId || receipt?.shopId === shopId ? receipt : undefined;
 }
 
 export async function readReceipt(db: Db, caller: Caller, id: string): Promise<ReceiptDetail> {
   const receipt = found(await findReceipt(db, caller, id));
-  const lines = await db
-    .select()
-    .from(receiptLines)
-    .where(eq(receiptLines.receiptId, id))
-    .orderBy(receiptLines.position);
-  return { ...receipt, lines };
+  return { ...receipt, lines: await linesOfReceipt(db).execute({ id }) };
 }

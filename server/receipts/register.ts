@@ -1,9 +1,10 @@
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import type { NewReceipt, Receipt } from '@flower/domain/receipts';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
-import type { Db } from '../db/database';
+import { placeholders } from '../db/columns';
+import { perDatabase, type Db } from '../db/database';
 import { lockShop } from '../db/locks';
 import { onViolation } from '../db/results';
 import { deletedReceipts, receipts } from '../db/schema/receipts';
@@ -22,6 +23,24 @@ export async function stallFields(
   return { wholesalerId: stall?.id ?? null, taxType: stall?.defaultTaxType ?? 'exempt' };
 }
 
+const deletedById = perDatabase((tx) =>
+  tx
+    .select()
+    .from(deletedReceipts)
+    .where(eq(deletedReceipts.id, sql.placeholder('id')))
+    .prepare('deleted_receipt'),
+);
+
+const insertReceipt = perDatabase((tx) =>
+  tx
+    .insert(receipts)
+    .values(
+      placeholders('id', 'shopId', 'wholesalerId', 'photoUrl', 'purchaseDate', 'taxType', 'source', 'scanRequestId'),
+    )
+    .returning(receiptFields)
+    .prepare('add_receipt'),
+);
+
 /** Adds a photographed receipt to a locked shop. The sender makes the id, so sending it again returns the same one. */
 export async function addReceipt(
   tx: Db,
@@ -31,14 +50,13 @@ export async function addReceipt(
 ): Promise<Receipt> {
   const existing = await findReceipt(tx, caller, input.id);
   if (existing?.shopId === shop.id) return existing;
-  const [deleted] = await tx.select().from(deletedReceipts).where(eq(deletedReceipts.id, input.id));
+  const [deleted] = await deletedById(tx).execute({ id: input.id });
   if (deleted) throw new Refusal(deleted.shopId === shop.id ? 'receipt_deleted' : 'receipt_id_taken');
 
   await attachPhoto(tx, caller, input.photoUrl, shop.ownerId);
-  const [created] = await tx
-    .insert(receipts)
-    .values({ ...input, ...(await stallFields(tx, input.wholesalerId)), shopId: shop.id })
-    .returning(receiptFields)
+  const { source = 'camera', scanRequestId = null } = input;
+  const [created] = await insertReceipt(tx)
+    .execute({ ...input, ...(await stallFields(tx, input.wholesalerId)), shopId: shop.id, source, scanRequestId })
     .catch(onViolation('receipts_pkey', 'receipt_id_taken'));
   return created!;
 }

@@ -14,8 +14,8 @@ import {
   type WholesalerPatch,
   type WholesalerQuery,
 } from '@flower/domain/wholesalers';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
-import type { Db } from '../db/database';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { perDatabase, type Db } from '../db/database';
 import { found } from '../db/results';
 import { wholesalers } from '../db/schema/wholesalers';
 import { keyset } from '../http/paging';
@@ -32,8 +32,16 @@ const identity = {
   bizRegNo: wholesalers.bizRegNo,
 };
 
+const stallById = perDatabase((db) =>
+  db
+    .select()
+    .from(wholesalers)
+    .where(eq(wholesalers.id, sql.placeholder('id')))
+    .prepare('stall'),
+);
+
 export async function findStall(db: Db, id: string): Promise<StallRow | undefined> {
-  return (await db.select().from(wholesalers).where(eq(wholesalers.id, id)))[0];
+  return (await stallById(db).execute({ id }))[0];
 }
 
 /** The stall that an id stands for today: a merged stall's id leads to the one that took its place. */
