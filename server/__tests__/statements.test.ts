@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { integer, pgTable } from 'drizzle-orm/pg-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { rawRows } from '../db/database';
+import { instant } from '../db/columns';
+import { perDatabase, rawRows } from '../db/database';
 import { openInMemory } from '../db/embedded';
 
 const numbers = pgTable('numbers', { value: integer() });
@@ -39,3 +40,33 @@ test('a named query does not see into a transaction that is open', async () => {
   await expect(undone).rejects.toThrow('Rollback');
   expect(await reading).toEqual([{ result: 12 }]);
 });
+
+test('a query prepared in one transaction serves the next, and is undone with it', async () => {
+  let builds = 0;
+  const add = perDatabase((tx) => {
+    builds += 1;
+    return tx
+      .insert(numbers)
+      .values({ value: sql.placeholder('value') })
+      .prepare('add');
+  });
+  const addBoth = (first, second) =>
+    db.transaction(async (tx) => {
+      await add(tx).execute({ value: first });
+      await add(tx).execute({ value: second });
+    });
+  await expect(addBoth(1, 'text')).rejects.toMatchObject({ cause: { code: '22P02' } });
+  await addBoth(2, 3);
+  expect(await db.select().from(numbers).orderBy(numbers.value)).toEqual([{ value: 2 }, { value: 3 }, { value: 12 }]);
+  expect(builds).toBe(1);
+});
+
+test.each(['00.000', '33.500', '33.050', '59.999'])(
+  'an instant at %s seconds is read as its ISO string',
+  async (end) => {
+    const moments = pgTable('moments', { at: instant() });
+    const at = `2026-03-01T23:09:${end}Z`;
+    const read = db.select({ at: sql`${at}::timestamptz`.mapWith(moments.at) }).from(sql`(select) one`);
+    expect(await read).toEqual([{ at }]);
+  },
+);
