@@ -8,9 +8,18 @@ const SEOUL_OFFSET_MS = 9 * 3_600_000;
 
 const utcDate = (ms: number): string => new Date(ms).toISOString().slice(0, 10);
 
+type Instant = Date | string | number;
+
+const seoulClock = (instant: Instant): string => new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString();
+
 /** The calendar date in Seoul at an instant; today by default. */
-export function seoulDate(instant: Date | string | number = Date.now()): string {
-  return utcDate(new Date(instant).getTime() + SEOUL_OFFSET_MS);
+export function seoulDate(instant: Instant = Date.now()): string {
+  return seoulClock(instant).slice(0, 10);
+}
+
+/** `04:05`, in Seoul. */
+export function seoulTime(instant: Instant): string {
+  return seoulClock(instant).slice(11, 16);
 }
 
 export function monthOf(date: string): string {

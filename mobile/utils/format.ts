@@ -1,4 +1,4 @@
-import { seoulDate } from '@flower/domain/dates';
+import { seoulDate, seoulTime } from '@flower/domain/dates';
 import { groupDigits } from '@flower/domain/money';
 import { format } from 'date-fns/format';
 import { ko } from 'date-fns/locale/ko';
@@ -6,8 +6,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { i18n } from './i18n';
 
 type Instant = string | number;
-
-const SEOUL_OFFSET_MS = 9 * 3_600_000;
 
 /** Formats a date or month as it is written, so the device's time zone cannot move it. */
 export function written(value: string, korean: string, english: string): string {
@@ -44,14 +42,9 @@ export function formatShortMonth(month: string): string {
   return written(month, 'M월', 'MMM');
 }
 
-/** `04:05`, in Seoul. */
-function formatTime(instant: Instant): string {
-  return new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString().slice(11, 16);
-}
-
 /** `5월 1일 (금) 04:05`, in Seoul. */
 export function formatDateTime(instant: Instant): string {
-  return `${formatDay(seoulDate(instant))} ${formatTime(instant)}`;
+  return `${formatDay(seoulDate(instant))} ${seoulTime(instant)}`;
 }
 
 /** How long something has waited, in its largest whole unit. */

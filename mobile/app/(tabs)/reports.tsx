@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/components/Reports/ReportsScreen';
+export { ReportsScreen as default } from '@/components/reports/ReportsScreen';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExportForm } from '@/components/Export/ExportForm';
+import { ExportForm } from '@/components/export/ExportForm';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';

@@ -1,1 +1,1 @@
-export { CompareScreen as default } from '@/components/Reports/CompareScreen';
+export { CompareScreen as default } from '@/components/reports/CompareScreen';

@@ -1,1 +1,1 @@
-export { StallScreen as default } from '@/components/Reports/StallScreen';
+export { StallScreen as default } from '@/components/reports/StallScreen';

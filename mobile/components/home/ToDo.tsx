@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '@/utils/format';
-import { showReceipts } from '../Reports/showReceipts';
+import { showReceipts } from '../reports/showReceipts';
 import { Card } from '../ui/Card';
 
 /** What only she can do. */

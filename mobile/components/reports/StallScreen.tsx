@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useMainItems, useTwoYears, useWholesalerReport } from '@/hooks/useReports';
 import { formatMonth, formatWon } from '@/utils/format';
 import { formatPeriod } from '@/utils/formatPeriod';
-import { MonthBars } from '../Charts/MonthBars';
+import { MonthBars } from '../charts/MonthBars';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';

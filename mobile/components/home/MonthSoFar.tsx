@@ -2,9 +2,9 @@ import type { HomeReport } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMonth } from '@/utils/format';
-import { EarlierRow } from '../Reports/EarlierRow';
-import { ProcessingRow } from '../Reports/ProcessingRow';
-import { TotalCard } from '../Reports/TotalCard';
+import { EarlierRow } from '../reports/EarlierRow';
+import { ProcessingRow } from '../reports/ProcessingRow';
+import { TotalCard } from '../reports/TotalCard';
 
 export function MonthSoFar({ report }: { report: HomeReport }): ReactElement {
   const { t } = useTranslation(['home', 'reports']);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTwoYears } from '@/hooks/useReports';
 import { formatPeriod } from '@/utils/formatPeriod';
-import { MonthBars } from '../Charts/MonthBars';
+import { MonthBars } from '../charts/MonthBars';
 import { Card } from '../ui/Card';
 import { MonthStepper } from '../ui/MonthStepper';
 import { QueryState } from '../ui/QueryState';
