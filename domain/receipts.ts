@@ -79,6 +79,7 @@ export const receiptQuerySchema = shopPageQuerySchema.extend({
   taxType: taxTypeSchema.optional(),
   invoiceId: idSchema.optional(),
   scanRequestId: idSchema.optional(),
+  source: z.enum(RECEIPT_SOURCES).optional(),
   duplicate: z.stringbool().optional(),
   /** Counted receipts with this evidence behind them. */
   coverage: z.enum(COVERAGE_FILTERS).optional(),
@@ -104,7 +105,18 @@ export function ownerCanRetake({ status }: Pick<Receipt, 'status'>): boolean {
   return status === 'rejected';
 }
 
+type Judged = Pick<Receipt, 'status' | 'duplicate' | 'source'>;
+
+export function isUnreadable({ status, duplicate }: Judged): boolean {
+  return status === 'rejected' && !duplicate;
+}
+
+/** Paper that was mailed in is with the team, so a new photo is theirs to take. */
+export function needsRescan(receipt: Judged): boolean {
+  return isUnreadable(receipt) && receipt.source === 'scan_proxy';
+}
+
 /** Whether to ask her for a new photo. */
-export function needsRetake(receipt: Pick<Receipt, 'status' | 'duplicate'>): boolean {
-  return ownerCanRetake(receipt) && !receipt.duplicate;
+export function needsRetake(receipt: Judged): boolean {
+  return isUnreadable(receipt) && !needsRescan(receipt);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './api';
 import { pastDateSchema, seoulDate } from './dates';
 import { newReceiptSchema } from './receipts';
 import { freeText, optionalText } from './text';
@@ -40,6 +41,8 @@ export function earliestScanDate(): string {
 const countSchema = z.int('bad_scan_count').min(0, 'bad_scan_count').max(MAX_SCAN_COUNT, 'bad_scan_count');
 
 export const scanApplicationSchema = z.object({
+  /** Made by the sender, so that a repeat returns the same request. */
+  id: idSchema.optional(),
   fromDate: pastDateSchema.refine((date) => date >= earliestScanDate(), 'scan_start_too_early'),
   estCount: countSchema.min(1, 'bad_scan_count'),
   returnOption: z.enum(RETURN_OPTIONS),

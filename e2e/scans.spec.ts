@@ -1,5 +1,8 @@
+import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { seoulDate } from '@flower/domain/dates';
+import { randomUUID } from 'node:crypto';
 import { entryBody, newPhoto } from '../server/__tests__/support/client';
+import { jpegFile, rows } from './support/capture';
 import { test } from './support/entry';
 import { button, chooseFiles, DESKTOP, expect, field, text } from './support/fixtures';
 
@@ -65,4 +68,35 @@ test('a batch goes from its row in the queue through instructions and entry to d
   await expect(button(page, 'Reopen')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByText(/^Nothing is waiting/)).toBeVisible();
+});
+
+test('a rejected scan asks the team for a new one, and the owner for nothing', async ({ open, desk }) => {
+  const { owner, operator } = desk;
+  const { id } = await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 1, returnOption: 'discard' });
+  await operator.patch(`/scan-requests/${id}`, { status: 'received' });
+  const scan = { id: randomUUID(), photoUrl: await operator.upload() };
+  const mailed = await operator.post(`/scan-requests/${id}/receipts`, scan);
+  await operator.post(`/receipts/${mailed.id}/reject`, { rejectReason: 'Cut off.' });
+  await operator.post(`/receipts/${(await desk.waiting()).id}/reject`, { rejectReason: 'Blurred.' });
+
+  const hers = await open(owner, '/home');
+  await text(hers, '1 photo to retake').click();
+  await expect(rows(hers).filter({ visible: true })).toHaveText([/Please retake: Blurred\./]);
+  await button(hers, 'Back').click();
+  await text(hers, 'Mailed in, so no retake is needed: Cut off.').click();
+  await expect(hers.getByText('any new scan is up to the care team')).toBeVisible();
+  await expect(button(hers, 'Retake photo')).toBeHidden();
+
+  const page = await open(operator, '/find', DESKTOP);
+  await field(page, 'Shop name or registration number').fill(owner.shop.bizRegNo);
+  await page.getByText(formatBizRegNo(owner.shop.bizRegNo)).click();
+  await expect(text(page, 'The owner was asked to retake it: Blurred.')).toBeVisible();
+  await expect(text(page, 'To scan again: Cut off.')).toBeVisible();
+
+  await page.goto(`/app/batch/${id}`);
+  await text(page, 'Receipts to scan again').click();
+  await text(page, 'To scan again: Cut off.').click();
+  await chooseFiles(button(page, 'Replace with a new scan'), jpegFile(await newPhoto()));
+  await expect(text(hers, 'Processing')).toBeVisible();
+  expect((await desk.read(mailed)).photoUrl).not.toBe(mailed.photoUrl);
 });

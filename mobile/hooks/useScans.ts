@@ -1,8 +1,11 @@
-import type { Topic } from '@flower/domain/live';
+import { RECEIPT_TOPICS, type Topic } from '@flower/domain/live';
 import type { ScanApplication, ScanPatch, ScanRequest } from '@flower/domain/scans';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { api } from '@/utils/api/client';
+import { useState } from 'react';
+import uuid from 'react-native-uuid';
+import { api, uploadPhoto } from '@/utils/api/client';
 import { refreshTopics } from '@/utils/api/queryClient';
+import { pickPhotos, sizePhoto } from '@/utils/photos';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { usePagedList, type PagedResult } from './usePagedList';
@@ -17,10 +20,11 @@ export function useScanRequest(id: string): UseQueryResult<ScanRequest> {
   return useApiQuery<ScanRequest>('scans', `/scan-requests/${encodeURIComponent(id)}`);
 }
 
-/** Stays busy until the list shows the new request, so that the form cannot be sent twice. */
+/** One form makes one request, however often it is sent. It stays busy until the list shows that request. */
 export function useApplyForScan(): ApiMutation<ScanApplication> {
+  const [id] = useState(() => uuid.v4());
   return useApiMutation(async (application: ScanApplication) => {
-    await api.post('/scan-requests', application);
+    await api.post('/scan-requests', { ...application, id });
     await refreshTopics(TOPICS);
   }, TOPICS);
 }
@@ -31,4 +35,13 @@ export function useCancelScan(id: string): ApiMutation {
 
 export function useChangeScan(id: string): ApiMutation<ScanPatch, ScanRequest> {
   return useApiMutation((patch: ScanPatch) => api.patch<ScanRequest>(`/scan-requests/${id}`, patch), TOPICS);
+}
+
+/** Asks for a new scan of a mailed-in receipt that was rejected. */
+export function useRescan(receiptId: string): ApiMutation {
+  return useApiMutation(async () => {
+    const [uri] = await pickPhotos();
+    if (!uri) return;
+    await api.put(`/receipts/${receiptId}/scan`, { photoUrl: await uploadPhoto(await sizePhoto(uri, 'receipt')) });
+  }, RECEIPT_TOPICS);
 }

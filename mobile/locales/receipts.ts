@@ -11,7 +11,8 @@ export const receipts = wording({
     wholesaler: 'Wholesaler',
     noWholesaler: 'No wholesaler yet',
     purchaseDate: 'Purchase date',
-    pleaseRetake: 'Please retake: {{reason}}',
+    retake: { owner: 'Please retake: {{reason}}', operator: 'The owner was asked to retake it: {{reason}}' },
+    rescan: { owner: 'Mailed in, so no retake is needed: {{reason}}', operator: 'To scan again: {{reason}}' },
     status: {
       uploading: 'Uploading',
       refused: 'Not sent',
@@ -68,10 +69,11 @@ export const receipts = wording({
     },
     detail: {
       title: 'Receipt',
-      status: 'Status',
       processing: 'The care team is reading this receipt. The amounts will appear here.',
       rejected: 'This receipt could not be entered: {{reason}}',
       duplicate: 'This receipt was already registered, so it is not counted again. {{reason}}',
+      mailedIn:
+        'You mailed this one in, so any new scan is up to the care team. Until they can read it, it is not in your totals.',
       items: 'Items',
       itemsOffline: 'The items will show when you are back online.',
       unnamedItem: 'Unreadable item',
@@ -115,7 +117,8 @@ export const receipts = wording({
     wholesaler: '도매상',
     noWholesaler: '도매상 미정',
     purchaseDate: '매입일',
-    pleaseRetake: '다시 찍어 주세요: {{reason}}',
+    retake: { owner: '다시 찍어 주세요: {{reason}}', operator: '사장님께 재촬영을 요청했어요: {{reason}}' },
+    rescan: { owner: '우편 접수분이라 다시 찍지 않아도 돼요: {{reason}}', operator: '다시 스캔해야 해요: {{reason}}' },
     status: {
       uploading: '올리는 중',
       refused: '전송 실패',
@@ -171,10 +174,11 @@ export const receipts = wording({
     },
     detail: {
       title: '영수증 상세',
-      status: '상태',
       processing: '고객센터에서 영수증을 확인하고 있어요. 입력이 끝나면 금액이 표시돼요.',
       rejected: '영수증을 입력하지 못했어요: {{reason}}',
       duplicate: '이미 등록된 영수증이라 합계에 넣지 않았어요. {{reason}}',
+      mailedIn:
+        '우편으로 보내신 영수증이라 다시 스캔하는 일은 고객센터가 맡아요. 읽을 수 있을 때까지는 합계에서 빠져요.',
       items: '품목',
       itemsOffline: '품목은 인터넷에 연결되면 볼 수 있어요.',
       unnamedItem: '읽을 수 없는 품목',

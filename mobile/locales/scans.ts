@@ -52,6 +52,11 @@ export const scans = wording({
         done: 'Mark done',
       },
     },
+    rescan: {
+      title: 'Receipts to scan again',
+      hint: 'The owner no longer has the paper.',
+      choose: 'Replace with a new scan',
+    },
     photos: {
       title: 'Scanned photos',
       hint: 'Each joins the queue for entry.',
@@ -113,6 +118,7 @@ export const scans = wording({
         done: '완료 처리',
       },
     },
+    rescan: { title: '다시 스캔할 영수증', hint: '사장님께는 원본이 없어요.', choose: '새 스캔으로 바꾸기' },
     photos: {
       title: '스캔한 사진',
       hint: '올린 사진은 입력 대기열로 가요.',

@@ -112,3 +112,32 @@ test('scanned photos go through ordinary entry, and she sees how many are regist
   await move('registering');
   expect((await addPhoto()).status).toBe(200);
 });
+
+test('an application that is sent twice makes one request, and its id reaches no other shop', async () => {
+  const again = { ...APPLICATION, id: randomUUID() };
+  const { owner, request } = await applied(again);
+  expect(await owner.post('/scan-requests', again)).toEqual(request);
+  expect((await owner.get('/scan-requests')).items).toHaveLength(1);
+  expect((await (await verifiedOwner(server.operator)).send('POST', '/scan-requests', again)).status).toBe(404);
+});
+
+test("a rejected scan is the team's to replace, and is not among the owner's retakes", async () => {
+  const { operator } = server;
+  const { owner, move, addPhoto } = await applied();
+  await move('received');
+  const [mailed, own] = [(await addPhoto()).body, await uploadedReceipt(owner)];
+  const photoUrl = await operator.upload();
+  const rescan = ({ id }) => operator.send('PUT', `/receipts/${id}/scan`, { photoUrl });
+  expect(await rescan(mailed)).toMatchObject(refused('receipt_not_rejected'));
+
+  for (const { id } of [mailed, own]) await operator.post(`/receipts/${id}/reject`, { rejectReason: '흐림' });
+  expect((await owner.get('/reports/home')).retakeCount).toBe(1);
+  expect((await owner.get('/receipts?status=rejected&source=camera')).items).toMatchObject([{ id: own.id }]);
+
+  expect((await rescan(own)).status).toBe(404);
+  const { body } = await rescan(mailed);
+  expect(body).toMatchObject({ status: 'uploaded', photoUrl, rejectReason: null });
+  expect((await rescan(mailed)).body).toEqual(body);
+  expect((await owner.send('GET', photoUrl)).status).toBe(200);
+  expect((await owner.send('GET', mailed.photoUrl)).status).toBe(404);
+});

@@ -41,6 +41,7 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
     taxType && eq(receipts.taxType, taxType),
     invoiceId ? eq(receipts.invoiceId, invoiceId) : undefined,
     scanRequestId ? eq(receipts.scanRequestId, scanRequestId) : undefined,
+    query.source && eq(receipts.source, query.source),
     query.duplicate === undefined ? undefined : eq(receipts.duplicate, query.duplicate),
     query.coverage && and(isCountedReceipt, hasCoverage(query.coverage)),
     query.item ? listsItem(query.item) : undefined,

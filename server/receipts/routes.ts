@@ -7,7 +7,7 @@ import {
   receiptSchema,
 } from '@flower/domain/receipts';
 import { DONE, doneSchema, type Routes } from '../http/api';
-import { amendReceipt, deleteReceipt } from './amend';
+import { amendReceipt, deleteReceipt, rescanReceipt } from './amend';
 import { listReceipts, readReceipt } from './read';
 import { registerReceipt } from './register';
 
@@ -57,6 +57,19 @@ export const receiptRoutes: Routes = (api, services) => {
       },
     },
     ({ caller, params, body }) => amendReceipt(services, caller, params.id, body),
+  );
+
+  api.put(
+    '/receipts/:id/scan',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: 'Replace the rejected scan of a mailed-in receipt',
+        body: newReceiptSchema.pick({ photoUrl: true }),
+        ...oneReceipt,
+      },
+    },
+    ({ caller, params, body }) => rescanReceipt(services, caller, params.id, body.photoUrl),
   );
 
   api.delete(

@@ -10,6 +10,8 @@ import { receipts } from '../db/schema/receipts';
 import { isCountedReceipt } from '../receipts/read';
 import { FROM, inShop, isProcessing, SHOP_ID, TO } from './scope';
 
+const awaitsRetake = and(eq(receipts.status, 'rejected'), not(receipts.duplicate), eq(receipts.source, 'camera'));
+
 const homeQuery = perDatabase((db) => {
   const { purchaseDate, totalAmount } = receipts;
   const spent = db
@@ -25,7 +27,7 @@ const homeQuery = perDatabase((db) => {
   const uncounted = db
     .select({
       processingCount: countOf(isProcessing).as('processing_count'),
-      retakeCount: countOf(and(eq(receipts.status, 'rejected'), not(receipts.duplicate))).as('retake_count'),
+      retakeCount: countOf(awaitsRetake).as('retake_count'),
     })
     .from(receipts)
     .where(and(inShop, sql`${receipts.status} in ('uploaded', 'rejected')`))

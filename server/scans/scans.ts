@@ -77,8 +77,9 @@ export async function applyForScan(
     const [created] = await tx
       .insert(scanRequests)
       .values({ ...input, returnAddress, shopId: shop.id })
+      .onConflictDoNothing()
       .returning({ id: scanRequests.id });
-    return readScanRequest(tx, caller, created!.id);
+    return readScanRequest(tx, caller, created?.id ?? input.id!);
   });
   live.changed(request.shopId, ['scans', 'queue']);
   return request;

@@ -21,7 +21,7 @@ function RetakeCamera({ receipt }: { receipt: Receipt }): ReactElement {
   return (
     <CameraStage session={session}>
       <Text variant="caption" numberOfLines={2} className="flex-1 text-center">
-        {t('pleaseRetake', { reason: receipt.rejectReason ?? '' })}
+        {t('retake.owner', { reason: receipt.rejectReason ?? '' })}
       </Text>
     </CameraStage>
   );

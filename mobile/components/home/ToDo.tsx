@@ -19,7 +19,7 @@ export function ToDo({ report }: { report: HomeReport }): ReactElement {
           icon="camera-reverse-outline"
           title={t('retake', { count: retakeCount })}
           subtitle={t('retakeHint')}
-          onPress={() => showReceipts(t('retakeTitle'), { status: 'rejected', duplicate: 'false' })}
+          onPress={() => showReceipts(t('retakeTitle'), { status: 'rejected', duplicate: 'false', source: 'camera' })}
         />
       )}
       {formCount > 0 && (

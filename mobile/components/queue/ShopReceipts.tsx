@@ -1,4 +1,5 @@
 import { thisMonth } from '@flower/domain/dates';
+import { needsRescan } from '@flower/domain/receipts';
 import type { Shop } from '@flower/domain/shops';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -31,7 +32,12 @@ export function ShopReceipts({ shop }: { shop: Shop }): ReactElement {
         list={receipts}
         rows={receipts.items}
         keyExtractor={({ id }) => id}
-        renderRow={(receipt) => <ReceiptRow receipt={receipt} onPress={() => router.push(`/entry/${receipt.id}`)} />}
+        renderRow={(receipt) => (
+          <ReceiptRow
+            receipt={receipt}
+            onPress={needsRescan(receipt) ? undefined : () => router.push(`/entry/${receipt.id}`)}
+          />
+        )}
         empty={<EmptyState icon="receipt-outline" message={t('find.noReceipts')} />}
       />
     </View>

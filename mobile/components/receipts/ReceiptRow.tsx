@@ -1,4 +1,4 @@
-import { isCounted, needsRetake } from '@flower/domain/receipts';
+import { isCounted, isUnreadable } from '@flower/domain/receipts';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { formatDay, formatWon } from '@/utils/format';
 import { photoOf, type ReceiptItem } from '@/utils/receiptRows';
 import { ReceiptStatusTag } from './ReceiptStatusTag';
+import { RejectionNote } from './RejectionNote';
 import { UploadState } from './UploadState';
 
 interface Props {
@@ -31,7 +32,7 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props):
           <IconTile icon="image-outline" size={56} />
         )}
         <View className="flex-1 gap-1">
-          <View className="flex-row items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text bold={receipt.wholesalerName !== null} numberOfLines={1} className="shrink">
               {receipt.wholesalerName ?? t('noWholesaler')}
             </Text>
@@ -48,11 +49,7 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props):
         </View>
       </View>
       {queued && <UploadState capture={receipt.capture} />}
-      {!queued && needsRetake(receipt) && (
-        <Text variant="caption" tone="bad" numberOfLines={2}>
-          {t('pleaseRetake', { reason: receipt.rejectReason ?? '' })}
-        </Text>
-      )}
+      {!queued && isUnreadable(receipt) && <RejectionNote receipt={receipt} />}
     </Card>
   );
 });

@@ -1,8 +1,9 @@
-import { isCounted, needsRetake } from '@flower/domain/receipts';
+import { isCounted, needsRescan, needsRetake } from '@flower/domain/receipts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RescanButton } from '@/components/scans/RescanButton';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -32,6 +33,7 @@ export function ReceiptScreen(): ReactElement {
         {stored && !operator && needsRetake(stored) && (
           <Button label={t('detail.retake')} icon="camera" onPress={() => router.push(`/retake/${id}`)} />
         )}
+        {stored && operator && needsRescan(stored) && <RescanButton receiptId={id} />}
         {photo}
         {entered && <ReceiptAmounts receipt={stored} lines={view.lines} offline={view.error !== null} />}
         <View className="gap-2">

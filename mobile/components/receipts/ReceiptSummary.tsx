@@ -1,9 +1,10 @@
-import { isCounted, needsRetake } from '@flower/domain/receipts';
+import { isCounted, isUnreadable, needsRescan } from '@flower/domain/receipts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsOperator } from '@/hooks/useMe';
 import { formatDate, formatWon } from '@/utils/format';
 import type { ReceiptItem } from '@/utils/receiptRows';
 import { ReceiptStatusTag } from './ReceiptStatusTag';
@@ -11,14 +12,17 @@ import { UploadState } from './UploadState';
 
 function Explanation({ receipt }: { receipt: ReceiptItem }): ReactElement | null {
   const { t } = useTranslation('receipts');
+  const owner = !useIsOperator();
   if (receipt.status === 'uploading') return <UploadState capture={receipt.capture} />;
   if (isCounted(receipt)) return null;
-  if (receipt.status === 'uploaded') return <Text variant="caption">{t('detail.processing')}</Text>;
+  if (receipt.status === 'uploaded') return owner ? <Text variant="caption">{t('detail.processing')}</Text> : null;
   const reason = receipt.rejectReason ?? '';
-  return needsRetake(receipt) ? (
-    <Text tone="bad">{t('detail.rejected', { reason })}</Text>
-  ) : (
-    <Text>{t('detail.duplicate', { reason })}</Text>
+  if (!isUnreadable(receipt)) return <Text>{t('detail.duplicate', { reason })}</Text>;
+  return (
+    <>
+      <Text tone="bad">{t('detail.rejected', { reason })}</Text>
+      {owner && needsRescan(receipt) && <Text>{t('detail.mailedIn')}</Text>}
+    </>
   );
 }
 

@@ -11,6 +11,7 @@ import { useScanRequest } from '@/hooks/useScans';
 import { useScanUploads } from '@/hooks/useScanUploads';
 import { BatchForm } from './BatchForm';
 import { BatchPhotos } from './BatchPhotos';
+import { BatchRescans } from './BatchRescans';
 import { ScanSummary } from './ScanSummary';
 
 export function BatchScreen(): ReactElement {
@@ -43,6 +44,7 @@ export function BatchScreen(): ReactElement {
               <ScanSummary request={request} />
             </View>
             <View className={column}>
+              <BatchRescans scanRequestId={id} />
               {(takesScannedPhotos(request) || unfinished) && <BatchPhotos uploads={uploads} />}
               <BatchForm request={request} uploading={unfinished} />
             </View>

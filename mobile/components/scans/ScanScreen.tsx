@@ -17,7 +17,8 @@ export function ScanScreen(): ReactElement {
   const applying = again || requests.items.length === 0;
 
   return (
-    <Screen title={t('title')}>
+    // The key starts a new request at the top of the page, not where the form's button was.
+    <Screen key={String(applying)} title={t('title')}>
       <QueryState query={requests}>
         {() =>
           applying ? (

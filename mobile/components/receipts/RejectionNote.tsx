@@ -1,0 +1,18 @@
+import { needsRescan, type Receipt } from '@flower/domain/receipts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/ui/Text';
+import { useIsOperator } from '@/hooks/useMe';
+
+/** Whose turn it is to photograph an unreadable receipt again, and why. */
+export function RejectionNote({ receipt }: { receipt: Receipt }): ReactElement {
+  const { t } = useTranslation('receipts');
+  const reader = useIsOperator() ? 'operator' : 'owner';
+  const remedy = needsRescan(receipt) ? 'rescan' : 'retake';
+  const herTurn = (reader === 'operator') === (remedy === 'rescan');
+  return (
+    <Text variant="caption" tone={herTurn ? 'bad' : 'ink'} numberOfLines={3}>
+      {t(`${remedy}.${reader}`, { reason: receipt.rejectReason ?? '' })}
+    </Text>
+  );
+}
