@@ -81,7 +81,8 @@ export async function startServer(
   const app = createApp(settings, log);
   const jobs = createJobs(() => services);
   const live = createLive(app.server, () => services, SOCKET_EVENTS);
-  const services: Services = { settings, db: backing.db, store: backing.store, live, jobs, log };
+  const { db, giveWay, store } = backing;
+  const services: Services = { settings, db, giveWay, store, live, jobs, log };
 
   app.register((api) => mountApi(api, services, ROUTES));
   app.register(mountWebApp);

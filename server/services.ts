@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Db } from './db/database';
+import type { Database, Db } from './db/database';
 import type { Jobs } from './jobs';
 import type { Live } from './live/live';
 import type { Settings } from './settings';
@@ -9,6 +9,7 @@ import type { Store } from './storage/store';
 export interface Services {
   settings: Settings;
   db: Db;
+  giveWay: Database['giveWay'];
   store: Store;
   live: Live;
   jobs: Jobs;

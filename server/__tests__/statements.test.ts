@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { instant } from '../db/columns';
 import { perDatabase, rawRows } from '../db/database';
 import { openInMemory } from '../db/embedded';
+import { MAX_STATEMENTS } from '../db/pool';
 
 const numbers = pgTable('numbers', { value: integer() });
 let database, db, divided;
@@ -70,3 +71,30 @@ test.each(['00.000', '33.500', '33.050', '59.999'])(
     expect(await read).toEqual([{ at }]);
   },
 );
+
+const keptPlans = () => db.$count(sql`pg_prepared_statements`, sql`name like 'repeated%'`);
+
+test('a refused statement leaves the connection and its plans in place', async () => {
+  const double = (value) => rawRows(db, sql`select 2 * ${value}::int as result`);
+  for (const value of [1, 2]) await double(value);
+  const before = await keptPlans();
+  await expect(double('text')).rejects.toMatchObject({ cause: { code: '22P02' } });
+  expect(before).toBeGreaterThan(0);
+  expect(await keptPlans()).toBe(before);
+  expect(await double(4)).toEqual([{ result: 8 }]);
+});
+
+test('only so many plans are kept, and statements past them still run', async () => {
+  for (let n = 0; n < MAX_STATEMENTS + 20; n++) {
+    const add = (value) => rawRows(db, sql`select ${sql.raw(String(n))} + ${value}::int as result`);
+    expect([await add(1), await add(2)]).toEqual([[{ result: n + 1 }], [{ result: n + 2 }]]);
+  }
+  expect(await keptPlans()).toBeLessThanOrEqual(MAX_STATEMENTS);
+});
+
+test('a run of queries does not hold the event loop', async () => {
+  let hasTurned = false;
+  setImmediate(() => (hasTurned = true));
+  await db.transaction((tx) => tx.execute(sql`select 1`));
+  expect(hasTurned).toBe(true);
+});

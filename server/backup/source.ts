@@ -67,7 +67,7 @@ export async function openSource(settings: Settings, scratch: string): Promise<S
     await copyRunningDatabase(settings, scratch);
     const copy = await openEmbedded(scratch);
     return {
-      db: copy.db,
+      ...copy,
       confirm: () => {
         if (!hold.isOpen()) throw interrupted();
       },

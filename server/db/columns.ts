@@ -1,7 +1,7 @@
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
-/** Both drivers' sessions are in UTC, so this only rearranges `2027-01-06 08:09:33.5+00`; a `Date` costs far more. */
+/** Every session is in UTC, so this only rearranges `2027-01-06 08:09:33.5+00`; a `Date` costs far more. */
 function isoOf(value: string): string {
   if (!value.endsWith('+00')) return new Date(value).toISOString();
   return `${value.slice(0, 10)}T${value.slice(11, 19)}.${value.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
@@ -19,7 +19,7 @@ export function fromNow(ms: number): SQL {
   return sql`now() + make_interval(secs => ${ms / 1000})`;
 }
 
-/** A sum as a number, and 0 over no rows. The drivers disagree on the type of a raw one. */
+/** A sum as a number, and 0 over no rows. */
 export function sumOf(value: SQLWrapper, where: SQLWrapper = sql`true`): SQL<number> {
   return sql`coalesce(sum(${value}) filter (where ${where}), 0)`.mapWith(Number);
 }

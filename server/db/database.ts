@@ -8,6 +8,8 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 
 export interface Database {
   db: Db;
+  /** For long work to call between its steps: waits, briefly, while requests have every connection in use. */
+  giveWay: () => Promise<void>;
   /** Housekeeping that a PostgreSQL server does by itself. */
   maintain?: () => Promise<void>;
   /** Shares socket events with the other servers on this database. */
@@ -23,7 +25,7 @@ export function perDatabase<Value>(build: (db: Db) => Value): (db: Db) => Value 
   return (db) => built.get(db._.session) ?? built.set(db._.session, build(db)).get(db._.session)!;
 }
 
-/** The rows of a raw query. The drivers disagree on 64-bit integers, so cast those. */
+/** The rows of a raw query. A 64-bit integer comes as a string. */
 export async function rawRows<Row>(db: Db, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }

@@ -26,6 +26,7 @@ const START_PARAMS = [
     'fsync=on',
     'wal_sync_method=fsync',
     'timezone=UTC',
+    'random_page_cost=1.1',
     // ANALYZE blocks every request while it runs; this has it sample 6,000 rows rather than 30,000.
     'default_statistics_target=20',
   ].flatMap((setting) => ['-c', setting]),

@@ -4,7 +4,6 @@ import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { groupDigits } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Caller } from '../accounts/sessions';
 import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
@@ -91,7 +90,7 @@ export function closeInvoice(
 
 /** Issues each invoice that can be. Returns the refusal of each of the others, by id. */
 export async function issueSelection(
-  { db, live }: Services,
+  { db, giveWay, live }: Services,
   caller: Caller,
   selection: (Closing & { id: string })[],
 ): Promise<Map<string, Refusal>> {
@@ -118,7 +117,7 @@ export async function issueSelection(
       });
       await closeAll(tx, caller, 'issue', allowed);
     });
-    await letOthersRun();
+    await giveWay();
   }
   live.changed(shopIds, RECEIPT_TOPICS);
   return refusals;

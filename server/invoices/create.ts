@@ -2,7 +2,6 @@ import { monthPeriod } from '@flower/domain/dates';
 import type { Invoice, InvoiceScope } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Db } from '../db/database';
 import { lockShops } from '../db/locks';
 import { found } from '../db/results';
@@ -34,7 +33,7 @@ async function createForShops(tx: Db, shopIds: string[], yearMonth: string, want
 }
 
 /** Puts a month's waiting receipts on invoices, making those that are missing. Returns every invoice in the scope. */
-export async function createInvoices({ db, live }: Services, scope: InvoiceScope): Promise<Invoice[]> {
+export async function createInvoices({ db, giveWay, live }: Services, scope: InvoiceScope): Promise<Invoice[]> {
   const { yearMonth, shopId } = scope;
   const wholesalerId = scope.wholesalerId && (await resolveWholesaler(db, scope.wholesalerId)).id;
   const { from, to } = monthPeriod(yearMonth);
@@ -61,7 +60,7 @@ export async function createInvoices({ db, live }: Services, scope: InvoiceScope
     const shopIds = candidates.slice(start, start + SHOPS_AT_ONCE).map(({ id }) => id);
     await db.transaction((tx) => createForShops(tx, shopIds, yearMonth, wanted));
     items.push(...(await selectInvoices(db, and(inScope, inArray(invoices.shopId, shopIds)))));
-    await letOthersRun();
+    await giveWay();
   }
   live.changed([...new Set(items.flatMap((invoice) => invoice.shopId ?? []))], RECEIPT_TOPICS);
   return items;

@@ -1,7 +1,7 @@
 import type { AttemptOutcome } from '@flower/domain/mail';
 import { and, eq, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import type { NodemailerError } from 'nodemailer';
-import { setImmediate as letOthersRun, setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { fromNow, NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { deliveries } from '../db/schema/mail';
@@ -129,7 +129,7 @@ export const sendDeliveries: Job = {
         const result = await attempt(services, mailer, delivery).finally(() => clearInterval(holding));
         if (result) await recordPatiently(services, delivery, result, stopping);
         touched.push(delivery.shopId);
-        await letOthersRun();
+        await services.giveWay();
         if (stopping.aborted) return;
       }
     };

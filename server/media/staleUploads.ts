@@ -1,5 +1,4 @@
 import { and, asc, inArray, lt, sql } from 'drizzle-orm';
-import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { fromNow } from '../db/columns';
 import type { Db } from '../db/database';
 import { photos, uploadSweep } from '../db/schema/media';
@@ -8,7 +7,7 @@ import { removeDiscardedFiles } from '../storage/discard';
 import { dropUnusedPhotos } from './photos';
 
 const GRACE_MS = 7 * 86_400_000;
-const BATCH = 500;
+const BATCH = 100;
 
 /**
  * Checks the next photos that have turned a week old, and says whether more may be left. Each is checked once: a
@@ -37,8 +36,8 @@ async function sweepBatch(tx: Db): Promise<boolean> {
 export const dropStaleUploads: Job = {
   name: 'drop stale uploads',
   everyMs: 3_600_000,
-  run: async ({ db, jobs }, stopping) => {
-    while (!stopping.aborted && (await db.transaction(sweepBatch))) await letRequestsRun();
+  run: async ({ db, giveWay, jobs }, stopping) => {
+    while (!stopping.aborted && (await db.transaction(sweepBatch))) await giveWay();
     await jobs.wake(removeDiscardedFiles);
   },
 };

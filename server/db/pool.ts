@@ -1,0 +1,71 @@
+// How queries reach either database: through node-postgres, over a socket or straight into the embedded engine.
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { outageCode } from '../outage';
+import { DRIZZLE_OPTIONS, type Database, type Db } from './database';
+
+/** For each connection. Later ones are planned afresh each time, until the connection is renewed. */
+export const MAX_STATEMENTS = 300;
+const MAX_STATEMENT_PARAMS = 50;
+const CONNECTION_LIFE_SECONDS = 3600;
+/** Long work goes on after this long even if requests keep coming. */
+const GIVE_WAY_MS = 50;
+
+type Query = (config: pg.QueryConfig, values: unknown[]) => Promise<pg.QueryResult>;
+
+/** A cut connection fails its queries, and then emits an error that would end the process if nothing listened. */
+export const ignore = (): void => undefined;
+
+const drizzleOver = (query: Query): Db => drizzle({ client: { query } as pg.Client, ...DRIZZLE_OPTIONS });
+
+/** Planning takes longer than most queries do, so a statement that comes a second time is kept prepared. */
+function keepingPlans(client: pg.ClientBase): Query {
+  const names = new Map<string, string>();
+  return (config, values) => {
+    const name = config.name ?? names.get(config.text);
+    const isWorthKeeping = values.length > 0 && values.length <= MAX_STATEMENT_PARAMS;
+    if (!name && isWorthKeeping && names.size < MAX_STATEMENTS) names.set(config.text, `repeated_${names.size}`);
+    return client.query({ ...config, name }, values);
+  };
+}
+
+export interface Connections extends Database {
+  /** The number of queries and transactions so far. */
+  countCalls: () => number;
+}
+
+export function openConnections(config: pg.PoolConfig): Connections {
+  let calls = 0;
+  const pool = new pg.Pool({ ...config, maxLifetimeSeconds: CONNECTION_LIFE_SECONDS });
+  const connections = new WeakMap<pg.PoolClient, { query: Query; db: Db }>();
+  pool.on('error', ignore).on('connect', (client) => {
+    const query = keepingPlans(client.on('error', ignore));
+    connections.set(client, { query, db: drizzleOver(query) });
+  });
+
+  // The pool's own `query` drops a connection after any refused statement, and Drizzle's own transaction never
+  // returns one whose BEGIN failed.
+  const borrow = async <Result>(work: (connection: { query: Query; db: Db }) => Promise<Result>): Promise<Result> => {
+    calls += 1;
+    const client = await pool.connect();
+    let isBroken = false;
+    try {
+      return await work(connections.get(client)!);
+    } catch (error) {
+      isBroken = outageCode(error) !== undefined;
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  };
+  const db = drizzleOver((...call) => borrow(({ query }) => query(...call)));
+  db.transaction = (work, options) => borrow((connection) => connection.db.transaction(work, options));
+
+  const giveWay = async (): Promise<void> => {
+    const deadline = performance.now() + GIVE_WAY_MS;
+    do await nextTurn();
+    while (pool.totalCount - pool.idleCount === config.max && performance.now() < deadline);
+  };
+  return { db, giveWay, countCalls: () => calls, close: () => pool.end() };
+}
