@@ -63,9 +63,14 @@ test.each([
   ['a file far over 15 MB', () => Buffer.alloc(40 * 2 ** 20), 413, 'file_too_large'],
   ['a photo just over 50 MP', () => blank(7100, 7100).jpeg().toBuffer(), 413, 'photo_too_many_pixels'],
 ])('%s is refused and nothing is stored', async (_name, make, status, code) => {
-  const before = await server.services.db.$count(photos);
+  const countStored = async () => {
+    let files = 0;
+    for await (const _key of server.services.store.keys()) files += 1;
+    return [files, await server.services.db.$count(photos)];
+  };
+  const before = await countStored();
   expect(await owner.send('POST', '/media', fileForm(await make()))).toMatchObject({ status, body: { code } });
-  expect(await server.services.db.$count(photos)).toBe(before);
+  expect(await countStored()).toEqual(before);
 });
 
 test('a photo can be seen and attached only by its shop', async () => {

@@ -7,13 +7,8 @@ const THUMBNAIL_EDGE = 180;
 /** JPEG's own limit is 65,500 pixels a side. */
 const MAX_EDGE = 65_000;
 
-/** Leaves one of Node's four threads for files, and paces a rush of uploads so that other requests get their turn. */
+/** Leaves one of Node's four threads for files. */
 const PHOTOS_AT_ONCE = 3;
-
-interface PreparedPhoto {
-  photo: Buffer;
-  thumbnail: Buffer;
-}
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -30,8 +25,9 @@ function isClean(image: Metadata, bytes: Buffer): boolean {
   return image.format === 'jpeg' && image.space !== 'cmyk' && !hasMetadata && endsWithImage;
 }
 
-/** Makes the stored photo and its thumbnail. Decoding for the thumbnail is also what proves the file whole. */
-async function convert(bytes: Buffer): Promise<PreparedPhoto> {
+const damaged = (): Promise<never> => Promise.reject(new Refusal('photo_damaged', { field: 'file' }));
+
+async function storedForm(bytes: Buffer): Promise<Buffer> {
   const image = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(() => undefined);
@@ -41,29 +37,39 @@ async function convert(bytes: Buffer): Promise<PreparedPhoto> {
   }
 
   const size = receiptSize(image.autoOrient);
-  const keepAsIs = size.width === image.width && size.height === image.height && isClean(image, bytes);
-  try {
-    const photo = keepAsIs
-      ? bytes
-      : await sharp(bytes, { autoOrient: true })
-          .resize({ ...size, fit: 'fill' })
-          .flatten({ background: 'white' })
-          .jpeg({ quality: 85 })
-          .toBuffer();
-    return {
-      photo,
-      thumbnail: await sharp(photo)
-        .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'cover' })
-        .jpeg({ quality: 70 })
-        .toBuffer(),
-    };
-  } catch {
-    throw new Refusal('photo_damaged', { field: 'file' });
-  }
+  if (size.width === image.width && size.height === image.height && isClean(image, bytes)) return bytes;
+  return sharp(bytes, { autoOrient: true })
+    .resize({ ...size, fit: 'fill' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(damaged);
 }
 
-const conversions = fastq.promise(convert, PHOTOS_AT_ONCE);
+function thumbnailOf(photo: Buffer): Promise<Buffer> {
+  return sharp(photo)
+    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'cover' })
+    .jpeg({ quality: 70 })
+    .toBuffer()
+    .catch(damaged);
+}
 
-export function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
-  return conversions.push(bytes);
+const conversions = fastq.promise((convert: () => Promise<void>) => convert(), PHOTOS_AT_ONCE);
+
+/**
+ * Resolves while the thumbnail is still being made; decoding for it is also what proves the file whole. `record` runs
+ * within the photo's turn, so that a rush waits here and not in the database's queue, ahead of everyone else.
+ */
+export function preparePhoto(
+  bytes: Buffer,
+  record: () => Promise<unknown>,
+): Promise<{ photo: Buffer; thumbnail: Promise<Buffer> }> {
+  return new Promise((resolve, reject) => {
+    const convert = async (): Promise<void> => {
+      const photo = await storedForm(bytes);
+      const thumbnail = thumbnailOf(photo);
+      await Promise.allSettled([thumbnail, record().then(() => resolve({ photo, thumbnail }), reject)]);
+    };
+    conversions.push(convert).catch(reject);
+  });
 }

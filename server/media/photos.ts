@@ -32,17 +32,29 @@ const ownerQuery = perDatabase((db) =>
     .prepare('photo_owner'),
 );
 
+const insertPhoto = perDatabase((db) =>
+  db
+    .insert(photos)
+    .values(placeholders('url', 'ownerId', 'sha256'))
+    .prepare('add_photo'),
+);
+
 /** The record comes first, so a crash can leave only an unused record, which the clean-up finds with its files. */
 export async function storePhoto({ db, store }: Services, ownerId: string, bytes: Buffer): Promise<string> {
-  const { photo, thumbnail } = await preparePhoto(bytes);
   const url = photoUrlOf(randomUUID());
   const keys = photoKeys(url);
-  await db
-    .insert(photos)
-    .values({ url, ownerId, sha256: sha256(bytes) })
-    .catch(onViolation('photos_owner_id_users_id_fk', 'unauthorized'));
-  const writes = [store.put(keys.photo, photo), store.put(keys.thumbnail, thumbnail)];
-  await Promise.allSettled(writes);
+  const { photo, thumbnail } = await preparePhoto(bytes, () =>
+    insertPhoto(db)
+      .execute({ url, ownerId, sha256: sha256(bytes) })
+      .catch(onViolation('photos_owner_id_users_id_fk', 'unauthorized')),
+  );
+  const writes = [store.put(keys.photo, photo), thumbnail.then((small) => store.put(keys.thumbnail, small))];
+  const [proof] = await Promise.allSettled([thumbnail, ...writes]);
+  if (proof.status === 'rejected') {
+    await store.delete(keys.photo);
+    await db.delete(photos).where(eq(photos.url, url));
+    throw proof.reason;
+  }
   // The account may have been deleted meanwhile, and its files removed before these were there.
   if ((await ownerQuery(db).execute({ url })).length === 0) {
     await Promise.all(Object.values(keys).map((key) => store.delete(key)));
