@@ -1,7 +1,7 @@
 import { monthPeriod } from '@flower/domain/dates';
 import type { Invoice, InvoiceScope } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
-import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { lockShops } from '../db/locks';
 import { found } from '../db/results';
@@ -15,8 +15,8 @@ import { ofWholesaler } from '../wholesalers/directory';
 import { awaitsInvoice, fileReceipts, fromSources, resumInvoices } from './ledger';
 import { selectInvoices } from './read';
 
-/** The embedded database runs on the event loop, so a month is many short transactions and not one long one. */
-const SHOPS_AT_ONCE = 3;
+/** The embedded database has one connection, so a month is many short transactions and not one long one. */
+const SHOPS_AT_ONCE = 2;
 
 async function createForShops(tx: Db, shopIds: string[], yearMonth: string, wanted: SQL | undefined): Promise<void> {
   await lockShops(tx, shopIds);
@@ -44,20 +44,25 @@ export async function createInvoices({ db, giveWay, live }: Services, scope: Inv
   );
   const inScope = and(eq(invoices.yearMonth, yearMonth), ofWholesaler(invoices.wholesalerId, wholesalerId));
 
-  const candidates = await db
-    .select({ id: shops.id })
-    .from(shops)
-    .where(
-      shopId
-        ? eq(shops.id, shopId)
-        : sql`${shops.id} in (select ${receipts.shopId} from ${receipts} where ${and(awaitsInvoice, wanted)}
-            union select ${invoices.shopId} from ${invoices} where ${inScope})`,
-    );
-  if (shopId) found(candidates[0]);
+  // `offset 0` keeps each test to one index look-up a shop, where the planner would read the whole month first.
+  const hasWork = shopId
+    ? eq(shops.id, shopId)
+    : sql`(exists (select from ${receipts} where ${and(eq(receipts.shopId, shops.id), awaitsInvoice, wanted)} offset 0)
+        or exists (select from ${invoices} where ${and(eq(invoices.shopId, shops.id), inScope)} offset 0))`;
+  const nextShops = async (after?: string): Promise<string[]> => {
+    const rows = await db
+      .select({ id: shops.id })
+      .from(shops)
+      .where(and(hasWork, after ? gt(shops.id, after) : undefined))
+      .orderBy(shops.id)
+      .limit(SHOPS_AT_ONCE);
+    return rows.map(({ id }) => id);
+  };
 
   const items: Invoice[] = [];
-  for (let start = 0; start < candidates.length; start += SHOPS_AT_ONCE) {
-    const shopIds = candidates.slice(start, start + SHOPS_AT_ONCE).map(({ id }) => id);
+  let shopIds = await nextShops();
+  if (shopId) found(shopIds[0]);
+  for (; shopIds.length > 0; shopIds = await nextShops(shopIds.at(-1))) {
     await db.transaction((tx) => createForShops(tx, shopIds, yearMonth, wanted));
     items.push(...(await selectInvoices(db, and(inScope, inArray(invoices.shopId, shopIds)))));
     await giveWay();

@@ -9,7 +9,7 @@ import { receipts } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
 import { ofWholesaler } from '../wholesalers/directory';
-import { awaitsInvoice, belongsOnInvoice } from './ledger';
+import { awaitsInvoice, isInvoiceOf } from './ledger';
 import { matchesFilter, stage } from './stages';
 
 const byName = new Intl.Collator('ko', { numeric: true });
@@ -50,16 +50,23 @@ async function countReceipts(db: Db, query: DeskQuery) {
     .from(receipts)
     .where(and(inMonth, sql`${receipts.status} = 'uploaded'`))
     .groupBy(id);
+  // Counts first and joins after, so that each invoice is looked up once and not once for each of its receipts.
+  const { shopId, wholesalerId, taxType, source } = receipts;
+  const alike = db
+    .select({ shopId, wholesalerId, taxType, source, receipts: sql`count(*)`.as('receipts') })
+    .from(receipts)
+    .where(and(inMonth, awaitsInvoice))
+    .groupBy(shopId, wholesalerId, taxType, source)
+    .as('alike');
   const waiting = await db
     .select({
-      id,
-      ready: countOf(sql`${receipts.source} = 'camera' and ${invoices.id} is null`),
-      scanned: countOf(sql`${receipts.source} = 'scan_proxy'`),
+      id: alike[`${by}Id`],
+      ready: sumOf(alike.receipts, sql`${alike.source} = 'camera' and ${invoices.id} is null`),
+      scanned: sumOf(alike.receipts, sql`${alike.source} = 'scan_proxy'`),
     })
-    .from(receipts)
-    .leftJoin(invoices, and(eq(invoices.yearMonth, yearMonth), isNotNull(invoices.closedAt), belongsOnInvoice))
-    .where(and(inMonth, awaitsInvoice))
-    .groupBy(id);
+    .from(alike)
+    .leftJoin(invoices, and(isNotNull(invoices.closedAt), isInvoiceOf(alike, yearMonth)))
+    .groupBy(alike[`${by}Id`]);
   return [...unprocessed, ...waiting];
 }
 

@@ -1,5 +1,5 @@
 import { Refusal } from '@flower/domain/problems';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { invoices } from '../db/schema/invoices';
@@ -11,12 +11,15 @@ import { discardFiles } from '../storage/discard';
 /** A receipt that needs an invoice and is on none. */
 export const awaitsInvoice = sql`${receipts.status} = 'entered' and ${receipts.evidence} = 'none'`;
 
-/** Pairs such a receipt with the one invoice that it may go on. */
+/** Picks the one invoice that a month's purchases of a shop, stall and tax type go on. */
+export function isInvoiceOf(bought: Record<'shopId' | 'wholesalerId' | 'taxType', Column>, month: SQL | string): SQL {
+  return sql`${bought.shopId} = ${invoices.shopId} and ${bought.wholesalerId} = ${invoices.wholesalerId}
+    and ${bought.taxType} = ${invoices.taxType} and ${month} = ${invoices.yearMonth}`;
+}
+
+/** Pairs a waiting receipt with the invoice that it may go on. */
 export const belongsOnInvoice = sql`${awaitsInvoice}
-  and ${receipts.shopId} = ${invoices.shopId}
-  and ${receipts.wholesalerId} = ${invoices.wholesalerId}
-  and ${receipts.taxType} = ${invoices.taxType}
-  and to_char(${receipts.purchaseDate}::timestamp, 'YYYY-MM') = ${invoices.yearMonth}`;
+  and ${isInvoiceOf(receipts, sql`to_char(${receipts.purchaseDate}::timestamp, 'YYYY-MM')`)}`;
 
 export function fromSources(includeScanProxy: boolean | undefined): SQL | undefined {
   return includeScanProxy ? undefined : eq(receipts.source, 'camera');
