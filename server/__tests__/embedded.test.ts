@@ -76,6 +76,19 @@ test('upkeep analyses after a bulk load, vacuums dead rows and checkpoints, unle
   expect(await checkpoint()).not.toBe(before);
 });
 
+test('upkeep waits for long work, but not for ever', async () => {
+  const analyses = () => valueOf(`select analyze_count::int from pg_stat_user_tables where relname = 'notes'`);
+  const before = await analyses();
+  await run(`insert into notes select n, 'x' from generate_series(1, 20000) n`);
+  const counts = [];
+  for (let round = 0; round < 7; round += 1) {
+    await backing.giveWay();
+    await backing.maintain();
+    counts.push((await analyses()) - before);
+  }
+  expect(counts).toEqual([0, 0, 0, 0, 0, 0, 1]);
+});
+
 test("a large table's vacuum waits for a lull, until half of it is dead", () => {
   const table = { pages: 30_000, knownPages: 30_000, knownRows: 1e6, changedRows: 0, deadRows: 2e5, newRows: 0 };
   expect([choreFor(table, false), choreFor(table, true)]).toEqual([undefined, 'vacuum']);

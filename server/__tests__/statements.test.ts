@@ -95,6 +95,14 @@ test('only so many plans are kept, and statements past them still run', async ()
 test('a run of queries does not hold the event loop', async () => {
   let hasTurned = false;
   setImmediate(() => (hasTurned = true));
-  await db.transaction((tx) => tx.execute(sql`select 1`));
+  await db.transaction((tx) => tx.execute(sql`select pg_sleep(0.01)`));
   expect(hasTurned).toBe(true);
+});
+
+test('after an outage drops the connection, the next one starts clean', async () => {
+  await divided.execute({ by: 1 });
+  const full = db.transaction((tx) => tx.execute(sql`do $$ begin raise disk_full; end $$`));
+  await expect(full).rejects.toMatchObject({ cause: { code: '53100' } });
+  expect(await keptPlans()).toBe(0);
+  expect(await divided.execute({ by: 1 })).toContainEqual({ result: 12 });
 });

@@ -25,13 +25,14 @@ function supervise(first: Engine, restart?: () => Promise<Engine>): Database {
     return restarting;
   };
 
-  const { db, giveWay, countCalls, close } = openConnections({
+  const connections = openConnections({
     stream: () => engineSocket(workingEngine),
     user: 'postgres',
     ssl: false,
     max: 1,
     idleTimeoutMillis: 0,
   });
+  const { db, giveWay, close } = connections;
   // The rollback after a failure fails too, and would hide the reason.
   const { transaction } = db;
   db.transaction = (work, options) =>
@@ -42,7 +43,7 @@ function supervise(first: Engine, restart?: () => Promise<Engine>): Database {
   return {
     db,
     giveWay,
-    maintain: createUpkeep(db, giveWay, countCalls),
+    maintain: createUpkeep(connections),
     close: async () => {
       await close();
       await restarting?.catch(() => undefined);

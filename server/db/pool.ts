@@ -31,12 +31,12 @@ function keepingPlans(client: pg.ClientBase): Query {
 }
 
 export interface Connections extends Database {
-  /** The number of queries and transactions so far. */
-  countCalls: () => number;
+  /** So far: queries and transactions, and steps after which long work gave way. */
+  activity: { calls: number; longWorkSteps: number };
 }
 
 export function openConnections(config: pg.PoolConfig): Connections {
-  let calls = 0;
+  const activity = { calls: 0, longWorkSteps: 0 };
   const pool = new pg.Pool({ ...config, maxLifetimeSeconds: CONNECTION_LIFE_SECONDS });
   const connections = new WeakMap<pg.PoolClient, { query: Query; db: Db }>();
   pool.on('error', ignore).on('connect', (client) => {
@@ -47,7 +47,7 @@ export function openConnections(config: pg.PoolConfig): Connections {
   // The pool's own `query` drops a connection after any refused statement, and Drizzle's own transaction never
   // returns one whose BEGIN failed.
   const borrow = async <Result>(work: (connection: { query: Query; db: Db }) => Promise<Result>): Promise<Result> => {
-    calls += 1;
+    activity.calls += 1;
     const client = await pool.connect();
     let isBroken = false;
     try {
@@ -63,9 +63,10 @@ export function openConnections(config: pg.PoolConfig): Connections {
   db.transaction = (work, options) => borrow((connection) => connection.db.transaction(work, options));
 
   const giveWay = async (): Promise<void> => {
+    activity.longWorkSteps += 1;
     const deadline = performance.now() + GIVE_WAY_MS;
     do await nextTurn();
     while (pool.totalCount - pool.idleCount === config.max && performance.now() < deadline);
   };
-  return { db, giveWay, countCalls: () => calls, close: () => pool.end() };
+  return { db, giveWay, activity, close: () => pool.end() };
 }

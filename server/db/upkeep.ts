@@ -3,12 +3,15 @@
 import { sql } from 'drizzle-orm';
 import { rawRows, type Db } from './database';
 import { isHeld } from './holds';
+import type { Connections } from './pool';
 
 export const UPKEEP_INTERVAL_MS = 5000;
 const CHECKPOINT_AFTER_BYTES = 48 * 2 ** 20;
 const CHECKPOINT_AFTER_SECONDS = 300;
 /** 16 MB. */
 const LARGE_TABLE_PAGES = 2048;
+/** Long work, such as a month's close, would only undo a round's chores. They wait for it, up to half a minute. */
+const MAX_ROUNDS_PUT_OFF = 6;
 /** A minute in which little but the recurring jobs has run. */
 const LULL = { rounds: 12, callsPerRound: 25 };
 
@@ -49,12 +52,18 @@ async function isCheckpointDue(db: Db): Promise<boolean> {
   return since!.bytes > (since!.seconds > CHECKPOINT_AFTER_SECONDS ? 1024 : CHECKPOINT_AFTER_BYTES);
 }
 
-/** Returns one round of upkeep. `countCalls` gives the number of queries and transactions so far. */
-export function createUpkeep(db: Db, giveWay: () => Promise<void>, countCalls: () => number): () => Promise<void> {
+/** Returns one round of upkeep. */
+export function createUpkeep({ db, giveWay, activity }: Connections): () => Promise<void> {
   let quietRounds = 0;
-  let callsBefore = 0;
+  let roundsPutOff = 0;
+  let before = { ...activity };
   return async () => {
-    quietRounds = countCalls() - callsBefore > LULL.callsPerRound ? 0 : quietRounds + 1;
+    quietRounds = activity.calls - before.calls > LULL.callsPerRound ? 0 : quietRounds + 1;
+    if (activity.longWorkSteps > before.longWorkSteps && roundsPutOff++ < MAX_ROUNDS_PUT_OFF) {
+      before = { ...activity };
+      return;
+    }
+    roundsPutOff = 0;
     await db.execute(sql`select pg_stat_force_next_flush()`);
     for (const table of await rawRows<TableState>(db, TABLE_STATES)) {
       const chore = choreFor(table, quietRounds >= LULL.rounds);
@@ -64,6 +73,6 @@ export function createUpkeep(db: Db, giveWay: () => Promise<void>, countCalls: (
       await giveWay();
     }
     if ((await isCheckpointDue(db)) && !(await isHeld(db, 'checkpoints'))) await db.execute(sql`checkpoint`);
-    callsBefore = countCalls();
+    before = { ...activity };
   };
 }
