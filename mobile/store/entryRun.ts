@@ -65,6 +65,8 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
         const task = await (wanted ? claim(wanted) : claimNext());
         if (!task) return;
         if (closed) return release(task);
+        // The rest of a split is in the queue before it is on show, so a claim made meanwhile can be handed it.
+        if (task.receipt.id === get().current?.receipt.id) continue;
         const single = wanted ? task.receipt.status !== 'uploaded' || wanted in useUnsavedEntries.getState() : false;
         wanted = undefined;
         set(get().current ? { ahead: task } : { current: task, single });
@@ -107,8 +109,16 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
         set({ skipped: [], loading: true });
         get().fill();
       },
-      show: (receipt) =>
-        set(({ current, restarts }) => ({ current: current && { ...current, receipt }, restarts: restarts + 1 })),
+      show(receipt) {
+        const { current, ahead, restarts } = get();
+        const claimedTwice = ahead?.receipt.id === receipt.id;
+        set({
+          current: current && { ...current, receipt },
+          ahead: claimedTwice ? undefined : ahead,
+          restarts: restarts + 1,
+        });
+        if (claimedTwice) get().fill();
+      },
       touch() {
         if (Date.now() - renewedAt < RENEW_AFTER_MS) return;
         renewedAt = Date.now();
