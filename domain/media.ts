@@ -5,6 +5,7 @@ export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 8192 * 6144;
 const RECEIPT_PIXELS = 4_000_000;
 const CERTIFICATE_LONG_EDGE = 2000;
+export const MAX_CERTIFICATE_MEGABYTES = 5;
 
 export interface Size {
   width: number;

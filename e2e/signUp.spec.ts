@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { client, newBizRegNo, newEmail, newPhoto, PASSWORD, pendingOwner } from '../server/__tests__/support/client';
 import { button, chooseFiles, expect, field, test, text } from './support/fixtures';
@@ -61,6 +62,17 @@ test('a missing or unreadable certificate is named', async ({ open, sharedServer
     buffer: Buffer.from('ftypheic'),
   });
   await expect(page.getByText('format cannot be read here')).toBeVisible();
+});
+
+test('a certificate of over 5 MB is sent as less, even if it is all noise', async ({ open, sharedServer }) => {
+  const noise = sharp(randomBytes(2000 * 2000 * 3), { raw: { width: 2000, height: 2000, channels: 3 } });
+  const photo = await noise.jpeg({ quality: 100, chromaSubsampling: '4:4:4' }).toBuffer();
+  expect(photo.length).toBeGreaterThan(5_000_000);
+  const page = await open(sharedServer, '/sign-up');
+  await fillSignUp(page, { photo });
+  const [upload] = await Promise.all([page.waitForRequest('**/media'), button(page, 'Submit').click()]);
+  await expect(text(page, 'pending')).toBeVisible();
+  expect(Number(await upload.headerValue('content-length'))).toBeLessThan(5_000_000);
 });
 
 test('a failed upload keeps the form, and the next try carries on', async ({ open, sharedServer }) => {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
@@ -65,7 +66,7 @@ test('a 401 returns to Sign-in, unless it was for an earlier token', async () =>
   expect(await SecureStore.getItemAsync('token')).toBeNull();
 });
 
-test('sign-up explains a denied camera, then uploads a 48 MP certificate at 2000 px', async () => {
+test('sign-up explains a denied camera and a photo over 5 MB, then uploads a 48 MP certificate at 2000 px', async () => {
   const appended = jest.spyOn(FormData.prototype, 'append').mockImplementation();
   const replies = {
     'POST /auth/signup': SIGNED_IN,
@@ -89,6 +90,9 @@ test('sign-up explains a denied camera, then uploads a 48 MP certificate at 2000
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/shot.heic' }] });
   await press('Take photo');
   await screen.findByText(/camera is turned off/);
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(5_000_001).mockReturnValue(5_000_000);
+  await press('Take photo');
+  await screen.findByText(/over 5 MB/);
   await press('Take photo');
   await screen.findByLabelText('Business registration certificate');
   await press('Submit');

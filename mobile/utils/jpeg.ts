@@ -1,4 +1,5 @@
 import type { Size } from '@flower/domain/media';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 /** Redraws an image upright as a JPEG of the size that `fit` gives. No metadata carries over. */
@@ -19,4 +20,8 @@ export async function redrawAsJpeg(
   } finally {
     for (const object of held) object.release();
   }
+}
+
+export async function byteSize(uri: string): Promise<number> {
+  return new File(uri).size;
 }

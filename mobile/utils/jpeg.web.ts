@@ -17,3 +17,7 @@ export async function redrawAsJpeg(
   bitmap.close();
   return { uri: URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality })), width, height };
 }
+
+export async function byteSize(uri: string): Promise<number> {
+  return (await (await fetch(uri)).blob()).size;
+}

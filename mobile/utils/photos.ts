@@ -1,12 +1,11 @@
-import { certificateSize, receiptSize } from '@flower/domain/media';
+import { certificateSize, MAX_CERTIFICATE_MEGABYTES, receiptSize } from '@flower/domain/media';
 import * as ImagePicker from 'expo-image-picker';
 import { DeviceError } from './errors';
 import type { LocalPhoto } from './fileTypes';
 import { i18n } from './i18n';
-import { redrawAsJpeg } from './jpeg';
+import { byteSize, redrawAsJpeg } from './jpeg';
 
 const SIZES = { receipt: receiptSize, certificate: certificateSize };
-/** At this quality even 2000 × 2000 pixels of noise stay under a certificate's 5 MB. */
 export const JPEG_QUALITY = 0.85;
 
 const unreadable = (cause: unknown): never => {
@@ -16,6 +15,9 @@ const unreadable = (cause: unknown): never => {
 /** Makes an upright JPEG of the size that is uploaded. */
 export async function sizePhoto(uri: string, kind: keyof typeof SIZES): Promise<LocalPhoto> {
   const jpeg = await redrawAsJpeg(uri, SIZES[kind], JPEG_QUALITY).catch(unreadable);
+  if (kind === 'certificate' && (await byteSize(jpeg.uri)) > MAX_CERTIFICATE_MEGABYTES * 1_000_000) {
+    throw new DeviceError(i18n.t('certificateTooLarge', { megabytes: MAX_CERTIFICATE_MEGABYTES }));
+  }
   return { uri: jpeg.uri, width: jpeg.width, height: jpeg.height, name: `${kind}.jpg`, mimeType: 'image/jpeg' };
 }
 
