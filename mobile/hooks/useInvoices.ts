@@ -2,6 +2,7 @@ import type { Closing, Invoice, InvoiceDetail, InvoiceQuery, RevisionInput } fro
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/utils/api/client';
+import { hasCode } from '@/utils/errors';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { usePagedList, type PagedResult } from './usePagedList';
@@ -14,8 +15,21 @@ export function useInvoiceDetail(id: string): UseQueryResult<InvoiceDetail> {
   return useApiQuery<InvoiceDetail>('invoices', `/invoices/${id}`);
 }
 
+/** An invoice that is already closed on these very terms, as after a try whose reply was lost, is no failure. */
+async function closeInvoice(id: string, move: 'issue' | 'receive', closing: Closing): Promise<Invoice> {
+  try {
+    return await api.post<Invoice>(`/invoices/${id}/${move}`, closing);
+  } catch (error) {
+    if (!hasCode(error, 'invoice_closed')) throw error;
+    const closed = await api.get<Invoice>(`/invoices/${id}`);
+    const { shownAmount, issuedAmount = shownAmount, approvalNo = null } = closing;
+    if (closed.totalAmount !== issuedAmount || closed.approvalNo !== approvalNo) throw error;
+    return closed;
+  }
+}
+
 export function useCloseInvoice(id: string, move: 'issue' | 'receive'): ApiMutation<Closing, Invoice> {
-  return useApiMutation((closing) => api.post<Invoice>(`/invoices/${id}/${move}`, closing), RECEIPT_TOPICS);
+  return useApiMutation((closing) => closeInvoice(id, move, closing), RECEIPT_TOPICS);
 }
 
 export function useReviseInvoice(id: string): ApiMutation<RevisionInput, Invoice> {

@@ -2,6 +2,7 @@ import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { discardCapture, editCapture } from '@/store/captures/queue';
 import type { CaptureDetails } from '@/store/captures/record';
 import { api, download } from '@/utils/api/client';
+import { hasCode } from '@/utils/errors';
 import { readPhoto, saveToGallery } from '@/utils/gallery';
 import { photoOf, type ReceiptItem } from '@/utils/receiptRows';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -22,7 +23,10 @@ export function useEditReceipt(receipt: ReceiptItem): ApiMutation<CaptureDetails
 export function useDeleteReceipt(receipt: ReceiptItem): ApiMutation {
   return useApiMutation(async () => {
     if (receipt.status === 'uploading' && ((await discardCapture(receipt.capture)) || receipt.capture.retake)) return;
-    await api.delete(`/receipts/${receipt.id}`);
+    await api.delete(`/receipts/${receipt.id}`).catch((error: unknown) => {
+      // An earlier try deleted it, and only its reply was lost.
+      if (!hasCode(error, 'not_found')) throw error;
+    });
   }, RECEIPT_TOPICS);
 }
 
