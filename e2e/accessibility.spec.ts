@@ -42,7 +42,8 @@ for (const colorScheme of ['light', 'dark']) {
     const [waiting, rejected] = [await uploadedReceipt(pair.owner), await uploadedReceipt(pair.owner)];
     await operator.post(`/receipts/${rejected.id}/reject`, { rejectReason: 'Blurred' });
 
-    await inspect(await open(pair.owner, '/', { colorScheme }), [
+    const page = await open(pair.owner, '/', { colorScheme });
+    await inspect(page, [
       ['/home'],
       ['/capture', 'Take photo', 'Keep'],
       ['/receipts', /^Wholesaler$/, 'Close', /^Status$/],
@@ -56,9 +57,14 @@ for (const colorScheme of ['light', 'dark']) {
       ['/invoices', 'Mark received'],
       [`/invoice/${invoice.id}`],
       ['/chat'],
-      ['/scan'],
+      ['/scan', 'Apply'],
       ['/settings', 'Edit shop profile', 'Close', 'Change password', 'Close', 'Delete account'],
       ['/nowhere'],
     ]);
+
+    const application = { fromDate: seoulDate(), estCount: 40, returnOption: 'return' };
+    const { id } = await pair.owner.post('/scan-requests', application);
+    await operator.patch(`/scan-requests/${id}`, { status: 'awaiting_mail', mailingInstructions: '꽃길 1' });
+    await inspect(page, [['/scan', 'Cancel request']]);
   });
 }

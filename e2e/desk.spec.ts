@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 import { signIn, uploadedReceipt } from '../server/__tests__/support/client';
 import { tradingPair } from '../server/__tests__/support/invoices';
-import { startSmtp } from '../server/__tests__/support/smtp';
 import { test as base, button, chooseFiles, DESKTOP, expect, field, text } from './support/fixtures';
 
 const DESK = '/desk?month=2025-05';
@@ -10,12 +9,6 @@ const MAIL_WAIT = { timeout: 60_000 };
 
 /** The desk shows every shop's month, so each test has a server of its own, with a real SMTP listener behind it. */
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  async smtp({}, use) {
-    const smtp = await startSmtp();
-    await use(smtp);
-    await smtp.close();
-  },
   operator: async ({ ownServer, smtp }, use) =>
     use(await signIn((await ownServer({ SMTP_URL: smtp.url, MAIL_FROM: 'care@example.com' })).url)),
 });
@@ -105,6 +98,7 @@ test('a month is closed in one batch, and what is left over is settled from the 
     await row(page, '나래꽃집').click();
     await expect(sheet(page, '나래꽃집')).toContainText('No such user');
     await button(page, 'Correct the e-mail address').click();
+    await expect(field(page, 'New invoice e-mail')).toHaveValue(bouncing.owner.email);
     await field(page, 'New invoice e-mail').fill('narae@example.com');
     await button(page, 'Save and resend').click();
     await expect(sheet(page, 'Correct the e-mail address')).toHaveCount(0);

@@ -1,5 +1,12 @@
 import { seoulDate } from '@flower/domain/dates';
-import { pendingOwner, signIn, uploadedReceipt } from '../server/__tests__/support/client';
+import {
+  addStall,
+  enteredReceipt,
+  newPhoto,
+  pendingOwner,
+  signIn,
+  uploadedReceipt,
+} from '../server/__tests__/support/client';
 import { tradingPair } from '../server/__tests__/support/invoices';
 import { accessibilityFaults } from './support/accessibility';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
@@ -9,12 +16,25 @@ for (const device of [{ colorScheme: 'light', ...DESKTOP }, { colorScheme: 'dark
   test(`axe finds no fault on the operator's screens and sheets: ${device.colorScheme}`, async ({
     open,
     ownServer,
+    smtp,
   }) => {
     test.slow();
-    const operator = await signIn((await ownServer()).url);
+    const operator = await signIn((await ownServer({ SMTP_URL: smtp.url })).url);
     const { owner, stall, invoice } = await tradingPair(operator);
     await invoice(10_000);
+    const bouncing = await tradingPair(operator, { yearMonth: '2025-04', shop: { name: '나래꽃집' } });
+    const leaving = await tradingPair(operator, { yearMonth: '2025-03', shop: { name: '다솜꽃집' } });
+    const [bounced, orphaned] = [await bouncing.invoice(5000), await leaving.invoice(5000)];
+    for (const { id } of [bounced, orphaned]) await operator.post(`/invoices/${id}/issue`, {});
+    smtp.refuse(bouncing.owner.email, '550 No such user');
+    await operator.post(`/invoices/${bounced.id}/email`, {});
+    await leaving.owner.delete('/account');
+    await addStall(operator, { name: '가나상회', bizRegNo: null });
+    const photo = await newPhoto();
     await uploadedReceipt(owner, { wholesalerId: stall.id });
+    const upload = async () => uploadedReceipt(owner, { photoUrl: await owner.upload(photo) });
+    const [, copy] = [await upload(), await upload()];
+    const entered = await enteredReceipt(operator, owner, { wholesalerId: stall.id });
     await pendingOwner(operator.url, { name: '들꽃화원' });
     await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 40, returnOption: 'discard' });
 
@@ -52,6 +72,18 @@ for (const device of [{ colorScheme: 'light', ...DESKTOP }, { colorScheme: 'dark
     await check('entry with a mismatch', page.getByRole('alert'));
     await checkSheet('Reject', field(page, 'Reason'));
     await checkSheet('History', text(page, 'Nobody has changed this receipt yet.'));
+    await page.goto(`/app/entry/${copy.id}`);
+    await check('entry of a duplicate', button(page, 'Not a duplicate'));
+    await page.goto(`/app/entry/${entered.id}`);
+    await checkSheet('History', page.getByText('Line added'));
+
+    await page.goto('/app/desk?month=2025-04');
+    await checkSheet('Invoices of deleted shops', row('다솜꽃집'));
+    await row('나래꽃집').click();
+    await check('undelivered invoice', button(page, 'Correct the e-mail address'));
+    await checkSheet('Correct the e-mail address', field(page, 'New invoice e-mail'));
+    await checkSheet('Record the approval number', field(page, 'Approval number'));
+    await checkSheet('Revise', field(page, 'Reason'));
 
     await page.goto('/app/desk?month=2025-05');
     await page.getByRole('checkbox', { name: 'Select all' }).click();
@@ -60,12 +92,19 @@ for (const device of [{ colorScheme: 'light', ...DESKTOP }, { colorScheme: 'dark
     await checkSheet('Hometax spreadsheets', row('2025-05_'));
     await row('새벽꽃집').click();
     await check('invoice', button(page, 'Mark issued'));
+    await checkSheet('Mark issued', field(page, 'Approval number (optional)'));
     await press('Close');
 
     await tab('Wholesalers');
     await check('wholesalers', text(page, stall.name));
     await checkSheet('Add', field(page, 'Name'));
     await checkSheet('Import', button(page, 'Choose a file'));
+    await text(page, '가나상회').click();
+    await press('Merge into another');
+    await press('Wholesaler to keep: Choose');
+    await check('wholesaler to keep', page.getByRole('radio', { name: stall.name }));
+    await page.getByRole('radio', { name: stall.name }).click();
+    await check('merge', text(page, 'After the merge'));
 
     await page.goto(`/app/thread/${owner.shop.id}`);
     await field(page, 'Message').fill(`안내 ${operator.url}/health`);

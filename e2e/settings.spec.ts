@@ -1,5 +1,4 @@
 import { newEmail, PASSWORD, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
-import { startSmtp } from '../server/__tests__/support/smtp';
 import { photograph, shelved } from './support/capture';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
 
@@ -58,24 +57,19 @@ test('changing the password signs the other device out', async ({ open, owner })
   await expect(page).toHaveURL(/settings$/);
 });
 
-test('a forgotten password is reset with the mailed code', async ({ open, ownServer }) => {
-  const smtp = await startSmtp();
-  try {
-    const server = await ownServer({ SMTP_URL: smtp.url });
-    const { email } = await verifiedOwner(await signIn(server.url));
-    const page = await open(server);
-    await button(page, 'Forgot your password?').click();
-    await expect(button(page, 'Send code')).toBeVisible();
-    await field(page, 'E-mail').fill(email);
-    await button(page, 'Send code').click();
-    await expect.poll(() => smtp.to(email)).toHaveLength(1);
-    await field(page, 'Code').fill(/\d{8}/.exec(smtp.to(email)[0].text)[0]);
-    await field(page, 'New password').fill(NEW_PASSWORD);
-    await button(page, 'Change password and sign in').click();
-    await expect(page).toHaveURL(/home$/);
-  } finally {
-    await smtp.close();
-  }
+test('a forgotten password is reset with the mailed code', async ({ open, ownServer, smtp }) => {
+  const server = await ownServer({ SMTP_URL: smtp.url });
+  const { email } = await verifiedOwner(await signIn(server.url));
+  const page = await open(server);
+  await button(page, 'Forgot your password?').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await expect.poll(() => smtp.to(email)).toHaveLength(1);
+  await field(page, 'Code').fill(/\d{8}/.exec(smtp.to(email)[0].text)[0]);
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await button(page, 'Change password and sign in').click();
+  await expect(page).toHaveURL(/home$/);
 });
 
 test('an operator adds a colleague, then disables her', async ({ open, operator }) => {

@@ -47,5 +47,5 @@ test('the link that the first start prints makes the first operator, once', asyn
     return page;
   }
   await expect(await followLink()).toHaveURL(/\/app\/queue$/);
-  await expect(text(await followLink(), 'This set-up link is no longer valid.')).toBeVisible();
+  await expect((await followLink()).getByText('This set-up link is no longer valid.')).toBeVisible();
 });

@@ -21,6 +21,7 @@ test('an operator adds, imports and merges wholesalers', async ({ open, operator
   await button(page, 'Merge into another').click();
   await button(page, 'Wholesaler to keep: Choose').click();
   await page.getByRole('dialog').last().getByRole('textbox').fill('작약');
+  await expect(page.getByRole('radio', { name: '작약' })).toHaveText([/작약상회/]);
   await page.getByRole('radio', { name: '작약상회' }).click();
   await button(page, 'Merge').click();
   await expect(text(page, 'Merged into 작약상회.')).toBeVisible();

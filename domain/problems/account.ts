@@ -10,8 +10,8 @@ export const accountProblems = {
   },
   setup_link_spent: {
     status: 403,
-    en: 'This set-up link is no longer valid.',
-    ko: '더 이상 쓸 수 없는 설정 링크예요.',
+    en: 'This set-up link is no longer valid. If an operator was created with it, sign in.',
+    ko: '더 이상 쓸 수 없는 설정 링크예요. 이미 운영자를 등록했다면 로그인해 주세요.',
   },
   wrong_password: { status: 400, en: 'The current password is wrong.', ko: '현재 비밀번호가 맞지 않아요.' },
   wrong_reset_code: { status: 400, en: 'The code is wrong or has expired.', ko: '인증번호가 맞지 않거나 만료됐어요.' },

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { signIn, verifiedOwner } from '../../server/__tests__/support/client';
+import { startSmtp } from '../../server/__tests__/support/smtp';
 import { launchServer } from './server';
 
 export { expect };
@@ -33,16 +34,27 @@ export const test = base.extend({
     await Promise.all(servers.map((server) => server.dispose()));
   },
 
+  /** A real SMTP listener, to name as a server's `SMTP_URL`. */
+  // eslint-disable-next-line no-empty-pattern -- as above
+  async smtp({}, use) {
+    const smtp = await startSmtp();
+    await use(smtp);
+    await smtp.close();
+  },
+
   operator: async ({ sharedServer }, use) => use(await signIn(sharedServer.url)),
   owner: async ({ operator }, use) => use(await verifiedOwner(operator)),
+
+  /** What the pages have thrown or logged as errors. A test that expects one takes it out. */
+  // eslint-disable-next-line no-empty-pattern -- as above
+  pageErrors: ({}, use) => use([]),
 
   /**
    * `await open(account, '/home', contextOptions)` gives a page on a device of its own, signed in as that API client,
    * or signed out when given a server. An error on any such page fails the test.
    */
-  async open({ browser }, use) {
+  async open({ browser, pageErrors: errors }, use) {
     const contexts = [];
-    const errors = [];
     await use(async (account, path = '/', options = {}) => {
       const localStorage = account.token
         ? [

@@ -6,6 +6,8 @@ import { ApiError, errorMessage } from '@/utils/errors';
 export interface Submission {
   submit: () => void;
   busy: boolean;
+  /** Something was typed. */
+  dirty: boolean;
   /** A failure that belongs to no one field. */
   error: string | undefined;
 }
@@ -35,5 +37,6 @@ export function useSubmit<Typed extends FieldValues, Valid>(
       .finally(() => (running.current = false));
   }
 
-  return { submit: () => void submit(), busy: form.formState.isSubmitting, error };
+  const { isSubmitting: busy, isDirty: dirty } = form.formState;
+  return { submit: () => void submit(), busy, dirty, error };
 }

@@ -1,3 +1,4 @@
+import { invoiceState } from './invoiceState';
 import { wording } from './wording';
 
 export const desk = wording({
@@ -17,14 +18,9 @@ export const desk = wording({
       unprocessed: 'Unprocessed receipts',
       ready: 'Receipts ready',
       scanned: 'Scan-proxy receipts',
+      ...invoiceState.en.stage,
       to_issue: 'To issue',
       to_email: 'To e-mail',
-      sending: 'Sending',
-      undelivered: 'Not delivered',
-      emailed: 'E-mailed',
-      self_issue: 'Self-issue',
-      received: 'Received',
-      orphaned: 'Shop deleted',
       overdue: 'Overdue',
       late: 'With late receipts',
       changed: 'Amount changed',
@@ -134,14 +130,8 @@ export const desk = wording({
       unprocessed: '입력 전 영수증',
       ready: '준비된 영수증',
       scanned: '스캔 대행 영수증',
-      to_issue: '발행 요청',
+      ...invoiceState.ko.stage,
       to_email: '메일 발송 대기',
-      sending: '메일 보내는 중',
-      undelivered: '메일 전달 실패',
-      emailed: '메일 발송 완료',
-      self_issue: '직접 받기',
-      received: '수령 완료',
-      orphaned: '탈퇴한 가게',
       overdue: '기한 지남',
       late: '늦은 영수증 있음',
       changed: '금액 바뀜',

@@ -108,6 +108,8 @@ export const entry = wording({
     history: {
       title: 'History',
       empty: 'Nobody has changed this receipt yet.',
+      removed: 'Line removed: {{line}}',
+      added: 'Line added: {{line}}',
       yes: 'Yes',
       no: 'No',
       actions: {
@@ -205,9 +207,9 @@ export const entry = wording({
       takeTheirs: '바뀐 내용 불러오기',
     },
     duplicate: {
-      samePhoto: '중복 같아요. {{shop}}에 같은 사진의 영수증이 있어요 ({{summary}}).',
-      sameTotal: '중복 같아요. 도매상, 날짜, 합계가 같은 영수증이 있어요 ({{summary}}).',
-      other: '비교할 영수증',
+      samePhoto: '중복일 수 있어요. {{shop}}에 같은 사진의 영수증이 있어요 ({{summary}}).',
+      sameTotal: '중복일 수 있어요. 도매상, 날짜, 합계가 같은 영수증이 있어요 ({{summary}}).',
+      other: '중복 의심 영수증',
       distinct: '중복 아님',
       reject: '중복으로 반려',
     },
@@ -238,6 +240,8 @@ export const entry = wording({
     history: {
       title: '이력',
       empty: '아직 바뀐 내용이 없어요.',
+      removed: '뺀 품목: {{line}}',
+      added: '넣은 품목: {{line}}',
       yes: '예',
       no: '아니요',
       actions: {

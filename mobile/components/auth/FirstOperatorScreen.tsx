@@ -21,7 +21,12 @@ export function FirstOperatorScreen(): ReactElement {
   return (
     <Screen title={t('setup.title')} width="narrow">
       <Card icon="key-outline" title={t('account')} subtitle={t('setup.intro')}>
-        <EmailField control={form.control} name="email" label={t('email')} />
+        <EmailField
+          control={form.control}
+          name="email"
+          label={t('email')}
+          onSubmitEditing={() => form.setFocus('password')}
+        />
         <PasswordField
           control={form.control}
           name="password"

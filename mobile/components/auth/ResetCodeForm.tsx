@@ -29,6 +29,8 @@ export function ResetCodeForm({ email, onStartOver }: { email: string; onStartOv
         hint={t('reset.codeHint', { digits: RESET_CODE_DIGITS })}
         inputMode="numeric"
         autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField
         control={form.control}

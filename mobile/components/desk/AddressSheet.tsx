@@ -4,9 +4,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/auth/EmailField';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { useChangeInvoiceEmail, useEmailInvoice } from '@/hooks/useDesk';
+import { useShop } from '@/hooks/useShops';
 import { useSubmit } from '@/hooks/useSubmit';
 
 const addressSchema = shopInputSchema.pick({ invoiceEmail: true });
@@ -16,27 +17,27 @@ export function AddressSheet({ invoice, onClose }: { invoice: Invoice; onClose: 
   const { t } = useTranslation('desk');
   const change = useChangeInvoiceEmail(invoice.shopId);
   const email = useEmailInvoice(invoice.id);
-  const form = useForm({ resolver: zodResolver(addressSchema), defaultValues: { invoiceEmail: '' } });
+  // Most bounces are one wrong letter, so she starts from the address as it stands.
+  const invoiceEmail = useShop(invoice.shopId!).data?.invoiceEmail ?? '';
+  const form = useForm({
+    resolver: zodResolver(addressSchema),
+    values: { invoiceEmail },
+    resetOptions: { keepDirtyValues: true },
+  });
   const submission = useSubmit(form, async (patch) => {
     await change.mutateAsync(patch);
     await email.mutateAsync({ resend: false });
     onClose();
   });
   return (
-    <FormSheet
-      title={t('action.changeAddress')}
-      submitLabel={t('address.save')}
-      dirty={form.formState.isDirty}
-      {...{ submission, onClose }}
-    >
-      <FormTextField
+    <FormSheet title={t('action.changeAddress')} submitLabel={t('address.save')} {...{ submission, onClose }}>
+      <EmailField
         control={form.control}
         name="invoiceEmail"
         label={t('address.label')}
         hint={t('address.hint')}
-        inputMode="email"
+        autoComplete="off"
         autoFocus
-        autoCapitalize="none"
         onSubmitEditing={submission.submit}
       />
     </FormSheet>

@@ -10,7 +10,7 @@ import { useRecordApprovalNo } from '@/hooks/useInvoices';
 import { useSubmit } from '@/hooks/useSubmit';
 
 export function ApprovalSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['desk', 'common']);
+  const { t } = useTranslation(['desk', 'invoiceState', 'common']);
   const record = useRecordApprovalNo(invoice.id);
   const form = useForm({
     resolver: zodResolver(closingSchema),
@@ -18,16 +18,12 @@ export function ApprovalSheet({ invoice, onClose }: { invoice: Invoice; onClose:
   });
   const submission = useSubmit(form, ({ approvalNo = null }) => record.mutateAsync(approvalNo).then(onClose));
   return (
-    <FormSheet
-      title={t('action.approval')}
-      submitLabel={t('common:save')}
-      dirty={form.formState.isDirty}
-      {...{ submission, onClose }}
-    >
+    <FormSheet title={t('action.approval')} submitLabel={t('common:save')} {...{ submission, onClose }}>
       <FormTextField
         control={form.control}
         name="approvalNo"
         label={t('approvalNo')}
+        hint={t('invoiceState:close.approvalHint')}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,9 +1,9 @@
 import { revisionInputSchema, type Invoice } from '@flower/domain/invoices';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Checkbox } from '@/components/ui/Checkbox';
+import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
@@ -22,13 +22,7 @@ export function ReviseSheet({ invoice, onClose }: { invoice: Invoice; onClose: (
   });
   const submission = useSubmit(form, (input) => revise.mutateAsync(input).then(onClose));
   return (
-    <FormSheet
-      title={t('action.revise')}
-      submitLabel={t('action.revise')}
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title={t('action.revise')} submitLabel={t('action.revise')} {...{ submission, onClose }}>
       <Text>{t('revise.explanation')}</Text>
       <FormTextField
         control={form.control}
@@ -39,17 +33,11 @@ export function ReviseSheet({ invoice, onClose }: { invoice: Invoice; onClose: (
         onSubmitEditing={submission.submit}
       />
       {scanned > 0 && (
-        <Controller
+        <FormCheckbox
           control={form.control}
           name="includeScanProxy"
-          render={({ field }) => (
-            <Checkbox
-              label={t('create.includeScanned', { count: scanned })}
-              hint={t('create.scannedHint')}
-              value={Boolean(field.value)}
-              onChange={field.onChange}
-            />
-          )}
+          label={t('create.includeScanned', { count: scanned })}
+          hint={t('create.scannedHint')}
         />
       )}
     </FormSheet>

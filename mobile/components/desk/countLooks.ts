@@ -1,9 +1,8 @@
 import type { DeskCount } from '@flower/domain/desk';
-import { STAGE_LOOKS } from '@/components/invoices/InvoiceStatusTag';
-import type { IconName } from '@/components/ui/Icon';
-import type { StatusTone } from '@/components/ui/statusLooks';
+import { STAGE_LOOKS } from '@/components/invoices/stageLooks';
+import type { StatusLook } from '@/components/ui/statusLooks';
 
-export const COUNT_LOOKS: Record<DeskCount, { tone: StatusTone; icon: IconName }> = {
+export const COUNT_LOOKS: Record<DeskCount, StatusLook> = {
   ...STAGE_LOOKS,
   unprocessed: { tone: 'warning', icon: 'hourglass-outline' },
   ready: { tone: 'info', icon: 'add-circle-outline' },

@@ -5,6 +5,7 @@ import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement } 
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
+import { RevealingScroll } from '@/components/ui/RevealingScroll';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { EntryRun } from '@/store/entryRun';
@@ -13,7 +14,6 @@ import { EntryFields } from './EntryFields';
 import { EntryNotices } from './EntryNotices';
 import { FieldFocus, FieldFocusContext, type FieldName } from './fieldFocus';
 import { COLUMNS } from './LineRow';
-import { RevealingScroll } from './RevealingScroll';
 import { TotalsSection } from './TotalsSection';
 import { UnsavedEntries } from './UnsavedEntries';
 

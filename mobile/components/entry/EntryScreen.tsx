@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/components/ui/ScreenHeader';
 import { Spinner } from '@/components/ui/Spinner';
@@ -12,22 +13,19 @@ import { TwoPanes } from '@/components/ui/TwoPanes';
 import { useEntryRun } from '@/hooks/useEntryRun';
 import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { NEXT_IN_QUEUE, type EntryRun } from '@/store/entryRun';
-import { errorMessage } from '@/utils/errors';
 import { EntryForm } from './EntryForm';
 import { PhotoPane } from './PhotoPane';
 import { UnsavedEntries } from './UnsavedEntries';
 import { WaitingCount } from './WaitingCount';
 
 function NothingOpen({ run }: { run: EntryRun }): ReactElement {
-  const { t } = useTranslation(['entry', 'common']);
+  const { t } = useTranslation('entry');
   if (run.loading || run.single) return <Spinner />;
   return (
     <View className="w-full max-w-3xl flex-1 self-center px-4">
       <UnsavedEntries />
       {run.error ? (
-        <EmptyState icon="alert-circle-outline" message={errorMessage(run.error)}>
-          <Button variant="secondary" icon="refresh" label={t('common:retry')} onPress={run.fill} />
-        </EmptyState>
+        <ErrorState error={run.error} onRetry={run.fill} />
       ) : (
         <EmptyState icon="checkmark-done" message={t('allDone')}>
           {run.skipped.length > 0 && <Button label={t('revisit')} onPress={run.revisitSkipped} />}

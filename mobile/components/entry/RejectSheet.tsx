@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { Chips } from '@/components/ui/Chips';
+import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useHasKeyboard } from '@/hooks/useHasKeyboard';
@@ -31,7 +31,7 @@ export function RejectSheet({ receiptId, version, preset, onRejected, onClose }:
     duplicate: reason === 'duplicate',
   });
   const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: valuesFor(preset) });
-  const { rejectReason, duplicate = false } = useWatch({ control: form.control });
+  const { rejectReason } = useWatch({ control: form.control });
   const rejection = useRejection(receiptId);
   const submission = useSubmit(form, (values) => rejection.mutateAsync({ ...values, version }).then(onRejected));
   const chosen = REASONS.find((reason) => t(`reject.reasons.${reason}`) === rejectReason);
@@ -62,11 +62,7 @@ export function RejectSheet({ receiptId, version, preset, onRejected, onClose }:
         autoFocus={hasKeyboard}
         onSubmitEditing={submission.submit}
       />
-      <Checkbox
-        label={t('reject.noRetake')}
-        value={duplicate}
-        onChange={(checked) => form.setValue('duplicate', checked)}
-      />
+      <FormCheckbox control={form.control} name="duplicate" label={t('reject.noRetake')} />
     </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
+import { Revealed } from '@/components/ui/RevealingScroll';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
@@ -14,7 +15,6 @@ import { errorMessage } from '@/utils/errors';
 import { formatWon } from '@/utils/format';
 import { FieldFocusContext } from './fieldFocus';
 import { FigureInput } from './FigureInput';
-import { Revealed } from './RevealingScroll';
 
 /** The paper's own sum, and how the lines stand against it. Enter here saves. */
 export function TotalsSection({ onSave }: { onSave: () => void }): ReactElement {

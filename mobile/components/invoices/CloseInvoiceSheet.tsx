@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { useCloseInvoice } from '@/hooks/useInvoices';
 import { useSubmit } from '@/hooks/useSubmit';
 import { showToast } from '@/store/toast';
@@ -28,6 +29,7 @@ export function CloseInvoiceSheet({ invoice, onClose }: Props): ReactElement {
   const move = invoice.status === 'self_issue' ? 'receive' : 'issue';
   const close = useCloseInvoice(invoice.id, move);
   const [issuedAmount, setIssuedAmount] = useState<number>();
+  const hasKeyboard = useHasKeyboard();
   const mustAsk = earlierAmounts(invoice).length > 0;
 
   const form = useForm({ resolver: zodResolver(closingSchema), defaultValues: { approvalNo: '' } });
@@ -60,6 +62,8 @@ export function CloseInvoiceSheet({ invoice, onClose }: Props): ReactElement {
           control={form.control}
           name="approvalNo"
           label={t('approvalNo')}
+          hint={t('approvalHint')}
+          autoFocus={hasKeyboard && !mustAsk}
           autoCapitalize="none"
           autoCorrect={false}
           onSubmitEditing={submit}

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useStallDirectory } from '@/hooks/useStallDirectory';
 import { formatWon } from '@/utils/format';
 import type { InvoiceGroup } from '@/utils/invoiceGroups';
-import { STAGE_LOOKS } from './InvoiceStatusTag';
+import { STAGE_LOOKS } from './stageLooks';
 
 interface Props {
   group: InvoiceGroup;

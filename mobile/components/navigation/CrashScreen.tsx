@@ -5,15 +5,17 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useFreshStart } from '@/hooks/useFreshStart';
 
 /** Stands in for the whole app when a screen throws while it draws. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  const startAfresh = useFreshStart(retry);
   return (
     <ThemeScope>
       <View className="flex-1 bg-page">
-        <EmptyState icon="alert-circle-outline" message={t('unexpected')}>
-          <Button label={t('retry')} onPress={retry} />
+        <EmptyState icon="alert-circle-outline" message={t('crashed')}>
+          <Button label={t('restart')} onPress={startAfresh} />
         </EmptyState>
       </View>
     </ThemeScope>

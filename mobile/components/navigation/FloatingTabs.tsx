@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { common } from '@/locales/common';
 import { SOFT_SHADOW } from '@/utils/palette';
 import { TabItem, type TabLook } from './TabItem';
+import { TabScene } from './TabScene';
 
 interface Props {
   /** In order. `name` is both the route's file and its key under `tabs` in the common wording. */
@@ -47,6 +48,7 @@ export function FloatingTabs({ tabs, rail = false }: Props): ReactElement {
   return (
     <Tabs
       tabBar={bar}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       backBehavior="history"
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
     >

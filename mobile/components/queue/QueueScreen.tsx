@@ -1,6 +1,6 @@
 import { QUEUE_KINDS, type QueueKind } from '@flower/domain/queue';
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UnsavedEntries } from '@/components/entry/UnsavedEntries';
@@ -12,23 +12,13 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { notTyping, useKeys } from '@/hooks/useKeys';
+import { MINUTE_MS, useMinuteClock } from '@/hooks/useMinuteClock';
 import { useQueued, useQueueSummary } from '@/hooks/useQueue';
 import { NEXT_IN_QUEUE } from '@/store/entryRun';
 import { formatWaiting } from '@/utils/format';
 import { QueueRow, type QueueItem } from './QueueRow';
 
 type Row = QueueItem | { id: string; heading: QueueKind } | { id: string; more: QueueKind };
-
-const MINUTE_MS = 60_000;
-
-function useMinuteClock(): number {
-  const [, setTicks] = useState(0);
-  useEffect(() => {
-    const timer = setInterval(() => setTicks((ticks) => ticks + 1), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return Date.now();
-}
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation(['queue', 'common']);

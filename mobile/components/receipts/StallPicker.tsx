@@ -7,6 +7,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { useRecentStallIds } from '@/hooks/useRecentStallIds';
 import { useStallDirectory, type Stall } from '@/hooks/useStallDirectory';
 import { findStalls } from '@/utils/stallSearch';
@@ -19,21 +20,29 @@ interface Props {
   onChange: (stall: Stall | null) => void;
   /** Offers a first row with these words, which chooses no wholesaler. */
   noneLabel?: string;
-  /** For a filter, where a stall that has closed still has receipts. */
+  /** For looking one up rather than naming a new receipt's: a stall that has closed still has records. */
   includeInactive?: boolean;
+  /** The id of a wholesaler not to offer. */
+  except?: string;
 }
 
 const UNANCHORED = { disabled: true };
 
-function Choices({ value, onChange, onClose, noneLabel, includeInactive }: Props): ReactElement {
+function Choices({ value, onChange, onClose, noneLabel, includeInactive, except }: Props): ReactElement {
   const { t } = useTranslation('receipts');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
+  const hasKeyboard = useHasKeyboard();
   const directory = useStallDirectory();
   const recentIds = useRecentStallIds();
   const stalls = useMemo(
-    () => findStalls(directory.data?.filter(({ active }) => active || includeInactive) ?? [], query, recentIds),
-    [directory.data, includeInactive, query, recentIds],
+    () =>
+      findStalls(
+        directory.data?.filter(({ id, active }) => id !== except && (active || includeInactive)) ?? [],
+        query,
+        recentIds,
+      ),
+    [directory.data, except, includeInactive, query, recentIds],
   );
 
   function row(stall: Stall | null): ReactElement {
@@ -68,6 +77,7 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive }: Props
         placeholder={t('stall.searchHint')}
         value={typed}
         onChangeText={setTyped}
+        autoFocus={hasKeyboard}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
@@ -84,7 +94,12 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive }: Props
           ListHeaderComponent={noneLabel && (!query || stalls.length === 0) ? row(null) : null}
           ListEmptyComponent={
             <QueryState query={directory} offlineTag={false}>
-              {() => <EmptyState icon="storefront-outline" message={t('stall.notFound')} />}
+              {() => (
+                <EmptyState
+                  icon="storefront-outline"
+                  message={t(includeInactive ? 'stall.notFound' : 'stall.leaveToTeam')}
+                />
+              )}
             </QueryState>
           }
           keyboardShouldPersistTaps="handled"

@@ -15,14 +15,15 @@ export function NewOperatorSheet({ onClose }: { onClose: () => void }): ReactEle
   const form = useForm({ resolver: zodResolver(signUpSchema), defaultValues: { email: '', password: '' } });
   const submission = useSubmit(form, (credentials) => add.mutateAsync(credentials).then(onClose));
   return (
-    <FormSheet
-      title={t('operators.add')}
-      submitLabel={t('common:add')}
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
-      <EmailField control={form.control} name="email" label={t('auth:email')} autoComplete="off" />
+    <FormSheet title={t('operators.add')} submitLabel={t('common:add')} {...{ submission, onClose }}>
+      <EmailField
+        control={form.control}
+        name="email"
+        label={t('auth:email')}
+        autoComplete="off"
+        autoFocus
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <PasswordField
         control={form.control}
         name="password"

@@ -23,14 +23,13 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
     onClose();
   });
   return (
-    <FormSheet
-      title={t('password.change')}
-      submitLabel={t('common:save')}
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
-      <PasswordField control={form.control} name="currentPassword" label={t('password.current')} />
+    <FormSheet title={t('password.change')} submitLabel={t('common:save')} {...{ submission, onClose }}>
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('password.current')}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <PasswordField
         control={form.control}
         name="password"

@@ -28,9 +28,7 @@ export function ShopSheet({ shop, onClose }: { shop: Shop; onClose: () => void }
     <FormSheet
       title={t('shop.edit')}
       submitLabel={shop.status === 'rejected' ? t('auth:pending.resubmit') : t('common:save')}
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
+      {...{ submission, onClose }}
     >
       <FormProvider {...form}>
         {!verified && <CertificateField progress={progress} />}

@@ -10,14 +10,21 @@ interface Props {
   title: string;
   submitLabel: string;
   submission: Submission;
-  /** Something was typed, so closing asks first. */
-  dirty: boolean;
+  /** Whether closing asks first. By default it does once something is typed. */
+  dirty?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A form in a sheet. Render it only while it is open, so that it starts afresh each time. */
-export function FormSheet({ title, submitLabel, submission, dirty, onClose, children }: Props): ReactElement {
+export function FormSheet({
+  title,
+  submitLabel,
+  submission,
+  dirty = submission.dirty,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   // The question is not a second sheet, because iOS cannot dismiss two at once.

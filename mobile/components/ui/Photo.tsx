@@ -2,7 +2,8 @@ import { thumbnailUrl } from '@flower/domain/media';
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { useSocketEvent } from '@/hooks/useSocket';
 import { Icon } from './Icon';
@@ -20,6 +21,8 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
   const { t } = useTranslation();
   const source = usePhotoSource(thumbnail && url.startsWith('/') ? thumbnailUrl(url) : url);
   const [failed, setFailed] = useState<string>();
+  const [loaded, setLoaded] = useState<string>();
+  const { brand } = usePalette();
   const [tries, setTries] = useState(0);
   useSocketEvent('connect', () => failed === url && setTries(tries + 1));
 
@@ -37,6 +40,9 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
           <Icon name="image-outline" size={28} />
         </View>
       )}
+      {!thumbnail && url.startsWith('/') && loaded !== url && failed !== url && (
+        <ActivityIndicator aria-hidden color={brand} />
+      )}
       <Image
         // In a browser it would also keep showing the last photo until, or unless, the next one loads.
         key={Platform.OS === 'web' ? `${url} ${tries}` : tries}
@@ -49,6 +55,7 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
         onLoad={(event) => {
           if (Platform.OS === 'web' && source?.headers) blob.current = event.source.url;
           setFailed(undefined);
+          if (!thumbnail) setLoaded(url);
           onLoad?.(event);
         }}
         {...image}

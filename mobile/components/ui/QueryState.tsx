@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { QueryLike } from '@/hooks/useShowsOldData';
-import { errorMessage, hasCode, isUnreachable } from '@/utils/errors';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { hasCode } from '@/utils/errors';
+import { ErrorState } from './ErrorState';
 import { OfflineTag } from './OfflineTag';
 import { Spinner } from './Spinner';
 
@@ -16,10 +14,8 @@ interface Props<Data> {
 
 /** A query's loading, error and offline states around its data. */
 export function QueryState<Data>({ query, offlineTag = true, children }: Props<Data>): ReactElement {
-  const { t } = useTranslation();
   const { data, error } = query;
-  const gone = hasCode(error, 'not_found');
-  if (data !== undefined && !gone) {
+  if (data !== undefined && !hasCode(error, 'not_found')) {
     return (
       <>
         {offlineTag && <OfflineTag query={query} />}
@@ -27,13 +23,5 @@ export function QueryState<Data>({ query, offlineTag = true, children }: Props<D
       </>
     );
   }
-  if (!error) return <Spinner />;
-  return (
-    <EmptyState
-      icon={isUnreachable(error) ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      message={errorMessage(error)}
-    >
-      {!gone && <Button label={t('retry')} variant="secondary" icon="refresh" onPress={query.refetch} />}
-    </EmptyState>
-  );
+  return error ? <ErrorState error={error} onRetry={query.refetch} /> : <Spinner />;
 }

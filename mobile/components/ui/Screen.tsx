@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RevealingScroll } from './RevealingScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const WIDTHS = { narrow: 'max-w-md', normal: 'max-w-3xl', full: '' };
@@ -39,9 +40,9 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScreenHeader {...header} />
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
             <View className={`grow gap-4 px-4 pb-8 pt-2 ${column}`}>{children}</View>
-          </ScrollView>
+          </RevealingScroll>
         ) : (
           <View className={`flex-1 ${column}`}>{children}</View>
         )}

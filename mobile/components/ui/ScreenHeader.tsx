@@ -41,7 +41,13 @@ export function ScreenHeader({ title, tab, onBack = goBack, actions }: ScreenHea
       <View className="min-w-24 flex-row">
         {tab ? themeToggle : onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
       </View>
-      <Text role="heading" variant="heading" numberOfLines={2} className="min-w-0 flex-1 text-center">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        className="min-w-0 flex-1 text-center"
+      >
         {title}
       </Text>
       <View className="min-w-24 flex-row justify-end">

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
 import { IconButton } from './IconButton';
+import { SheetShown } from './sheetShown';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 
@@ -22,6 +23,9 @@ export interface SheetProps {
 
 const PANEL = { width: '100%', maxWidth: 560, maxHeight: '92%', alignSelf: 'center' } as const;
 
+/** Tells the sheet below, if there is one, that another lies on it. */
+const CoverBelow = createContext<((covered: boolean) => void) | undefined>(undefined);
+
 function OpenSheet({
   title,
   onClose,
@@ -33,12 +37,27 @@ function OpenSheet({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  const [shown, setShown] = useState(false);
+  const [covered, setCovered] = useState(false);
+  const coverBelow = useContext(CoverBelow);
+  useEffect(() => {
+    coverBelow?.(shown);
+    return () => coverBelow?.(false);
+  }, [coverBelow, shown]);
   const drop = useSharedValue(wide ? 24 : 240);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   useEffect(() => drop.set(withTiming(0, { duration: 180 })), [drop]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={covered}
+      onRequestClose={onClose}
+      onShow={() => setShown(true)}
+    >
       <ThemeScope>
         <KeyboardAvoidingView
           behavior="padding"
@@ -55,14 +74,18 @@ function OpenSheet({
                 </Text>
                 <IconButton icon="close" label={t('close')} onPress={onClose} />
               </View>
-              {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-5 pt-1">
-                  {children}
-                </ScrollView>
-              ) : (
-                <View className="flex-1">{children}</View>
-              )}
-              {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
+              <SheetShown value={shown}>
+                <CoverBelow value={setCovered}>
+                  {scroll ? (
+                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-5 pt-1">
+                      {children}
+                    </ScrollView>
+                  ) : (
+                    <View className="flex-1">{children}</View>
+                  )}
+                  {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
+                </CoverBelow>
+              </SheetShown>
             </View>
           </Animated.View>
           <Pressable

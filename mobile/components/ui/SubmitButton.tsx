@@ -1,14 +1,19 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import type { Submission } from '@/hooks/useSubmit';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { Revealed } from './RevealingScroll';
+import { SheetShown } from './sheetShown';
 
 /** A form's main button, under the reason why its last try failed. */
 export function SubmitButton({ label, submission }: { label: string; submission: Submission }): ReactElement {
+  const onPage = useContext(SheetShown) === undefined;
   return (
     <>
       <Notice tone="bad" message={submission.error} />
       <Button label={label} busy={submission.busy} onPress={submission.submit} />
+      {/* The reason pushes the button down, and with large text off the screen. */}
+      {onPage && submission.error ? <Revealed /> : null}
     </>
   );
 }

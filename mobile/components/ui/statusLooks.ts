@@ -1,3 +1,5 @@
+import type { IconName } from './Icon';
+
 /** How each kind of status is drawn. The icon keeps colour from being the only sign. */
 export const STATUS_LOOKS = {
   neutral: { box: 'border-ink/40', tone: 'ink', icon: 'information-circle-outline' },
@@ -9,3 +11,9 @@ export const STATUS_LOOKS = {
 } as const;
 
 export type StatusTone = keyof typeof STATUS_LOOKS;
+
+/** How one status of a receipt, an invoice or the desk is drawn. */
+export interface StatusLook {
+  tone: StatusTone;
+  icon: IconName;
+}

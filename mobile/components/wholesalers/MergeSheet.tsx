@@ -65,6 +65,7 @@ export function MergeSheet({ from, onMerged, onClose }: Props): ReactElement {
       <StallPicker
         visible={picking}
         includeInactive
+        except={from.id}
         value={chosen?.id}
         onChange={setChosen}
         onClose={() => setPicking(false)}

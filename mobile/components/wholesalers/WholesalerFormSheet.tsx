@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { Field } from '@/components/ui/Field';
+import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField, type FormTextFieldProps } from '@/components/ui/FormTextField';
 import { Segmented } from '@/components/ui/Segmented';
@@ -60,7 +60,7 @@ export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSave
     resolver: zodResolver(wholesalerInputSchema),
     defaultValues: typedValues(opened, initialName),
   });
-  const { control, formState, watch } = form;
+  const { control, watch } = form;
   const save = useSaveWholesaler(opened);
   const submission = useSubmit(form, async (values) => {
     const saved = await save.mutateAsync(values);
@@ -82,28 +82,11 @@ export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSave
     />
   );
   const flag = (name: 'isPartner' | 'active'): ReactElement => (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field }) => (
-        <Checkbox
-          label={t(`fields.${name}`)}
-          hint={t(`hints.${name}`)}
-          value={Boolean(field.value)}
-          onChange={field.onChange}
-        />
-      )}
-    />
+    <FormCheckbox control={control} name={name} label={t(`fields.${name}`)} hint={t(`hints.${name}`)} />
   );
 
   return (
-    <FormSheet
-      title={t(stall ? 'editTitle' : 'addTitle')}
-      submitLabel={t('common:save')}
-      submission={submission}
-      dirty={formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title={t(stall ? 'editTitle' : 'addTitle')} submitLabel={t('common:save')} {...{ submission, onClose }}>
       {input('name')}
       {input('marketName')}
       {input('bizRegNo')}
@@ -128,7 +111,7 @@ export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSave
         {t('detailsHeading')}
       </Text>
       {DETAILS.map(input)}
-      {stall && mergeable && <MergeButton stall={stall} unsaved={formState.isDirty} onMerged={onClose} />}
+      {stall && mergeable && <MergeButton stall={stall} unsaved={submission.dirty} onMerged={onClose} />}
     </FormSheet>
   );
 }

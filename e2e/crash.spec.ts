@@ -1,0 +1,16 @@
+import { accessibilityFaults } from './support/accessibility';
+import { button, expect, test, text } from './support/fixtures';
+
+test('a stored reply that breaks Home is dropped when she starts again', async ({ open, owner, pageErrors }) => {
+  const page = await open(owner, '/settings');
+  const broken = { ...(await owner.get('/reports/home')), yearMonth: 7 };
+  await page.route('**/reports/home', (route) => route.fulfill({ json: broken }));
+  await page.goto('/app/home');
+  await expect(button(page, 'Start again')).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await page.unrouteAll();
+  await button(page, 'Start again').click();
+  await expect(text(page, 'No receipts yet — tap Capture.')).toBeVisible();
+  expect(pageErrors.splice(0)).toHaveLength(1);
+});

@@ -1,0 +1,147 @@
+import {
+  newBizRegNo,
+  newEmail,
+  PASSWORD,
+  signIn,
+  uploadedReceipt,
+  addStall,
+  entryBody,
+  verifiedOwner,
+} from '../server/__tests__/support/client';
+import { tradingPair } from '../server/__tests__/support/invoices';
+import { jpegFile, openTab, receiptsOf, rows } from './support/capture';
+import { drawPad } from './support/drawnPad';
+import { test as base, button, chooseFiles, expect, field, text } from './support/fixtures';
+import { enlargeText } from './support/largeText';
+import { weakLink } from './support/weakLink';
+
+const NEW_PASSWORD = 'another password';
+
+const test = base.extend({
+  async link({ sharedServer }, use) {
+    const link = await weakLink(sharedServer.url);
+    await use(link);
+    link.close();
+  },
+});
+
+/** The socket would bring the outcome before she tries again, which on a weak link it often does not. */
+async function withoutSocket(page) {
+  await page.routeWebSocket(/./, () => {});
+  await page.reload();
+}
+
+/** Presses a button whose call is carried out but never answered, and presses it again once the signal is back. */
+async function pressTwice(link, request, control) {
+  await link.dropReply(request, () => control.click());
+  await expect(control.page().getByRole('alert').last()).toContainText(/could not be reached|연결할 수 없어요/);
+  await expect(control).toBeInViewport({ ratio: 0.9 });
+  link.restore();
+  // The socket may come back first and bring the outcome with it, which leaves nothing to press.
+  await control.evaluateAll(([element]) => element?.click());
+}
+
+test('a florist with large text gets from sign-up to her report on a link that keeps dropping', async ({
+  open,
+  link,
+  operator,
+}) => {
+  const stall = await addStall(operator, { name: `고속터미널 ${newEmail().slice(0, 4)}` });
+  const email = newEmail();
+  const page = await open(link, '/sign-up', { locale: 'ko-KR' });
+  await enlargeText(page);
+  const typed = {
+    이메일: email,
+    비밀번호: PASSWORD,
+    상호: '새벽꽃집',
+    대표자: '홍길동',
+    사업자등록번호: newBizRegNo(),
+  };
+  for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value);
+  await chooseFiles(button(page, '앨범'), jpegFile(await drawPad()));
+  await expect(page.getByRole('img', { name: '사업자등록증' })).toBeVisible();
+
+  const submit = button(page, '가입 신청');
+  await link.dropUpload(/^POST \/media/, () => submit.click());
+  await expect(page.getByRole('alert')).toBeVisible();
+  link.restore();
+  await pressTwice(link, /^POST \/shops/, submit);
+  await expect(text(page, '확인 중')).toBeVisible();
+  const owner = await signIn(operator.url, { email, password: PASSWORD });
+  await operator.post(`/shops/${(await owner.get('/me')).shop.id}/review`, { status: 'verified' });
+
+  await openTab(page, '촬영');
+  await button(page, '사진 찍기').click();
+  await link.dropUpload(/^POST \/media/, () => button(page, '등록').click());
+  await button(page, '완료').click();
+  await link.dropReply(/^POST \/receipts/, link.restore);
+  link.restore();
+  await expect(rows(page)).toHaveText([/처리 중/]);
+
+  const receipts = await receiptsOf(owner);
+  expect(receipts).toHaveLength(1);
+  await operator.put(`/receipts/${receipts[0].id}/entry`, entryBody({ wholesalerId: stall.id, amount: 1_345_000 }));
+  const name = rows(page).getByText(stall.name);
+  expect(await name.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+  await openTab(page, '리포트');
+  await expect(page.getByRole('button', { name: /1,345,000원/ }).first()).toBeVisible();
+});
+
+test('a deletion that lost its reply ends as a deletion', async ({ open, link, owner }) => {
+  const { id } = await uploadedReceipt(owner);
+  const page = await open({ ...owner, url: link.url }, `/receipt/${id}`);
+  await withoutSocket(page);
+  await button(page, 'Delete receipt').click();
+  await pressTwice(link, /^DELETE/, button(page, 'Delete'));
+  await expect(text(page, 'The receipt was deleted.')).toBeVisible();
+});
+
+test('marking an invoice received succeeds after a lost reply', async ({ open, link, operator }) => {
+  const { owner, invoice } = await tradingPair(operator, { stall: { isPartner: false } });
+  await invoice(10_000);
+  const page = await open({ ...owner, url: link.url }, '/invoices');
+  await withoutSocket(page);
+  await button(page, 'Mark received').click();
+  await pressTwice(link, /^POST \/invoices/, button(page.getByRole('dialog'), 'Mark received'));
+  await expect(text(page, 'Marked received.')).toBeVisible();
+});
+
+test('a scan application that lost its reply is filed once', async ({ open, link, owner }) => {
+  const page = await open({ ...owner, url: link.url }, '/scan');
+  await withoutSocket(page);
+  await enlargeText(page);
+  await field(page, 'Estimated receipts').fill('120');
+  await pressTwice(link, /^POST \/scan-requests/, button(page, 'Apply'));
+  await expect(text(page, 'Mailing instructions')).toBeInViewport();
+  expect((await owner.get('/scan-requests')).items).toHaveLength(1);
+});
+
+test('a password change that lost its reply is not called a wrong password', async ({ open, link, owner }) => {
+  const page = await open({ ...owner, url: link.url }, '/settings');
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill(PASSWORD);
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await pressTwice(link, /^POST \/account\/password/, button(page, 'Save'));
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await signIn(owner.url, { email: owner.email, password: NEW_PASSWORD })).token).toBeTruthy();
+});
+
+test('a reset that lost its reply is not called a wrong code', async ({ open, ownServer, smtp }) => {
+  const server = await ownServer({ SMTP_URL: smtp.url });
+  const link = await weakLink(server.url);
+  try {
+    const { email } = await verifiedOwner(await signIn(server.url));
+    const page = await open(link, '/forgot-password');
+    await field(page, 'E-mail').fill(email);
+    await button(page, 'Send code').click();
+    await expect.poll(() => smtp.to(email)).toHaveLength(1);
+    await expect(field(page, 'Code')).toBeFocused();
+    await page.keyboard.type(`${/\d{8}/.exec(smtp.to(email)[0].text)[0]}\n`);
+    await expect(field(page, 'New password')).toBeFocused();
+    await page.keyboard.type(NEW_PASSWORD);
+    await pressTwice(link, /^POST \/auth\/password-reset\/confirm/, button(page, 'Change password and sign in'));
+    await expect(page).toHaveURL(/home$/);
+  } finally {
+    link.close();
+  }
+});
