@@ -1,16 +1,16 @@
 import { checkMove } from '@flower/domain/invoiceRules';
 import type { Invoice, InvoiceAction } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
 import type { Db } from '../db/database';
 import { lockShops } from '../db/locks';
 import { found } from '../db/results';
-import { invoiceEvents, invoices } from '../db/schema/invoices';
+import { invoiceEvents, invoiceHandouts, invoices } from '../db/schema/invoices';
 import type { Services } from '../services';
+import { discardFiles } from '../storage/discard';
 import { loadInvoiceContent } from './content';
 import { recordHandouts } from './handouts';
-import { discardPdfs } from './ledger';
 import { readInvoice } from './read';
 
 /** Takes the locks of these invoices' shops, and returns those shops. Read the invoices only afterwards. */
@@ -55,9 +55,13 @@ export async function setAttachedPdf(tx: Db, caller: Caller, invoice: Invoice, p
   checkMove(invoice, 'attach');
   const before = found(await loadInvoiceContent(tx, invoice.id));
   await tx.update(invoices).set({ pdfKey }).where(eq(invoices.id, invoice.id));
-  await discardPdfs(tx, [before]);
+  if (before.pdfKey) await discardFiles(tx, [before.pdfKey]);
   // The stall made this PDF, so it has seen this total.
   if (pdfKey) await recordHandouts(tx, [before]);
+  await tx
+    .update(invoiceHandouts)
+    .set({ pdfKey })
+    .where(and(eq(invoiceHandouts.invoiceId, invoice.id), eq(invoiceHandouts.totalAmount, invoice.totalAmount)));
   const attached = before.pdfKey ? 'pdf_replaced' : 'pdf_attached';
   await recordInvoiceEvents(tx, caller, pdfKey ? attached : 'pdf_removed', [invoice]);
 }

@@ -12,6 +12,7 @@ import { invoiceHandouts, invoices } from '../db/schema/invoices';
 import type { Services } from '../services';
 import { lockInvoices, recordInvoiceEvents, withInvoice } from './change';
 import { liveContent } from './content';
+import { dropHandouts, pdfForTotal } from './handouts';
 import { selectInvoices } from './read';
 import { openNextRevision } from './revise';
 
@@ -36,18 +37,24 @@ function checkClosing({ invoice, closing }: ClosingItem, move: ClosingMove): voi
   }
 }
 
-/** The stall issued a figure that it was given earlier: that goes into the history, and today's stays open after it. */
-async function closeOnEarlierAmount(tx: Db, caller: Caller, invoice: Invoice, issuedAmount: number): Promise<void> {
+/** The stall issued a figure that it was given earlier, so the invoice closes on that one's receipts and PDF. */
+async function takeEarlierAmount(tx: Db, invoice: Invoice, issuedAmount: number): Promise<void> {
   const [handout] = await tx
     .select()
     .from(invoiceHandouts)
     .where(and(eq(invoiceHandouts.invoiceId, invoice.id), eq(invoiceHandouts.totalAmount, issuedAmount)));
-  const { supplyAmount, vatAmount, totalAmount, receiptList } = found(handout);
+  const { supplyAmount, vatAmount, totalAmount, receiptList, pdfKey } = found(handout);
   await tx
     .update(invoices)
-    .set({ supplyAmount, vatAmount, totalAmount, receiptList, receiptCount: receiptList.length })
+    .set({
+      supplyAmount,
+      vatAmount,
+      totalAmount,
+      receiptList,
+      receiptCount: receiptList.length,
+      pdfKey: pdfKey ?? undefined,
+    })
     .where(eq(invoices.id, invoice.id));
-  await openNextRevision(tx, caller, invoice, { reason: CHANGED_AFTER_ISSUE });
 }
 
 /** Closes invoices that passed `checkClosing`, each with its own copy of both parties and its receipts. */
@@ -63,16 +70,19 @@ async function closeAll(tx: Db, caller: Caller, move: ClosingMove, items: Closin
       ...liveContent,
       ...(move === 'issue' && { status: 'issued', issuedAt: NOW }),
       closedAt: NOW,
+      pdfKey: pdfForTotal(invoices.totalAmount),
       approvalNo: sql`${approvalNos}::text::jsonb ->> ${invoices.id}::text`,
     })
     .where(inArray(invoices.id, ids));
   const subjects = items.map(({ invoice }) => invoice);
   await recordInvoiceEvents(tx, caller, move === 'issue' ? 'issued' : 'received', subjects);
-  for (const { invoice, closing } of items) {
-    const { issuedAmount = invoice.totalAmount } = closing;
-    if (issuedAmount !== invoice.totalAmount) await closeOnEarlierAmount(tx, caller, invoice, issuedAmount);
-  }
-  await tx.delete(invoiceHandouts).where(inArray(invoiceHandouts.invoiceId, ids));
+  const outdated = items.filter(
+    ({ invoice, closing }) => (closing.issuedAmount ?? invoice.totalAmount) !== invoice.totalAmount,
+  );
+  for (const { invoice, closing } of outdated) await takeEarlierAmount(tx, invoice, closing.issuedAmount!);
+  await dropHandouts(tx, ids);
+  // The issued figure goes into the history, and today's stays open after it.
+  for (const { invoice } of outdated) await openNextRevision(tx, caller, invoice, { reason: CHANGED_AFTER_ISSUE });
 }
 
 export function closeInvoice(

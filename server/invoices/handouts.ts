@@ -1,10 +1,11 @@
 import { isOpen } from '@flower/domain/invoiceRules';
-import { and, inArray, isNull, sql } from 'drizzle-orm';
+import { and, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { lockShops } from '../db/locks';
 import { invoiceHandouts, invoices } from '../db/schema/invoices';
 import type { Services } from '../services';
+import { discardFiles } from '../storage/discard';
 import type { InvoiceContent } from './content';
 
 /** Under the shops' locks. Skips any invoice that has closed, gone or been revised since its content was read. */
@@ -37,6 +38,24 @@ export async function recordHandouts(tx: Db, contents: InvoiceContent[]): Promis
         at: NOW,
       },
     });
+}
+
+/** For a statement on `invoices`: the PDF that was attached while the open invoice had this total. */
+export function pdfForTotal(total: SQLWrapper): SQL<string | null> {
+  return sql`(select h.pdf_key from ${invoiceHandouts} h where h.invoice_id = ${invoices}.id and h.total_amount = ${total})`;
+}
+
+/** Forgets what went out for these invoices. Of the PDFs, only the one that each shows now stays. */
+export async function dropHandouts(tx: Db, invoiceIds: string[] | SQLWrapper): Promise<void> {
+  const shown = sql`(select i.pdf_key from ${invoices} i where i.id = ${invoiceHandouts}.invoice_id)`;
+  const dropped = await tx
+    .delete(invoiceHandouts)
+    .where(inArray(invoiceHandouts.invoiceId, invoiceIds))
+    .returning({ key: sql<string | null>`nullif(${invoiceHandouts}.pdf_key, ${shown})` });
+  await discardFiles(
+    tx,
+    dropped.flatMap(({ key }) => key ?? []),
+  );
 }
 
 /** Notes that these very figures went out on a form or a Hometax row, so the stall may issue them. */

@@ -4,7 +4,7 @@ import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
-import { discardFiles } from '../storage/discard';
+import { dropHandouts, pdfForTotal } from './handouts';
 
 // Keeps each open invoice equal to the sum of its receipts. Callers hold the shop's lock.
 
@@ -30,25 +30,19 @@ export async function checkInvoiceOpen(tx: Db, invoiceId: string): Promise<void>
   if (!open) throw new Refusal('receipt_on_closed_invoice');
 }
 
-export async function discardPdfs(tx: Db, rows: { pdfKey: string | null }[]): Promise<void> {
-  await discardFiles(
-    tx,
-    rows.flatMap(({ pdfKey }) => pdfKey ?? []),
-  );
-}
-
 /**
  * Sums the open invoices among these again, and removes any left empty that was never closed.
- * A PDF that was attached for another total goes.
+ * A PDF that was attached for another total is set aside until that total is issued or comes back.
  */
 export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void> {
   if (invoiceIds.length === 0) return;
   // The lateral join keeps this to one index look-up an invoice, whatever the planner believes of the tables.
   const sums = sql`(
-    select i.id, i.pdf_key, r.* from ${invoices} i, lateral (
+    select i.id, r.* from ${invoices} i, lateral (
       select count(*) as receipts, coalesce(sum(supply_amount), 0) as supply, coalesce(sum(vat_amount), 0) as vat
       from ${receipts} where invoice_id = i.id) r
     where i.id = any(${sql.param(invoiceIds)}::uuid[]) and i.closed_at is null) sums`;
+  const isSpent = sql<boolean>`(sums.receipts = 0 and ${invoices}.revision = 1)`;
   const summed = await tx
     .update(invoices)
     .set({
@@ -56,18 +50,15 @@ export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void>
       vatAmount: sql`sums.vat`,
       totalAmount: sql`sums.supply + sums.vat`,
       receiptCount: sql`sums.receipts`,
-      pdfKey: sql`case when sums.receipts > 0 and ${invoices.totalAmount} = sums.supply + sums.vat then sums.pdf_key end`,
+      pdfKey: sql`case when ${invoices.status} = 'requested' and not ${isSpent} then ${pdfForTotal(sql`sums.supply + sums.vat`)} end`,
     })
     .from(sums)
     .where(eq(invoices.id, sql`sums.id`))
-    .returning({
-      id: invoices.id,
-      spent: sql<boolean>`sums.receipts = 0 and ${invoices}.revision = 1`,
-      pdfKey: sql<string | null>`nullif(sums.pdf_key, ${invoices}.pdf_key)`,
-    });
-  await discardPdfs(tx, summed);
-  const spent = summed.filter((row) => row.spent).map(({ id }) => id);
-  if (spent.length > 0) await tx.delete(invoices).where(inArray(invoices.id, spent));
+    .returning({ id: invoices.id, isSpent });
+  const spent = summed.filter((row) => row.isSpent).map(({ id }) => id);
+  if (spent.length === 0) return;
+  await dropHandouts(tx, spent);
+  await tx.delete(invoices).where(inArray(invoices.id, spent));
 }
 
 /** Puts the waiting receipts among these on their open invoices. Returns those invoices, which then need summing. */

@@ -1,9 +1,9 @@
-import { and, eq, gt, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { invoiceEvents, invoiceHandouts, invoiceRevisions, invoices } from '../db/schema/invoices';
+import { invoiceEvents, invoiceRevisions, invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
 import { revisionOf } from './content';
-import { discardPdfs } from './ledger';
+import { dropHandouts } from './handouts';
 
 /**
  * For account deletion, under the shop's lock and before its row goes. Closed invoices stay, with their history and
@@ -18,9 +18,9 @@ export async function orphanInvoices(tx: Db, shopId: string): Promise<void> {
     .update(receipts)
     .set({ status: 'entered', invoiceId: null })
     .where(and(eq(receipts.shopId, shopId), isNotNull(receipts.invoiceId)));
-  await discardPdfs(tx, await tx.select({ pdfKey: invoices.pdfKey }).from(invoices).where(open));
+  await tx.update(invoices).set({ pdfKey: null }).where(open);
+  await dropHandouts(tx, shopsInvoices);
   await tx.delete(invoices).where(and(open, eq(invoices.revision, 1)));
-  await tx.delete(invoiceHandouts).where(inArray(invoiceHandouts.invoiceId, shopsInvoices));
 
   await tx
     .update(invoices)

@@ -9,6 +9,7 @@ import { cancelDeliveries } from '../mail/deliveries';
 import type { Services } from '../services';
 import { recordInvoiceEvents, withInvoice } from './change';
 import { revisionOf } from './content';
+import { pdfForTotal } from './handouts';
 import { fileReceipts, fromSources, resumInvoices } from './ledger';
 import { makeSelfIssue } from './stallChanges';
 
@@ -63,7 +64,10 @@ export function reassignInvoice(
     checkMove(invoice, move);
     const itself = eq(invoices.id, id);
     await (move === 'request'
-      ? tx.update(invoices).set({ status: 'requested' }).where(itself)
+      ? tx
+          .update(invoices)
+          .set({ status: 'requested', pdfKey: pdfForTotal(invoices.totalAmount) })
+          .where(itself)
       : makeSelfIssue(tx, itself));
     await recordInvoiceEvents(tx, caller, move === 'request' ? 'made_requested' : 'made_self_issue', [invoice]);
   });

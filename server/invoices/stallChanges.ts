@@ -6,7 +6,7 @@ import { invoiceHandouts, invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
-import { discardPdfs, resumInvoices } from './ledger';
+import { resumInvoices } from './ledger';
 
 // What a change to a wholesaler does to its invoices. Callers hold `lockAllShops`.
 
@@ -16,19 +16,17 @@ export async function followPartnership(tx: Db, wholesalerId: string): Promise<v
   await makeSelfIssue(tx, eq(invoices.wholesalerId, wholesalerId));
 }
 
-/** Hands the `requested` invoices that match to their owners, who need the form in place of any attached PDF. */
+/** Hands the `requested` invoices that match to their owners, who need the form: an attached PDF is set aside. */
 export async function makeSelfIssue(tx: Db, which: SQL): Promise<void> {
   const requested = and(which, eq(invoices.status, 'requested'), isNull(invoices.closedAt));
-  await discardPdfs(tx, await tx.select({ pdfKey: invoices.pdfKey }).from(invoices).where(requested));
   await tx.update(invoices).set({ status: 'self_issue', pdfKey: null }).where(requested);
 }
 
 async function combine(tx: Db, droppedId: string, keptId: string): Promise<void> {
   await tx.update(receipts).set({ invoiceId: keptId }).where(eq(receipts.invoiceId, droppedId));
   await tx.execute(sql`
-    insert into ${invoiceHandouts} (invoice_id, supply_amount, vat_amount, total_amount, receipt_list, at)
-    select ${keptId}::uuid, supply_amount, vat_amount, total_amount, receipt_list, at
-    from ${invoiceHandouts} where invoice_id = ${droppedId} on conflict do nothing`);
+    update ${invoiceHandouts} set invoice_id = ${keptId} where invoice_id = ${droppedId}
+    and total_amount not in (select total_amount from ${invoiceHandouts} where invoice_id = ${keptId})`);
   await resumInvoices(tx, [droppedId, keptId]);
 }
 

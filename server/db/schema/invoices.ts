@@ -86,6 +86,8 @@ export const invoiceHandouts = pgTable(
     invoiceId: invoiceId(),
     ...amountColumns(),
     receiptList: jsonb().$type<ListedReceipt[]>().notNull(),
+    /** The PDF that was attached at this total. The invoice shows it whenever it has this total. */
+    pdfKey: text(),
     at: instant().notNull().default(NOW),
   },
   (table) => [primaryKey({ columns: [table.invoiceId, table.totalAmount] })],

@@ -1,0 +1,104 @@
+// The stall's own PDF belongs to the total that it was attached at.
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { rawRows } from '../db/database';
+import { openInMemory } from '../db/embedded';
+import { applyMigrations, knownMigrations, migrate, withSchemaLock } from '../db/migrate';
+import { removeDiscardedFiles } from '../storage/discard';
+import { fileForm } from './support/client';
+import { tradingPair } from './support/invoices';
+import { useServer } from './support/server';
+
+const server = useServer();
+const act = ({ id }, move, body?) => server.operator.post(`/invoices/${id}/${move}`, body);
+const read = ({ id }) => server.operator.get(`/invoices/${id}`);
+
+let made = 0;
+const newPdf = () => Buffer.from(`%PDF-1.4\n% ${(made += 1)}\nstartxref\n0\n%%EOF\n`);
+
+async function isStored(pdf) {
+  const { jobs, store } = server.services;
+  await jobs.wake(removeDiscardedFiles);
+  for await (const key of store.keys())
+    if (key.startsWith('invoices/') && pdf.equals(await store.get(key))) return true;
+  return false;
+}
+
+async function attachedAt10000() {
+  const pair = await tradingPair(server.operator);
+  const receipt = await pair.buy(10_000);
+  const [invoice] = await pair.create();
+  const pdf = newPdf();
+  await act(invoice, 'pdf', fileForm(pdf, 'issued.pdf'));
+  return { ...pair, receipt, invoice, pdf };
+}
+
+test('it is set aside when the total changes, and comes back with that total', async () => {
+  const { owner, correct, receipt, invoice, pdf } = await attachedAt10000();
+  await correct(receipt, 8_000);
+  expect(await read(invoice)).toMatchObject({ pdfAttached: false, seenAmounts: [10_000] });
+  expect(await isStored(pdf)).toBe(true);
+  await correct(receipt, 10_000);
+  expect(await owner.get(invoice.pdfUrl)).toEqual(pdf);
+});
+
+test('it goes into the history if its total is the one that was issued', async () => {
+  const { owner, correct, receipt, invoice, pdf } = await attachedAt10000();
+  await correct(receipt, 8_000);
+  expect(await act(invoice, 'issue', { issuedAmount: 10_000 })).toMatchObject({ revision: 2, pdfAttached: false });
+  expect(await isStored(pdf)).toBe(true);
+  expect(await owner.get((await read(invoice)).history[0].pdfUrl)).toEqual(pdf);
+});
+
+test('it is removed if another total is issued, whose own PDF stays', async () => {
+  const { owner, correct, receipt, invoice, pdf } = await attachedAt10000();
+  await correct(receipt, 8_000);
+  const later = newPdf();
+  await act(invoice, 'pdf', fileForm(later, 'issued.pdf'));
+  await act(invoice, 'issue', { issuedAmount: 8_000 });
+  expect([await isStored(pdf), await isStored(later)]).toEqual([false, true]);
+  expect(await owner.get(invoice.pdfUrl)).toEqual(later);
+});
+
+test('it gives way to the form while the invoice is left to its owner', async () => {
+  const { owner, invoice, pdf } = await attachedAt10000();
+  expect((await act(invoice, 'self-issue')).pdfAttached).toBe(false);
+  expect(await isStored(pdf)).toBe(true);
+  await act(invoice, 'request');
+  expect(await owner.get(invoice.pdfUrl)).toEqual(pdf);
+});
+
+test('one that was removed does not come back', async () => {
+  const { correct, receipt, invoice, pdf } = await attachedAt10000();
+  await act(invoice, 'pdf');
+  await correct(receipt, 10_000);
+  expect([(await read(invoice)).pdfAttached, await isStored(pdf)]).toEqual([false, false]);
+});
+
+test.each([
+  [
+    'its last receipt',
+    ({ receipt }) => server.operator.post(`/receipts/${receipt.id}/reject`, { rejectReason: '중복' }),
+  ],
+  ["the owner's account", ({ owner }) => owner.delete('/account')],
+])('shown or set aside, it is removed with an open invoice that loses %s', async (_name, remove) => {
+  for (const total of [10_000, 8_000]) {
+    const scene = await attachedAt10000();
+    await scene.correct(scene.receipt, total);
+    await remove(scene);
+    expect(await isStored(scene.pdf)).toBe(false);
+  }
+});
+
+test('one that was attached under 1.0.0 is tied to its total by the upgrade', async () => {
+  const { db, close } = await openInMemory();
+  await withSchemaLock(db, (tx) => applyMigrations(tx, knownMigrations().slice(0, 1)));
+  await db.execute(sql`
+    set session_replication_role = replica;
+    insert into invoices (wholesaler_id, year_month, tax_type, status, supply_amount, total_amount, pdf_key)
+    values (gen_random_uuid(), '2025-05', 'exempt', 'requested', 2, 2, 'invoices/a.pdf');
+    insert into invoice_handouts (invoice_id, total_amount, receipt_list) select id, n, '[]' from invoices, generate_series(1, 2) n`);
+  await migrate(db);
+  const handouts = await rawRows(db, sql`select pdf_key from invoice_handouts order by total_amount`).finally(close);
+  expect(handouts).toEqual([{ pdf_key: null }, { pdf_key: 'invoices/a.pdf' }]);
+});
