@@ -1,46 +1,86 @@
-import { MAX_PAGE_SIZE, type Page } from '@flower/domain/api';
 import type { Topic } from '@flower/domain/live';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { api } from '@/utils/api/client';
+import { useCallback, useEffect, useId, useMemo } from 'react';
+import { isNear, itemsOf, readPage, type LoadedPage, type PageStart } from '@/utils/api/pages';
 import { queryClient } from '@/utils/api/queryClient';
 import type { ReadOptions } from './useApiQuery';
 
-export type PagedResult<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>> & {
+type Pages<Item> = InfiniteData<LoadedPage<Item>>;
+
+export type PagedResult<Item> = UseInfiniteQueryResult<Pages<Item>> & {
   items: Item[];
   loadMore: () => void;
-  /** Forgets the pages far down the list, so that a change need not read them again. */
-  forgetTail: () => void;
+  /** A list's `onViewableItemsChanged`. Without it, a change reads every loaded page again. */
+  noteVisible: (change: { viewableItems: { item: unknown }[] }) => void;
 };
 
-const PAGES_NEAR_TOP = 2;
+interface Options<Item> extends ReadOptions {
+  /** What tells items apart, if not their `id`. */
+  keyOf?: (item: Item) => unknown;
+}
+
+const byId = (item: unknown): unknown => (item as { id: unknown }).id;
+const queryOf = (hash: string) => queryClient.getQueryCache().get<Pages<unknown>>(hash);
+
+/** For each query that a scrolling list has shown: the row at the top of each list that shows it now. */
+const places = new WeakMap<object, Map<string, number>>();
+
+/** The rows to keep current: the first, which other screens show too, and those on screen. Undefined means all. */
+function watchedRows(hash: string): number[] | undefined {
+  const query = queryOf(hash);
+  const lists = query && places.get(query);
+  return lists && [0, ...lists.values()];
+}
+
+/** Reads the list again if she has come near a page that the last refresh passed over. */
+function catchUp(hash: string): void {
+  const query = queryOf(hash);
+  // A refresh that failed is tried again in its own time.
+  if (query?.state.status !== 'success' || query.state.fetchStatus !== 'idle') return;
+  const pages = query.state.data?.pages ?? [];
+  if (pages.some(({ outdated }, index) => outdated && isNear(pages, index, watchedRows(hash) ?? [])))
+    void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+}
 
 /**
- * Reads a `{ items, nextCursor }` list a page at a time, and again whenever `topic` changes.
- * A change reads every loaded page again, so after a small first page they are as large as the server allows.
+ * Reads a `{ items, nextCursor }` list a page at a time. A change to `topic` reads again only its top and the pages
+ * around the screen, however far she has scrolled. The others follow when she comes near them.
  */
 export function usePagedList<Item>(
   topic: Topic,
   path: string,
-  { params = {}, enabled, persist, keepPrevious }: ReadOptions = {},
+  { params = {}, enabled, persist, keepPrevious, keyOf = byId }: Options<Item> = {},
 ): PagedResult<Item> {
   const queryKey = [topic, path, params, 'pages'];
+  const hash = hashKey(queryKey);
+  const listId = useId();
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: cursor }) =>
-      api.get<Page<Item>>(path, { params: { ...params, ...(cursor && { cursor, limit: MAX_PAGE_SIZE }) } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    async queryFn({ pageParam }): Promise<LoadedPage<Item>> {
+      const { index = 0, cursor } = pageParam ?? {};
+      const pages = queryClient.getQueryData<Pages<Item>>(queryKey)?.pages ?? [];
+      const [loaded, rows] = [pages[index], watchedRows(hash)];
+      if (loaded && rows && !isNear(pages, index, rows)) return { ...loaded, outdated: true };
+      return readPage(path, params, cursor);
+    },
+    initialPageParam: null as PageStart | null,
+    getNextPageParam: ({ nextCursor: cursor }, pages) => (cursor ? { index: pages.length, cursor } : null),
     enabled,
     meta: { persist },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const { data, isFetching } = query;
+  const items = useMemo(() => itemsOf(data?.pages ?? [], keyOf), [data, keyOf]);
+
+  // She may have scrolled on while it was being read.
+  useEffect(() => catchUp(hash), [hash, isFetching]);
+  useEffect(() => () => void places.get(queryOf(hash) ?? {})?.delete(listId), [hash, listId]);
 
   async function loadMore(): Promise<void> {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -48,13 +88,17 @@ export function usePagedList<Item>(
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  function forgetTail(): void {
-    const { data, dataUpdatedAt, isInvalidated } = queryClient.getQueryState<InfiniteData<Page<Item>>>(queryKey) ?? {};
-    // Writing to the cache would also clear a failed refresh, and with it the "Offline" tag.
-    if (!data || data.pages.length <= PAGES_NEAR_TOP || isInvalidated || query.isError) return;
-    const head = { pages: data.pages.slice(0, PAGES_NEAR_TOP), pageParams: data.pageParams.slice(0, PAGES_NEAR_TOP) };
-    queryClient.setQueryData(queryKey, head, { updatedAt: dataUpdatedAt });
-  }
+  const noteVisible = useCallback<PagedResult<Item>['noteVisible']>(
+    ({ viewableItems }) => {
+      const shown = queryOf(hash);
+      const visible = new Set(viewableItems.map(({ item }) => item));
+      const row = shown?.state.data?.pages.flatMap((page) => page.items).findIndex((item) => visible.has(item)) ?? -1;
+      if (!shown || row < 0) return;
+      places.set(shown, (places.get(shown) ?? new Map()).set(listId, row));
+      catchUp(hash);
+    },
+    [hash, listId],
+  );
 
-  return { ...query, items, loadMore: () => void loadMore(), forgetTail };
+  return { ...query, items, loadMore: () => void loadMore(), noteVisible };
 }

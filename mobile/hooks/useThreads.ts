@@ -1,6 +1,8 @@
 import type { Thread } from '@flower/domain/chat';
 import { usePagedList, type PagedResult } from './usePagedList';
 
+const shopOf = ({ shopId }: Thread): string => shopId;
+
 export function useThreads(): PagedResult<Thread> {
-  return usePagedList<Thread>('messages', '/threads');
+  return usePagedList<Thread>('messages', '/threads', { keyOf: shopOf });
 }

@@ -46,6 +46,7 @@ export function ThreadView({ shopId }: { shopId: string }): ReactElement {
           }
           initialNumToRender={20}
           onEndReached={history.loadMore}
+          onViewableItemsChanged={history.noteVisible}
           ListFooterComponent={history.isFetchingNextPage ? <Spinner /> : null}
           keyboardShouldPersistTaps="handled"
         />

@@ -9,7 +9,7 @@ import { Spinner } from './Spinner';
 
 interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'renderItem' | 'ListEmptyComponent'> {
   /** A paged list, or a query that has read the whole of one. */
-  list: QueryLike & Partial<Pick<PagedResult<unknown>, 'isFetchingNextPage' | 'loadMore' | 'forgetTail'>>;
+  list: QueryLike & Partial<Pick<PagedResult<unknown>, 'isFetchingNextPage' | 'loadMore' | 'noteVisible'>>;
   /** The list's items, or rows made from them. */
   rows: readonly Row[];
   renderRow: (row: Row) => ReactElement | null;
@@ -43,7 +43,7 @@ export function PagedList<Row>({ list, rows, renderRow, empty, ...rest }: Props<
           </QueryState>
         }
         ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
-        onStartReached={list.forgetTail}
+        onViewableItemsChanged={list.noteVisible}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         refreshing={pulled}
