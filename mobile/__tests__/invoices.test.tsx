@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { unzipSync } from 'fflate';
+import { Platform } from 'react-native';
 import { groupInvoices, invoiceRows, monthsOfPeriod, periodChoices } from '@/utils/invoiceGroups';
 import { answer, openApp, OWNER } from './support/app';
 
@@ -64,4 +66,31 @@ test('on a phone, a form goes to the share sheet, and the groups count every pag
   expect([...(await new File(uri).bytes())]).toEqual([1]);
 
   await screen.findByText('E-mailed 1');
+});
+
+test('on a phone, "Download all" saves one zip with a PDF for each invoice', async () => {
+  const folder = new Directory(Paths.document, 'tax');
+  folder.create({ idempotent: true });
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
+  shareAsync.mockClear();
+  answer({
+    'GET /me': OWNER,
+    'GET /invoices': { items: [invoice('a', AWAITED), invoice('b')], nextCursor: null },
+    'GET /invoices/a/pdf': new Uint8Array([1]).buffer,
+    'GET /invoices/b/pdf': new Uint8Array([2]).buffer,
+  });
+  await openApp('/invoices', OWNER);
+  await screen.findByText('E-mailed 1');
+  fireEvent.press(screen.getByRole('button', { name: /^Download all/ }));
+  const saved = () => (Platform.OS === 'android' ? folder.list()[0]?.uri : shareAsync.mock.lastCall?.[0]);
+  await waitFor(() => expect(saved()).toMatch(/\.zip$/));
+
+  const files = unzipSync(await new File(saved()).bytes());
+  expect(Object.keys(files)).toEqual(Array(2).fill(expect.stringMatching(/^2026-05_장미상회_계산서.*\.pdf$/)));
+  expect(
+    Object.values(files)
+      .map((bytes) => [...bytes])
+      .sort(),
+  ).toEqual([[1], [2]]);
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
 });
