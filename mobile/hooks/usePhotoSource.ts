@@ -1,10 +1,14 @@
-import type { ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 import { useSession } from '@/store/session';
 import { API_URL } from '@/utils/api/address';
 
-/** A stable expo-image source. A path on the server gets the sign-in; a file on the device is used as it is. */
-export function usePhotoSource(url: string): ImageSource | null {
+export interface PhotoSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+/** A stable source. A path on the server gets the sign-in; a file on the device is used as it is. */
+export function usePhotoSource(url: string): PhotoSource | null {
   const token = useSession((session) => session.token);
   return useMemo(() => {
     if (!url.startsWith('/')) return { uri: url };

@@ -1,15 +1,15 @@
 import { thumbnailUrl } from '@flower/domain/media';
-import { Image, type ImageProps } from 'expo-image';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { ActivityIndicator, View, type ViewProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { useSocketEvent } from '@/hooks/useSocket';
 import { Icon } from './Icon';
+import { PhotoImage } from './PhotoImage';
+import type { PhotoImageProps } from './photoImageProps';
 
-interface Props
-  extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'allowDownscaling'>, Pick<ViewProps, 'className' | 'style'> {
+interface Props extends Partial<Pick<PhotoImageProps, 'onLoad' | 'fullSize'>>, Pick<ViewProps, 'className' | 'style'> {
   /** A path on the server, or a file on the device. */
   url: string;
   label: string;
@@ -17,7 +17,7 @@ interface Props
 }
 
 /** A photo that fills the box that `className` or `style` gives it. */
-export function Photo({ url, label, thumbnail, className = '', style, onLoad, ...image }: Props): ReactElement {
+export function Photo({ url, label, thumbnail, className = '', style, onLoad, fullSize }: Props): ReactElement {
   const { t } = useTranslation();
   const source = usePhotoSource(thumbnail && url.startsWith('/') ? thumbnailUrl(url) : url);
   const [failed, setFailed] = useState<string>();
@@ -25,10 +25,6 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
   const { brand } = usePalette();
   const [tries, setTries] = useState(0);
   useSocketEvent('connect', () => failed === url && setTries(tries + 1));
-
-  // In a browser expo-image makes a blob of each photo that it fetches, and never lets go of it.
-  const blob = useRef('');
-  useEffect(() => () => void (blob.current && URL.revokeObjectURL(blob.current)), [url]);
 
   return (
     <View
@@ -43,23 +39,21 @@ export function Photo({ url, label, thumbnail, className = '', style, onLoad, ..
       {!thumbnail && url.startsWith('/') && loaded !== url && failed !== url && (
         <ActivityIndicator aria-hidden color={brand} />
       )}
-      <Image
-        // In a browser it would also keep showing the last photo until, or unless, the next one loads.
-        key={Platform.OS === 'web' ? `${url} ${tries}` : tries}
-        source={source}
-        recyclingKey={url}
-        accessibilityLabel={label}
-        contentFit={thumbnail ? 'cover' : 'contain'}
-        style={StyleSheet.absoluteFill}
-        onError={() => setFailed(url)}
-        onLoad={(event) => {
-          if (Platform.OS === 'web' && source?.headers) blob.current = event.source.url;
-          setFailed(undefined);
-          if (!thumbnail) setLoaded(url);
-          onLoad?.(event);
-        }}
-        {...image}
-      />
+      {source && (
+        <PhotoImage
+          key={tries}
+          source={source}
+          label={label}
+          fit={thumbnail ? 'cover' : 'contain'}
+          fullSize={fullSize}
+          onError={() => setFailed(url)}
+          onLoad={(size) => {
+            setFailed(undefined);
+            if (!thumbnail) setLoaded(url);
+            onLoad?.(size);
+          }}
+        />
+      )}
     </View>
   );
 }

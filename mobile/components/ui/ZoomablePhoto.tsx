@@ -92,9 +92,9 @@ export function ZoomablePhoto(props: Props): ReactElement {
               <Photo
                 url={url}
                 label={label}
-                allowDownscaling={false}
+                fullSize
                 style={[sideways ? flipped(frame) : frame, { transform: [{ rotate: `${turns * 90}deg` }] }]}
-                onLoad={({ source: { width, height } }) => {
+                onLoad={({ width, height }) => {
                   if (!natural) setLoaded({ url, width, height });
                 }}
               />
