@@ -4,7 +4,7 @@ import { useSession } from '@/store/session';
 /** How far an account has come, which decides the screens it may open. */
 export type Standing = 'stranger' | 'signingUp' | 'waiting' | 'owner' | 'operator';
 
-function standingOf(me: Me | null): Standing {
+export function standingOf(me: Me | null): Standing {
   if (!me) return 'stranger';
   if (me.user.role === 'operator') return 'operator';
   if (!me.shop) return 'signingUp';

@@ -4,6 +4,8 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useId, useMemo } from 'react';
@@ -48,6 +50,24 @@ function catchUp(hash: string): void {
     void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
 }
 
+type PagedQuery<Item> = UseInfiniteQueryOptions<LoadedPage<Item>, Error, Pages<Item>, QueryKey, PageStart | null>;
+
+export function pagedQuery<Item>(topic: Topic, path: string, params: object = {}): PagedQuery<Item> {
+  const queryKey = [topic, path, params, 'pages'];
+  return {
+    queryKey,
+    async queryFn({ pageParam }): Promise<LoadedPage<Item>> {
+      const { index = 0, cursor } = pageParam ?? {};
+      const pages = queryClient.getQueryData<Pages<Item>>(queryKey)?.pages ?? [];
+      const [loaded, rows] = [pages[index], watchedRows(hashKey(queryKey))];
+      if (loaded && rows && !isNear(pages, index, rows)) return { ...loaded, outdated: true };
+      return readPage(path, params, cursor);
+    },
+    initialPageParam: null as PageStart | null,
+    getNextPageParam: ({ nextCursor: cursor }, pages) => (cursor ? { index: pages.length, cursor } : null),
+  };
+}
+
 /**
  * Reads a `{ items, nextCursor }` list a page at a time. A change to `topic` reads again only its top and the pages
  * around the screen, however far she has scrolled. The others follow when she comes near them.
@@ -57,20 +77,11 @@ export function usePagedList<Item>(
   path: string,
   { params = {}, enabled, persist, keepPrevious, keyOf = byId }: Options<Item> = {},
 ): PagedResult<Item> {
-  const queryKey = [topic, path, params, 'pages'];
-  const hash = hashKey(queryKey);
+  const options = pagedQuery<Item>(topic, path, params);
+  const hash = hashKey(options.queryKey);
   const listId = useId();
   const query = useInfiniteQuery({
-    queryKey,
-    async queryFn({ pageParam }): Promise<LoadedPage<Item>> {
-      const { index = 0, cursor } = pageParam ?? {};
-      const pages = queryClient.getQueryData<Pages<Item>>(queryKey)?.pages ?? [];
-      const [loaded, rows] = [pages[index], watchedRows(hash)];
-      if (loaded && rows && !isNear(pages, index, rows)) return { ...loaded, outdated: true };
-      return readPage(path, params, cursor);
-    },
-    initialPageParam: null as PageStart | null,
-    getNextPageParam: ({ nextCursor: cursor }, pages) => (cursor ? { index: pages.length, cursor } : null),
+    ...options,
     enabled,
     meta: { persist },
     placeholderData: keepPrevious ? keepPreviousData : undefined,

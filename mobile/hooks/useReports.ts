@@ -10,10 +10,15 @@ import type {
   WholesalerReport,
 } from '@flower/domain/reports';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useApiQuery } from './useApiQuery';
+import { queryClient } from '@/utils/api/queryClient';
+import { apiQuery, useApiQuery } from './useApiQuery';
 
 export function useHomeReport(): UseQueryResult<HomeReport> {
   return useApiQuery('reports', '/reports/home');
+}
+
+export function prefetchHomeReport(): Promise<void> {
+  return queryClient.prefetchQuery(apiQuery('reports', '/reports/home'));
 }
 
 /** Two years of months, so that each of the last twelve has the same month a year earlier. */

@@ -1,7 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Animated, Platform, Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -24,11 +23,14 @@ interface Props extends TabLook {
   onPress: () => void;
 }
 
+const SPRING = { damping: 12, stiffness: 220, mass: 0.8, useNativeDriver: Platform.OS !== 'web' };
+
 export function TabItem({ icon, raised, unread = 0, label, active, inRail, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const scale = useSharedValue(1);
-  const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  useEffect(() => scale.set(withSpring(active ? 1.2 : 1, { damping: 12, stiffness: 220, mass: 0.8 })), [active, scale]);
+  const size = active ? 1.2 : 1;
+  // React Native's own Animated, since loading Reanimated would delay the first screen.
+  const [scale] = useState(() => new Animated.Value(size));
+  useEffect(() => Animated.spring(scale, { toValue: size, ...SPRING }).start(), [scale, size]);
 
   return (
     <Pressable
@@ -42,7 +44,7 @@ export function TabItem({ icon, raised, unread = 0, label, active, inRail, onPre
         className={raised ? '-mt-6 h-14 w-14 items-center justify-center rounded-full bg-brand' : ''}
         style={raised && SOFT_SHADOW}
       >
-        <Animated.View style={spring}>
+        <Animated.View style={{ transform: [{ scale }] }}>
           <Icon
             name={active || raised ? icon : `${icon}-outline`}
             size={raised ? 26 : 22}
