@@ -15,7 +15,7 @@ import { cachedPhoto, receiptServer } from './support/captures';
 const mockCamera = { granted: true, take: jest.fn() };
 
 jest.mock('expo-camera', () => {
-  const { createPermissionHook } = require('expo-modules-core');
+  const { createPermissionHook } = require('expo');
   const { Component } = require('react');
   const { jsx } = require('react/jsx-runtime');
   const permission = async () => ({ granted: mockCamera.granted });

@@ -9,7 +9,7 @@ import { saveFile, shareFile } from '@/utils/saveFile';
 import { useApiMutation } from './useApiMutation';
 
 /** An invoice, or one of its earlier revisions. */
-export type InvoicePdf = Pick<Invoice, 'pdfUrl' | 'yearMonth' | 'wholesalerName' | 'taxType' | 'revision'>;
+type InvoicePdf = Pick<Invoice, 'pdfUrl' | 'yearMonth' | 'wholesalerName' | 'taxType' | 'revision'>;
 
 const WAYS = { save: saveFile, share: shareFile };
 const DOWNLOADS_AT_ONCE = 4;

@@ -8,7 +8,7 @@ import { pickPhotos, sizePhoto } from '@/utils/photos';
 const PHOTOS_PER_PICK = 500;
 const AT_ONCE = 3;
 
-export interface ScanUpload {
+interface ScanUpload {
   /** The receipt's id, kept across retries. */
   id: string;
   uri: string;
