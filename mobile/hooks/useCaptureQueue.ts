@@ -1,9 +1,9 @@
-import NetInfo from '@react-native-community/netinfo';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { loadQueue, useCaptureQueueStore, type QueuedCapture } from '@/store/captures/queue';
 import { hurryUploads, startUploads } from '@/store/captures/uploader';
 import { useSession } from '@/store/session';
+import { onNetworkChange } from '@/utils/api/network';
 import { watchShelf } from '@/utils/captureShelf';
 import { useSocketEvent } from './useSocket';
 
@@ -29,7 +29,7 @@ export function useUploads(): void {
     const stops = [
       startUploads(ownerId, token),
       watchShelf(() => void loadQueue()),
-      NetInfo.addEventListener(hurryUploads),
+      onNetworkChange(hurryUploads),
       () => foreground.remove(),
     ];
     return () => stops.forEach((stop) => stop());

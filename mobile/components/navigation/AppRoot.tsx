@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -17,8 +17,6 @@ import { SignedInWork } from './SignedInWork';
 export function AppRoot(): ReactElement | null {
   const { ready, queryClient } = useStartup();
   const userId = useMe()?.user.id;
-  // The first screen is drawn before the socket and the uploads start.
-  const drawn = useDeferredValue(ready);
   const scheme = useScheme();
   const language = useLanguage();
   const navigationTheme = useMemo(
@@ -38,7 +36,7 @@ export function AppRoot(): ReactElement | null {
         <ThemeProvider value={navigationTheme}>
           <ThemeScope>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            {userId && drawn && <SignedInWork key={userId} />}
+            {userId && <SignedInWork key={userId} />}
             <GuardedRoutes />
             <ToastHost />
           </ThemeScope>

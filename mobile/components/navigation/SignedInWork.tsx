@@ -1,12 +1,24 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { CaptureWork } from '@/components/capture/CaptureWork';
 import { useChatUpdates } from '@/hooks/useChatUpdates';
 import { useLiveSession } from '@/hooks/useLiveSession';
 import { useStanding } from '@/hooks/useMe';
 
-/** Runs what goes on behind every screen while someone is signed in. It starts afresh for each account. */
-export function SignedInWork(): ReactElement | null {
+function LiveSession(): null {
   useLiveSession();
+  return null;
+}
+
+/** Runs what goes on behind every screen while someone is signed in. It starts afresh for each account. */
+export function SignedInWork(): ReactElement {
+  // The connection can wait for the first screen. The outbox and the capture queue must be open before she can act.
+  const drawn = useDeferredValue(true, false);
   useChatUpdates();
-  return useStanding() === 'owner' ? <CaptureWork /> : null;
+  const standing = useStanding();
+  return (
+    <>
+      {drawn && <LiveSession />}
+      {standing === 'owner' && <CaptureWork />}
+    </>
+  );
 }

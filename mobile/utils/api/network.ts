@@ -11,10 +11,13 @@ NetInfo.configure({
   reachabilityTest: async (response) => response.status === 200,
 });
 
+/** Listen through this, so that netinfo is configured first: configuring it drops the listeners that it has. */
+export const onNetworkChange: typeof NetInfo.addEventListener = (listener) => NetInfo.addEventListener(listener);
+
 /** Tries the open queries again when the network flag flips or the app comes forward. Returns what stops it. */
 export function watchNetwork(): () => void {
   let connected: boolean | null | undefined;
-  const stopFlag = NetInfo.addEventListener(({ isConnected }) => {
+  const stopFlag = onNetworkChange(({ isConnected }) => {
     if (connected !== undefined && connected !== isConnected) void refreshTopics();
     connected = isConnected;
   });
