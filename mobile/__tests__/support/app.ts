@@ -46,7 +46,10 @@ export function answer(replies) {
   return requests;
 }
 
-/** Starts the whole app at `path`, signed in as `me` if given. */
+/**
+ * Starts the whole app at `path`, signed in as `me` if given. It fakes the timers, which `waitFor` advances. Keep them
+ * faked: after `jest.useRealTimers()` under a mounted app, Jest never ends.
+ */
 export async function openApp(path, me?) {
   if (me) await beginSession('token-1', me);
   return renderRouter('./app', { initialUrl: path });
