@@ -1,10 +1,11 @@
 import { monthPeriod } from '@flower/domain/dates';
 import type { Invoice, InvoiceScope } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
+import { Refusal } from '@flower/domain/problems';
 import { and, between, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { Readable } from 'node:stream';
 import type { Db } from '../db/database';
 import { lockShops } from '../db/locks';
-import { found } from '../db/results';
 import { invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
@@ -17,6 +18,22 @@ import { selectInvoices } from './read';
 
 /** The embedded database has one connection, so a month is many short transactions and not one long one. */
 const SHOPS_AT_ONCE = 2;
+/** On a PostgreSQL server. */
+const BATCHES_AT_ONCE = 3;
+
+async function* shopBatches(db: Db, which: SQL): AsyncIterable<string[]> {
+  for (let last: string | undefined; ;) {
+    const rows = await db
+      .select({ id: shops.id })
+      .from(shops)
+      .where(and(which, last ? gt(shops.id, last) : undefined))
+      .orderBy(shops.id)
+      .limit(SHOPS_AT_ONCE);
+    if (rows.length === 0) return;
+    yield rows.map(({ id }) => id);
+    last = rows.at(-1)!.id;
+  }
+}
 
 async function createForShops(tx: Db, shopIds: string[], yearMonth: string, wanted: SQL | undefined): Promise<void> {
   await lockShops(tx, shopIds);
@@ -33,7 +50,10 @@ async function createForShops(tx: Db, shopIds: string[], yearMonth: string, want
 }
 
 /** Puts a month's waiting receipts on invoices, making those that are missing. Returns every invoice in the scope. */
-export async function createInvoices({ db, giveWay, live }: Services, scope: InvoiceScope): Promise<Invoice[]> {
+export async function createInvoices(
+  { db, giveWay, live, settings }: Services,
+  scope: InvoiceScope,
+): Promise<Invoice[]> {
   const { yearMonth, shopId } = scope;
   const wholesalerId = scope.wholesalerId && (await resolveWholesaler(db, scope.wholesalerId)).id;
   const { from, to } = monthPeriod(yearMonth);
@@ -49,24 +69,18 @@ export async function createInvoices({ db, giveWay, live }: Services, scope: Inv
     ? eq(shops.id, shopId)
     : sql`(exists (select from ${receipts} where ${and(eq(receipts.shopId, shops.id), awaitsInvoice, wanted)} offset 0)
         or exists (select from ${invoices} where ${and(eq(invoices.shopId, shops.id), inScope)} offset 0))`;
-  const nextShops = async (after?: string): Promise<string[]> => {
-    const rows = await db
-      .select({ id: shops.id })
-      .from(shops)
-      .where(and(hasWork, after ? gt(shops.id, after) : undefined))
-      .orderBy(shops.id)
-      .limit(SHOPS_AT_ONCE);
-    return rows.map(({ id }) => id);
+  const createBatch = async (shopIds: string[]): Promise<Invoice[]> => {
+    await db.transaction((tx) => createForShops(tx, shopIds, yearMonth, wanted));
+    const made = await selectInvoices(db, and(inScope, inArray(invoices.shopId, shopIds)));
+    await giveWay();
+    return made;
   };
 
-  const items: Invoice[] = [];
-  let shopIds = await nextShops();
-  if (shopId) found(shopIds[0]);
-  for (; shopIds.length > 0; shopIds = await nextShops(shopIds.at(-1))) {
-    await db.transaction((tx) => createForShops(tx, shopIds, yearMonth, wanted));
-    items.push(...(await selectInvoices(db, and(inScope, inArray(invoices.shopId, shopIds)))));
-    await giveWay();
-  }
+  if (shopId && !(await db.$count(shops, hasWork))) throw new Refusal('not_found');
+  const concurrency = settings.DATABASE_URL ? BATCHES_AT_ONCE : 1;
+  const items: Invoice[] = (
+    await Readable.from(shopBatches(db, hasWork)).map(createBatch, { concurrency }).toArray()
+  ).flat();
   live.changed([...new Set(items.flatMap((invoice) => invoice.shopId ?? []))], RECEIPT_TOPICS);
   return items;
 }
