@@ -7,8 +7,8 @@ const THUMBNAIL_EDGE = 180;
 /** JPEG's own limit is 65,500 pixels a side. */
 const MAX_EDGE = 65_000;
 
-/** Leaves one of Node's four threads for files. */
-const PHOTOS_AT_ONCE = 3;
+/** Leaves two of Node's four threads for files. A third made a rush no shorter, and other requests slower. */
+const PHOTOS_AT_ONCE = 2;
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 
