@@ -5,6 +5,7 @@ import { readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Outage } from '../outage';
 import { syncPath } from '../storage/disk';
+import { PLANNER_SETTINGS } from './pool';
 
 interface Stream {
   nfd?: number;
@@ -26,7 +27,7 @@ const START_PARAMS = [
     'fsync=on',
     'wal_sync_method=fsync',
     'timezone=UTC',
-    'random_page_cost=1.1',
+    ...PLANNER_SETTINGS,
     // ANALYZE blocks every request while it runs; this has it sample 6,000 rows rather than 30,000.
     'default_statistics_target=20',
   ].flatMap((setting) => ['-c', setting]),

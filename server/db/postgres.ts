@@ -4,16 +4,18 @@ import { createRelay } from '../live/relay';
 import { reasonOf } from '../outage';
 import { StartError } from '../settings';
 import { DRIZZLE_OPTIONS, type Database } from './database';
-import { ignore, openConnections } from './pool';
+import { ignore, openConnections, PLANNER_SETTINGS } from './pool';
 
 /** A stalled query or a frozen server gives up its locks after this long. */
 const PATIENCE_MS = 120_000;
 
-function connectionConfig(connectionString: string): pg.ClientConfig {
+const SESSION_SETTINGS = ['timezone=UTC', 'datestyle=ISO', 'jit=off'];
+
+function connectionConfig(connectionString: string, settings = SESSION_SETTINGS): pg.ClientConfig {
   return {
     connectionString,
     application_name: 'flower-receipts',
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1',
+    options: settings.map((setting) => `-c ${setting}`).join(' '),
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
@@ -31,7 +33,7 @@ export async function openSession(url: string): Promise<Database> {
 
 export function openPool(url: string, connections: number): Database {
   const config = {
-    ...connectionConfig(url),
+    ...connectionConfig(url, [...SESSION_SETTINGS, ...PLANNER_SETTINGS]),
     statement_timeout: PATIENCE_MS,
     idle_in_transaction_session_timeout: PATIENCE_MS,
     query_timeout: PATIENCE_MS + 5000,

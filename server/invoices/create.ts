@@ -17,7 +17,7 @@ import { awaitsInvoice, fileReceipts, fromSources, resumInvoices } from './ledge
 import { selectInvoices } from './read';
 
 /** The embedded database has one connection, so a month is many short transactions and not one long one. */
-const SHOPS_AT_ONCE = 2;
+const SHOPS_AT_ONCE = 3;
 /** On a PostgreSQL server. */
 const BATCHES_AT_ONCE = 3;
 
