@@ -23,7 +23,6 @@ export function GroupHeader({ title, count, open, onToggle, trailing }: Props): 
       <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={20} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <View className="max-w-full flex-row items-center gap-2">
-          {' '}
           <Text variant="heading" className="shrink">
             {title}
           </Text>
