@@ -1,6 +1,6 @@
 import type { Invoice, ListedReceipt, Party } from '@flower/domain/invoices';
 import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../db/database';
+import { perDatabase, type Db } from '../db/database';
 import { invoiceRevisions, invoices, REVISION_COLUMNS, type RevisionColumn } from '../db/schema/invoices';
 import { receiptLines, receipts } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
@@ -48,8 +48,7 @@ export function revisionOf<Table extends typeof invoices | typeof invoiceRevisio
 const { id, shopId, wholesalerId, yearMonth, taxType } = invoices;
 const identity = { id, shopId, wholesalerId, yearMonth, taxType };
 
-/** The current revision of each invoice that matches a condition on `invoices`, read at one instant. */
-export function loadInvoiceContents(db: Db, which: SQL | undefined): Promise<InvoiceContent[]> {
+function contentsQuery(db: Db, which: SQL | undefined) {
   const { supplier, buyer, receiptList, ...columns } = revisionOf(invoices);
   return db
     .select({
@@ -62,6 +61,13 @@ export function loadInvoiceContents(db: Db, which: SQL | undefined): Promise<Inv
     .from(invoices)
     .where(which)
     .orderBy(asc(yearMonth), asc(id));
+}
+
+const contentById = perDatabase((db) => contentsQuery(db, eq(id, sql.placeholder('id'))).prepare('invoice_content'));
+
+/** The current revision of each invoice that matches a condition on `invoices`, read at one instant. */
+export function loadInvoiceContents(db: Db, which: SQL | undefined): Promise<InvoiceContent[]> {
+  return contentsQuery(db, which);
 }
 
 /** The replaced revisions of each invoice that matches, oldest first. */
@@ -87,7 +93,7 @@ export async function loadInvoiceContent(
   invoiceId: string,
   revision?: number,
 ): Promise<InvoiceContent | undefined> {
-  const [current] = await loadInvoiceContents(db, eq(id, invoiceId));
+  const [current] = await contentById(db).execute({ id: invoiceId });
   if (revision === undefined || current?.revision === revision) return current;
   return (await loadPastContents(db, and(eq(id, invoiceId), eq(invoiceRevisions.revision, revision))))[0];
 }

@@ -3,12 +3,12 @@ import { invoiceDueDate } from '@flower/domain/dueDate';
 import { invoicePdfUrl, type Invoice, type InvoiceDetail, type InvoiceQuery } from '@flower/domain/invoices';
 import { and, desc, eq, gte, isNotNull, isNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
-import type { Db } from '../db/database';
+import { perDatabase, type Db } from '../db/database';
 import { found } from '../db/results';
 import { invoiceEvents, invoiceHandouts, invoices } from '../db/schema/invoices';
 import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
-import { inScope } from '../http/access';
+import { inScope, scopedShopId } from '../http/access';
 import { keyset } from '../http/paging';
 import { ofWholesaler } from '../wholesalers/directory';
 import { loadInvoiceContent, loadPastContents, revisionOf } from './content';
@@ -39,17 +39,24 @@ const invoiceFields = {
   createdAt: invoices.createdAt,
 };
 
-/** The invoices that match a condition on `invoices`, as the API returns them, newest month first. */
-export async function selectInvoices(db: Db, which: SQL | undefined, limit?: number): Promise<Invoice[]> {
-  const query = db
+function invoicesQuery(db: Db, which: SQL | undefined) {
+  return db
     .select(invoiceFields)
     .from(invoices)
     .innerJoin(wholesalers, eq(wholesalers.id, invoices.wholesalerId))
     .leftJoin(shops, eq(shops.id, invoices.shopId))
     .where(which)
     .orderBy(...newestFirst.orderBy);
-  const rows = await (limit ? query.limit(limit) : query);
-  return rows.map((row) => ({ ...row, pdfUrl: invoicePdfUrl(row.id), dueDate: invoiceDueDate(row.yearMonth) }));
+}
+
+function toInvoice(row: Omit<Invoice, 'pdfUrl' | 'dueDate'>): Invoice {
+  return { ...row, pdfUrl: invoicePdfUrl(row.id), dueDate: invoiceDueDate(row.yearMonth) };
+}
+
+/** The invoices that match a condition on `invoices`, as the API returns them, newest month first. */
+export async function selectInvoices(db: Db, which: SQL | undefined, limit?: number): Promise<Invoice[]> {
+  const query = invoicesQuery(db, which);
+  return (await (limit ? query.limit(limit) : query)).map(toInvoice);
 }
 
 const nullWhen = (column: Column, wanted: boolean | undefined): SQL | undefined =>
@@ -72,9 +79,13 @@ export async function listInvoices(db: Db, caller: Caller, query: InvoiceQuery):
   return newestFirst.page(await selectInvoices(db, which, query.limit + 1), query);
 }
 
+const invoiceById = perDatabase((db) => invoicesQuery(db, eq(invoices.id, sql.placeholder('id'))).prepare('invoice'));
+
 /** The invoice, or a 404 if it is missing or another shop's. */
 export async function readInvoice(db: Db, caller: Caller, id: string): Promise<Invoice> {
-  return found((await selectInvoices(db, and(eq(invoices.id, id), inScope(invoices.shopId, caller))))[0]);
+  const shopId = scopedShopId(caller);
+  const [row] = await invoiceById(db).execute({ id });
+  return toInvoice(found(!shopId || row?.shopId === shopId ? row : undefined));
 }
 
 export function readInvoiceDetail(db: Db, caller: Caller, id: string): Promise<InvoiceDetail> {
