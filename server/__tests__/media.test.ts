@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { photos } from '../db/schema/media';
@@ -64,9 +65,8 @@ test.each([
   ['a photo just over 50 MP', () => blank(7100, 7100).jpeg().toBuffer(), 413, 'photo_too_many_pixels'],
 ])('%s is refused and nothing is stored', async (_name, make, status, code) => {
   const countStored = async () => {
-    let files = 0;
-    for await (const _key of server.services.store.keys()) files += 1;
-    return [files, await server.services.db.$count(photos)];
+    const files = await Readable.from(server.services.store.keys()).toArray();
+    return [files.length, await server.services.db.$count(photos)];
   };
   const before = await countStored();
   expect(await owner.send('POST', '/media', fileForm(await make()))).toMatchObject({ status, body: { code } });

@@ -6,7 +6,7 @@ import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { found } from '../db/results';
 import { sessions, users } from '../db/schema/accounts';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import type { Services } from '../services';
 import type { Caller } from './sessions';
 import { createUser } from './users';
@@ -24,7 +24,7 @@ export async function listOperators(db: Db, query: PageQuery): Promise<Page<Oper
     .from(users)
     .where(and(isOperator, oldestFirst.after(query.cursor)))
     .orderBy(...oldestFirst.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return oldestFirst.page(rows.map(asOperator), query);
 }
 

@@ -9,7 +9,7 @@ import type { Db } from '../db/database';
 import { lockShop } from '../db/locks';
 import { messages } from '../db/schema/chat';
 import { inScope } from '../http/access';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import { OPERATORS_ROOM, shopRoom, type Live } from '../live/live';
 import { attachPhoto } from '../media/photos';
 import type { Services } from '../services';
@@ -30,7 +30,7 @@ export async function listMessages(
     .from(messages)
     .where(and(inScope(messages.shopId, caller, query.shopId), newestFirst.after(query.cursor)))
     .orderBy(...newestFirst.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return newestFirst.page(rows, query);
 }
 

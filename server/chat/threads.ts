@@ -19,7 +19,7 @@ import { lockShop } from '../db/locks';
 import { messages, threads } from '../db/schema/chat';
 import { shops } from '../db/schema/shops';
 import { inScope, scopedShopId } from '../http/access';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import { OPERATORS_ROOM, shopRoom, type Live } from '../live/live';
 import type { Services } from '../services';
 
@@ -105,6 +105,6 @@ export async function listThreads(db: Db, query: PageQuery): Promise<Page<Thread
     .innerJoin(messages, eq(messages.seq, threads.lastSeq))
     .where(latestFirst.after(query.cursor))
     .orderBy(...latestFirst.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return latestFirst.page(rows, query);
 }

@@ -27,7 +27,8 @@ function keepingPlans(client: pg.ClientBase): Query {
   const names = new Map<string, string>();
   return (config, values) => {
     const name = config.name ?? names.get(config.text);
-    const isWorthKeeping = values.length > 0 && values.length <= MAX_STATEMENT_PARAMS;
+    const isWorthKeeping =
+      values.length <= MAX_STATEMENT_PARAMS && (values.length > 0 || config.text.startsWith('select'));
     if (!name && isWorthKeeping && names.size < MAX_STATEMENTS) names.set(config.text, `repeated_${names.size}`);
     return client.query({ ...config, name }, values);
   };

@@ -7,7 +7,7 @@ import type { Db } from '../db/database';
 import { receiptClaims, receipts } from '../db/schema/receipts';
 import { scanRequests } from '../db/schema/scans';
 import { shops } from '../db/schema/shops';
-import { keyset, type Keyset } from '../http/paging';
+import { keyset, pageRows, type Keyset } from '../http/paging';
 import { receiptFields } from '../receipts/read';
 import { isWaiting, othersClaim } from './claims';
 
@@ -52,7 +52,7 @@ export async function listQueuedShops(db: Db, query: PageQuery): Promise<Page<Qu
     .from(shops)
     .where(and(waiting, order.after(query.cursor)))
     .orderBy(...order.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return order.page(rows, query);
 }
 
@@ -65,7 +65,7 @@ export async function listQueuedBatches(db: Db, query: PageQuery): Promise<Page<
     .innerJoin(shops, eq(shops.id, scanRequests.shopId))
     .where(and(waiting, order.after(query.cursor)))
     .orderBy(...order.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return order.page(rows, query);
 }
 
@@ -80,6 +80,6 @@ export async function listQueuedReceipts(db: Db, caller: Caller, query: PageQuer
     .leftJoin(receiptClaims, othersClaim(caller))
     .where(and(waiting, order.after(query.cursor)))
     .orderBy(...order.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return order.page(rows, query);
 }

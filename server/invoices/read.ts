@@ -1,7 +1,7 @@
 import type { Page } from '@flower/domain/api';
 import { invoiceDueDate } from '@flower/domain/dueDate';
 import { invoicePdfUrl, type Invoice, type InvoiceDetail, type InvoiceQuery } from '@flower/domain/invoices';
-import { and, desc, eq, gte, isNotNull, isNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, lte, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
 import { perDatabase, type Db } from '../db/database';
 import { found } from '../db/results';
@@ -9,7 +9,7 @@ import { invoiceEvents, invoiceHandouts, invoices } from '../db/schema/invoices'
 import { shops } from '../db/schema/shops';
 import { wholesalers } from '../db/schema/wholesalers';
 import { inScope, scopedShopId } from '../http/access';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import { ofWholesaler } from '../wholesalers/directory';
 import { loadInvoiceContent, loadPastContents, revisionOf } from './content';
 import { countWaiting, matchesFilter, stage } from './stages';
@@ -54,7 +54,7 @@ function toInvoice(row: Omit<Invoice, 'pdfUrl' | 'dueDate'>): Invoice {
 }
 
 /** The invoices that match a condition on `invoices`, as the API returns them, newest month first. */
-export async function selectInvoices(db: Db, which: SQL | undefined, limit?: number): Promise<Invoice[]> {
+export async function selectInvoices(db: Db, which: SQL | undefined, limit?: Placeholder): Promise<Invoice[]> {
   const query = invoicesQuery(db, which);
   return (await (limit ? query.limit(limit) : query)).map(toInvoice);
 }
@@ -76,7 +76,7 @@ export async function listInvoices(db: Db, caller: Caller, query: InvoiceQuery):
     nullWhen(invoices.shopId, query.orphaned),
     newestFirst.after(query.cursor),
   );
-  return newestFirst.page(await selectInvoices(db, which, query.limit + 1), query);
+  return newestFirst.page(await selectInvoices(db, which, pageRows(query)), query);
 }
 
 const invoiceById = perDatabase((db) => invoicesQuery(db, eq(invoices.id, sql.placeholder('id'))).prepare('invoice'));

@@ -6,7 +6,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Caller } from '../accounts/sessions';
 import type { Db } from '../db/database';
 import { receiptChanges } from '../db/schema/receipts';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 
 const newestFirst = keyset('desc', { id: receiptChanges.id });
 
@@ -32,6 +32,6 @@ export async function listChanges(db: Db, receiptId: string, query: PageQuery): 
     .from(receiptChanges)
     .where(and(eq(receiptChanges.receiptId, receiptId), newestFirst.after(query.cursor)))
     .orderBy(...newestFirst.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return newestFirst.page(rows, query);
 }

@@ -1,14 +1,14 @@
 import type { Page } from '@flower/domain/api';
 import { monthPeriod } from '@flower/domain/dates';
 import { COUNTED_STATUSES, type Receipt, type ReceiptDetail, type ReceiptQuery } from '@flower/domain/receipts';
-import { and, between, eq, getTableColumns, gte, inArray, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
 import { perDatabase, type Db } from '../db/database';
 import { found } from '../db/results';
 import { receiptLines, receipts } from '../db/schema/receipts';
 import { wholesalers } from '../db/schema/wholesalers';
 import { inScope, scopedShopId } from '../http/access';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import { ofWholesaler } from '../wholesalers/directory';
 import { hasCoverage } from '../reports/coverage';
 import { isPricedLine, listsItem } from '../reports/lines';
@@ -53,11 +53,10 @@ function selectReceipts(db: Db, which: SQL | undefined) {
   return db.select(receiptFields).from(receipts).where(which);
 }
 
-/** The size is written into the statement, since PostgreSQL keeps no plan for a limit that it cannot see. */
 function selectPage(db: Db, which: SQL | undefined, limit: number) {
   return selectReceipts(db, which)
     .orderBy(...newestFirst.orderBy)
-    .limit(sql.raw(String(limit + 1)) as unknown as Placeholder);
+    .limit(pageRows({ limit }));
 }
 
 /** A shop's newest receipts, which every owner asks for all day, prepared once for each page size. */

@@ -10,7 +10,7 @@ import type { Db } from '../db/database';
 import { lockShop } from '../db/locks';
 import { checkVersion, found, onViolation } from '../db/results';
 import { shops } from '../db/schema/shops';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import { attachPhoto, releasePhoto } from '../media/photos';
 import type { Services } from '../services';
 import { removeDiscardedFiles } from '../storage/discard';
@@ -40,7 +40,7 @@ export async function listShops(db: Db, query: ShopQuery): Promise<Page<Shop>> {
     .from(shops)
     .where(and(status && eq(shops.status, status), named, oldestFirst.after(query.cursor)))
     .orderBy(...oldestFirst.orderBy)
-    .limit(query.limit + 1);
+    .limit(pageRows(query));
   return oldestFirst.page(rows, query);
 }
 

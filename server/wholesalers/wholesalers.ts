@@ -18,7 +18,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { perDatabase, type Db } from '../db/database';
 import { found } from '../db/results';
 import { wholesalers } from '../db/schema/wholesalers';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import { followPartnership } from '../invoices/stallChanges';
 import type { Services } from '../services';
 import { changeStalls, lockDirectory, type StallRow } from './directory';
@@ -86,7 +86,7 @@ export async function listWholesalers(db: Db, query: WholesalerQuery): Promise<P
     .from(wholesalers)
     .where(which)
     .orderBy(...byName.orderBy)
-    .limit(limit + 1);
+    .limit(pageRows({ limit }));
   return byName.page(rows, query);
 }
 
