@@ -122,3 +122,27 @@ test('deleting the account offers the export first, then clears the server and t
   expect(await shelved(page)).toEqual([0, 0]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(owner.shop.ownerId);
 });
+
+async function deleteWithoutReply(page, reachesServer) {
+  await page.route('**/account', async (route) => {
+    if (reachesServer) await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Delete account').click();
+  await page.getByRole('checkbox', { name: 'I understand' }).press('Space');
+  await Promise.all([page.waitForResponse('**/me'), button(page, 'Delete for good').click()]);
+}
+
+test('a deletion whose reply is lost still clears the device', async ({ open, owner }) => {
+  const page = await withQueuedPhoto(open, owner);
+  await deleteWithoutReply(page, true);
+  await expect(page).toHaveURL(/sign-in$/);
+  await expect.poll(() => shelved(page)).toEqual([0, 0]);
+});
+
+test('a deletion that never arrived keeps the photos', async ({ open, owner }) => {
+  const page = await withQueuedPhoto(open, owner);
+  await deleteWithoutReply(page, false);
+  await expect(button(page, 'Delete for good')).toBeEnabled();
+  expect(await shelved(page)).toEqual([1, 1]);
+});

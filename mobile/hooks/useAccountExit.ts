@@ -2,6 +2,7 @@ import { discardQueue } from '@/store/captures/queue';
 import { endSession, useSession } from '@/store/session';
 import { signOut } from '@/utils/api/auth';
 import { api } from '@/utils/api/client';
+import { hasCode, isUnreachable } from '@/utils/errors';
 import { forgetPhotoDrafts } from '@/utils/leftovers';
 import { useQueuedCount } from './useCaptureQueue';
 
@@ -12,11 +13,31 @@ interface AccountExit {
   deleteAccount: () => Promise<void>;
 }
 
+const ASK_AGAIN_MS = 2000;
+
+const clearDevice = (userId: string): Promise<unknown> => Promise.all([discardQueue(userId), forgetPhotoDrafts()]);
+
+/** A deletion that got no reply may have gone through. Once the server answers again, its token tells. */
+async function settleDeletion(token: string, userId: string): Promise<void> {
+  const error = await api.get('/me', { token }).then(
+    () => undefined,
+    (reason: unknown) => reason,
+  );
+  const session = useSession.getState();
+  // Signing out also ends a token, and must keep her photos.
+  if (session.token !== token && !session.expired) return;
+  if (hasCode(error, 'unauthorized')) await clearDevice(userId);
+  else if (isUnreachable(error)) setTimeout(() => void settleDeletion(token, userId), ASK_AGAIN_MS);
+}
+
 async function deleteAccount(): Promise<void> {
-  const { me } = useSession.getState();
-  if (!me) return;
-  await api.delete('/account');
-  await Promise.all([endSession(), discardQueue(me.user.id), forgetPhotoDrafts()]);
+  const { token, me } = useSession.getState();
+  if (!token || !me) return;
+  await api.delete('/account').catch((error: unknown) => {
+    if (isUnreachable(error)) void settleDeletion(token, me.user.id);
+    throw error;
+  });
+  await Promise.all([endSession(), clearDevice(me.user.id)]);
 }
 
 export function useAccountExit(): AccountExit {
