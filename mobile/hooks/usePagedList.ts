@@ -88,6 +88,10 @@ export function usePagedList<Item>(
   });
   const { data, isFetching } = query;
   const items = useMemo(() => itemsOf(data?.pages ?? [], keyOf), [data, keyOf]);
+  const rowOf = useMemo(
+    () => new Map<unknown, number>(data?.pages.flatMap((page) => page.items).map((item, row) => [item, row])),
+    [data],
+  );
 
   // She may have scrolled on while it was being read.
   useEffect(() => catchUp(hash), [hash, isFetching]);
@@ -102,13 +106,13 @@ export function usePagedList<Item>(
   const noteVisible = useCallback<PagedResult<Item>['noteVisible']>(
     ({ viewableItems }) => {
       const shown = queryOf(hash);
-      const visible = new Set(viewableItems.map(({ item }) => item));
-      const row = shown?.state.data?.pages.flatMap((page) => page.items).findIndex((item) => visible.has(item)) ?? -1;
-      if (!shown || row < 0) return;
+      const top = viewableItems.find(({ item }) => rowOf.has(item));
+      if (!shown || !top) return;
+      const row = rowOf.get(top.item)!;
       places.set(shown, (places.get(shown) ?? new Map()).set(listId, row));
       catchUp(hash);
     },
-    [hash, listId],
+    [hash, listId, rowOf],
   );
 
   return { ...query, items, loadMore: () => void loadMore(), noteVisible };
