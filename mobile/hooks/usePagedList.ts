@@ -33,6 +33,15 @@ const queryOf = (hash: string) => queryClient.getQueryCache().get<Pages<unknown>
 /** For each query that a scrolling list has shown: the row at the top of each list that shows it now. */
 const places = new WeakMap<object, Map<string, number>>();
 
+const numbered = new WeakMap<object, Map<unknown, number>>();
+
+/** Each item's row, counted once for each version of a list rather than on every scroll. */
+function rowNumbers(data: Pages<unknown>): Map<unknown, number> {
+  if (!numbered.has(data))
+    numbered.set(data, new Map(data.pages.flatMap((page) => page.items).map((item, row) => [item, row])));
+  return numbered.get(data)!;
+}
+
 /** The rows to keep current: the first, which other screens show too, and those on screen. Undefined means all. */
 function watchedRows(hash: string): number[] | undefined {
   const query = queryOf(hash);
@@ -88,10 +97,6 @@ export function usePagedList<Item>(
   });
   const { data, isFetching } = query;
   const items = useMemo(() => itemsOf(data?.pages ?? [], keyOf), [data, keyOf]);
-  const rowOf = useMemo(
-    () => new Map<unknown, number>(data?.pages.flatMap((page) => page.items).map((item, row) => [item, row])),
-    [data],
-  );
 
   // She may have scrolled on while it was being read.
   useEffect(() => catchUp(hash), [hash, isFetching]);
@@ -103,16 +108,17 @@ export function usePagedList<Item>(
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
+  // A FlatList refuses a new function here.
   const noteVisible = useCallback<PagedResult<Item>['noteVisible']>(
     ({ viewableItems }) => {
       const shown = queryOf(hash);
-      const top = viewableItems.find(({ item }) => rowOf.has(item));
-      if (!shown || !top) return;
-      const row = rowOf.get(top.item)!;
+      const rows = shown?.state.data && rowNumbers(shown.state.data);
+      const row = viewableItems.map(({ item }) => rows?.get(item)).find((number) => number !== undefined);
+      if (!shown || row === undefined) return;
       places.set(shown, (places.get(shown) ?? new Map()).set(listId, row));
       catchUp(hash);
     },
-    [hash, listId, rowOf],
+    [hash, listId],
   );
 
   return { ...query, items, loadMore: () => void loadMore(), noteVisible };
