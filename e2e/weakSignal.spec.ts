@@ -32,9 +32,10 @@ async function withoutSocket(page) {
 }
 
 /** Presses a button whose call is carried out but never answered, and presses it again once the signal is back. */
-async function pressTwice(link, request, control) {
+async function pressTwice(link, request, control, lateNews?) {
   await link.dropReply(request, () => control.click());
   await expect(control.page().getByRole('alert').last()).toContainText(/could not be reached|연결할 수 없어요/);
+  if (lateNews) await expect(lateNews).toBeVisible();
   await expect(control).toBeInViewport({ ratio: 0.9 });
   link.restore();
   // The socket may come back first and bring the outcome with it, which leaves nothing to press.
@@ -111,7 +112,7 @@ test('a scan application that lost its reply is filed once', async ({ open, link
   await withoutSocket(page);
   await enlargeText(page);
   await field(page, 'Estimated receipts').fill('120');
-  await pressTwice(link, /^POST \/scan-requests/, button(page, 'Apply'));
+  await pressTwice(link, /^POST \/scan-requests/, button(page, 'Apply'), page.getByText(/^Offline/));
   await expect(text(page, 'Mailing instructions')).toBeInViewport();
   expect((await owner.get('/scan-requests')).items).toHaveLength(1);
 });

@@ -1,17 +1,21 @@
-import { createContext, useCallback, useContext, useRef, type ReactElement } from 'react';
+import { createContext, useCallback, useContext, useRef, type ReactElement, type RefObject } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 
 const MARGIN = 8;
-const RevealContext = createContext((_part: View | null): void => undefined);
+
+type Part = RefObject<View | null>;
+const RevealContext = createContext((_part: Part, _stays?: boolean): void => undefined);
 
 /** A scrolling pane that keeps each `Revealed` inside it above its lower edge. */
 export function RevealingScroll(props: ScrollViewProps): ReactElement {
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const reveal = useCallback((part: View | null) => {
+  const staying = useRef<Part>(undefined);
+  const reveal = useCallback((part: Part, stays = false) => {
+    if (stays) staying.current = part;
     frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
-      part?.measureInWindow((_partX, top, _partWidth, height) => {
+      part.current?.measureInWindow((_partX, top, _partWidth, height) => {
         const hidden = top + height + MARGIN - (frameTop + frameHeight);
         if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden, animated: false });
       }),
@@ -23,7 +27,11 @@ export function RevealingScroll(props: ScrollViewProps): ReactElement {
         <ScrollView
           ref={scroll}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            if (contentOffset.y < offset.current) staying.current = undefined;
+            offset.current = contentOffset.y;
+          }}
+          onContentSizeChange={() => staying.current && reveal(staying.current)}
           {...props}
         />
       </RevealContext>
@@ -31,9 +39,9 @@ export function RevealingScroll(props: ScrollViewProps): ReactElement {
   );
 }
 
-/** Scrolls into view when it appears or grows. */
-export function Revealed(props: ViewProps): ReactElement {
+/** Scrolls into view when it appears or grows. One that `stays` does so as the page grows too, until she scrolls back. */
+export function Revealed({ stays, ...props }: ViewProps & { stays?: boolean }): ReactElement {
   const part = useRef<View>(null);
   const reveal = useContext(RevealContext);
-  return <View ref={part} onLayout={() => reveal(part.current)} {...props} />;
+  return <View ref={part} onLayout={() => reveal(part, stays)} {...props} />;
 }

@@ -12,8 +12,8 @@ export function SubmitButton({ label, submission }: { label: string; submission:
     <>
       <Notice tone="bad" message={submission.error} />
       <Button label={label} busy={submission.busy} onPress={submission.submit} />
-      {/* The reason pushes the button down, and with large text off the screen. */}
-      {onPage && submission.error ? <Revealed /> : null}
+      {/* The reason, and then the "Offline" tag, push the button down, and with large text off the screen. */}
+      {onPage && submission.error ? <Revealed stays /> : null}
     </>
   );
 }
