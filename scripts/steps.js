@@ -26,7 +26,7 @@ function hashInto(hash, path) {
 }
 
 /** Runs `make` unless the stamp file shows that it last ran on these same sources. */
-export async function whenStale(stamp, sources, make) {
+async function whenStale(stamp, sources, make) {
   const hash = createHash('sha256');
   for (const source of sources) hashInto(hash, source);
   const digest = hash.digest('hex');
@@ -70,7 +70,7 @@ function compressFiles(folder) {
   }
 }
 
-export function buildWeb() {
+function buildWeb() {
   return whenStale('dist/.web-built', ['mobile', 'domain', 'package-lock.json'], () => {
     run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'mobile' });
     compressFiles(join(ROOT, 'dist/web'));

@@ -4,7 +4,7 @@ import { dirname, join, resolve } from 'node:path';
 import { MissingFile, type Store } from './store';
 
 /** Files stop here, so that the database on the same disk can go on: people can still sign in, read and delete. */
-export const RESERVED_BYTES = 64 * 2 ** 20;
+const RESERVED_BYTES = 64 * 2 ** 20;
 const RECHECK_ROOM_MS = 200;
 
 /** A new file's name is durable only once its folder is synced. Windows has no such call, and needs none. */

@@ -22,7 +22,7 @@ async function holdSocket(folder: string): Promise<Release> {
   return () => once(socket.close(), 'close');
 }
 
-export class FolderTaken extends StartError {
+class FolderTaken extends StartError {
   constructor(folder: string) {
     super(`Another server is using ${folder}. Stop it, or set DATA_DIR to another folder.`);
   }
