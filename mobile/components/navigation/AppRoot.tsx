@@ -10,6 +10,7 @@ import { useMe } from '@/hooks/useMe';
 import { useScheme } from '@/hooks/usePalette';
 import { useStartup } from '@/hooks/useStartup';
 import { dressChrome } from '@/utils/chrome';
+import '@/utils/i18n';
 import { PALETTES } from '@/utils/palette';
 import { GuardedRoutes } from './GuardedRoutes';
 import { SignedInWork } from './SignedInWork';
