@@ -107,6 +107,35 @@ test('marking an invoice received succeeds after a lost reply', async ({ open, l
   await expect(text(page, 'Marked received.')).toBeVisible();
 });
 
+test('closing on an earlier amount after a lost reply leaves the correction open', async ({ open, link, operator }) => {
+  const pair = await tradingPair(operator, { stall: { isPartner: false } });
+  const { id, pdfUrl } = await pair.invoice(10_000);
+  await pair.owner.get(pdfUrl);
+  await pair.invoice(2000);
+  const page = await open({ ...pair.owner, url: link.url }, '/invoices');
+  await withoutSocket(page);
+  await button(page, 'Mark received').click();
+  await page.getByRole('radio', { name: /10,000/ }).click();
+  await pressTwice(link, /^POST \/invoices/, button(page.getByRole('dialog'), 'Mark received'));
+  await expect(text(page, 'Recorded. The stall still has to issue a correction.')).toBeVisible();
+  expect(await operator.get(`/invoices/${id}`)).toMatchObject({ revision: 2, closedAt: null });
+});
+
+test('revising an invoice succeeds after a lost reply', async ({ open, link, operator }) => {
+  const { id, shopName } = await (
+    await tradingPair(operator, { yearMonth: '2023-03', shop: { name: `꽃집 ${newEmail().slice(0, 6)}` } })
+  ).invoice(10_000);
+  await operator.post(`/invoices/${id}/issue`, {});
+  const page = await open({ ...operator, url: link.url }, '/desk?month=2023-03');
+  await withoutSocket(page);
+  await page.getByRole('button', { name: new RegExp(`^${shopName}`) }).click();
+  await button(page, 'Revise').click();
+  await field(page, 'Reason').fill('금액 정정');
+  await pressTwice(link, /^POST \/invoices/, button(page.getByRole('dialog'), 'Revise'));
+  await expect(field(page, 'Reason')).toHaveCount(0);
+  expect((await operator.get(`/invoices/${id}`)).revision).toBe(2);
+});
+
 test('a scan application that lost its reply is filed once', async ({ open, link, owner }) => {
   const page = await open({ ...owner, url: link.url }, '/scan');
   await withoutSocket(page);

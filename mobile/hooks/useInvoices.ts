@@ -1,8 +1,10 @@
+import { isOpen } from '@flower/domain/invoiceRules';
 import type { Closing, Invoice, InvoiceDetail, InvoiceQuery, RevisionInput } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { api } from '@/utils/api/client';
-import { hasCode } from '@/utils/errors';
+import { isUnreachable } from '@/utils/errors';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { usePagedList, type PagedResult } from './usePagedList';
@@ -15,29 +17,50 @@ export function useInvoiceDetail(id: string): UseQueryResult<InvoiceDetail> {
   return useApiQuery<InvoiceDetail>('invoices', `/invoices/${id}`);
 }
 
-/** An invoice that is already closed on these very terms, as after a try whose reply was lost, is no failure. */
-async function closeInvoice(id: string, move: 'issue' | 'receive', closing: Closing): Promise<Invoice> {
+/** A move that is refused because it has been made already, as by a try whose reply was lost, is no failure. */
+async function moveInvoice(
+  id: string,
+  move: string,
+  body: object | undefined,
+  isMade: (now: InvoiceDetail) => boolean,
+): Promise<Invoice> {
   try {
-    return await api.post<Invoice>(`/invoices/${id}/${move}`, closing);
+    return await api.post<Invoice>(`/invoices/${id}/${move}`, body);
   } catch (error) {
-    if (!hasCode(error, 'invoice_closed')) throw error;
-    const closed = await api.get<Invoice>(`/invoices/${id}`);
-    const { shownAmount, issuedAmount = shownAmount, approvalNo = null } = closing;
-    if (closed.totalAmount !== issuedAmount || closed.approvalNo !== approvalNo) throw error;
-    return closed;
+    if (isUnreachable(error)) throw error;
+    const now = await api.get<InvoiceDetail>(`/invoices/${id}`);
+    if (!isMade(now)) throw error;
+    return now;
   }
 }
 
-export function useCloseInvoice(id: string, move: 'issue' | 'receive'): ApiMutation<Closing, Invoice> {
-  return useApiMutation((closing) => closeInvoice(id, move, closing), RECEIPT_TOPICS);
+/** Closes the revision that was open when the hook was mounted. */
+export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): ApiMutation<Closing, Invoice> {
+  const [revision] = useState(invoice.revision);
+  return useApiMutation((closing) => {
+    const { shownAmount, issuedAmount = shownAmount, approvalNo = null } = closing;
+    return moveInvoice(invoice.id, move, closing, (now) => {
+      const closed = [now, ...now.history].find((each) => each.revision === revision && !isOpen(each));
+      return closed !== undefined && closed.totalAmount === issuedAmount && closed.approvalNo === approvalNo;
+    });
+  }, RECEIPT_TOPICS);
 }
 
 export function useReviseInvoice(id: string): ApiMutation<RevisionInput, Invoice> {
-  return useApiMutation((input) => api.post<Invoice>(`/invoices/${id}/revise`, input), RECEIPT_TOPICS);
+  return useApiMutation(
+    (input) => moveInvoice(id, 'revise', input, (now) => isOpen(now) && now.revisionReason === input.reason),
+    RECEIPT_TOPICS,
+  );
 }
 
 export function useReassignInvoice(id: string): ApiMutation<'self-issue' | 'request', Invoice> {
-  return useApiMutation((move) => api.post<Invoice>(`/invoices/${id}/${move}`), ['invoices']);
+  return useApiMutation(
+    (move) => {
+      const status = move === 'request' ? 'requested' : 'self_issue';
+      return moveInvoice(id, move, undefined, (now) => isOpen(now) && now.status === status);
+    },
+    ['invoices'],
+  );
 }
 
 export function useRecordApprovalNo(id: string): ApiMutation<string | null, Invoice> {

@@ -27,7 +27,7 @@ interface Props {
 export function CloseInvoiceSheet({ invoice, onClose }: Props): ReactElement {
   const { t } = useTranslation('invoiceState', { keyPrefix: 'close' });
   const move = invoice.status === 'self_issue' ? 'receive' : 'issue';
-  const close = useCloseInvoice(invoice.id, move);
+  const close = useCloseInvoice(invoice, move);
   const [issuedAmount, setIssuedAmount] = useState<number>();
   const hasKeyboard = useHasKeyboard();
   const mustAsk = earlierAmounts(invoice).length > 0;
