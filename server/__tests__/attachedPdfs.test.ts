@@ -60,6 +60,28 @@ test('it is removed if another total is issued, whose own PDF stays', async () =
   expect(await owner.get(invoice.pdfUrl)).toEqual(later);
 });
 
+test("if the earlier total is the one issued, today's PDF stays on the correction", async () => {
+  const { owner, correct, receipt, invoice, pdf } = await attachedAt10000();
+  await correct(receipt, 8_000);
+  const later = newPdf();
+  await act(invoice, 'pdf', fileForm(later, 'corrected.pdf'));
+  expect(await act(invoice, 'issue', { issuedAmount: 10_000 })).toMatchObject({ revision: 2, pdfAttached: true });
+  await act(invoice, 'issue', {});
+  expect([await isStored(pdf), await isStored(later)]).toEqual([true, true]);
+  expect(await owner.get((await read(invoice)).history[0].pdfUrl)).toEqual(pdf);
+  expect(await owner.get(invoice.pdfUrl)).toEqual(later);
+});
+
+test('the only PDF goes with the earlier total, if that is the one issued', async () => {
+  const { owner, correct, receipt, invoice } = await attachedAt10000();
+  await act(invoice, 'pdf');
+  await correct(receipt, 8_000);
+  const only = newPdf();
+  await act(invoice, 'pdf', fileForm(only, 'issued.pdf'));
+  expect(await act(invoice, 'issue', { issuedAmount: 10_000 })).toMatchObject({ revision: 2, pdfAttached: false });
+  expect(await owner.get((await read(invoice)).history[0].pdfUrl)).toEqual(only);
+});
+
 test('it gives way to the form while the invoice is left to its owner', async () => {
   const { owner, invoice, pdf } = await attachedAt10000();
   expect((await act(invoice, 'self-issue')).pdfAttached).toBe(false);

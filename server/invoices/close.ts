@@ -3,7 +3,7 @@ import type { Closing, Invoice } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { groupDigits } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
 import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
@@ -37,13 +37,14 @@ function checkClosing({ invoice, closing }: ClosingItem, move: ClosingMove): voi
   }
 }
 
-/** The stall issued a figure that it was given earlier, so the invoice closes on that one's receipts and PDF. */
-async function takeEarlierAmount(tx: Db, invoice: Invoice, issuedAmount: number): Promise<void> {
-  const [handout] = await tx
-    .select()
-    .from(invoiceHandouts)
-    .where(and(eq(invoiceHandouts.invoiceId, invoice.id), eq(invoiceHandouts.totalAmount, issuedAmount)));
-  const { supplyAmount, vatAmount, totalAmount, receiptList, pdfKey } = found(handout);
+/**
+ * The stall issued a figure that it was given earlier, so the invoice closes on that one's receipts and PDF. If that
+ * figure has no PDF, one attached since is taken to be what the stall issued. Returns the PDF left for the correction.
+ */
+async function takeEarlierAmount(tx: Db, invoice: Invoice, issuedAmount: number): Promise<string[]> {
+  const handouts = await tx.select().from(invoiceHandouts).where(eq(invoiceHandouts.invoiceId, invoice.id));
+  const handoutAt = (total: number) => handouts.find((handout) => handout.totalAmount === total);
+  const { supplyAmount, vatAmount, totalAmount, receiptList, pdfKey } = found(handoutAt(issuedAmount));
   await tx
     .update(invoices)
     .set({
@@ -55,6 +56,8 @@ async function takeEarlierAmount(tx: Db, invoice: Invoice, issuedAmount: number)
       pdfKey: pdfKey ?? undefined,
     })
     .where(eq(invoices.id, invoice.id));
+  const laterPdf = handoutAt(invoice.totalAmount)?.pdfKey;
+  return pdfKey && laterPdf ? [laterPdf] : [];
 }
 
 /** Closes invoices that passed `checkClosing`, each with its own copy of both parties and its receipts. */
@@ -79,8 +82,10 @@ async function closeAll(tx: Db, caller: Caller, move: ClosingMove, items: Closin
   const outdated = items.filter(
     ({ invoice, closing }) => (closing.issuedAmount ?? invoice.totalAmount) !== invoice.totalAmount,
   );
-  for (const { invoice, closing } of outdated) await takeEarlierAmount(tx, invoice, closing.issuedAmount!);
-  await dropHandouts(tx, ids);
+  const laterPdfs = [];
+  for (const { invoice, closing } of outdated)
+    laterPdfs.push(...(await takeEarlierAmount(tx, invoice, closing.issuedAmount!)));
+  await dropHandouts(tx, ids, laterPdfs);
   // The issued figure goes into the history, and today's stays open after it.
   for (const { invoice } of outdated) await openNextRevision(tx, caller, invoice, { reason: CHANGED_AFTER_ISSUE });
 }

@@ -1,5 +1,5 @@
 import { isOpen } from '@flower/domain/invoiceRules';
-import { and, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, inArray, isNull, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NOW } from '../db/columns';
 import type { Db } from '../db/database';
 import { lockShops } from '../db/locks';
@@ -45,12 +45,21 @@ export function pdfForTotal(total: SQLWrapper): SQL<string | null> {
   return sql`(select h.pdf_key from ${invoiceHandouts} h where h.invoice_id = ${invoices}.id and h.total_amount = ${total})`;
 }
 
-/** Forgets what went out for these invoices. Of the PDFs, only the one that each shows now stays. */
-export async function dropHandouts(tx: Db, invoiceIds: string[] | SQLWrapper): Promise<void> {
+/** Forgets what went out for these invoices, and their PDFs. The one that each shows now stays, as do the spared. */
+export async function dropHandouts(
+  tx: Db,
+  invoiceIds: string[] | SQLWrapper,
+  sparedPdfs: string[] = [],
+): Promise<void> {
   const shown = sql`(select i.pdf_key from ${invoices} i where i.id = ${invoiceHandouts}.invoice_id)`;
   const dropped = await tx
     .delete(invoiceHandouts)
-    .where(inArray(invoiceHandouts.invoiceId, invoiceIds))
+    .where(
+      and(
+        inArray(invoiceHandouts.invoiceId, invoiceIds),
+        notInArray(sql`coalesce(${invoiceHandouts.pdfKey}, '')`, sparedPdfs),
+      ),
+    )
     .returning({ key: sql<string | null>`nullif(${invoiceHandouts}.pdf_key, ${shown})` });
   await discardFiles(
     tx,
