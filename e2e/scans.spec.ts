@@ -94,6 +94,12 @@ test('a rejected scan asks the team for a new one, and the owner for nothing', a
   await expect(text(page, 'To scan again: Cut off.')).toBeVisible();
 
   await page.goto(`/app/batch/${id}`);
+  await expect(text(page, 'Receipts to scan again')).toBeVisible();
+  await button(page, 'Mark done').click();
+  await expect(button(page, 'Finish without them')).toBeVisible();
+  expect((await operator.get(`/scan-requests/${id}`)).status).toBe('registering');
+  await button(page, 'Finish without them').click();
+  await button(page, 'Reopen').click();
   await text(page, 'Receipts to scan again').click();
   await text(page, 'To scan again: Cut off.').click();
   await chooseFiles(button(page, 'Replace with a new scan'), jpegFile(await newPhoto()));

@@ -9,6 +9,7 @@ import { pickPhotos, sizePhoto } from '@/utils/photos';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { usePagedList, type PagedResult } from './usePagedList';
+import { useReceipts } from './useReceipts';
 
 const TOPICS: Topic[] = ['scans', 'queue'];
 
@@ -35,6 +36,11 @@ export function useCancelScan(id: string): ApiMutation {
 
 export function useChangeScan(id: string): ApiMutation<ScanPatch, ScanRequest> {
   return useApiMutation((patch: ScanPatch) => api.patch<ScanRequest>(`/scan-requests/${id}`, patch), TOPICS);
+}
+
+/** Whether a batch has unreadable scans that the team has not replaced. */
+export function useHasRescans(scanRequestId: string): boolean {
+  return useReceipts({ scanRequestId, status: 'rejected', duplicate: false }).items.length > 0;
 }
 
 /** Asks for a new scan of a mailed-in receipt that was rejected. */

@@ -56,6 +56,9 @@ export const scans = wording({
       title: 'Receipts to scan again',
       hint: 'The owner no longer has the paper.',
       choose: 'Replace with a new scan',
+      leaveTitle: 'Some receipts still need a new scan',
+      leaveMessage: 'They will not count in the owner’s totals, and this batch will leave the queue.',
+      leave: 'Finish without them',
     },
     photos: {
       title: 'Scanned photos',
@@ -118,7 +121,14 @@ export const scans = wording({
         done: '완료 처리',
       },
     },
-    rescan: { title: '다시 스캔할 영수증', hint: '사장님께는 원본이 없어요.', choose: '새 스캔으로 바꾸기' },
+    rescan: {
+      title: '다시 스캔할 영수증',
+      hint: '사장님께는 원본이 없어요.',
+      choose: '새 스캔으로 바꾸기',
+      leaveTitle: '다시 스캔할 영수증이 남아 있어요',
+      leaveMessage: '이대로 완료하면 이 영수증은 사장님 매입 합계에서 빠지고, 대기열에서도 보이지 않아요.',
+      leave: '빼고 완료하기',
+    },
     photos: {
       title: '스캔한 사진',
       hint: '올린 사진은 입력 대기열로 가요.',

@@ -118,7 +118,18 @@ test('an application that is sent twice makes one request, and its id reaches no
   const { owner, request } = await applied(again);
   expect(await owner.post('/scan-requests', again)).toEqual(request);
   expect((await owner.get('/scan-requests')).items).toHaveLength(1);
-  expect((await (await verifiedOwner(server.operator)).send('POST', '/scan-requests', again)).status).toBe(404);
+  const stranger = await verifiedOwner(server.operator);
+  expect((await stranger.send('POST', '/scan-requests', { ...again, estCount: 1 })).status).toBe(404);
+  expect((await owner.get('/scan-requests')).items).toEqual([request]);
+});
+
+test('an application that is changed and sent again counts as changed, until the team answers it', async () => {
+  const first = { ...APPLICATION, id: randomUUID() };
+  const { owner, move } = await applied(first);
+  const changed = { ...first, returnOption: 'return', returnAddress: '서울 서초구' };
+  expect(await owner.post('/scan-requests', changed)).toMatchObject(changed);
+  await move('received');
+  expect(await owner.post('/scan-requests', first)).toMatchObject(changed);
 });
 
 test("a rejected scan is the team's to replace, and is not among the owner's retakes", async () => {

@@ -10,7 +10,7 @@ import {
   type ScanPatch,
   type ScanRequest,
 } from '@flower/domain/scans';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/sessions';
 import type { Db } from '../db/database';
 import { lockShop } from '../db/locks';
@@ -19,7 +19,7 @@ import { receipts } from '../db/schema/receipts';
 import { scanRequests } from '../db/schema/scans';
 import { shops } from '../db/schema/shops';
 import { inScope, ownShopId } from '../http/access';
-import { keyset } from '../http/paging';
+import { keyset, pageRows } from '../http/paging';
 import { isCountedReceipt } from '../receipts/read';
 import { addReceipt } from '../receipts/register';
 import type { Services } from '../services';
@@ -34,7 +34,7 @@ const papers = (which: SQL): SQL<number> =>
   sql`(select count(*) from (select from ${receipts} where ${receipts.scanRequestId} = ${scanRequests.id}
     group by coalesce(${receipts.paperId}, ${receipts.id}) having ${which}) papers)`.mapWith(Number);
 
-function selectRequests(db: Db, which: SQL | undefined, limit: number): Promise<ScanRequest[]> {
+function selectRequests(db: Db, which: SQL | undefined, limit: number | Placeholder): Promise<ScanRequest[]> {
   return db
     .select({
       ...getTableColumns(scanRequests),
@@ -59,7 +59,7 @@ export async function listScanRequests(
   query: PageQuery & { shopId?: string },
 ): Promise<Page<ScanRequest>> {
   const which = and(inScope(scanRequests.shopId, caller, query.shopId), newestFirst.after(query.cursor));
-  return newestFirst.page(await selectRequests(db, which, query.limit + 1), query);
+  return newestFirst.page(await selectRequests(db, which, pageRows(query)), query);
 }
 
 export async function readScanRequest(db: Db, caller: Caller, id: string): Promise<ScanRequest> {
@@ -73,11 +73,14 @@ export async function applyForScan(
 ): Promise<ScanRequest> {
   const request = await db.transaction(async (tx) => {
     const shop = await lockShop(tx, ownShopId(caller));
-    const returnAddress = input.returnOption === 'return' ? input.returnAddress : null;
+    const returnAddress = (input.returnOption === 'return' && input.returnAddress) || null;
+    const terms = { ...input, returnAddress };
+    // She may have changed the form after a try whose reply was lost.
+    const isUnanswered = and(eq(scanRequests.shopId, shop.id), eq(scanRequests.status, 'applied'));
     const [created] = await tx
       .insert(scanRequests)
-      .values({ ...input, returnAddress, shopId: shop.id })
-      .onConflictDoNothing()
+      .values({ ...terms, shopId: shop.id })
+      .onConflictDoUpdate({ target: scanRequests.id, set: terms, setWhere: isUnanswered })
       .returning({ id: scanRequests.id });
     return readScanRequest(tx, caller, created?.id ?? input.id!);
   });

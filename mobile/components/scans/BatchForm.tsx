@@ -1,14 +1,15 @@
 import { canCancelScan, type ScanRequest, type ScanStatus } from '@flower/domain/scans';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Notice } from '@/components/ui/Notice';
-import { useChangeScan } from '@/hooks/useScans';
+import { useChangeScan, useHasRescans } from '@/hooks/useScans';
 import { useSubmit } from '@/hooks/useSubmit';
 import { showToast } from '@/store/toast';
 import { batchFormSchema } from '@/utils/scanForms';
@@ -41,6 +42,8 @@ const typedValues = ({ mailingInstructions, receivedCount, note }: ScanRequest) 
 export function BatchForm({ request, uploading }: { request: ScanRequest; uploading: boolean }): ReactElement {
   const { t } = useTranslation(['scans', 'common']);
   const change = useChangeScan(request.id);
+  const hasRescans = useHasRescans(request.id);
+  const [asking, setAsking] = useState(false);
   const form = useForm({
     resolver: zodResolver(batchFormSchema),
     values: typedValues(request),
@@ -82,13 +85,22 @@ export function BatchForm({ request, uploading }: { request: ScanRequest; upload
           label={t(`batch.moves.${to}`)}
           variant={index === 0 && canCancelScan(request) ? 'primary' : 'secondary'}
           disabled={busy || uploading}
-          onPress={() => save(to)}
+          onPress={() => (to === 'done' && hasRescans ? setAsking(true) : save(to))}
         />
       ))}
       {formState.isDirty && (
         <Button label={t('common:save')} variant="secondary" disabled={busy} onPress={() => save()} />
       )}
       <CancelScanButton request={request} onCancel={() => change.mutateAsync({ status: 'cancelled' })} />
+      <ConfirmSheet
+        danger
+        visible={asking}
+        title={t('rescan.leaveTitle')}
+        message={t('rescan.leaveMessage')}
+        confirmLabel={t('rescan.leave')}
+        onConfirm={() => save('done')}
+        onClose={() => setAsking(false)}
+      />
       <LeaveGuard active={formState.isDirty || uploading} />
     </Card>
   );

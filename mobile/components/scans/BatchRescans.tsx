@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showReceipts } from '@/components/reports/showReceipts';
 import { Card } from '@/components/ui/Card';
-import { useReceipts } from '@/hooks/useReceipts';
+import { useHasRescans } from '@/hooks/useScans';
 
 /** Leads to a batch's unreadable scans, while it has any. */
 export function BatchRescans({ scanRequestId }: { scanRequestId: string }): ReactElement | null {
   const { t } = useTranslation('scans');
-  const filter = { scanRequestId, status: 'rejected' } as const;
-  if (useReceipts({ ...filter, duplicate: false }).items.length === 0) return null;
+  if (!useHasRescans(scanRequestId)) return null;
   return (
     <Card
       selected
       icon="scan-outline"
       title={t('rescan.title')}
       subtitle={t('rescan.hint')}
-      onPress={() => showReceipts(t('rescan.title'), { ...filter, duplicate: 'false' })}
+      onPress={() => showReceipts(t('rescan.title'), { scanRequestId, status: 'rejected', duplicate: 'false' })}
     />
   );
 }
