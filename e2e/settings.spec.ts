@@ -146,3 +146,19 @@ test('a deletion that never arrived keeps the photos', async ({ open, owner }) =
   await expect(button(page, 'Delete for good')).toBeEnabled();
   expect(await shelved(page)).toEqual([1, 1]);
 });
+
+test('a sign-in that ends long after a failed deletion is not taken for that deletion', async ({ open, owner }) => {
+  const page = await withQueuedPhoto(open, owner);
+  await page.route(/\/(account|me)$/, (route) => route.abort());
+  await button(page, 'Delete account').click();
+  await page.getByRole('checkbox', { name: 'I understand' }).press('Space');
+  await Promise.all([page.waitForRequest('**/me'), button(page, 'Delete for good').click()]);
+
+  await page.clock.setSystemTime(Date.now() + 600_000);
+  await owner.post('/auth/logout');
+  await page.unroute(/\/(account|me)$/);
+  await expect(page).toHaveURL(/sign-in$/);
+  // Long enough for the app to ask again.
+  await page.waitForTimeout(3000);
+  expect(await shelved(page)).toEqual([1, 1]);
+});
