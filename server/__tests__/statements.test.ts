@@ -84,6 +84,13 @@ test('a refused statement leaves the connection and its plans in place', async (
   expect(await double(4)).toEqual([{ result: 8 }]);
 });
 
+test('statements that come once leave room for those that repeat', async () => {
+  const before = await keptPlans();
+  for (let n = 0; n < MAX_STATEMENTS + 20; n++) await rawRows(db, sql`select ${sql.raw(String(n))} * ${1}::int`);
+  for (const value of [1, 2]) await rawRows(db, sql`select 3 - ${value}::int`);
+  expect(await keptPlans()).toBe(before + 1);
+});
+
 test('only so many plans are kept, and statements past them still run', async () => {
   for (let n = 0; n < MAX_STATEMENTS + 20; n++) {
     const add = (value) => rawRows(db, sql`select ${sql.raw(String(n))} + ${value}::int as result`);

@@ -25,11 +25,18 @@ const drizzleOver = (query: Query): Db => drizzle({ client: { query } as pg.Clie
 /** Planning takes longer than most queries do, so a statement that comes a second time is kept prepared. */
 function keepingPlans(client: pg.ClientBase): Query {
   const names = new Map<string, string>();
+  const seen = new Set<string>();
+  const nameOf = (text: string): string | undefined => {
+    if (names.has(text) || names.size === MAX_STATEMENTS) return names.get(text);
+    if (seen.delete(text)) return names.set(text, `repeated_${names.size}`).get(text);
+    if (seen.size === MAX_STATEMENTS) seen.clear();
+    seen.add(text);
+    return undefined;
+  };
   return (config, values) => {
-    const name = config.name ?? names.get(config.text);
     const isWorthKeeping =
       values.length <= MAX_STATEMENT_PARAMS && (values.length > 0 || config.text.startsWith('select'));
-    if (!name && isWorthKeeping && names.size < MAX_STATEMENTS) names.set(config.text, `repeated_${names.size}`);
+    const name = config.name ?? (isWorthKeeping ? nameOf(config.text) : undefined);
     return client.query({ ...config, name }, values);
   };
 }

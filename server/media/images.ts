@@ -7,7 +7,7 @@ const THUMBNAIL_EDGE = 180;
 /** JPEG's own limit is 65,500 pixels a side. */
 const MAX_EDGE = 65_000;
 
-/** Leaves two of Node's four threads for files. A third made a rush no shorter, and other requests slower. */
+/** Leaves two of Node's four threads for files. More would slow other requests and not shorten a rush. */
 const PHOTOS_AT_ONCE = 2;
 
 const FORMATS = ['jpeg', 'png', 'webp'];
