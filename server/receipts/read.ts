@@ -27,7 +27,8 @@ export const receiptFields = {
   >`(select stall.name from ${wholesalers} stall where stall.id = ${receipts}.wholesaler_id)`,
 };
 
-export const isCountedReceipt = inArray(receipts.status, [...COUNTED_STATUSES]);
+/** Written into the statement: a list of parameters is built anew for every row. */
+export const isCountedReceipt = inArray(receipts.status, [...COUNTED_STATUSES]).inlineParams();
 
 function filters(query: ReceiptQuery): (SQL | undefined)[] {
   const { month, from, to, wholesalerId, status, taxType, invoiceId, scanRequestId } = query;

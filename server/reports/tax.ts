@@ -7,7 +7,7 @@ import { invoices } from '../db/schema/invoices';
 import { receipts } from '../db/schema/receipts';
 import { isCountedReceipt } from '../receipts/read';
 import { coverageOf, firstUndueDate, isOverPlainLimit, isUndueReceipt } from './coverage';
-import { inShopPeriod, SHOP_ID, type ShopPeriod } from './scope';
+import { FROM, inShopSince, SHOP_ID, type ShopPeriod } from './scope';
 
 /** Sums first and joins after, so that each invoice is looked up once and not once for each of its receipts. */
 const taxGroups = perDatabase((db) => {
@@ -24,7 +24,8 @@ const taxGroups = perDatabase((db) => {
       receipts: sql`count(*)`.as('receipts'),
     })
     .from(receipts)
-    .where(and(inShopPeriod, isCountedReceipt))
+    // As a condition on the index, the status would make the covering index look dearer than the table.
+    .where(and(inShopSince(FROM), sql`(${isCountedReceipt}) is true`))
     .groupBy(sql`1, 2, 3, 4, 5`)
     .as('alike');
   return db

@@ -2,13 +2,13 @@ import { sharesOf } from '@flower/domain/comparisons';
 import { roundWon, sum } from '@flower/domain/money';
 import { periodBefore } from '@flower/domain/periods';
 import type { WholesalerReport } from '@flower/domain/reports';
-import { and, between, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
 import { countOf, sumOf } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { receipts } from '../db/schema/receipts';
 import { wholesalers } from '../db/schema/wholesalers';
 import { isCountedReceipt } from '../receipts/read';
-import { FROM, inShop, isProcessing, TO, type ShopPeriod } from './scope';
+import { FROM, inShopSince, isProcessing, type ShopPeriod } from './scope';
 
 /** Reads the period and the one before it in a single pass. */
 const stallTotals = perDatabase((db) => {
@@ -25,7 +25,7 @@ const stallTotals = perDatabase((db) => {
       previousAmount: sumOf(totalAmount, countedBefore).as('previous_amount'),
     })
     .from(receipts)
-    .where(and(inShop, between(purchaseDate, sql.placeholder('previousFrom'), TO)))
+    .where(inShopSince(sql.placeholder('previousFrom')))
     .groupBy(receipts.wholesalerId)
     .as('totals');
   return db
