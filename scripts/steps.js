@@ -72,7 +72,7 @@ function compressFiles(folder) {
 
 function buildWeb() {
   return whenStale('dist/.web-built', ['mobile', 'domain', 'package-lock.json'], () => {
-    run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'mobile' });
+    run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'mobile', env: { WEB_BASE_URL: '/app' } });
     compressFiles(join(ROOT, 'dist/web'));
   });
 }
