@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { usePreferences } from '@/store/preferences';
 import { formatDateTime, formatMonth, formatWaiting, formatWon } from '@/utils/format';
+import '@/utils/i18n';
 
 test("the system's date picker opens on the date, and gives back the day that was tapped", () => {
   const onChange = jest.fn();
@@ -14,8 +15,11 @@ test("the system's date picker opens on the date, and gives back the day that wa
       ? screen.UNSAFE_getByType('DateTimePicker').props
       : DateTimePickerAndroid.open.mock.lastCall[0];
   expect([picker.value.getDate(), picker.maximumDate.getDate()]).toEqual([1, 31]);
+  act(() => picker.onValueChange({}, new Date(2024, 3, 1, 12)));
+  expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   act(() => picker.onValueChange({}, new Date(2024, 4, 2, 0, 5)));
-  expect(onChange).toHaveBeenCalledWith('2024-05-02');
+  expect(onChange).toHaveBeenLastCalledWith('2024-05-02');
+  expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toHaveLength(0);
 });
 
 test.each([

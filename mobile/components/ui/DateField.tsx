@@ -1,3 +1,4 @@
+import { monthOf } from '@flower/domain/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -27,8 +28,10 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
     minimumDate: min ? parseISO(min) : undefined,
     maximumDate: max ? parseISO(`${max}T23:59`) : undefined,
     onValueChange(_event: unknown, date: Date) {
-      setOpen(false);
-      onChange(format(date, 'yyyy-MM-dd'));
+      const chosen = format(date, 'yyyy-MM-dd');
+      // Turning iOS's month wheel also changes the date, and she has yet to tap the day.
+      if (monthOf(chosen) === monthOf(value)) setOpen(false);
+      onChange(chosen);
     },
   };
   const show = (): void => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(!open));

@@ -12,6 +12,9 @@ interface Props {
   onMerged: () => void;
 }
 
+/** iOS cannot dismiss two sheets at once, so the form closes this long after the merge's own. */
+const DISMISSAL_MS = 200;
+
 export function MergeButton({ stall, unsaved, onMerged }: Props): ReactElement {
   const { t } = useTranslation('wholesalers');
   const [open, setOpen] = useState(false);
@@ -26,7 +29,9 @@ export function MergeButton({ stall, unsaved, onMerged }: Props): ReactElement {
         className="mt-2"
       />
       {unsaved && <Text variant="caption">{t('merge.saveFirst')}</Text>}
-      {open && <MergeSheet from={stall} onMerged={onMerged} onClose={() => setOpen(false)} />}
+      {open && (
+        <MergeSheet from={stall} onMerged={() => setTimeout(onMerged, DISMISSAL_MS)} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }
