@@ -44,7 +44,7 @@ export function ThreadView({ shopId }: { shopId: string }): ReactElement {
               <UnsentMessage message={item} connected={connected} onRetry={() => retry(item)} />
             )
           }
-          initialNumToRender={20}
+          initialNumToRender={12}
           onEndReached={history.loadMore}
           onViewableItemsChanged={history.noteVisible}
           ListFooterComponent={history.isFetchingNextPage ? <Spinner /> : null}
