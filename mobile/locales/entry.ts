@@ -151,7 +151,7 @@ export const entry = wording({
     stallExample: '상호 또는 초성 (ㅈㅁ)',
     chooseStall: '목록에서 도매상을 고르거나 새로 추가해 주세요.',
     inactiveStall: '{{name}} (사용 중지)',
-    date: '구매일',
+    date: '매입일',
     dateExample: '5/1 또는 0501',
     tax: { label: '과세 구분', exempt: '면세', taxable: '과세', vatIncluded: '부가세 포함' },
     evidence: {
