@@ -91,7 +91,9 @@ test('an upload unused for a week goes with its files, and its receipt gets thro
   const owner = await verifiedOwner(server.operator);
   const [used, stale, recent] = [(await uploadedReceipt(owner)).photoUrl, await owner.upload(), await owner.upload()];
   const age = (days, urls) =>
-    db.execute(sql`update photos set created_at = now() - make_interval(days => ${days}, mins => 1) where url in ${urls}`);
+    db.execute(
+      sql`update photos set created_at = now() - make_interval(days => ${days}, mins => 1) where url in ${urls}`,
+    );
   const stored = (urls) => Promise.all(urls.map((url) => store.get(photoKeys(url).photo).then(Boolean, () => false)));
   // More than one batch of them, all of the same instant.
   await db.execute(sql`insert into photos select '/media/' || gen_random_uuid(), ${owner.shop.ownerId}, 'unfinished',
