@@ -2,6 +2,7 @@ import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { seoulDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { entryBody, newPhoto } from '../server/__tests__/support/client';
+import { accessibilityFaults } from './support/accessibility';
 import { jpegFile, rows } from './support/capture';
 import { test } from './support/entry';
 import { button, chooseFiles, DESKTOP, expect, field, text } from './support/fixtures';
@@ -97,6 +98,7 @@ test('a rejected scan asks the team for a new one, and the owner for nothing', a
   await expect(text(page, 'Receipts to scan again')).toBeVisible();
   await button(page, 'Mark done').click();
   await expect(button(page, 'Finish without them')).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
   expect((await operator.get(`/scan-requests/${id}`)).status).toBe('registering');
   await button(page, 'Finish without them').click();
   await button(page, 'Reopen').click();

@@ -38,9 +38,11 @@ export function useChangeScan(id: string): ApiMutation<ScanPatch, ScanRequest> {
   return useApiMutation((patch: ScanPatch) => api.patch<ScanRequest>(`/scan-requests/${id}`, patch), TOPICS);
 }
 
-/** Whether a batch has unreadable scans that the team has not replaced. */
+/** Picks the unreadable scans that the team has not replaced. */
+export const RESCANS = { status: 'rejected', duplicate: false } as const;
+
 export function useHasRescans(scanRequestId: string): boolean {
-  return useReceipts({ scanRequestId, status: 'rejected', duplicate: false }).items.length > 0;
+  return useReceipts({ scanRequestId, ...RESCANS }).items.length > 0;
 }
 
 /** Asks for a new scan of a mailed-in receipt that was rejected. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showReceipts } from '@/components/reports/showReceipts';
 import { Card } from '@/components/ui/Card';
-import { useHasRescans } from '@/hooks/useScans';
+import { RESCANS, useHasRescans } from '@/hooks/useScans';
 
 /** Leads to a batch's unreadable scans, while it has any. */
 export function BatchRescans({ scanRequestId }: { scanRequestId: string }): ReactElement | null {
@@ -14,7 +14,9 @@ export function BatchRescans({ scanRequestId }: { scanRequestId: string }): Reac
       icon="scan-outline"
       title={t('rescan.title')}
       subtitle={t('rescan.hint')}
-      onPress={() => showReceipts(t('rescan.title'), { scanRequestId, status: 'rejected', duplicate: 'false' })}
+      onPress={() =>
+        showReceipts(t('rescan.title'), { scanRequestId, ...RESCANS, duplicate: String(RESCANS.duplicate) })
+      }
     />
   );
 }
