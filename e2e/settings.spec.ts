@@ -1,5 +1,5 @@
 import { newEmail, PASSWORD, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
-import { photograph, shelved } from './support/capture';
+import { loseReplies, photograph, shelved } from './support/capture';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
 
 const NEW_PASSWORD = 'a newer password';
@@ -123,26 +123,28 @@ test('deleting the account offers the export first, then clears the server and t
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(owner.shop.ownerId);
 });
 
-async function deleteWithoutReply(page, reachesServer) {
-  await page.route('**/account', async (route) => {
-    if (reachesServer) await route.fetch();
-    await route.abort();
-  });
+/** Confirms the deletion, and waits for the `request` or `response` by which the app asks what became of it. */
+async function deleteUnanswered(page, event) {
   await button(page, 'Delete account').click();
   await page.getByRole('checkbox', { name: 'I understand' }).press('Space');
-  await Promise.all([page.waitForResponse('**/me'), button(page, 'Delete for good').click()]);
+  await Promise.all([
+    page.waitForEvent(event, (call) => call.url().endsWith('/me')),
+    button(page, 'Delete for good').click(),
+  ]);
 }
 
 test('a deletion whose reply is lost still clears the device', async ({ open, owner }) => {
   const page = await withQueuedPhoto(open, owner);
-  await deleteWithoutReply(page, true);
+  await loseReplies(page, 'DELETE', '/account');
+  await deleteUnanswered(page, 'response');
   await expect(page).toHaveURL(/sign-in$/);
   await expect.poll(() => shelved(page)).toEqual([0, 0]);
 });
 
 test('a deletion that never arrived keeps the photos', async ({ open, owner }) => {
   const page = await withQueuedPhoto(open, owner);
-  await deleteWithoutReply(page, false);
+  await page.route('**/account', (route) => route.abort());
+  await deleteUnanswered(page, 'response');
   await expect(button(page, 'Delete for good')).toBeEnabled();
   expect(await shelved(page)).toEqual([1, 1]);
 });
@@ -150,9 +152,7 @@ test('a deletion that never arrived keeps the photos', async ({ open, owner }) =
 test('a sign-in that ends long after a failed deletion is not taken for that deletion', async ({ open, owner }) => {
   const page = await withQueuedPhoto(open, owner);
   await page.route(/\/(account|me)$/, (route) => route.abort());
-  await button(page, 'Delete account').click();
-  await page.getByRole('checkbox', { name: 'I understand' }).press('Space');
-  await Promise.all([page.waitForRequest('**/me'), button(page, 'Delete for good').click()]);
+  await deleteUnanswered(page, 'request');
 
   await page.clock.setSystemTime(Date.now() + 600_000);
   await owner.post('/auth/logout');
