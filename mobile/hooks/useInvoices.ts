@@ -34,7 +34,7 @@ async function moveInvoice(
   }
 }
 
-/** Closes the revision that was open when the hook was mounted. */
+/** A repeat is judged by the revision that was open at mount: closing on an earlier amount opens the next. */
 export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): ApiMutation<Closing, Invoice> {
   const [revision] = useState(invoice.revision);
   return useApiMutation((closing) => {
