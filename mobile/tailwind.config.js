@@ -1,4 +1,4 @@
-const { PALETTES } = require('./utils/palette');
+const { PALETTES } = require('./utils/ui/palette');
 
 const colors = Object.fromEntries(
   Object.keys(PALETTES.light).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),

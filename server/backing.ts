@@ -1,7 +1,7 @@
 import type { Socket } from 'node:net';
 import { join } from 'node:path';
 import type { Database } from './db/database';
-import { openEmbedded, openInMemory } from './db/embedded';
+import { openEmbedded, openInMemory } from './db/embedded/embedded';
 import { migrate } from './db/migrate';
 import { openPool, openSession } from './db/postgres';
 import type { Settings } from './settings';

@@ -1,18 +1,18 @@
 import { Refusal } from '@flower/domain/problems';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import { prepareFirstOperator } from './accounts/firstOperator';
+import { prepareFirstOperator } from './features/accounts/firstOperator';
 import type { Backing } from './backing';
-import { UPKEEP_INTERVAL_MS } from './db/upkeep';
-import { JOBS, ROUTES, SOCKET_EVENTS } from './features';
-import { mountApi } from './http/api';
-import { routeOf, sendError } from './http/errors';
-import { mountWebApp } from './http/web';
-import { createJobs } from './jobs';
-import { createLive } from './live/live';
+import { UPKEEP_INTERVAL_MS } from './db/embedded/upkeep';
+import { JOBS, ROUTES, SOCKET_EVENTS } from './features/index';
+import { mountApi } from './core/http/api';
+import { routeOf, sendError } from './core/http/errors';
+import { mountWebApp } from './core/http/web';
+import { createJobs } from './core/jobs';
+import { createLive } from './core/live/live';
 import { createLog } from './log';
 import { reasonOf } from './outage';
-import type { Services } from './services';
+import type { Services } from './core/services';
 import { StartError, type Settings } from './settings';
 
 /** To send a whole request: long enough for the largest photo on a poor mobile line. */

@@ -6,9 +6,9 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { encode } from 'jpeg-js';
 import { AppState } from 'react-native';
 import { discardQueue, useCaptureQueueStore } from '@/store/captures/queue';
-import { saveToGallery } from '@/utils/gallery';
-import { redrawAsJpeg } from '@/utils/jpeg';
-import { sampleSize } from '@/utils/photoFlaw';
+import { saveToGallery } from '@/utils/device/gallery';
+import { redrawAsJpeg } from '@/utils/device/jpeg';
+import { sampleSize } from '@/utils/capture/photoFlaw';
 import { answer, openApp, OWNER } from './support/app';
 import { cachedPhoto, receiptServer } from './support/captures';
 
@@ -31,7 +31,7 @@ jest.mock('expo-camera', () => {
 });
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
-jest.mock('@/utils/jpeg');
+jest.mock('@/utils/device/jpeg');
 
 const DARK_JPEG = new Uint8Array(encode({ width: 16, height: 16, data: new Uint8Array(1024).fill(30) }).data);
 const press = async (name) => {

@@ -3,8 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { usePreferences } from '@/store/preferences';
-import { formatDateTime, formatMonth, formatWaiting, formatWon } from '@/utils/format';
-import '@/utils/i18n';
+import { formatDateTime, formatMonth, formatWaiting, formatWon } from '@/utils/format/format';
+import '@/utils/format/i18n';
 
 test("the system's date picker opens on the date, and gives back the day that was tapped", () => {
   const onChange = jest.fn();

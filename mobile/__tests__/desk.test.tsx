@@ -1,6 +1,6 @@
 import { DESK_COUNTS } from '@flower/domain/desk';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { runBatch } from '@/utils/invoiceBatch';
+import { runBatch } from '@/utils/desk/invoiceBatch';
 import { answer, openApp, OPERATOR, refusal } from './support/app';
 
 const requested = (id) => ({

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 import { Platform } from 'react-native';
-import { groupInvoices, invoiceRows, monthsOfPeriod, periodChoices } from '@/utils/invoiceGroups';
+import { groupInvoices, invoiceRows, monthsOfPeriod, periodChoices } from '@/utils/invoices/invoiceGroups';
 import { answer, openApp, OWNER } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

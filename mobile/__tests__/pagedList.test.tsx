@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { usePagedList } from '@/hooks/usePagedList';
+import { usePagedList } from '@/hooks/api/usePagedList';
 import { beginSession } from '@/store/session';
 import { queryClient, refreshTopics } from '@/utils/api/queryClient';
 import { answer, OPERATOR } from './support/app';

@@ -1,6 +1,6 @@
-import { findFlaw } from '@/utils/photoFlaw';
-import { findStalls } from '@/utils/stallSearch';
-import { fitInto, panned, WHOLE, zoomed } from '@/utils/zoom';
+import { findFlaw } from '@/utils/capture/photoFlaw';
+import { findStalls } from '@/utils/wholesalers/stallSearch';
+import { fitInto, panned, WHOLE, zoomed } from '@/utils/ui/zoom';
 
 /** Squares of ink on paper, each pixel the mean of `smearX` by `smearY` others. */
 function page({ paper = 230, ink = 40, smearX = 1, smearY = 1 }) {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { apiQuery } from '@/hooks/useApiQuery';
+import { apiQuery } from '@/hooks/api/useApiQuery';
 import { beginSession, endSession } from '@/store/session';
 import { queryClient, refreshTopics } from '@/utils/api/queryClient';
 import { answer, OWNER } from './support/app';

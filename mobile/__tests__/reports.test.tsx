@@ -2,9 +2,9 @@ import { thisMonth } from '@flower/domain/dates';
 import { monthsEnding } from '@flower/domain/periods';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Path } from 'react-native-svg';
-import { axisFor, inUnits } from '@/utils/chartScale';
-import { formatPeriod } from '@/utils/formatPeriod';
-import { i18n } from '@/utils/i18n';
+import { axisFor, inUnits } from '@/utils/reports/chartScale';
+import { formatPeriod } from '@/utils/format/formatPeriod';
+import { i18n } from '@/utils/format/i18n';
 import { answer, openApp, OWNER } from './support/app';
 
 test('the phone draws the twelve months, and a bar opens its month', async () => {

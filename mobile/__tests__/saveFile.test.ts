@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { usePreferences } from '@/store/preferences';
-import { forgetDownloads } from '@/utils/leftovers';
-import { saveFile, shareFile } from '@/utils/saveFile';
+import { forgetDownloads } from '@/utils/device/leftovers';
+import { saveFile, shareFile } from '@/utils/device/saveFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

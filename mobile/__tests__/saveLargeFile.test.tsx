@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { beginSession, endSession } from '@/store/session';
-import { SHARED_FOLDER } from '@/utils/leftovers';
-import { saveLargeFile } from '@/utils/saveLargeFile';
+import { SHARED_FOLDER } from '@/utils/device/leftovers';
+import { saveLargeFile } from '@/utils/device/saveLargeFile';
 import { OWNER } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

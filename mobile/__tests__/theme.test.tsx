@@ -5,7 +5,7 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/dist/t
 import { Button } from '@/components/ui/Button';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { usePreferences } from '@/store/preferences';
-import { PALETTES } from '@/utils/palette';
+import { PALETTES } from '@/utils/ui/palette';
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { LocalPhoto } from '@/utils/fileTypes';
+import type { LocalPhoto } from '@/utils/device/fileTypes';
 import { useSession } from './session';
 
 /** A message that the server has not acknowledged. */

@@ -2,7 +2,7 @@ import type { Language } from '@flower/domain/problems';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { Scheme } from '@/utils/palette';
+import type { Scheme } from '@/utils/ui/palette';
 
 export interface Preferences {
   theme: Scheme | 'system';

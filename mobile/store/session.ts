@@ -1,7 +1,7 @@
 import type { Me } from '@flower/domain/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { tokenVault } from '@/utils/tokenVault';
+import { tokenVault } from '@/utils/device/tokenVault';
 
 const ME_KEY = 'me';
 

@@ -2,9 +2,9 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { rawRows } from '../db/database';
-import { openInMemory } from '../db/embedded';
+import { openInMemory } from '../db/embedded/embedded';
 import { applyMigrations, knownMigrations, migrate, withSchemaLock } from '../db/migrate';
-import { removeDiscardedFiles } from '../storage/discard';
+import { removeDiscardedFiles } from '../core/discard';
 import { fileForm } from './support/client';
 import { tradingPair } from './support/invoices';
 import { useServer } from './support/server';

@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
-import { sha256 } from '../accounts/secrets';
-import { MAX_CHAT_EVENTS } from '../chat/events';
-import { postNotice } from '../chat/messages';
+import { sha256 } from '../core/secrets';
+import { MAX_CHAT_EVENTS } from '../features/chat/events';
+import { postNotice } from '../features/chat/messages';
 import { sessions, throttles } from '../db/schema/accounts';
-import { closeExpiredSockets } from '../live/expiry';
+import { closeExpiredSockets } from '../core/live/expiry';
 import { client, newBizRegNo, newEmail, PASSWORD, pendingOwner } from './support/client';
 import { connectSocket, useServer } from './support/server';
 

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import PDFDocument from 'pdfkit';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { scanRequests } from '../db/schema/scans';
-import { storePhoto } from '../media/photos';
-import { removeDiscardedFiles } from '../storage/discard';
+import { storePhoto } from '../core/photos';
+import { removeDiscardedFiles } from '../core/discard';
 import {
   addStall,
   client,

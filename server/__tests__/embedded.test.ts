@@ -5,7 +5,7 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { tmpdir } from 'node:os';
 import { openBacking } from '../backing';
 import { takeHold } from '../db/holds';
-import { choreFor } from '../db/upkeep';
+import { choreFor } from '../db/embedded/upkeep';
 import { outageCode } from '../outage';
 import { readSettings } from '../settings';
 import { claimFolderSocket } from '../storage/folderSocket';

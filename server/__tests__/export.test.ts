@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { beforeAll, expect, test } from 'vitest';
-import { streamZip } from '../export/zip';
+import { streamZip } from '../features/export/zip';
 import { addStall, enteredReceipt, uploadedReceipt, verifiedOwner } from './support/client';
 import { readSheets } from './support/reports';
 import { useServer } from './support/server';

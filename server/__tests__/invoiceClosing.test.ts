@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { lockAllShops, lockShop } from '../db/locks';
-import { orphanInvoices } from '../invoices/orphan';
-import { mergeInvoices } from '../invoices/stallChanges';
+import { orphanInvoices } from '../ledger/invoices/orphan';
+import { mergeInvoices } from '../ledger/invoices/wholesalerChanges';
 import { addStall, OPERATOR } from './support/client';
 import { tradingPair } from './support/invoices';
 import { useServer } from './support/server';

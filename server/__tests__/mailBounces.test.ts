@@ -1,7 +1,7 @@
 import hoodiecrow from 'hoodiecrow-imap';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { readBounceMailbox } from '../mail/mailbox';
+import { readBounceMailbox } from '../features/mail/mailbox';
 import { deliveryReport, handIn, replyTo } from './support/bounces';
 import { issuedInvoice, useMailServer } from './support/mail';
 

@@ -3,7 +3,7 @@ import { afterEach, beforeAll, expect, test } from 'vitest';
 import { fromNow } from '../db/columns';
 import { receiptClaims, receipts } from '../db/schema/receipts';
 import { scanRequests } from '../db/schema/scans';
-import { listQueuedReceipts, summarizeQueue } from '../entry/queue';
+import { listQueuedReceipts, summarizeQueue } from '../features/entry/queue';
 import { addStall, entryBody, OPERATOR, pendingOwner, signIn, uploadedReceipt, verifiedOwner } from './support/client';
 import { useServer } from './support/server';
 

@@ -1,7 +1,7 @@
 import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
-import { photoKeys } from '../media/photos';
+import { photoKeys } from '../core/photos';
 import { addStall, enteredReceipt, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
 import { connectSocket, useServer } from './support/server';
 

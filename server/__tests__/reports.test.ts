@@ -1,8 +1,8 @@
 import { seoulDate, thisMonth } from '@flower/domain/dates';
 import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import { beforeEach, expect, test } from 'vitest';
-import { firstUndueDate } from '../reports/coverage';
-import { homeReport } from '../reports/home';
+import { firstUndueDate } from '../features/reports/coverage';
+import { homeReport } from '../features/reports/home';
 import { addStall, enteredReceipt, pendingOwner, uploadedReceipt, verifiedOwner } from './support/client';
 import { allReceipts, query } from './support/reports';
 import { useServer } from './support/server';

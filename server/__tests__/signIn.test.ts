@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { sha256 } from '../accounts/secrets';
+import { sha256 } from '../core/secrets';
 import { fromNow } from '../db/columns';
 import { sessions, throttles, users } from '../db/schema/accounts';
 import { client, newEmail, PASSWORD, pendingOwner, signIn } from './support/client';

@@ -3,7 +3,7 @@ import { integer, pgTable } from 'drizzle-orm/pg-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { instant } from '../db/columns';
 import { perDatabase, rawRows } from '../db/database';
-import { openInMemory } from '../db/embedded';
+import { openInMemory } from '../db/embedded/embedded';
 import { MAX_STATEMENTS } from '../db/pool';
 
 const numbers = pgTable('numbers', { value: integer() });

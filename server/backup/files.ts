@@ -1,8 +1,8 @@
 import { inArray, sql } from 'drizzle-orm';
-import { sha256 } from '../accounts/secrets';
+import { sha256 } from '../core/secrets';
 import { rawRows, type Db } from '../db/database';
 import { discardedFiles, photos } from '../db/schema/media';
-import { photoKeys } from '../media/photos';
+import { photoKeys } from '../core/photos';
 import { MissingFile, type Store } from '../storage/store';
 import { FILES_PER_PART, forEachFile, partName, writePart } from './format';
 import { inBatches } from './records';

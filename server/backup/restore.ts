@@ -1,5 +1,5 @@
 import { getTableName, sql } from 'drizzle-orm';
-import { sha256 } from '../accounts/secrets';
+import { sha256 } from '../core/secrets';
 import { openStore, openUnmigrated } from '../backing';
 import { rawRows, type Db } from '../db/database';
 import { appliedStamps, applyMigrations, migrationsOf, unfinishedRestore, withSchemaLock } from '../db/migrate';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { databaseFolder, openUnmigrated } from '../backing';
 import { callServer } from '../commands/channel';
 import type { Database } from '../db/database';
-import { openEmbedded } from '../db/embedded';
+import { openEmbedded } from '../db/embedded/embedded';
 import { takeHold } from '../db/holds';
 import { StartError, type Settings } from '../settings';
 

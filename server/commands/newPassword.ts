@@ -1,7 +1,7 @@
 import { emailSchema } from '@flower/domain/text';
 import { eq } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
-import { storePassword } from '../accounts/passwords';
+import { storePassword } from '../features/accounts/passwords';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { StartError } from '../settings';

@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { createRelay } from '../live/relay';
+import { createRelay } from './relay';
 import { reasonOf } from '../outage';
 import { StartError } from '../settings';
 import { DRIZZLE_OPTIONS, type Database } from './database';

@@ -2,7 +2,7 @@ import { FORM_TITLES } from '@flower/domain/documents';
 import type { Party } from '@flower/domain/invoices';
 import type { TaxType } from '@flower/domain/money';
 import writeExcelFile from 'write-excel-file/node';
-import type { InvoiceContent } from '../invoices/content';
+import type { InvoiceContent } from '../ledger/invoices/content';
 import { invoiceDate, itemSummary, revisionNote } from './wording';
 
 type Value = (invoice: InvoiceContent) => string | number | null;

@@ -1,7 +1,7 @@
 import { formatApprovalNo } from '@flower/domain/approvalNo';
 import { FORM_TITLES } from '@flower/domain/documents';
 import { escapeUTF8 as escape } from 'entities';
-import type { InvoiceContent } from '../invoices/content';
+import type { InvoiceContent } from '../ledger/invoices/content';
 import { koreanMonth, revisionNote, won } from './wording';
 
 function describe({

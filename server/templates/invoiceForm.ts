@@ -3,7 +3,7 @@ import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { FORM_TITLES } from '@flower/domain/documents';
 import type { ListedReceipt, Party } from '@flower/domain/invoices';
 import { groupDigits, sum } from '@flower/domain/money';
-import type { InvoiceContent } from '../invoices/content';
+import type { InvoiceContent } from '../ledger/invoices/content';
 import { columns, FIGURE, INK, rows, type Box, type Canvas, type TextStyle } from './canvas';
 import { invoiceDate, itemSummary, revisionNote } from './wording';
 

@@ -1,6 +1,6 @@
 import { FORM_TITLES } from '@flower/domain/documents';
 import type { InvoiceStatus } from '@flower/domain/invoices';
-import type { InvoiceContent } from '../invoices/content';
+import type { InvoiceContent } from '../ledger/invoices/content';
 import { Canvas, rows, type Box } from './canvas';
 import { BUYERS_COPY, drawForm, SUPPLIERS_COPY } from './invoiceForm';
 import { drawReceiptList } from './receiptList';

@@ -1,6 +1,6 @@
 import type { ListedReceipt } from '@flower/domain/invoices';
 import { groupDigits, type Amounts } from '@flower/domain/money';
-import type { InvoiceContent } from '../invoices/content';
+import type { InvoiceContent } from '../ledger/invoices/content';
 import { columns, FIGURE, INK, rows, type Box, type Canvas, type TextStyle } from './canvas';
 import { itemSummary, koreanMonth } from './wording';
 

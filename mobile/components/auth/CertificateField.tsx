@@ -7,10 +7,10 @@ import { Field } from '@/components/ui/Field';
 import { Photo } from '@/components/ui/Photo';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Spinner } from '@/components/ui/Spinner';
-import { useFieldMessage } from '@/hooks/useFieldMessage';
-import { errorMessage } from '@/utils/errors';
-import { pickPhotos, sizePhoto, takePhoto } from '@/utils/photos';
-import type { TypedShop } from '@/utils/shopForm';
+import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
+import { errorMessage } from '@/utils/api/errors';
+import { pickPhotos, sizePhoto, takePhoto } from '@/utils/capture/photos';
+import type { TypedShop } from '@/utils/account/shopForm';
 
 /** The certificate's photo, from the camera or the library. `progress` shows its upload. */
 export function CertificateField({ progress }: { progress: number | undefined }): ReactElement {

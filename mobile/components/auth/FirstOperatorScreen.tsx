@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { useAuth } from '@/hooks/useAuth';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 

@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useAuth } from '@/hooks/useAuth';
-import { useStanding } from '@/hooks/useMe';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useStanding } from '@/hooks/account/useMe';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { EmailField } from './EmailField';
 import { ResetCodeForm } from './ResetCodeForm';
 

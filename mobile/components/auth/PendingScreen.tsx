@@ -12,8 +12,8 @@ import { Photo } from '@/components/ui/Photo';
 import { Screen } from '@/components/ui/Screen';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import { useMeQuery } from '@/hooks/useLiveSession';
-import { useMe } from '@/hooks/useMe';
+import { useMeQuery } from '@/hooks/api/useLiveSession';
+import { useMe } from '@/hooks/account/useMe';
 
 export function PendingScreen(): ReactElement | null {
   const { t } = useTranslation('auth');

@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useAuth } from '@/hooks/useAuth';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { PasswordField } from './PasswordField';
 
 export function ResetCodeForm({ email, onStartOver }: { email: string; onStartOver: () => void }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
-import type { TypedShop } from '@/utils/shopForm';
+import type { TypedShop } from '@/utils/account/shopForm';
 import { EmailField } from './EmailField';
 
 /** What every shop must give. Once it is `verified`, its number is the care team's to change. */

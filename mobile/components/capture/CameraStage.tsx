@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
-import type { CaptureSession } from '@/hooks/useCaptureSession';
+import type { CaptureSession } from '@/hooks/capture/useCaptureSession';
 import { FrameGuide } from './FrameGuide';
 import { KeepBar } from './KeepBar';
 import { NoCamera } from './NoCamera';

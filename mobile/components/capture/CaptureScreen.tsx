@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
-import { useCaptureSession, type Shot } from '@/hooks/useCaptureSession';
+import { useCaptureSession, type Shot } from '@/hooks/capture/useCaptureSession';
 import { CameraStage } from './CameraStage';
 import { ShotStrip } from './ShotStrip';
 

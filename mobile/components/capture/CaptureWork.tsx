@@ -1,6 +1,6 @@
-import { useUploads } from '@/hooks/useCaptureQueue';
-import { useReceipts } from '@/hooks/useReceipts';
-import { useStallDirectory } from '@/hooks/useStallDirectory';
+import { useUploads } from '@/hooks/capture/useCaptureQueue';
+import { useReceipts } from '@/hooks/receipts/useReceipts';
+import { useStallDirectory } from '@/hooks/wholesalers/useStallDirectory';
 
 /** Uploads an owner's queue, and keeps on the device what she needs at a market with no signal. */
 export function CaptureWork(): null {

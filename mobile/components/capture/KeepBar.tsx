@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import type { CaptureSession, Shot } from '@/hooks/useCaptureSession';
+import type { CaptureSession, Shot } from '@/hooks/capture/useCaptureSession';
 
 /** Keep lies under the thumb that has just pressed the shutter. */
 export function KeepBar({ session, shot }: { session: CaptureSession; shot: Shot }): ReactElement {

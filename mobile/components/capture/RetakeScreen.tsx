@@ -7,8 +7,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { useCaptureSession } from '@/hooks/useCaptureSession';
-import { useReceiptView, type ReceiptView } from '@/hooks/useReceiptView';
+import { useCaptureSession } from '@/hooks/capture/useCaptureSession';
+import { useReceiptView, type ReceiptView } from '@/hooks/receipts/useReceiptView';
 import { CameraStage } from './CameraStage';
 
 function RetakeCamera({ receipt }: { receipt: Receipt }): ReactElement {

@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Chips } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
-import { useRecentStallIds } from '@/hooks/useRecentStallIds';
-import { useStallDirectory, type Stall } from '@/hooks/useStallDirectory';
+import { useRecentStallIds } from '@/hooks/wholesalers/useRecentStallIds';
+import { useStallDirectory, type Stall } from '@/hooks/wholesalers/useStallDirectory';
 import type { CaptureDetails } from '@/store/captures/record';
-import { formatDay } from '@/utils/format';
+import { formatDay } from '@/utils/format/format';
 
 interface Props {
   details: CaptureDetails;

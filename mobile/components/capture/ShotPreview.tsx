@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import type { Shot } from '@/hooks/useCaptureSession';
+import type { Shot } from '@/hooks/capture/useCaptureSession';
 
 /** Covers the live picture with the photo just taken, and says if it looks hard to read. */
 export function ShotPreview({ shot: { uri, flaw } }: { shot: Shot }): ReactElement {

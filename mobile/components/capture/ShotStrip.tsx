@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import type { CaptureSession, Shot } from '@/hooks/useCaptureSession';
+import type { CaptureSession, Shot } from '@/hooks/capture/useCaptureSession';
 
 interface Props {
   session: CaptureSession;

@@ -1,7 +1,7 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { AppState, StyleSheet } from 'react-native';
-import type { Picture } from '@/hooks/useCaptureSession';
+import type { Picture } from '@/hooks/capture/useCaptureSession';
 
 /** `unlit` is a working camera that has no torch. */
 export type CameraState = 'starting' | 'ready' | 'unlit' | 'denied' | 'missing';

@@ -1,7 +1,7 @@
 // expo-camera asks a browser for no size, and gets 640 × 480: too little to read a receipt.
 import { receiptSize } from '@flower/domain/media';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { JPEG_QUALITY } from '@/utils/photos';
+import { JPEG_QUALITY } from '@/utils/capture/photos';
 import type { ViewfinderProps } from './Viewfinder';
 
 const BACK_CAMERA = { facingMode: { ideal: 'environment' }, width: { ideal: 2304 }, height: { ideal: 1728 } };

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
-import { usePalette } from '@/hooks/usePalette';
-import type { Axis } from '@/utils/chartScale';
+import { usePalette } from '@/hooks/ui/usePalette';
+import type { Axis } from '@/utils/reports/chartScale';
 import { ChartLabel, labelWidth } from './ChartLabel';
 
 const HEIGHT = 216;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-svg';
-import { usePalette } from '@/hooks/usePalette';
-import type { ColorToken } from '@/utils/palette';
+import { usePalette } from '@/hooks/ui/usePalette';
+import type { ColorToken } from '@/utils/ui/palette';
 
 const FONT_SIZE = 12;
 

@@ -2,7 +2,7 @@ import { sum } from '@flower/domain/money';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 const SIZE = 168;
 const THICKNESS = 22;

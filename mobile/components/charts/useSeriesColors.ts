@@ -1,5 +1,5 @@
-import { useScheme } from '@/hooks/usePalette';
-import { SERIES_COLORS } from '@/utils/palette';
+import { useScheme } from '@/hooks/ui/usePalette';
+import { SERIES_COLORS } from '@/utils/ui/palette';
 
 /** How many series get a colour of their own. */
 export const NAMED_SERIES = SERIES_COLORS.light.length - 1;

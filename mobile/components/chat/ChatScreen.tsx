@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
-import { useMe } from '@/hooks/useMe';
+import { useMe } from '@/hooks/account/useMe';
 import { ThreadView } from './ThreadView';
 
 export function ChatScreen(): ReactElement {

@@ -6,13 +6,13 @@ import { Platform, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import type { Conversation } from '@/hooks/useConversation';
-import { useHasKeyboard } from '@/hooks/useHasKeyboard';
-import { useKeys } from '@/hooks/useKeys';
+import type { Conversation } from '@/hooks/chat/useConversation';
+import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
+import { useKeys } from '@/hooks/ui/useKeys';
 import { setDraft, useChatOutbox } from '@/store/chatOutbox';
 import { showToast } from '@/store/toast';
-import { errorMessage } from '@/utils/errors';
-import { pickPhotos, sizePhoto } from '@/utils/photos';
+import { errorMessage } from '@/utils/api/errors';
+import { pickPhotos, sizePhoto } from '@/utils/capture/photos';
 
 export function Composer({
   shopId,

@@ -8,8 +8,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TwoPanes } from '@/components/ui/TwoPanes';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useThreads } from '@/hooks/useThreads';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useThreads } from '@/hooks/chat/useThreads';
 import { ThreadCard } from './ThreadCard';
 import { ThreadView } from './ThreadView';
 

@@ -2,8 +2,8 @@ import { SERVICE_SENDER, type ChatMessage } from '@flower/domain/chat';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
-import { useMe } from '@/hooks/useMe';
-import { formatDateTime } from '@/utils/format';
+import { useMe } from '@/hooks/account/useMe';
+import { formatDateTime } from '@/utils/format/format';
 import { MessageBubble } from './MessageBubble';
 
 export const StoredMessage = memo(function StoredMessage({ message }: { message: ChatMessage }): ReactElement {

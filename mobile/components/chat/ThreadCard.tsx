@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime } from '@/utils/format';
+import { formatDateTime } from '@/utils/format/format';
 
 interface Props {
   thread: Thread;

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
-import { useShop } from '@/hooks/useShops';
+import { useShop } from '@/hooks/queue/useShops';
 import { ThreadView } from './ThreadView';
 
 /** An operator's chat with one shop, on a screen of its own. */

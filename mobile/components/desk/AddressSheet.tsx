@@ -6,9 +6,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/auth/EmailField';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { useChangeInvoiceEmail, useEmailInvoice } from '@/hooks/useDesk';
-import { useShop } from '@/hooks/useShops';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useChangeInvoiceEmail, useEmailInvoice } from '@/hooks/desk/useDesk';
+import { useShop } from '@/hooks/queue/useShops';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 
 const addressSchema = shopInputSchema.pick({ invoiceEmail: true });
 

@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useRecordApprovalNo } from '@/hooks/useInvoices';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useRecordApprovalNo } from '@/hooks/invoices/useInvoices';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 
 export function ApprovalSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['desk', 'invoiceState', 'common']);

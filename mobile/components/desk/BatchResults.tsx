@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { formatWon } from '@/utils/format';
-import type { BatchResult } from '@/utils/invoiceBatch';
+import { formatWon } from '@/utils/format/format';
+import type { BatchResult } from '@/utils/desk/invoiceBatch';
 import { InvoiceSheet } from './InvoiceSheet';
 
 const PADDING = { paddingHorizontal: 20, paddingBottom: 20 };

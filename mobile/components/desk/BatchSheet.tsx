@@ -11,12 +11,12 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useInvoiceBatch } from '@/hooks/useDesk';
-import type { DeskSelection } from '@/hooks/useDeskSelection';
-import { useKeys } from '@/hooks/useKeys';
-import { sortInvoices } from '@/utils/deskView';
-import { formatWon } from '@/utils/format';
-import { batchSubjects, type BatchKind } from '@/utils/invoiceBatch';
+import { useInvoiceBatch } from '@/hooks/desk/useDesk';
+import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
+import { useKeys } from '@/hooks/ui/useKeys';
+import { sortInvoices } from '@/utils/desk/deskView';
+import { formatWon } from '@/utils/format/format';
+import { batchSubjects, type BatchKind } from '@/utils/desk/invoiceBatch';
 import { BatchResults } from './BatchResults';
 
 interface Props {

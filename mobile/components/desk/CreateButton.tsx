@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useCreateInvoices } from '@/hooks/useDesk';
-import { notTyping, useKeys } from '@/hooks/useKeys';
+import { useCreateInvoices } from '@/hooks/desk/useDesk';
+import { notTyping, useKeys } from '@/hooks/ui/useKeys';
 import { showToast } from '@/store/toast';
-import { errorMessage } from '@/utils/errors';
+import { errorMessage } from '@/utils/api/errors';
 
 interface Props {
   label: string;

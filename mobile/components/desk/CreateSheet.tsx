@@ -5,8 +5,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Select } from '@/components/ui/Select';
 import { Sheet } from '@/components/ui/Sheet';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useDesk } from '@/hooks/useDesk';
-import { groupScope, type DeskView } from '@/utils/deskView';
+import { useDesk } from '@/hooks/desk/useDesk';
+import { groupScope, type DeskView } from '@/utils/desk/deskView';
 import { CreateButton } from './CreateButton';
 
 interface Props {

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { GroupHeader } from '@/components/ui/GroupHeader';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import type { DeskSelection } from '@/hooks/useDeskSelection';
-import { useIsWide } from '@/hooks/useIsWide';
-import { shownInvoiceCount, type DeskView } from '@/utils/deskView';
-import { formatWon } from '@/utils/format';
+import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { shownInvoiceCount, type DeskView } from '@/utils/desk/deskView';
+import { formatWon } from '@/utils/format/format';
 import { COUNT_LOOKS } from './countLooks';
 import { TickBox } from './TickBox';
 

@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { InvoiceTags } from '@/components/invoices/InvoiceTags';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useOneLineRows } from '@/hooks/useOneLineRows';
-import { formatWon } from '@/utils/format';
+import { useOneLineRows } from '@/hooks/ui/useOneLineRows';
+import { formatWon } from '@/utils/format/format';
 import { TickBox } from './TickBox';
 
 interface Props {

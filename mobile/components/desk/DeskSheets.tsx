@@ -1,8 +1,8 @@
 import type { Desk, DeskGroup } from '@flower/domain/desk';
 import type { ReactElement } from 'react';
-import type { DeskSelection } from '@/hooks/useDeskSelection';
-import type { DeskView } from '@/utils/deskView';
-import type { BatchKind } from '@/utils/invoiceBatch';
+import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
+import type { DeskView } from '@/utils/desk/deskView';
+import type { BatchKind } from '@/utils/desk/invoiceBatch';
 import { BatchSheet } from './BatchSheet';
 import { CreateSheet } from './CreateSheet';
 import { HometaxSheet } from './HometaxSheet';

@@ -6,9 +6,9 @@ import { View, type TextInput } from 'react-native';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import type { DeskSelection } from '@/hooks/useDeskSelection';
-import { useOneLineRows } from '@/hooks/useOneLineRows';
-import { shownInvoiceCount, type DeskView } from '@/utils/deskView';
+import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
+import { useOneLineRows } from '@/hooks/ui/useOneLineRows';
+import { shownInvoiceCount, type DeskView } from '@/utils/desk/deskView';
 import { TickBox } from './TickBox';
 
 interface Props {

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
-import { groupScope, type DeskRow, type DeskView } from '@/utils/deskView';
-import { errorMessage } from '@/utils/errors';
+import { groupScope, type DeskRow, type DeskView } from '@/utils/desk/deskView';
+import { errorMessage } from '@/utils/api/errors';
 import type { DeskSheet } from './DeskSheets';
 
 interface Props {

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { useSaveHometaxFile } from '@/hooks/useDesk';
-import { errorMessage } from '@/utils/errors';
-import { formatWon } from '@/utils/format';
+import { useSaveHometaxFile } from '@/hooks/desk/useDesk';
+import { errorMessage } from '@/utils/api/errors';
+import { formatWon } from '@/utils/format/format';
 
 export function HometaxFileRow({
   file,

@@ -7,8 +7,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WholesalerFormSheet } from '@/components/wholesalers/WholesalerFormSheet';
-import { useHometaxPlan } from '@/hooks/useDesk';
-import { useWholesaler } from '@/hooks/useWholesalers';
+import { useHometaxPlan } from '@/hooks/desk/useDesk';
+import { useWholesaler } from '@/hooks/wholesalers/useWholesalers';
 import { HometaxFileRow } from './HometaxFileRow';
 
 /** A partner's bulk-issue spreadsheets, after whatever must be filled in before they can be made. */

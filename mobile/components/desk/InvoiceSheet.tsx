@@ -7,8 +7,8 @@ import { InvoiceOverview } from '@/components/invoices/InvoiceOverview';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useInvoiceDetail } from '@/hooks/useInvoices';
-import { formatMonth } from '@/utils/format';
+import { useInvoiceDetail } from '@/hooks/invoices/useInvoices';
+import { formatMonth } from '@/utils/format/format';
 import { InvoiceActions } from './InvoiceActions';
 
 /** One invoice with everything that an operator can do to it. It stays open, and current, from one step to the next. */

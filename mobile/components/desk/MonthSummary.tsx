@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatWon } from '@/utils/format';
+import { formatDay, formatWon } from '@/utils/format/format';
 import { CreateButton } from './CreateButton';
 
 const DAY_MS = 86_400_000;

@@ -5,8 +5,8 @@ import { InvoiceOverview } from '@/components/invoices/InvoiceOverview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Sheet } from '@/components/ui/Sheet';
-import { useInvoiceList } from '@/hooks/useInvoices';
-import { formatMonth } from '@/utils/format';
+import { useInvoiceList } from '@/hooks/invoices/useInvoices';
+import { formatMonth } from '@/utils/format/format';
 
 /** The tax records that outlived their shops, of every month. */
 export function OrphanedSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -7,9 +7,9 @@ import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
-import { useDesk } from '@/hooks/useDesk';
-import { useReviseInvoice } from '@/hooks/useInvoices';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useDesk } from '@/hooks/desk/useDesk';
+import { useReviseInvoice } from '@/hooks/invoices/useInvoices';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 
 export function ReviseSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }): ReactElement {
   const { t } = useTranslation('desk');

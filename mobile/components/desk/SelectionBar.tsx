@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import type { DeskSelection } from '@/hooks/useDeskSelection';
-import { formatWon } from '@/utils/format';
-import { batchSubjects, fullestBatch, type BatchKind } from '@/utils/invoiceBatch';
+import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
+import { formatWon } from '@/utils/format/format';
+import { batchSubjects, fullestBatch, type BatchKind } from '@/utils/desk/invoiceBatch';
 
 interface Props {
   selection: DeskSelection;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { pressOnSpace } from '@/components/ui/pressOnSpace';
-import type { Ticked } from '@/hooks/useDeskSelection';
+import type { Ticked } from '@/hooks/desk/useDeskSelection';
 
 const ICONS = { true: 'checkbox', false: 'square-outline', mixed: 'remove-circle' } as const;
 

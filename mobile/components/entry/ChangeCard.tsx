@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { describeChanges } from '@/utils/describeChanges';
-import { formatDateTime } from '@/utils/format';
+import { describeChanges } from '@/utils/entry/describeChanges';
+import { formatDateTime } from '@/utils/format/format';
 
 export function ChangeCard({ change }: { change: ReceiptChangeRecord }): ReactElement {
   const { t } = useTranslation('entry');

@@ -1,8 +1,8 @@
 import { useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { inputBox } from '@/components/ui/Field';
-import { useKeys, type KeyBindings } from '@/hooks/useKeys';
-import { usePalette } from '@/hooks/usePalette';
+import { useKeys, type KeyBindings } from '@/hooks/ui/useKeys';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { FieldFocusContext, type FieldName } from './fieldFocus';
 
 export interface EntryInputProps extends TextInputProps {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { EntryEditor } from '@/hooks/useEntryForm';
-import { useKeys } from '@/hooks/useKeys';
-import { formatDay, formatWon } from '@/utils/format';
+import type { EntryEditor } from '@/hooks/entry/useEntryForm';
+import { useKeys } from '@/hooks/ui/useKeys';
+import { formatDay, formatWon } from '@/utils/format/format';
 import { SHORTCUTS } from './shortcuts';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Sheet } from '@/components/ui/Sheet';
-import { useReceiptHistory } from '@/hooks/useReceiptEntry';
+import { useReceiptHistory } from '@/hooks/entry/useReceiptEntry';
 import { ChangeCard } from './ChangeCard';
 
 export function HistorySheet({ receiptId, onClose }: { receiptId: string; onClose: () => void }): ReactElement {

@@ -5,8 +5,8 @@ import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useSoldItems } from '@/hooks/useReceiptEntry';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useSoldItems } from '@/hooks/entry/useReceiptEntry';
 import { FieldFocusContext } from './fieldFocus';
 import { COLUMN_WIDTHS, COLUMNS, LineRow } from './LineRow';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, type Role } from 'react-native';
 import { Revealed } from '@/components/ui/RevealingScroll';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/hooks/useIsWide';
-import { SOFT_SHADOW } from '@/utils/palette';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { SOFT_SHADOW } from '@/utils/ui/palette';
 
 interface Props {
   /** Each offer's id is this, a hyphen and its index. */

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { ZoomablePhoto, type PhotoControls } from '@/components/ui/ZoomablePhoto';
-import { useHasKeyboard } from '@/hooks/useHasKeyboard';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useKeys } from '@/hooks/useKeys';
+import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useKeys } from '@/hooks/ui/useKeys';
 import { ShortcutLegend } from './ShortcutLegend';
 import { SHORTCUTS } from './shortcuts';
 

@@ -7,10 +7,10 @@ import { Chips } from '@/components/ui/Chips';
 import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useHasKeyboard } from '@/hooks/useHasKeyboard';
-import { useKeys } from '@/hooks/useKeys';
-import { useRejection } from '@/hooks/useReceiptEntry';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
+import { useKeys } from '@/hooks/ui/useKeys';
+import { useRejection } from '@/hooks/entry/useReceiptEntry';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 
 const REASONS = ['blurred', 'dark', 'cutOff', 'notReceipt', 'duplicate'] as const;
 export type QuickReason = (typeof REASONS)[number];

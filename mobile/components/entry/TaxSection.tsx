@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
-import { useKeys } from '@/hooks/useKeys';
+import { useKeys } from '@/hooks/ui/useKeys';
 import { SHORTCUTS } from './shortcuts';
 
 const MODES = ['exempt', 'taxable', 'vatIncluded'] as const;

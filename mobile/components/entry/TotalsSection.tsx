@@ -10,9 +10,9 @@ import { Revealed } from '@/components/ui/RevealingScroll';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useFieldMessage } from '@/hooks/useFieldMessage';
-import { errorMessage } from '@/utils/errors';
-import { formatWon } from '@/utils/format';
+import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
+import { errorMessage } from '@/utils/api/errors';
+import { formatWon } from '@/utils/format/format';
 import { FieldFocusContext } from './fieldFocus';
 import { FigureInput } from './FigureInput';
 

@@ -8,7 +8,7 @@ import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { forgetEntry, loadUnsavedEntries, useUnsavedEntries } from '@/store/unsavedEntries';
-import { formatWon } from '@/utils/format';
+import { formatWon } from '@/utils/format/format';
 
 /** Entries whose save failed after she had moved on, one at a time, until each is saved or discarded. */
 export function UnsavedEntries({ except }: { except?: string }): ReactElement | null {

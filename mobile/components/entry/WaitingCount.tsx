@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusTag } from '@/components/ui/StatusTag';
-import { useQueueSummary } from '@/hooks/useQueue';
-import { useShowsOldData } from '@/hooks/useShowsOldData';
+import { useQueueSummary } from '@/hooks/queue/useQueue';
+import { useShowsOldData } from '@/hooks/api/useShowsOldData';
 
 /** How many receipts are left, or that the server cannot be reached to say. */
 export function WaitingCount(): ReactElement {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { SOFT_SHADOW } from '@/utils/palette';
+import { SOFT_SHADOW } from '@/utils/ui/palette';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '@/hooks/useMe';
-import { useHomeReport } from '@/hooks/useReports';
+import { useMe } from '@/hooks/account/useMe';
+import { useHomeReport } from '@/hooks/reports/useReports';
 import { RecentReceipts } from '../receipts/RecentReceipts';
 import { Card } from '../ui/Card';
 import { QueryState } from '../ui/QueryState';

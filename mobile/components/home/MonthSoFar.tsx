@@ -1,7 +1,7 @@
 import type { HomeReport } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMonth } from '@/utils/format';
+import { formatMonth } from '@/utils/format/format';
 import { EarlierRow } from '../reports/EarlierRow';
 import { ProcessingRow } from '../reports/ProcessingRow';
 import { TotalCard } from '../reports/TotalCard';

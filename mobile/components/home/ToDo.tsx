@@ -3,7 +3,7 @@ import type { HomeReport } from '@flower/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '@/utils/format';
+import { formatDay } from '@/utils/format/format';
 import { showReceipts } from '../reports/showReceipts';
 import { Card } from '../ui/Card';
 

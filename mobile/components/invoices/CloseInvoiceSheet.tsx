@@ -10,11 +10,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useHasKeyboard } from '@/hooks/useHasKeyboard';
-import { useCloseInvoice } from '@/hooks/useInvoices';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
+import { useCloseInvoice } from '@/hooks/invoices/useInvoices';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
-import { formatMonth, formatWon } from '@/utils/format';
+import { formatMonth, formatWon } from '@/utils/format/format';
 import { IssuedAmountQuestion } from './IssuedAmountQuestion';
 
 interface Props {

@@ -3,8 +3,8 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useDeliveries } from '@/hooks/useDeliveries';
-import { errorMessage, isUnreachable } from '@/utils/errors';
+import { useDeliveries } from '@/hooks/desk/useDeliveries';
+import { errorMessage, isUnreachable } from '@/utils/api/errors';
 import { HistoryEntry } from './HistoryEntry';
 
 /** A delivery that no mail server has answered for good has a state to tell beyond its attempts. */

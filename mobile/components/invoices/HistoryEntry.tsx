@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime } from '@/utils/format';
+import { formatDateTime } from '@/utils/format/format';
 
 interface Props {
   title: string;

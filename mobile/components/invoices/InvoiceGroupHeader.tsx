@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { GroupHeader } from '@/components/ui/GroupHeader';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import { useStallDirectory } from '@/hooks/useStallDirectory';
-import { formatWon } from '@/utils/format';
-import type { InvoiceGroup } from '@/utils/invoiceGroups';
+import { useStallDirectory } from '@/hooks/wholesalers/useStallDirectory';
+import { formatWon } from '@/utils/format/format';
+import type { InvoiceGroup } from '@/utils/invoices/invoiceGroups';
 import { STAGE_LOOKS } from './stageLooks';
 
 interface Props {

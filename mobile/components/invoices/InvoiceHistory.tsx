@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { usePdfDownload } from '@/hooks/useInvoiceFiles';
-import { formatWon } from '@/utils/format';
+import { usePdfDownload } from '@/hooks/invoices/useInvoiceFiles';
+import { formatWon } from '@/utils/format/format';
 import { HistoryEntry } from './HistoryEntry';
 
 /** What was done to the invoice, newest first. A revision shows the total that it replaced, with that PDF. */

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatMonth, formatWon } from '@/utils/format';
+import { formatDay, formatMonth, formatWon } from '@/utils/format/format';
 import { InvoiceTags } from './InvoiceTags';
 
 interface Props {

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatWon } from '@/utils/format';
+import { formatDay, formatWon } from '@/utils/format/format';
 
 const FIRST_SHOWN = 10;
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { formatMonth, formatWon } from '@/utils/format';
+import { formatMonth, formatWon } from '@/utils/format/format';
 import { InvoiceTags } from './InvoiceTags';
 
 export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }): ReactElement {

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Select } from '@/components/ui/Select';
-import { useZipDownload } from '@/hooks/useInvoiceFiles';
-import { formatMonth } from '@/utils/format';
-import { isYear, periodChoices } from '@/utils/invoiceGroups';
+import { useZipDownload } from '@/hooks/invoices/useInvoiceFiles';
+import { formatMonth } from '@/utils/format/format';
+import { isYear, periodChoices } from '@/utils/invoices/invoiceGroups';
 
 interface Props {
   period: string;

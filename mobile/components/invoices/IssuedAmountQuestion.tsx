@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
-import { formatWon } from '@/utils/format';
+import { formatWon } from '@/utils/format/format';
 
 interface Props {
   invoice: Invoice;

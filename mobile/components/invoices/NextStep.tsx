@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { formatDay } from '@/utils/format';
+import { formatDay } from '@/utils/format/format';
 
 const STEPS = ['send', 'stamp', 'mark'] as const;
 

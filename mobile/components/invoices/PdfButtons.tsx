@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { usePdfDownload } from '@/hooks/useInvoiceFiles';
-import { CAN_SHARE } from '@/utils/saveFile';
+import { usePdfDownload } from '@/hooks/invoices/useInvoiceFiles';
+import { CAN_SHARE } from '@/utils/device/saveFile';
 
 /** Saving and sharing an invoice's PDF and, while it awaits the stall's stamp, marking it received. */
 export function PdfButtons({ invoice, onReceive }: { invoice: Invoice; onReceive: () => void }): ReactElement {

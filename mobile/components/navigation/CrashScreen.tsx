@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useFreshStart } from '@/hooks/useFreshStart';
+import { useFreshStart } from '@/hooks/startup/useFreshStart';
 
 /** Stands in for the whole app when a screen throws while it draws. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStanding } from '@/hooks/useMe';
+import { useStanding } from '@/hooks/account/useMe';
 
 const FIRST_SCREENS = {
   stranger: '/sign-in',

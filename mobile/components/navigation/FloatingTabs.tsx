@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { common } from '@/locales/common';
-import { SOFT_SHADOW } from '@/utils/palette';
+import { SOFT_SHADOW } from '@/utils/ui/palette';
 import { TabItem, type TabLook } from './TabItem';
 import { TabScene } from './TabScene';
 

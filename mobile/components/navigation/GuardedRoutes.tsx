@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStanding, type Standing } from '@/hooks/useMe';
+import { useStanding, type Standing } from '@/hooks/account/useMe';
 
 /** Who may open each entry of `app/`. A new route inside one of these folders is guarded with it. */
 const ADMITS: Record<string, Standing[]> = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useUnreadCount } from '@/hooks/useUnreadCount';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useUnreadCount } from '@/hooks/chat/useUnreadCount';
 import { FloatingTabs } from './FloatingTabs';
 
 export function OperatorTabs(): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useCaptureShortcut } from '@/hooks/useCaptureShortcut';
+import { useCaptureShortcut } from '@/hooks/capture/useCaptureShortcut';
 import { FloatingTabs } from './FloatingTabs';
 
 export function OwnerTabs(): ReactElement {

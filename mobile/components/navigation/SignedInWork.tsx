@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { CaptureWork } from '@/components/capture/CaptureWork';
-import { useChatUpdates } from '@/hooks/useChatUpdates';
-import { useLiveSession } from '@/hooks/useLiveSession';
-import { useStanding } from '@/hooks/useMe';
+import { useChatUpdates } from '@/hooks/chat/useChatUpdates';
+import { useLiveSession } from '@/hooks/api/useLiveSession';
+import { useStanding } from '@/hooks/account/useMe';
 
 function LiveSession(): null {
   useLiveSession();

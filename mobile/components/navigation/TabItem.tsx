@@ -4,7 +4,7 @@ import { Animated, Platform, Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { SOFT_SHADOW } from '@/utils/palette';
+import { SOFT_SHADOW } from '@/utils/ui/palette';
 
 export interface TabLook {
   icon: Extract<

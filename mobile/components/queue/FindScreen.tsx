@@ -8,8 +8,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { TwoPanes } from '@/components/ui/TwoPanes';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useShopSearch } from '@/hooks/useShops';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useShopSearch } from '@/hooks/queue/useShops';
 import { ShopReceipts } from './ShopReceipts';
 
 /** Finds a shop, then a month of its receipts, to correct either. */

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { Photo } from '@/components/ui/Photo';
-import { formatDay, formatWaiting } from '@/utils/format';
+import { formatDay, formatWaiting } from '@/utils/format/format';
 import { QueueCard } from './QueueCard';
 
 export type QueueItem = QueuedShop | QueuedBatch | QueuedReceipt;

@@ -11,11 +11,11 @@ import { KeyHint } from '@/components/ui/KeyHint';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { notTyping, useKeys } from '@/hooks/useKeys';
-import { MINUTE_MS, useMinuteClock } from '@/hooks/useMinuteClock';
-import { useQueued, useQueueSummary } from '@/hooks/useQueue';
+import { notTyping, useKeys } from '@/hooks/ui/useKeys';
+import { MINUTE_MS, useMinuteClock } from '@/hooks/ui/useMinuteClock';
+import { useQueued, useQueueSummary } from '@/hooks/queue/useQueue';
 import { NEXT_IN_QUEUE } from '@/store/entryRun';
-import { formatWaiting } from '@/utils/format';
+import { formatWaiting } from '@/utils/format/format';
 import { QueueRow, type QueueItem } from './QueueRow';
 
 type Row = QueueItem | { id: string; heading: QueueKind } | { id: string; more: QueueKind };

@@ -9,10 +9,10 @@ import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Notice } from '@/components/ui/Notice';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { useShopCorrection } from '@/hooks/useShops';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useShopCorrection } from '@/hooks/queue/useShops';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
-import { shopFormSchema, typedShop } from '@/utils/shopForm';
+import { shopFormSchema, typedShop } from '@/utils/account/shopForm';
 import { ShopVerdict } from './ShopVerdict';
 
 const STATUS_TONES = { pending: 'waiting', verified: 'good', rejected: 'bad' } as const;

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { MonthStepper } from '@/components/ui/MonthStepper';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
-import { useReceipts } from '@/hooks/useReceipts';
+import { useReceipts } from '@/hooks/receipts/useReceipts';
 
 export function ShopReceipts({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('queue');

@@ -9,7 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { TwoPanes } from '@/components/ui/TwoPanes';
 import { ZoomablePhoto } from '@/components/ui/ZoomablePhoto';
-import { useShop } from '@/hooks/useShops';
+import { useShop } from '@/hooks/queue/useShops';
 import { ShopDetailsForm } from './ShopDetailsForm';
 
 function Review({ latest }: { latest: Shop }): ReactElement {

@@ -9,10 +9,10 @@ import { KeyHint } from '@/components/ui/KeyHint';
 import { Notice } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
-import { useKeys } from '@/hooks/useKeys';
-import { useShopReview } from '@/hooks/useShops';
+import { useKeys } from '@/hooks/ui/useKeys';
+import { useShopReview } from '@/hooks/queue/useShops';
 import { showToast } from '@/store/toast';
-import { errorMessage } from '@/utils/errors';
+import { errorMessage } from '@/utils/api/errors';
 
 const REASONS = ['unreadable', 'mismatch', 'notCertificate'] as const;
 

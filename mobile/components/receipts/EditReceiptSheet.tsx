@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PickerField } from '@/components/ui/PickerField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useEditReceipt } from '@/hooks/useReceiptActions';
-import { errorMessage } from '@/utils/errors';
-import type { ReceiptItem } from '@/utils/receiptRows';
+import { useEditReceipt } from '@/hooks/receipts/useReceiptActions';
+import { errorMessage } from '@/utils/api/errors';
+import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { PurchaseDateField } from './PurchaseDateField';
 import { StallPicker } from './StallPicker';
 

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { goBack } from '@/components/ui/ScreenHeader';
-import { useDeleteReceipt } from '@/hooks/useReceiptActions';
+import { useDeleteReceipt } from '@/hooks/receipts/useReceiptActions';
 import { sendAsNewReceipt } from '@/store/captures/queue';
 import { retryUploads } from '@/store/captures/uploader';
 import { showToast } from '@/store/toast';
-import type { ReceiptItem } from '@/utils/receiptRows';
+import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { EditReceiptSheet } from './EditReceiptSheet';
 
 /** The refusals of a retake that has no rejected receipt left to belong to. */

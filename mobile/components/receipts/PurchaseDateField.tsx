@@ -3,7 +3,7 @@ import { describeProblem } from '@flower/domain/problems';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/ui/DateField';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 
 interface Props {
   value: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useQueuedCaptures } from '@/hooks/useCaptureQueue';
+import { useQueuedCaptures } from '@/hooks/capture/useCaptureQueue';
 import { useCaptureQueueStore } from '@/store/captures/queue';
 import { retryUploads } from '@/store/captures/uploader';
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { formatWon } from '@/utils/format';
+import { formatWon } from '@/utils/format/format';
 
 function Line({ line }: { line: ReceiptLine }): ReactElement {
   const { t } = useTranslation('receipts');

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Select } from '@/components/ui/Select';
-import { useStallDirectory } from '@/hooks/useStallDirectory';
-import { formatMonth } from '@/utils/format';
-import type { TabFilter } from '@/utils/receiptRows';
+import { useStallDirectory } from '@/hooks/wholesalers/useStallDirectory';
+import { formatMonth } from '@/utils/format/format';
+import type { TabFilter } from '@/utils/receipts/receiptRows';
 import { StallPicker } from './StallPicker';
 
 /** Tax records are kept for five years. */

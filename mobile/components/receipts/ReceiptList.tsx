@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PagedList } from '@/components/ui/PagedList';
-import type { PagedResult } from '@/hooks/usePagedList';
-import type { ReceiptItem } from '@/utils/receiptRows';
+import type { PagedResult } from '@/hooks/api/usePagedList';
+import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { ReceiptRow } from './ReceiptRow';
 
 interface Props {

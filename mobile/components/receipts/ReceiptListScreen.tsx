@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useReceipts } from '@/hooks/useReceipts';
+import { useReceipts } from '@/hooks/receipts/useReceipts';
 import { ReceiptList } from './ReceiptList';
 
 /** The receipts behind a figure. Its route takes a `title` and any filter of `GET /receipts`. */

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { ZoomablePhoto } from '@/components/ui/ZoomablePhoto';
-import { useSavePhoto } from '@/hooks/useReceiptActions';
+import { useSavePhoto } from '@/hooks/receipts/useReceiptActions';
 import { showToast } from '@/store/toast';
-import { errorMessage } from '@/utils/errors';
-import { photoOf, type ReceiptItem } from '@/utils/receiptRows';
+import { errorMessage } from '@/utils/api/errors';
+import { photoOf, type ReceiptItem } from '@/utils/receipts/receiptRows';
 
 interface Props {
   receipt: ReceiptItem;

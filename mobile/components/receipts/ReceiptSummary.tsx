@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useIsOperator } from '@/hooks/useMe';
-import { formatDate, formatWon } from '@/utils/format';
-import type { ReceiptItem } from '@/utils/receiptRows';
+import { useIsOperator } from '@/hooks/account/useMe';
+import { formatDate, formatWon } from '@/utils/format/format';
+import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { ReceiptStatusTag } from './ReceiptStatusTag';
 import { UploadState } from './UploadState';
 

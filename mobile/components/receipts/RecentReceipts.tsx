@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
-import { useReceiptRows } from '@/hooks/useReceiptRows';
+import { useReceiptRows } from '@/hooks/receipts/useReceiptRows';
 import { QueueNotice } from './QueueNotice';
 import { ReceiptRow } from './ReceiptRow';
 

@@ -2,7 +2,7 @@ import { needsRescan, type Receipt } from '@flower/domain/receipts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
-import { useIsOperator } from '@/hooks/useMe';
+import { useIsOperator } from '@/hooks/account/useMe';
 
 /** Whose turn it is to photograph an unreadable receipt again, and why. */
 export function RejectionNote({ receipt }: { receipt: Receipt }): ReactElement {

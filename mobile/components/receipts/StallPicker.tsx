@@ -7,10 +7,10 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useHasKeyboard } from '@/hooks/useHasKeyboard';
-import { useRecentStallIds } from '@/hooks/useRecentStallIds';
-import { useStallDirectory, type Stall } from '@/hooks/useStallDirectory';
-import { findStalls } from '@/utils/stallSearch';
+import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
+import { useRecentStallIds } from '@/hooks/wholesalers/useRecentStallIds';
+import { useStallDirectory, type Stall } from '@/hooks/wholesalers/useStallDirectory';
+import { findStalls } from '@/utils/wholesalers/stallSearch';
 
 interface Props {
   visible: boolean;

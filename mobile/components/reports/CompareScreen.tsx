@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWholesalerReport } from '@/hooks/useReports';
+import { useWholesalerReport } from '@/hooks/reports/useReports';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';

@@ -1,7 +1,7 @@
 import type { Period } from '@flower/domain/dates';
 import type { ReactElement } from 'react';
-import { formatWon } from '@/utils/format';
-import { formatPeriod } from '@/utils/formatPeriod';
+import { formatWon } from '@/utils/format/format';
+import { formatPeriod } from '@/utils/format/formatPeriod';
 import { Text } from '../ui/Text';
 import { Change } from './Change';
 import { FigureRow } from './FigureRow';

@@ -3,9 +3,9 @@ import type { MonthTotal } from '@flower/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTaxReport, useWholesalerReport } from '@/hooks/useReports';
-import { formatMonth } from '@/utils/format';
-import { formatPeriod } from '@/utils/formatPeriod';
+import { useTaxReport, useWholesalerReport } from '@/hooks/reports/useReports';
+import { formatMonth } from '@/utils/format/format';
+import { formatPeriod } from '@/utils/format/formatPeriod';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
@@ -18,7 +18,7 @@ import { TotalCard } from './TotalCard';
 export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEarlier: MonthTotal }): ReactElement {
   const { t } = useTranslation('reports');
   const period = monthPeriod(month.yearMonth);
-  const stalls = useWholesalerReport(period);
+  const ranking = useWholesalerReport(period);
   const tax = useTaxReport(period);
   return (
     <>
@@ -41,7 +41,7 @@ export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEar
       {month.receiptCount === 0 ? (
         <Notice message={t('monthly.empty')} />
       ) : (
-        <QueryState query={stalls} offlineTag={false}>
+        <QueryState query={ranking} offlineTag={false}>
           {({ wholesalers, previous }) => (
             <StallRanking
               stalls={wholesalers}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { formatMonth } from '@/utils/format';
+import { formatMonth } from '@/utils/format/format';
 import { PickerField } from '../ui/PickerField';
 import { Sheet } from '../ui/Sheet';
 import { MonthGrid } from './MonthGrid';

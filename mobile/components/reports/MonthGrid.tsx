@@ -3,7 +3,7 @@ import { FIRST_YEAR, monthsEnding } from '@flower/domain/periods';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatShortMonth, formatShortMonthOfYear } from '@/utils/format';
+import { formatShortMonth, formatShortMonthOfYear } from '@/utils/format/format';
 import { Button } from '../ui/Button';
 import { Stepper } from './Stepper';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { formatMonth, formatWon } from '@/utils/format';
+import { formatMonth, formatWon } from '@/utils/format/format';
 import { Meter } from '../charts/Meter';
 import { useSeriesColors } from '../charts/useSeriesColors';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import type { MonthTotal } from '@flower/domain/reports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatMonth, formatWon } from '@/utils/format';
+import { formatMonth, formatWon } from '@/utils/format/format';
 import { GroupHeader } from '../ui/GroupHeader';
 import { Change } from './Change';
 import { FigureRow } from './FigureRow';

@@ -3,7 +3,7 @@ import { FIRST_DATE, PERIOD_PRESETS, presetPeriod, wholeMonths, type PeriodPrese
 import { describeProblem } from '@flower/domain/problems';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { DateField } from '../ui/DateField';

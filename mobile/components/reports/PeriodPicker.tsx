@@ -2,7 +2,7 @@ import { seoulDate, type Period } from '@flower/domain/dates';
 import { FIRST_DATE, stepPeriod } from '@flower/domain/periods';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPeriod } from '@/utils/formatPeriod';
+import { formatPeriod } from '@/utils/format/formatPeriod';
 import { Sheet } from '../ui/Sheet';
 import { PeriodChoices } from './PeriodChoices';
 import { Stepper } from './Stepper';

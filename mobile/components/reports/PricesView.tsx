@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePricedItems } from '@/hooks/useReports';
+import { usePricedItems } from '@/hooks/reports/useReports';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { ItemPicker } from './ItemPicker';

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatWon } from '@/utils/format';
+import { formatWon } from '@/utils/format/format';
 import { Meter } from '../charts/Meter';
 import { useSeriesColors } from '../charts/useSeriesColors';
 import { Text } from '../ui/Text';

@@ -3,8 +3,8 @@ import type { TaxType } from '@flower/domain/money';
 import type { TaxReport } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatWon } from '@/utils/format';
-import { formatPeriod } from '@/utils/formatPeriod';
+import { formatWon } from '@/utils/format/format';
+import { formatPeriod } from '@/utils/format/formatPeriod';
 import { FigureRow } from './FigureRow';
 import { showReceipts } from './showReceipts';
 

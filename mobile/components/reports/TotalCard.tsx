@@ -2,7 +2,7 @@ import type { Spend } from '@flower/domain/reports';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { formatWon } from '@/utils/format';
+import { formatWon } from '@/utils/format/format';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';

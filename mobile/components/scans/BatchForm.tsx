@@ -9,10 +9,10 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Notice } from '@/components/ui/Notice';
-import { useChangeScan, useHasRescans } from '@/hooks/useScans';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useChangeScan, useHasRescans } from '@/hooks/scans/useScans';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
-import { batchFormSchema } from '@/utils/scanForms';
+import { batchFormSchema } from '@/utils/scans/scanForms';
 import { CancelScanButton } from './CancelScanButton';
 
 type Move = Exclude<ScanStatus, 'applied' | 'cancelled'>;

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { ScanUploads } from '@/hooks/useScanUploads';
+import type { ScanUploads } from '@/hooks/scans/useScanUploads';
 
 const SHOWN_FAILURES = 20;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showReceipts } from '@/components/reports/showReceipts';
 import { Card } from '@/components/ui/Card';
-import { RESCANS, useHasRescans } from '@/hooks/useScans';
+import { RESCANS, useHasRescans } from '@/hooks/scans/useScans';
 
 /** Leads to a batch's unreadable scans, while it has any. */
 export function BatchRescans({ scanRequestId }: { scanRequestId: string }): ReactElement | null {

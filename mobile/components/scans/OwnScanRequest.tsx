@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useCancelScan } from '@/hooks/useScans';
+import { useCancelScan } from '@/hooks/scans/useScans';
 import { CancelScanButton } from './CancelScanButton';
 import { ScanSummary } from './ScanSummary';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useRescan } from '@/hooks/useScans';
-import { errorMessage } from '@/utils/errors';
+import { useRescan } from '@/hooks/scans/useScans';
+import { errorMessage } from '@/utils/api/errors';
 
 export function RescanButton({ receiptId }: { receiptId: string }): ReactElement {
   const { t } = useTranslation('scans');

@@ -14,11 +14,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useFieldMessage } from '@/hooks/useFieldMessage';
-import { useMe } from '@/hooks/useMe';
-import { useApplyForScan } from '@/hooks/useScans';
-import { useSubmit } from '@/hooks/useSubmit';
-import { applicationFormSchema } from '@/utils/scanForms';
+import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
+import { useMe } from '@/hooks/account/useMe';
+import { useApplyForScan } from '@/hooks/scans/useScans';
+import { useSubmit } from '@/hooks/ui/useSubmit';
+import { applicationFormSchema } from '@/utils/scans/scanForms';
 
 export function ScanApplicationForm(): ReactElement {
   const { t } = useTranslation('scans');

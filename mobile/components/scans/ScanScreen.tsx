@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useScanRequests } from '@/hooks/useScans';
+import { useScanRequests } from '@/hooks/scans/useScans';
 import { OwnScanRequest } from './OwnScanRequest';
 import { ScanApplicationForm } from './ScanApplicationForm';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { formatDate } from '@/utils/format';
+import { formatDate } from '@/utils/format/format';
 import { ScanTracker } from './ScanTracker';
 
 /** A request as both sides see it: where it stands, what was asked for, and its counts. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { useAccountExit } from '@/hooks/useAccountExit';
-import { useIsOperator } from '@/hooks/useMe';
+import { useAccountExit } from '@/hooks/account/useAccountExit';
+import { useIsOperator } from '@/hooks/account/useMe';
 import { DeletionSheet } from './DeletionSheet';
 
 /** Sign-out and, for an owner, deletion. */

@@ -4,9 +4,9 @@ import { ExportForm } from '@/components/export/ExportForm';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useAccountExit } from '@/hooks/useAccountExit';
-import { useIsExporting } from '@/hooks/useExport';
-import { useStanding } from '@/hooks/useMe';
+import { useAccountExit } from '@/hooks/account/useAccountExit';
+import { useIsExporting } from '@/hooks/export/useExport';
+import { useStanding } from '@/hooks/account/useMe';
 import { showToast } from '@/store/toast';
 
 export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {

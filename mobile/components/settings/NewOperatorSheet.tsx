@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/auth/EmailField';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { useAddOperator } from '@/hooks/useOperators';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useAddOperator } from '@/hooks/account/useOperators';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 
 export function NewOperatorSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common']);

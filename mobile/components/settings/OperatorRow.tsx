@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import { useMe } from '@/hooks/useMe';
-import { useToggleOperator } from '@/hooks/useOperators';
+import { useMe } from '@/hooks/account/useMe';
+import { useToggleOperator } from '@/hooks/account/useOperators';
 
 export function OperatorRow({ operator }: { operator: Operator }): ReactElement {
   const { t } = useTranslation('settings');

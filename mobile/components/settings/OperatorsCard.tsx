@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
-import { useOperators } from '@/hooks/useOperators';
+import { useOperators } from '@/hooks/account/useOperators';
 import { NewOperatorSheet } from './NewOperatorSheet';
 import { OperatorRow } from './OperatorRow';
 

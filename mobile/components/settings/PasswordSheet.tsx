@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
-import { useAuth } from '@/hooks/useAuth';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {

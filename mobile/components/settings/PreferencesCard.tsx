@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { LANGUAGE_NAMES } from '@/locales/wording';
 import { usePreferences } from '@/store/preferences';
 import { showToast } from '@/store/toast';
-import { errorMessage } from '@/utils/errors';
-import { chooseSaveFolder } from '@/utils/saveFile';
+import { errorMessage } from '@/utils/api/errors';
+import { chooseSaveFolder } from '@/utils/device/saveFile';
 
 /** Android names a folder like `content://…/tree/primary%3ADocuments%2FTax`. */
 const folderName = (uri: string): string => decodeURIComponent(uri).replace(/^.*:|\/$/g, '');

@@ -7,10 +7,10 @@ import { CertificateField } from '@/components/auth/CertificateField';
 import { ShopFields } from '@/components/auth/ShopFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useOwnShop } from '@/hooks/useOwnShop';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useOwnShop } from '@/hooks/account/useOwnShop';
+import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
-import { shopFormSchema, typedShop } from '@/utils/shopForm';
+import { shopFormSchema, typedShop } from '@/utils/account/shopForm';
 
 /** Edits the owner's shop. Until it is verified, that includes its number and certificate. */
 export function ShopSheet({ shop, onClose }: { shop: Shop; onClose: () => void }): ReactElement {

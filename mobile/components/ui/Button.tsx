@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps, type View } from 'react-native';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { SOFT_SHADOW } from '@/utils/palette';
+import { SOFT_SHADOW } from '@/utils/ui/palette';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';

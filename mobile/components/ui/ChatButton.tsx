@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadCount } from '@/hooks/useUnreadCount';
+import { useUnreadCount } from '@/hooks/chat/useUnreadCount';
 import { IconButton } from './IconButton';
 
 export function ChatButton(): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage } from '@/utils/errors';
+import { errorMessage } from '@/utils/api/errors';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';

@@ -4,9 +4,9 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useScheme } from '@/hooks/usePalette';
-import { formatDate } from '@/utils/format';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useScheme } from '@/hooks/ui/usePalette';
+import { formatDate } from '@/utils/format/format';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage, hasCode, isUnreachable } from '@/utils/errors';
+import { errorMessage, hasCode, isUnreachable } from '@/utils/api/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

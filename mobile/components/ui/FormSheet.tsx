@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Submission } from '@/hooks/useSubmit';
+import type { Submission } from '@/hooks/ui/useSubmit';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';

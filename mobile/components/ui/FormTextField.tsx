@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { useFieldMessage } from '@/hooks/useFieldMessage';
+import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface FormTextFieldProps<Typed extends FieldValues, Valid> extends Omit<

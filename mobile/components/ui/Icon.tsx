@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { usePalette } from '@/hooks/usePalette';
-import type { ColorToken } from '@/utils/palette';
+import { usePalette } from '@/hooks/ui/usePalette';
+import type { ColorToken } from '@/utils/ui/palette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 export type IconTone = ColorToken | 'white';

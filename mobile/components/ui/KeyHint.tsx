@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
-import { useHasKeyboard } from '@/hooks/useHasKeyboard';
+import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
 
 /** Names a screen's keys, where there is likely to be a keyboard. */
 export function KeyHint({ keys }: { keys: string }): ReactElement | null {

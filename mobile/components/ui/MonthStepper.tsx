@@ -2,7 +2,7 @@ import { shiftMonth, thisMonth } from '@flower/domain/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatMonth } from '@/utils/format';
+import { formatMonth } from '@/utils/format/format';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

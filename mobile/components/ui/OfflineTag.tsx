@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShowsOldData, type QueryLike } from '@/hooks/useShowsOldData';
-import { errorMessage } from '@/utils/errors';
-import { formatDateTime } from '@/utils/format';
+import { useShowsOldData, type QueryLike } from '@/hooks/api/useShowsOldData';
+import { errorMessage } from '@/utils/api/errors';
+import { formatDateTime } from '@/utils/format/format';
 import { StatusTag } from './StatusTag';
 import { Text } from './Text';
 

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PagedResult } from '@/hooks/usePagedList';
-import type { QueryLike } from '@/hooks/useShowsOldData';
+import type { PagedResult } from '@/hooks/api/usePagedList';
+import type { QueryLike } from '@/hooks/api/useShowsOldData';
 import { OfflineTag } from './OfflineTag';
 import { QueryState } from './QueryState';
 import { Spinner } from './Spinner';

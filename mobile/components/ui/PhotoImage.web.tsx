@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import type { PhotoSource } from '@/hooks/usePhotoSource';
+import type { PhotoSource } from '@/hooks/capture/usePhotoSource';
 import type { PhotoImageProps } from './photoImageProps';
 
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;

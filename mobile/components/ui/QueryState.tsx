@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { QueryLike } from '@/hooks/useShowsOldData';
-import { hasCode } from '@/utils/errors';
+import type { QueryLike } from '@/hooks/api/useShowsOldData';
+import { hasCode } from '@/utils/api/errors';
 import { ErrorState } from './ErrorState';
 import { OfflineTag } from './OfflineTag';
 import { Spinner } from './Spinner';

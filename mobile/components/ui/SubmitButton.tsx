@@ -1,5 +1,5 @@
 import { useContext, type ReactElement } from 'react';
-import type { Submission } from '@/hooks/useSubmit';
+import type { Submission } from '@/hooks/ui/useSubmit';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Revealed } from './RevealingScroll';

@@ -1,6 +1,6 @@
 import { useContext, useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { Field, inputBox, type FieldProps } from './Field';
 import { SheetShown } from './sheetShown';
 

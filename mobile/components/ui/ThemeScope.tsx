@@ -1,8 +1,8 @@
 import { vars } from 'nativewind';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useScheme } from '@/hooks/usePalette';
-import { PALETTES, type Palette } from '@/utils/palette';
+import { useScheme } from '@/hooks/ui/usePalette';
+import { PALETTES, type Palette } from '@/utils/ui/palette';
 
 const channels = (hex: string): string => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
 const variablesOf = (palette: Palette) =>

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToast } from '@/store/toast';
-import { SOFT_SHADOW } from '@/utils/palette';
+import { SOFT_SHADOW } from '@/utils/ui/palette';
 import { Icon } from './Icon';
 import { STATUS_LOOKS } from './statusLooks';
 import { Text } from './Text';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useWheel } from '@/hooks/useWheel';
-import { useZoom } from '@/hooks/useZoom';
-import { fitInto, panned, WHOLE, zoomed } from '@/utils/zoom';
+import { useWheel } from '@/hooks/ui/useWheel';
+import { useZoom } from '@/hooks/ui/useZoom';
+import { fitInto, panned, WHOLE, zoomed } from '@/utils/ui/zoom';
 import { IconButton } from './IconButton';
 import { Photo } from './Photo';
 

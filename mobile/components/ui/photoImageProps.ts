@@ -1,4 +1,4 @@
-import type { PhotoSource } from '@/hooks/usePhotoSource';
+import type { PhotoSource } from '@/hooks/capture/usePhotoSource';
 
 /** The picture inside a Photo, which a phone and a browser each draw in their own way. */
 export interface PhotoImageProps {

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useImportWholesalers } from '@/hooks/useWholesalers';
-import { ApiError, errorMessage, hasCode } from '@/utils/errors';
-import { pickFile } from '@/utils/pickFile';
+import { useImportWholesalers } from '@/hooks/wholesalers/useWholesalers';
+import { ApiError, errorMessage, hasCode } from '@/utils/api/errors';
+import { pickFile } from '@/utils/device/pickFile';
 
 const SHOWN_PROBLEMS = 200;
 const LIMITS = { rows: groupDigits(MAX_IMPORT_ROWS), megabytes: MAX_IMPORT_BYTES / 2 ** 20 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { useLookalikeStalls } from '@/hooks/useWholesalers';
+import { useLookalikeStalls } from '@/hooks/wholesalers/useWholesalers';
 import { stallLabel } from './stallLabel';
 
 /** Warns that the stall being added may be listed already. It never blocks. */

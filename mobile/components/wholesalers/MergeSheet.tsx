@@ -5,10 +5,10 @@ import { StallPicker } from '@/components/receipts/StallPicker';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
-import type { Stall } from '@/hooks/useStallDirectory';
-import { useMergeWholesaler, useWholesaler } from '@/hooks/useWholesalers';
+import type { Stall } from '@/hooks/wholesalers/useStallDirectory';
+import { useMergeWholesaler, useWholesaler } from '@/hooks/wholesalers/useWholesalers';
 import { showToast } from '@/store/toast';
-import { errorMessage } from '@/utils/errors';
+import { errorMessage } from '@/utils/api/errors';
 import { stallLabel } from './stallLabel';
 import { WholesalerCard } from './WholesalerCard';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { StatusTag } from '@/components/ui/StatusTag';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 
 export function WholesalerCard({ stall, onPress }: { stall: Wholesaler; onPress?: () => void }): ReactElement {
   const { t } = useTranslation('wholesalers');

@@ -12,8 +12,8 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField, type FormTextFieldProps } from '@/components/ui/FormTextField';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useSaveWholesaler } from '@/hooks/useWholesalers';
+import { useSubmit } from '@/hooks/ui/useSubmit';
+import { useSaveWholesaler } from '@/hooks/wholesalers/useWholesalers';
 import { LookalikeNotice } from './LookalikeNotice';
 import { MergeButton } from './MergeButton';
 

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { useWholesalers } from '@/hooks/useWholesalers';
+import { useWholesalers } from '@/hooks/wholesalers/useWholesalers';
 import { showToast } from '@/store/toast';
 import { ImportSheet } from './ImportSheet';
 import { WholesalerCard } from './WholesalerCard';

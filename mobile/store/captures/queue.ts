@@ -1,7 +1,7 @@
 import type { Receipt } from '@flower/domain/receipts';
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
-import { clearShelf, readShelf, rewriteShelved, shelve, shelvedPhotoUri, type Slot } from '@/utils/captureShelf';
+import { clearShelf, readShelf, rewriteShelved, shelve, shelvedPhotoUri, type Slot } from '@/utils/device/captureShelf';
 import { useSession } from '../session';
 import { readCapture, writeCapture, type Capture, type CaptureDetails } from './record';
 

@@ -1,8 +1,8 @@
 import { ownerCanEdit, type Receipt } from '@flower/domain/receipts';
 import { api, uploadPhoto } from '@/utils/api/client';
-import { releasePhoto } from '@/utils/captureShelf';
-import { ApiError, DeviceError, hasCode } from '@/utils/errors';
-import { sizePhoto } from '@/utils/photos';
+import { releasePhoto } from '@/utils/device/captureShelf';
+import { ApiError, DeviceError, hasCode } from '@/utils/api/errors';
+import { sizePhoto } from '@/utils/capture/photos';
 import { changeCapture, newId, useCaptureQueueStore, type QueuedCapture } from './queue';
 import type { Capture } from './record';
 

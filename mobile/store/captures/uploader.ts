@@ -1,7 +1,7 @@
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { api } from '@/utils/api/client';
 import { refreshTopics } from '@/utils/api/queryClient';
-import { ApiError, isUnreachable } from '@/utils/errors';
+import { ApiError, isUnreachable } from '@/utils/api/errors';
 import { changeCapture, loadQueue, useCaptureQueueStore as queue, type QueuedCapture } from './queue';
 import { sendCapture } from './send';
 

@@ -1,6 +1,6 @@
 import type { Credentials, Me, SignedIn } from '@flower/domain/accounts';
 import { beginSession, endSession, useSession } from '@/store/session';
-import { hasCode } from '../errors';
+import { hasCode } from './errors';
 import { api } from './client';
 
 /** Calls one of the routes that answer with a token, and begins that session. */

@@ -1,7 +1,7 @@
 import { MESSAGE_SEND, type Acknowledgement, type ChatMessage } from '@flower/domain/chat';
 import { updateUnsent, type Unsent } from '@/store/chatOutbox';
 import { useSession } from '@/store/session';
-import { ApiError, isUnreachable } from '../errors';
+import { ApiError, isUnreachable } from './errors';
 import { uploadPhoto } from './client';
 import { socket } from './socket';
 

@@ -1,9 +1,9 @@
 import { errorSchema } from '@flower/domain/api';
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { endSession, useSession } from '@/store/session';
-import { ApiError } from '../errors';
-import type { FileContent, LocalFile } from '../fileTypes';
-import { currentLanguage, i18n } from '../i18n';
+import { ApiError } from './errors';
+import type { FileContent, LocalFile } from '@/utils/device/fileTypes';
+import { currentLanguage, i18n } from '@/utils/format/i18n';
 import { API_URL } from './address';
 import { appendFile } from './filePart';
 

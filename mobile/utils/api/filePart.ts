@@ -1,4 +1,4 @@
-import type { LocalFile } from '../fileTypes';
+import type { LocalFile } from '@/utils/device/fileTypes';
 
 /** React Native streams a part of this shape from disk. */
 export async function appendFile(form: FormData, { uri, name, mimeType }: LocalFile): Promise<void> {

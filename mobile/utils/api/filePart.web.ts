@@ -1,4 +1,4 @@
-import type { LocalFile } from '../fileTypes';
+import type { LocalFile } from '@/utils/device/fileTypes';
 
 export async function appendFile(form: FormData, { uri, name, mimeType }: LocalFile): Promise<void> {
   const blob = await (await fetch(uri)).blob();

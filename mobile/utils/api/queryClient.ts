@@ -1,8 +1,8 @@
 import { TOPICS, type Topic } from '@flower/domain/live';
 import { QueryClient } from '@tanstack/react-query';
 import { useSession } from '@/store/session';
-import { isUnreachable } from '../errors';
-import { forgetDownloads } from '../leftovers';
+import { isUnreachable } from './errors';
+import { forgetDownloads } from '@/utils/device/leftovers';
 import { clearStoredQueries, persistForOwner } from './queryStorage';
 
 const RETRY_EVERY_MS = 15_000;

@@ -1,6 +1,6 @@
 import { DATA_CHANGED, type Topic } from '@flower/domain/live';
 import { io } from 'socket.io-client';
-import { currentLanguage } from '../i18n';
+import { currentLanguage } from '@/utils/format/i18n';
 import { API_URL } from './address';
 import { refreshTopics } from './queryClient';
 

@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import { dirname } from 'node:path';
 import pg from 'pg';
 import { openBacking, openMemoryBacking } from '../../backing';
-import { startEngine } from '../../db/engine';
+import { startEngine } from '../../db/embedded/engine';
 import { packagePath } from '../../paths';
 
 /** The settings of the running PostgreSQL and S3 store, if there are any. */

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { sha256 } from '../../accounts/secrets';
+import { sha256 } from '../../core/secrets';
 import { openBacking } from '../../backing';
 import { readSettings } from '../../settings';
 

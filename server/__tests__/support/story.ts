@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { io } from 'socket.io-client';
-import { sha256 } from '../../accounts/secrets';
+import { sha256 } from '../../core/secrets';
 import {
   addStall,
   enteredReceipt,

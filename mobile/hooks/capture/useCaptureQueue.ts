@@ -1,0 +1,37 @@
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { loadQueue, useCaptureQueueStore, type QueuedCapture } from '@/store/captures/queue';
+import { hurryUploads, startUploads } from '@/store/captures/uploader';
+import { useSession } from '@/store/session';
+import { onNetworkChange } from '@/utils/api/network';
+import { watchShelf } from '@/utils/device/captureShelf';
+import { useSocketEvent } from '@/hooks/api/useSocket';
+
+/** The signed-in account's photos that the server has not confirmed, newest first. */
+export function useQueuedCaptures(): QueuedCapture[] {
+  const captures = useCaptureQueueStore((queue) => queue.captures);
+  return useMemo(() => captures.filter(({ withdrawn }) => !withdrawn), [captures]);
+}
+
+export function useQueuedCount(): number {
+  return useQueuedCaptures().length + useCaptureQueueStore(({ unreadable }) => unreadable);
+}
+
+/** Keeps an owner's queue uploading for as long as she is signed in. */
+export function useUploads(): void {
+  const token = useSession((session) => session.token);
+  const ownerId = useSession(({ me }) => (me?.user.role === 'owner' ? me.user.id : undefined));
+  useSocketEvent('connect', hurryUploads);
+
+  useEffect(() => {
+    if (!ownerId || !token) return;
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && hurryUploads());
+    const stops = [
+      startUploads(ownerId, token),
+      watchShelf(() => void loadQueue()),
+      onNetworkChange(hurryUploads),
+      () => foreground.remove(),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [ownerId, token]);
+}

@@ -1,0 +1,8 @@
+import type { Thread } from '@flower/domain/chat';
+import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
+
+const shopOf = ({ shopId }: Thread): string => shopId;
+
+export function useThreads(): PagedResult<Thread> {
+  return usePagedList<Thread>('messages', '/threads', { keyOf: shopOf });
+}

@@ -1,0 +1,67 @@
+import { distinctFileNames, invoiceFileName } from '@flower/domain/documents';
+import type { Invoice } from '@flower/domain/invoices';
+import JSZip from 'jszip';
+import { useState } from 'react';
+import { showToast } from '@/store/toast';
+import { download } from '@/utils/api/client';
+import { errorMessage } from '@/utils/api/errors';
+import { saveFile, shareFile } from '@/utils/device/saveFile';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
+
+/** An invoice, or one of its earlier revisions. */
+type InvoicePdf = Pick<Invoice, 'pdfUrl' | 'yearMonth' | 'wholesalerName' | 'taxType' | 'revision'>;
+
+const WAYS = { save: saveFile, share: shareFile };
+const DOWNLOADS_AT_ONCE = 4;
+
+const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
+
+interface PdfDownload {
+  /** Shows its own failure. */
+  start: (pdf: InvoicePdf) => void;
+  /** Leaves a failure to the caller, as suits a sheet, which would hide the toast. */
+  run: (pdf: InvoicePdf) => Promise<unknown>;
+  busy: boolean;
+}
+
+export function usePdfDownload(way: keyof typeof WAYS): PdfDownload {
+  const saving = useApiMutation(async (pdf: InvoicePdf) => WAYS[way](await download(pdf.pdfUrl, invoiceFileName(pdf))));
+  return {
+    start: (pdf) => void saving.mutateAsync(pdf).catch(showFailure),
+    run: saving.mutateAsync,
+    busy: saving.isPending,
+  };
+}
+
+interface ZipDownload {
+  start: (name: string, pdfs: InvoicePdf[]) => void;
+  /** From 0 to 1 while it runs. */
+  progress: number | undefined;
+}
+
+/** If one PDF cannot be fetched nothing is saved, so a zip never lacks an invoice. */
+export function useZipDownload(): ZipDownload {
+  const [progress, setProgress] = useState<number>();
+
+  async function saveZip(name: string, pdfs: InvoicePdf[]): Promise<void> {
+    const names = distinctFileNames(pdfs.map(invoiceFileName));
+    const zip = new JSZip();
+    for (let done = 0; done < pdfs.length; done += DOWNLOADS_AT_ONCE) {
+      setProgress(done / pdfs.length);
+      const batch = pdfs.slice(done, done + DOWNLOADS_AT_ONCE);
+      const files = await Promise.all(batch.map(({ pdfUrl }, index) => download(pdfUrl, names[done + index]!)));
+      for (const file of files) zip.file(file.name, file.bytes);
+    }
+    setProgress(1);
+    const bytes = (await zip.generateAsync({ type: 'uint8array' })) as Uint8Array<ArrayBuffer>;
+    await saveFile({ name, mimeType: 'application/zip', bytes });
+  }
+
+  return {
+    progress,
+    start: (name, pdfs) =>
+      void saveZip(name, pdfs)
+        .catch(showFailure)
+        .finally(() => setProgress(undefined)),
+  };
+}

@@ -1,0 +1,68 @@
+import { isOpen } from '@flower/domain/invoiceRules';
+import type { Closing, Invoice, InvoiceDetail, InvoiceQuery, RevisionInput } from '@flower/domain/invoices';
+import { RECEIPT_TOPICS } from '@flower/domain/live';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '@/utils/api/client';
+import { isUnreachable } from '@/utils/api/errors';
+import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
+import { useApiQuery } from '@/hooks/api/useApiQuery';
+import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
+
+export function useInvoiceList(params: Partial<InvoiceQuery> = {}): PagedResult<Invoice> {
+  return usePagedList<Invoice>('invoices', '/invoices', { params });
+}
+
+export function useInvoiceDetail(id: string): UseQueryResult<InvoiceDetail> {
+  return useApiQuery<InvoiceDetail>('invoices', `/invoices/${id}`);
+}
+
+/** A move that is refused because it has been made already, as by a try whose reply was lost, is no failure. */
+async function moveInvoice(
+  id: string,
+  move: string,
+  body: object | undefined,
+  isMade: (now: InvoiceDetail) => boolean,
+): Promise<Invoice> {
+  try {
+    return await api.post<Invoice>(`/invoices/${id}/${move}`, body);
+  } catch (error) {
+    if (isUnreachable(error)) throw error;
+    const now = await api.get<InvoiceDetail>(`/invoices/${id}`);
+    if (!isMade(now)) throw error;
+    return now;
+  }
+}
+
+/** A repeat is judged by the revision that was open at mount: closing on an earlier amount opens the next. */
+export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): ApiMutation<Closing, Invoice> {
+  const [revision] = useState(invoice.revision);
+  return useApiMutation((closing) => {
+    const { shownAmount, issuedAmount = shownAmount, approvalNo = null } = closing;
+    return moveInvoice(invoice.id, move, closing, (now) => {
+      const closed = [now, ...now.history].find((each) => each.revision === revision && !isOpen(each));
+      return closed !== undefined && closed.totalAmount === issuedAmount && closed.approvalNo === approvalNo;
+    });
+  }, RECEIPT_TOPICS);
+}
+
+export function useReviseInvoice(id: string): ApiMutation<RevisionInput, Invoice> {
+  return useApiMutation(
+    (input) => moveInvoice(id, 'revise', input, (now) => isOpen(now) && now.revisionReason === input.reason),
+    RECEIPT_TOPICS,
+  );
+}
+
+export function useReassignInvoice(id: string): ApiMutation<'self-issue' | 'request', Invoice> {
+  return useApiMutation(
+    (move) => {
+      const status = move === 'request' ? 'requested' : 'self_issue';
+      return moveInvoice(id, move, undefined, (now) => isOpen(now) && now.status === status);
+    },
+    ['invoices'],
+  );
+}
+
+export function useRecordApprovalNo(id: string): ApiMutation<string | null, Invoice> {
+  return useApiMutation((approvalNo) => api.put<Invoice>(`/invoices/${id}/approval`, { approvalNo }), ['invoices']);
+}

@@ -1,0 +1,47 @@
+import type { Period } from '@flower/domain/dates';
+import type {
+  HomeReport,
+  ItemList,
+  MainItems,
+  MonthlyQuery,
+  MonthlyReport,
+  PriceReport,
+  TaxReport,
+  WholesalerReport,
+} from '@flower/domain/reports';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '@/utils/api/queryClient';
+import { apiQuery, useApiQuery } from '@/hooks/api/useApiQuery';
+
+export function useHomeReport(): UseQueryResult<HomeReport> {
+  return useApiQuery('reports', '/reports/home');
+}
+
+export function prefetchHomeReport(): Promise<void> {
+  return queryClient.prefetchQuery(apiQuery('reports', '/reports/home'));
+}
+
+/** Two years of months, so that each of the last twelve has the same month a year earlier. */
+export function useTwoYears(scope: Omit<MonthlyQuery, 'months'>): UseQueryResult<MonthlyReport> {
+  return useApiQuery('reports', '/reports/monthly', { params: { ...scope, months: 24 } });
+}
+
+export function useWholesalerReport(period: Period): UseQueryResult<WholesalerReport> {
+  return useApiQuery('reports', '/reports/wholesalers', { params: period });
+}
+
+export function useMainItems(wholesalerId: string, period: Period): UseQueryResult<MainItems> {
+  return useApiQuery('reports', `/reports/wholesalers/${encodeURIComponent(wholesalerId)}/items`, { params: period });
+}
+
+export function useTaxReport(period: Period): UseQueryResult<TaxReport> {
+  return useApiQuery('reports', '/reports/tax', { params: period });
+}
+
+export function usePricedItems(): UseQueryResult<ItemList> {
+  return useApiQuery('reports', '/reports/items');
+}
+
+export function usePriceReport(item: string, period: Period): UseQueryResult<PriceReport> {
+  return useApiQuery('reports', '/reports/prices', { params: { item, ...period } });
+}

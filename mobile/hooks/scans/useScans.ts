@@ -1,0 +1,55 @@
+import { RECEIPT_TOPICS, type Topic } from '@flower/domain/live';
+import type { ScanApplication, ScanPatch, ScanRequest } from '@flower/domain/scans';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import uuid from 'react-native-uuid';
+import { api, uploadPhoto } from '@/utils/api/client';
+import { refreshTopics } from '@/utils/api/queryClient';
+import { pickPhotos, sizePhoto } from '@/utils/capture/photos';
+import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
+import { useApiQuery } from '@/hooks/api/useApiQuery';
+import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
+import { useReceipts } from '@/hooks/receipts/useReceipts';
+
+const TOPICS: Topic[] = ['scans', 'queue'];
+
+export function useScanRequests(): PagedResult<ScanRequest> {
+  return usePagedList<ScanRequest>('scans', '/scan-requests');
+}
+
+export function useScanRequest(id: string): UseQueryResult<ScanRequest> {
+  return useApiQuery<ScanRequest>('scans', `/scan-requests/${encodeURIComponent(id)}`);
+}
+
+/** One form makes one request, however often it is sent. It stays busy until the list shows that request. */
+export function useApplyForScan(): ApiMutation<ScanApplication> {
+  const [id] = useState(() => uuid.v4());
+  return useApiMutation(async (application: ScanApplication) => {
+    await api.post('/scan-requests', { ...application, id });
+    await refreshTopics(TOPICS);
+  }, TOPICS);
+}
+
+export function useCancelScan(id: string): ApiMutation {
+  return useApiMutation(() => api.post(`/scan-requests/${id}/cancel`), TOPICS);
+}
+
+export function useChangeScan(id: string): ApiMutation<ScanPatch, ScanRequest> {
+  return useApiMutation((patch: ScanPatch) => api.patch<ScanRequest>(`/scan-requests/${id}`, patch), TOPICS);
+}
+
+/** Picks the unreadable scans that the team has not replaced. */
+export const RESCANS = { status: 'rejected', duplicate: false } as const;
+
+export function useHasRescans(scanRequestId: string): boolean {
+  return useReceipts({ scanRequestId, ...RESCANS }).items.length > 0;
+}
+
+/** Asks for a new scan of a mailed-in receipt that was rejected. */
+export function useRescan(receiptId: string): ApiMutation {
+  return useApiMutation(async () => {
+    const [uri] = await pickPhotos();
+    if (!uri) return;
+    await api.put(`/receipts/${receiptId}/scan`, { photoUrl: await uploadPhoto(await sizePhoto(uri, 'receipt')) });
+  }, RECEIPT_TOPICS);
+}

@@ -1,8 +1,0 @@
-import type { Thread } from '@flower/domain/chat';
-import { usePagedList, type PagedResult } from './usePagedList';
-
-const shopOf = ({ shopId }: Thread): string => shopId;
-
-export function useThreads(): PagedResult<Thread> {
-  return usePagedList<Thread>('messages', '/threads', { keyOf: shopOf });
-}

@@ -1,0 +1,64 @@
+import { isBizRegNo, normalizeBizRegNo } from '@flower/domain/bizRegNo';
+import { RECEIPT_TOPICS, type Topic } from '@flower/domain/live';
+import { matchKey } from '@flower/domain/text';
+import {
+  changedFields,
+  type ImportResult,
+  type Wholesaler,
+  type WholesalerInput,
+  type WholesalerQuery,
+} from '@flower/domain/wholesalers';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { api, upload } from '@/utils/api/client';
+import type { LocalFile } from '@/utils/device/fileTypes';
+import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
+import { useApiQuery } from '@/hooks/api/useApiQuery';
+import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
+import { useStallDirectory, type Stall } from './useStallDirectory';
+
+const TOPICS: Topic[] = ['wholesalers', ...RECEIPT_TOPICS];
+const MAX_LOOKALIKES = 3;
+
+export function useWholesalers(params: Pick<WholesalerQuery, 'q' | 'includeInactive'>): PagedResult<Wholesaler> {
+  return usePagedList<Wholesaler>('wholesalers', '/wholesalers', { params, keepPrevious: true });
+}
+
+export function useWholesaler(id: string | undefined): UseQueryResult<Wholesaler> {
+  return useApiQuery<Wholesaler>('wholesalers', `/wholesalers/${id}`, { enabled: id !== undefined });
+}
+
+/** Adds a stall, or sends only what changed of `stall`, which leaves another operator's edits alone. */
+export function useSaveWholesaler(stall: Wholesaler | undefined): ApiMutation<WholesalerInput, Wholesaler> {
+  return useApiMutation(
+    (input: WholesalerInput) =>
+      stall
+        ? api.patch<Wholesaler>(`/wholesalers/${stall.id}`, changedFields(stall, input))
+        : api.post<Wholesaler>('/wholesalers', input),
+    stall ? TOPICS : ['wholesalers'],
+  );
+}
+
+export function useMergeWholesaler(id: string): ApiMutation<string, Wholesaler> {
+  return useApiMutation((intoId: string) => api.post<Wholesaler>(`/wholesalers/${id}/merge`, { intoId }), TOPICS);
+}
+
+export function useImportWholesalers(): ApiMutation<LocalFile, ImportResult> {
+  return useApiMutation((file: LocalFile) => upload<ImportResult>('/wholesalers/import', file), TOPICS);
+}
+
+/** Listed stalls that the one being typed may already be: those with its number, then those with a name like it. */
+export function useLookalikeStalls(name: string, typedNumber: string): Stall[] {
+  const number = normalizeBizRegNo(typedNumber);
+  const { data: directory } = useStallDirectory();
+  const { items: numbered } = usePagedList<Wholesaler>('wholesalers', '/wholesalers', {
+    params: { q: number, includeInactive: true },
+    enabled: isBizRegNo(number),
+  });
+  const keyed = useMemo(() => directory?.map((stall) => [matchKey(stall.name), stall] as const) ?? [], [directory]);
+  const typed = matchKey(name);
+  const named = keyed
+    .filter(([key]) => Math.min(key.length, typed.length) > 1 && (key.includes(typed) || typed.includes(key)))
+    .map(([, stall]) => stall);
+  return [...new Map([...numbered, ...named].map((stall) => [stall.id, stall])).values()].slice(0, MAX_LOOKALIKES);
+}

@@ -1,0 +1,71 @@
+import { MAX_SELECTION, type Invoice, type InvoiceOutcome } from '@flower/domain/invoices';
+import { api } from '@/utils/api/client';
+import { errorMessage } from '@/utils/api/errors';
+
+export type BatchKind = 'issueAndEmail' | 'issue' | 'email';
+
+export interface BatchResult {
+  invoice: Invoice;
+  issued: boolean;
+  queued: boolean;
+  /** Why it got no further. */
+  problem?: string;
+}
+
+const CALL_OPTIONS = { timeout: 60_000 };
+
+const needsIssuing = ({ stage }: Invoice): boolean => stage === 'to_issue';
+const needsEmailing = ({ stage }: Invoice): boolean => stage === 'to_email' || stage === 'undelivered';
+
+/** The part of a selection that a batch has work to do on. */
+export function batchSubjects(selection: Invoice[], kind: BatchKind): Invoice[] {
+  return selection.filter(
+    (invoice) => (kind !== 'email' && needsIssuing(invoice)) || (kind !== 'issue' && needsEmailing(invoice)),
+  );
+}
+
+/** Makes one call for these results and notes what came of each. */
+async function step(results: BatchResult[], done: 'issued' | 'queued', path: string, body: object): Promise<void> {
+  if (results.length === 0) return;
+  const reply = await api.post<{ results: InvoiceOutcome[] }>(path, body, CALL_OPTIONS);
+  reply.results.forEach(({ ok, error }, index) => {
+    // Another desk got there first, or an earlier try whose reply was lost.
+    if (ok || error?.code === 'invoice_closed') results[index]![done] = true;
+    else results[index]!.problem = error?.message;
+  });
+}
+
+async function runChunk(chunk: BatchResult[], kind: BatchKind): Promise<void> {
+  const toIssue = chunk.filter(({ invoice }) => needsIssuing(invoice));
+  const items = toIssue.map(({ invoice }) => ({ id: invoice.id, shownAmount: invoice.totalAmount }));
+  await step(toIssue, 'issued', '/invoices/issue', { items });
+  const toEmail = kind === 'issue' ? [] : chunk.filter(({ problem }) => !problem);
+  await step(toEmail, 'queued', '/invoices/email', { ids: toEmail.map(({ invoice }) => invoice.id) });
+}
+
+/**
+ * Works through the invoices a call's worth at a time, and gives a result for each. A call that fails as a whole stops
+ * the batch, and its reason goes on everything that was left. Running it again repeats nothing.
+ */
+export async function runBatch(
+  invoices: Invoice[],
+  kind: BatchKind,
+  onProgress: (done: number) => void,
+): Promise<BatchResult[]> {
+  const results = invoices.map((invoice): BatchResult => ({ invoice, issued: false, queued: false }));
+  for (let done = 0; done < results.length; done += MAX_SELECTION) {
+    onProgress(done);
+    try {
+      await runChunk(results.slice(done, done + MAX_SELECTION), kind);
+    } catch (error) {
+      for (const result of results.slice(done)) result.problem ??= errorMessage(error);
+      break;
+    }
+  }
+  return results;
+}
+
+/** The batch that takes a selection furthest. */
+export function fullestBatch(selection: Invoice[]): BatchKind {
+  return selection.some(needsIssuing) ? 'issueAndEmail' : 'email';
+}

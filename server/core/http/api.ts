@@ -1,0 +1,111 @@
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { errorSchema } from '@flower/domain/api';
+import { Refusal } from '@flower/domain/problems';
+import { sql } from 'drizzle-orm';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { bearerToken, findCaller, type Caller } from '../sessions';
+import type { Services } from '../services';
+import { checkAccess, type Access } from '../access';
+import { queueUploads } from './uploadQueue';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Unset on routes that are open to anyone. */
+    caller: Caller;
+  }
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+export type Routes = (api: Api, services: Services) => void;
+
+/** The reply of a call that has no record to return. */
+export const doneSchema = z.object({ ok: z.literal(true) });
+export const DONE = { ok: true } as const;
+
+/** Checks a reply and drops the fields that its schema does not name. The schema is compiled when first used. */
+function replySerializer({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => {
+    const { data, error } = (compiled ??= z.compile(schema)).safeParse(reply);
+    if (error) throw new Error('A reply does not match its schema', { cause: error });
+    return JSON.stringify(data);
+  };
+}
+
+async function publishOpenApi(api: Api): Promise<void> {
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Flower Receipts', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: (document) => {
+      const access = document.route.config?.access;
+      const response = { ...(document.schema?.response as object), '4xx': errorSchema };
+      const described = { security: access === 'anyone' ? [] : [{ bearer: [] }], 'x-access': access };
+      return jsonSchemaTransform({ ...document, schema: { ...document.schema, response, ...described } });
+    },
+  });
+  api.get('/openapi.json', { config: { access: 'anyone' }, schema: { summary: 'This description' } }, () =>
+    api.swagger(),
+  );
+}
+
+/** Mounts the routes behind sign-in, role and rate checks. A route that does not state its `access` stops the start. */
+export async function mountApi(api: Api, services: Services, routes: Routes[]): Promise<void> {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(replySerializer);
+  api.decorateRequest('caller');
+
+  api.addHook('onRoute', ({ method, url, config }) => {
+    if (!config?.access) throw new Error(`${method} ${url} must state its access`);
+  });
+  api.addHook('onRoute', queueUploads());
+  api.addHook('onRequest', async (request) => {
+    const { access = 'operator' } = request.routeOptions.config;
+    if (access === 'anyone') return;
+    request.caller = checkAccess(access, await findCaller(services.db, bearerToken(request.headers.authorization)));
+  });
+  // A call whose fields are all optional may come with no body, and a blank query parameter is one left out.
+  api.addHook('preValidation', async (request) => {
+    if (request.method !== 'GET') request.body ??= {};
+    request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
+  });
+
+  await api.register(rateLimit, {
+    max: services.settings.REQUESTS_PER_MINUTE,
+    keyGenerator: (request) => request.caller?.userId ?? request.ip,
+    errorResponseBuilder: () => new Refusal('too_often'),
+  });
+  await api.register(multipart);
+  await publishOpenApi(api);
+
+  api.get(
+    '/health',
+    { config: { access: 'anyone' }, schema: { summary: 'Whether the server is ready', response: { 200: doneSchema } } },
+    async () => {
+      await services.db.execute(sql`select 1`);
+      return DONE;
+    },
+  );
+  for (const mount of routes) mount(api, services);
+}

@@ -1,0 +1,37 @@
+import { monthOf } from '@flower/domain/dates';
+import { distinctFileNames, fileNamePart, invoiceFileName } from '@flower/domain/documents';
+import { isCounted } from '@flower/domain/receipts';
+import { found } from '../../db/results';
+import { invoicePdf } from '../documents/pdfs';
+import { loadInvoiceContent } from '../../ledger/invoices/content';
+import { photoKeys } from '../../core/photos';
+import type { Services } from '../../core/services';
+import type { ExportRecords } from './records';
+import { receiptNumber, type ExportWording } from './wording';
+import type { ZipEntry } from './zip';
+
+/** Every issued revision's PDF, and every photo. Photos that no total counts yet go in a folder of their own. */
+export function attachmentsOf({ db, store }: Services, { folders }: ExportWording, records: ExportRecords): ZipEntry[] {
+  const latest = new Map(records.issued.map(({ id, revision }) => [id, revision]));
+  const pdfs = records.issued.map((invoice) => ({
+    path: `${folders.invoices}/${invoiceFileName({ ...invoice, wholesalerName: invoice.supplier.name })}`,
+    read: async () => {
+      const content = found(await loadInvoiceContent(db, invoice.id, invoice.revision));
+      return (await invoicePdf(store, content, invoice.revision < latest.get(invoice.id)!)).body;
+    },
+  }));
+  const photos = records.receipts.map((receipt) => {
+    const folder = isCounted(receipt) ? folders.photos : folders.uncounted;
+    const name = [
+      receipt.purchaseDate,
+      receipt.wholesalerName && fileNamePart(receipt.wholesalerName),
+      receiptNumber(receipt),
+    ];
+    return {
+      path: `${folder}/${monthOf(receipt.purchaseDate)}/${name.filter(Boolean).join('_')}.jpg`,
+      read: () => store.get(photoKeys(receipt.photoUrl).photo),
+    };
+  });
+  const entries = [...pdfs, ...photos];
+  return distinctFileNames(entries.map(({ path }) => path)).map((path, index) => ({ ...entries[index]!, path }));
+}

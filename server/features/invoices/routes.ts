@@ -1,0 +1,153 @@
+import { idParamsSchema, pageSchema } from '@flower/domain/api';
+import { deskQuerySchema, deskSchema } from '@flower/domain/desk';
+import {
+  closingSchema,
+  invoiceDetailSchema,
+  invoiceOutcomeSchema,
+  invoiceQuerySchema,
+  invoiceSchema,
+  invoiceScopeSchema,
+  issueSelectionSchema,
+  revisionInputSchema,
+  type InvoiceOutcome,
+} from '@flower/domain/invoices';
+import type { Refusal } from '@flower/domain/problems';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Routes } from '../../core/http/api';
+import { languageOf, refusalBody } from '../../core/http/errors';
+import { closeInvoice, issueSelection } from '../../ledger/invoices/close';
+import { createInvoices } from '../../ledger/invoices/create';
+import { readDesk } from './desk';
+import { listInvoices, readInvoiceDetail } from '../../ledger/invoices/read';
+import { reassignInvoice, recordApprovalNo, reviseInvoice } from '../../ledger/invoices/revise';
+
+export const oneInvoice = { params: idParamsSchema, response: { 200: invoiceSchema } };
+
+/** The reply for each invoice of a selection. */
+export function outcomesOf(request: FastifyRequest, ids: string[], refusals: Map<string, Refusal>): InvoiceOutcome[] {
+  return ids.map((id) => {
+    const refusal = refusals.get(id);
+    return { id, ok: !refusal, error: refusal && refusalBody(refusal, languageOf(request)) };
+  });
+}
+
+const operator = { access: 'operator' } as const;
+const verified = { access: 'verified' } as const;
+
+export const invoiceRoutes: Routes = (api, services) => {
+  api.post(
+    '/invoices',
+    {
+      config: operator,
+      schema: {
+        summary: "Create a month's invoices, or one shop's or stall's; safe to repeat",
+        body: invoiceScopeSchema,
+        response: { 200: z.object({ items: z.array(invoiceSchema) }) },
+      },
+    },
+    async ({ body }) => ({ items: await createInvoices(services, body) }),
+  );
+
+  api.get(
+    '/invoices',
+    {
+      config: verified,
+      schema: {
+        summary: 'Invoices, newest month first',
+        querystring: invoiceQuerySchema,
+        response: { 200: pageSchema(invoiceSchema) },
+      },
+    },
+    ({ caller, query }) => listInvoices(services.db, caller, query),
+  );
+
+  api.get(
+    '/invoices/desk',
+    {
+      config: operator,
+      schema: {
+        summary: "How far a month's close has come, by wholesaler or by shop",
+        querystring: deskQuerySchema,
+        response: { 200: deskSchema },
+      },
+    },
+    ({ query }) => readDesk(services.db, query),
+  );
+
+  api.get(
+    '/invoices/:id',
+    {
+      config: verified,
+      schema: {
+        summary: 'An invoice with its parties, receipts and history',
+        params: idParamsSchema,
+        response: { 200: invoiceDetailSchema },
+      },
+    },
+    ({ caller, params }) => readInvoiceDetail(services.db, caller, params.id),
+  );
+
+  api.post(
+    '/invoices/:id/issue',
+    { config: operator, schema: { summary: 'Record that the partner issued it', body: closingSchema, ...oneInvoice } },
+    ({ caller, params, body }) => closeInvoice(services, caller, params.id, 'issue', body),
+  );
+
+  api.post(
+    '/invoices/issue',
+    {
+      config: operator,
+      schema: {
+        summary: 'Issue a selection, with a result for each',
+        body: issueSelectionSchema,
+        response: { 200: z.object({ results: z.array(invoiceOutcomeSchema) }) },
+      },
+    },
+    async (request) => {
+      const refusals = await issueSelection(services, request.caller, request.body.items);
+      const ids = request.body.items.map(({ id }) => id);
+      return { results: outcomesOf(request, ids, refusals) };
+    },
+  );
+
+  api.post(
+    '/invoices/:id/receive',
+    { config: verified, schema: { summary: 'Mark a self-issue invoice received', body: closingSchema, ...oneInvoice } },
+    ({ caller, params, body }) => closeInvoice(services, caller, params.id, 'receive', body),
+  );
+
+  api.post(
+    '/invoices/:id/self-issue',
+    { config: operator, schema: { summary: 'Leave an open invoice to its owner', ...oneInvoice } },
+    ({ caller, params }) => reassignInvoice(services, caller, params.id, 'selfIssue'),
+  );
+
+  api.post(
+    '/invoices/:id/request',
+    { config: operator, schema: { summary: "Take a partner's open self-issue invoice back", ...oneInvoice } },
+    ({ caller, params }) => reassignInvoice(services, caller, params.id, 'request'),
+  );
+
+  api.put(
+    '/invoices/:id/approval',
+    {
+      config: operator,
+      schema: {
+        summary: "Set a closed invoice's approval number",
+        body: z.object({ approvalNo: closingSchema.shape.approvalNo.unwrap() }),
+        ...oneInvoice,
+      },
+    },
+    ({ caller, params, body }) => recordApprovalNo(services, caller, params.id, body.approvalNo),
+  );
+
+  api.post(
+    '/invoices/:id/revise',
+    {
+      config: operator,
+      schema: { summary: 'Open a closed invoice as its next revision', body: revisionInputSchema, ...oneInvoice },
+    },
+    ({ caller, params, body }) => reviseInvoice(services, caller, params.id, body),
+  );
+};

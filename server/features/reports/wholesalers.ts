@@ -1,0 +1,66 @@
+import { sharesOf } from '@flower/domain/comparisons';
+import { roundWon, sum } from '@flower/domain/money';
+import { periodBefore } from '@flower/domain/periods';
+import type { WholesalerReport } from '@flower/domain/reports';
+import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { countOf, sumOf } from '../../db/columns';
+import { perDatabase, type Db } from '../../db/database';
+import { receipts } from '../../db/schema/receipts';
+import { wholesalers } from '../../db/schema/wholesalers';
+import { isCountedReceipt } from '../../ledger/receipts/read';
+import { FROM, inShopSince, isProcessing, type ShopPeriod } from './scope';
+
+/** Reads the period and the one before it in a single pass. */
+const stallTotals = perDatabase((db) => {
+  const { purchaseDate, totalAmount } = receipts;
+  const current = gte(purchaseDate, FROM);
+  const counted = and(current, isCountedReceipt);
+  const countedBefore = and(lte(purchaseDate, sql.placeholder('previousTo')), isCountedReceipt);
+  const totals = db
+    .select({
+      wholesalerId: receipts.wholesalerId,
+      totalAmount: sumOf(totalAmount, counted).as('total_amount'),
+      receiptCount: countOf(counted).as('receipt_count'),
+      processingCount: countOf(and(current, isProcessing)).as('processing_count'),
+      previousAmount: sumOf(totalAmount, countedBefore).as('previous_amount'),
+    })
+    .from(receipts)
+    .where(inShopSince(sql.placeholder('previousFrom')))
+    .groupBy(receipts.wholesalerId)
+    .as('totals');
+  return db
+    .select({
+      stall: { wholesalerId: wholesalers.id, name: wholesalers.name, marketName: wholesalers.marketName },
+      totalAmount: totals.totalAmount,
+      receiptCount: totals.receiptCount,
+      processingCount: totals.processingCount,
+      previousAmount: totals.previousAmount,
+    })
+    .from(totals)
+    .leftJoin(wholesalers, eq(wholesalers.id, totals.wholesalerId))
+    .orderBy(desc(totals.totalAmount), wholesalers.name, wholesalers.id)
+    .prepare('stall_totals');
+});
+
+export async function wholesalerReport(db: Db, scope: ShopPeriod): Promise<WholesalerReport> {
+  const previous = periodBefore(scope);
+  const rows = await stallTotals(db).execute({ ...scope, previousFrom: previous.from, previousTo: previous.to });
+  const total = (key: Exclude<keyof (typeof rows)[number], 'stall'>): number => sum(rows.map((row) => row[key]));
+  // Only a receipt that is not entered yet can lack a stall.
+  const ranked = rows.filter((row) => row.receiptCount > 0);
+  const shares = sharesOf(ranked.map((row) => row.totalAmount));
+  return {
+    totalAmount: total('totalAmount'),
+    receiptCount: total('receiptCount'),
+    processingCount: total('processingCount'),
+    previous: { ...previous, totalAmount: total('previousAmount') },
+    wholesalers: ranked.map(({ stall, totalAmount, receiptCount, previousAmount }, rank) => ({
+      ...stall!,
+      totalAmount,
+      receiptCount,
+      share: shares[rank]!,
+      averageAmount: roundWon(totalAmount / receiptCount),
+      previousAmount,
+    })),
+  };
+}

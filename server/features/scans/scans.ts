@@ -1,0 +1,139 @@
+import type { Page, PageQuery } from '@flower/domain/api';
+import { RECEIPT_TOPICS } from '@flower/domain/live';
+import { Refusal } from '@flower/domain/problems';
+import type { Receipt } from '@flower/domain/receipts';
+import {
+  scanMoveProblem,
+  takesScannedPhotos,
+  type ScanApplication,
+  type ScannedPhoto,
+  type ScanPatch,
+  type ScanRequest,
+} from '@flower/domain/scans';
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Caller } from '../../core/sessions';
+import type { Db } from '../../db/database';
+import { lockShop } from '../../db/locks';
+import { found } from '../../db/results';
+import { receipts } from '../../db/schema/receipts';
+import { scanRequests } from '../../db/schema/scans';
+import { shops } from '../../db/schema/shops';
+import { inScope, ownShopId } from '../../core/access';
+import { keyset, pageRows } from '../../core/http/paging';
+import { isCountedReceipt } from '../../ledger/receipts/read';
+import { addReceipt } from '../../ledger/receipts/register';
+import type { Services } from '../../core/services';
+
+const newestFirst = keyset('desc', { createdAt: scanRequests.createdAt, id: scanRequests.id });
+
+const anyWaiting = sql`bool_or(${receipts.status} = 'uploaded')`;
+const anyCounted = sql`bool_or(${isCountedReceipt})`;
+
+/** How many of a batch's papers meet a condition on their one or two receipts. */
+const papers = (which: SQL): SQL<number> =>
+  sql`(select count(*) from (select from ${receipts} where ${receipts.scanRequestId} = ${scanRequests.id}
+    group by coalesce(${receipts.paperId}, ${receipts.id}) having ${which}) papers)`.mapWith(Number);
+
+function selectRequests(db: Db, which: SQL | undefined, limit: number | Placeholder): Promise<ScanRequest[]> {
+  return db
+    .select({
+      ...getTableColumns(scanRequests),
+      shopName: shops.name,
+      registeredCount: papers(sql`${anyCounted} and not ${anyWaiting}`),
+      processingCount: papers(anyWaiting),
+      rejectedCount: papers(sql`not ${anyCounted} and not ${anyWaiting}`),
+    })
+    .from(scanRequests)
+    .innerJoin(shops, eq(shops.id, scanRequests.shopId))
+    .where(which)
+    .orderBy(...newestFirst.orderBy)
+    .limit(limit);
+}
+
+const visible = (caller: Caller, id: string): SQL | undefined =>
+  and(eq(scanRequests.id, id), inScope(scanRequests.shopId, caller));
+
+export async function listScanRequests(
+  db: Db,
+  caller: Caller,
+  query: PageQuery & { shopId?: string },
+): Promise<Page<ScanRequest>> {
+  const which = and(inScope(scanRequests.shopId, caller, query.shopId), newestFirst.after(query.cursor));
+  return newestFirst.page(await selectRequests(db, which, pageRows(query)), query);
+}
+
+export async function readScanRequest(db: Db, caller: Caller, id: string): Promise<ScanRequest> {
+  return found((await selectRequests(db, visible(caller, id), 1))[0]);
+}
+
+export async function applyForScan(
+  { db, live }: Services,
+  caller: Caller,
+  input: ScanApplication,
+): Promise<ScanRequest> {
+  const request = await db.transaction(async (tx) => {
+    const shop = await lockShop(tx, ownShopId(caller));
+    const returnAddress = (input.returnOption === 'return' && input.returnAddress) || null;
+    const terms = { ...input, returnAddress };
+    // She may have changed the form after a try whose reply was lost.
+    const isUnanswered = and(eq(scanRequests.shopId, shop.id), eq(scanRequests.status, 'applied'));
+    const [created] = await tx
+      .insert(scanRequests)
+      .values({ ...terms, shopId: shop.id })
+      .onConflictDoUpdate({ target: scanRequests.id, set: terms, setWhere: isUnanswered })
+      .returning({ id: scanRequests.id });
+    return readScanRequest(tx, caller, created?.id ?? input.id!);
+  });
+  live.changed(request.shopId, ['scans', 'queue']);
+  return request;
+}
+
+/** Takes the lock of the request's shop, which puts a cancellation and the team's moves in a row. */
+async function lockShopOf(tx: Db, caller: Caller, id: string): ReturnType<typeof lockShop> {
+  const [request] = await tx.select({ shopId: scanRequests.shopId }).from(scanRequests).where(visible(caller, id));
+  return lockShop(tx, found(request).shopId);
+}
+
+export async function changeScanRequest(
+  { db, live }: Services,
+  caller: Caller,
+  id: string,
+  patch: ScanPatch,
+): Promise<ScanRequest> {
+  const request = await db.transaction(async (tx) => {
+    await lockShopOf(tx, caller, id);
+    const before = await readScanRequest(tx, caller, id);
+    const { status = before.status } = patch;
+    const problem = scanMoveProblem(before, status);
+    if (problem) throw new Refusal(problem);
+    const [after] = await tx
+      .update(scanRequests)
+      .set({ ...patch, status })
+      .where(eq(scanRequests.id, id))
+      .returning();
+    return { ...before, ...after };
+  });
+  live.changed(request.shopId, ['scans', 'queue']);
+  return request;
+}
+
+/** A scanned photo becomes a receipt that waits for ordinary entry, dated the batch's start until then. */
+export async function addScannedPhoto(
+  { db, live }: Services,
+  caller: Caller,
+  id: string,
+  photo: ScannedPhoto,
+): Promise<Receipt> {
+  const receipt = await db.transaction(async (tx) => {
+    const shop = await lockShopOf(tx, caller, id);
+    const request = found((await tx.select().from(scanRequests).where(eq(scanRequests.id, id)))[0]);
+    if (!takesScannedPhotos(request)) throw new Refusal('scan_not_taking_photos');
+    if (request.status === 'received') {
+      await tx.update(scanRequests).set({ status: 'registering' }).where(eq(scanRequests.id, id));
+    }
+    const origin = { source: 'scan_proxy', scanRequestId: id, purchaseDate: request.fromDate } as const;
+    return addReceipt(tx, caller, shop, { ...photo, ...origin });
+  });
+  live.changed(receipt.shopId, RECEIPT_TOPICS);
+  return receipt;
+}

@@ -1,0 +1,104 @@
+import type { Page } from '@flower/domain/api';
+import type { Topic } from '@flower/domain/live';
+import { Refusal } from '@flower/domain/problems';
+import type { Shop, ShopInput, ShopPatch, ShopQuery, ShopReview } from '@flower/domain/shops';
+import { and, eq, or, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import type { Caller } from '../../core/sessions';
+import { NOW } from '../../db/columns';
+import type { Db } from '../../db/database';
+import { lockShop } from '../../db/locks';
+import { checkVersion, found, onViolation } from '../../db/results';
+import { shops } from '../../db/schema/shops';
+import { keyset, pageRows } from '../../core/http/paging';
+import { attachPhoto, releasePhoto } from '../../core/photos';
+import type { Services } from '../../core/services';
+import { removeDiscardedFiles } from '../../core/discard';
+
+const TOPICS: Topic[] = ['me', 'shops', 'queue', 'invoices'];
+const oldestFirst = keyset('asc', { submittedAt: shops.submittedAt, id: shops.id });
+
+export async function readShop(db: Db, caller: Caller, id: string): Promise<Shop> {
+  const visible = caller.role === 'owner' ? eq(shops.ownerId, caller.userId) : undefined;
+  return found(
+    (
+      await db
+        .select()
+        .from(shops)
+        .where(and(eq(shops.id, id), visible))
+    )[0],
+  );
+}
+
+export async function listShops(db: Db, query: ShopQuery): Promise<Page<Shop>> {
+  const { status, q } = query;
+  const named = q
+    ? or(sql`strpos(lower(${shops.name}), lower(${q})) > 0`, eq(shops.bizRegNo, q.replaceAll('-', '')))
+    : undefined;
+  const rows = await db
+    .select()
+    .from(shops)
+    .where(and(status && eq(shops.status, status), named, oldestFirst.after(query.cursor)))
+    .orderBy(...oldestFirst.orderBy)
+    .limit(pageRows(query));
+  return oldestFirst.page(rows, query);
+}
+
+export async function createShop({ db, live }: Services, caller: Caller, input: ShopInput): Promise<Shop> {
+  const shop = await db.transaction(async (tx) => {
+    await attachPhoto(tx, caller, input.certPhotoUrl, caller.userId, 'certPhotoUrl');
+    const [created] = await tx
+      .insert(shops)
+      .values({ ...input, ownerId: caller.userId })
+      .returning()
+      .catch(onViolation('shops_owner', 'shop_exists'));
+    return created!;
+  });
+  live.joinShop(caller.userId, shop.id);
+  live.changed(shop.id, TOPICS);
+  return shop;
+}
+
+async function changeShop(
+  { db, live, jobs }: Services,
+  caller: Caller,
+  id: string,
+  decide: (shop: Shop, tx: Db) => Promise<PgUpdateSetSource<typeof shops>>,
+): Promise<Shop> {
+  const shop = await db.transaction(async (tx) => {
+    await lockShop(tx, id);
+    const before = await readShop(tx, caller, id);
+    const [after] = await tx
+      .update(shops)
+      .set({ ...(await decide(before, tx)), version: before.version + 1 })
+      .where(eq(shops.id, id))
+      .returning()
+      .catch(onViolation('shops_verified_biz_reg_no', 'biz_reg_no_taken', 'bizRegNo'));
+    await releasePhoto(tx, before.certPhotoUrl);
+    return after!;
+  });
+  void jobs.wake(removeDiscardedFiles);
+  live.changed(id, TOPICS);
+  return shop;
+}
+
+export function updateShop(services: Services, caller: Caller, id: string, patch: ShopPatch): Promise<Shop> {
+  return changeShop(services, caller, id, async (shop, tx) => {
+    const byOwner = caller.role === 'owner';
+    if (byOwner && shop.status === 'verified' && (patch.bizRegNo ?? shop.bizRegNo) !== shop.bizRegNo) {
+      throw new Refusal('biz_reg_no_locked', { field: 'bizRegNo' });
+    }
+    if (patch.certPhotoUrl) await attachPhoto(tx, caller, patch.certPhotoUrl, shop.ownerId, 'certPhotoUrl');
+    return byOwner && shop.status === 'rejected'
+      ? { ...patch, status: 'pending', rejectNote: null, submittedAt: NOW }
+      : patch;
+  });
+}
+
+export function reviewShop(services: Services, caller: Caller, id: string, review: ShopReview): Promise<Shop> {
+  return changeShop(services, caller, id, async (shop) => {
+    checkVersion(shop, review.version);
+    if (shop.status === 'verified' && review.status === 'rejected') throw new Refusal('shop_already_verified');
+    return { status: review.status, rejectNote: (review.status === 'rejected' && review.rejectNote) || null };
+  });
+}

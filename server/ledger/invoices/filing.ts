@@ -1,0 +1,81 @@
+import { Refusal } from '@flower/domain/problems';
+import { and, eq, inArray, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { NOW } from '../../db/columns';
+import type { Db } from '../../db/database';
+import { invoices } from '../../db/schema/invoices';
+import { receipts } from '../../db/schema/receipts';
+import { dropHandouts, pdfForTotal } from './handouts';
+
+// Keeps each open invoice equal to the sum of its receipts. Callers hold the shop's lock.
+
+/** A receipt that needs an invoice and is on none. */
+export const awaitsInvoice = sql`${receipts.status} = 'entered' and ${receipts.evidence} = 'none'`;
+
+/** Picks the one invoice that a month's purchases of a shop, stall and tax type go on. */
+export function isInvoiceOf(bought: Record<'shopId' | 'wholesalerId' | 'taxType', Column>, month: SQL | string): SQL {
+  return sql`${bought.shopId} = ${invoices.shopId} and ${bought.wholesalerId} = ${invoices.wholesalerId}
+    and ${bought.taxType} = ${invoices.taxType} and ${month} = ${invoices.yearMonth}`;
+}
+
+/** Pairs a waiting receipt with the invoice that it may go on. */
+export const belongsOnInvoice = sql`${awaitsInvoice}
+  and ${isInvoiceOf(receipts, sql`to_char(${receipts.purchaseDate}::timestamp, 'YYYY-MM')`)}`;
+
+export function fromSources(includeScanProxy: boolean | undefined): SQL | undefined {
+  return includeScanProxy ? undefined : eq(receipts.source, 'camera');
+}
+
+export async function checkInvoiceOpen(tx: Db, invoiceId: string): Promise<void> {
+  const open = await tx.$count(invoices, and(eq(invoices.id, invoiceId), isNull(invoices.closedAt)));
+  if (!open) throw new Refusal('receipt_on_closed_invoice');
+}
+
+/**
+ * Sums the open invoices among these again, and removes any left empty that was never closed.
+ * A PDF that was attached for another total is set aside until that total is issued or comes back.
+ */
+export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void> {
+  if (invoiceIds.length === 0) return;
+  // The lateral join keeps this to one index look-up an invoice, whatever the planner believes of the tables.
+  const sums = sql`(
+    select i.id, r.* from ${invoices} i, lateral (
+      select count(*) as receipts, coalesce(sum(supply_amount), 0) as supply, coalesce(sum(vat_amount), 0) as vat
+      from ${receipts} where invoice_id = i.id) r
+    where i.id = any(${sql.param(invoiceIds)}::uuid[]) and i.closed_at is null) sums`;
+  const isSpent = sql<boolean>`(sums.receipts = 0 and ${invoices}.revision = 1)`;
+  const summed = await tx
+    .update(invoices)
+    .set({
+      supplyAmount: sql`sums.supply`,
+      vatAmount: sql`sums.vat`,
+      totalAmount: sql`sums.supply + sums.vat`,
+      receiptCount: sql`sums.receipts`,
+      pdfKey: sql`case when ${invoices.status} = 'requested' and not ${isSpent} then ${pdfForTotal(sql`sums.supply + sums.vat`)} end`,
+    })
+    .from(sums)
+    .where(eq(invoices.id, sql`sums.id`))
+    .returning({ id: invoices.id, isSpent });
+  const spent = summed.filter((row) => row.isSpent).map(({ id }) => id);
+  if (spent.length === 0) return;
+  await dropHandouts(tx, spent);
+  await tx.delete(invoices).where(inArray(invoices.id, spent));
+}
+
+/** Puts the waiting receipts among these on their open invoices. Returns those invoices, which then need summing. */
+export async function fileReceipts(tx: Db, which: SQL | undefined): Promise<string[]> {
+  const filed = tx.$with('filed').as(
+    tx
+      .update(receipts)
+      .set({ status: 'invoiced', invoiceId: sql`${invoices.id}`, updatedAt: NOW })
+      .from(invoices)
+      .where(and(which, belongsOnInvoice, isNull(invoices.closedAt)))
+      .returning({ invoiceId: receipts.invoiceId }),
+  );
+  const touched = await tx.with(filed).selectDistinct({ id: filed.invoiceId }).from(filed);
+  return touched.flatMap(({ id }) => id ?? []);
+}
+
+/** After a correction took a receipt off an open invoice: puts it on the open invoice that now matches, if any. */
+export async function refileReceipt(tx: Db, receiptId: string, formerInvoiceId: string): Promise<void> {
+  await resumInvoices(tx, [formerInvoiceId, ...(await fileReceipts(tx, eq(receipts.id, receiptId)))]);
+}

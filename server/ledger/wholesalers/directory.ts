@@ -1,0 +1,31 @@
+import { RECEIPT_TOPICS } from '@flower/domain/live';
+import { eq, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { lockAllShops } from '../../db/locks';
+import { wholesalers } from '../../db/schema/wholesalers';
+import type { Services } from '../../core/services';
+
+export type StallRow = typeof wholesalers.$inferSelect;
+
+/** A list's optional wholesaler filter. A merged stall's id finds the rows of the one that took its place. */
+export function ofWholesaler(column: Column, id: string | Placeholder | undefined): SQL | undefined {
+  return id
+    ? eq(column, sql`(select coalesce(stall.merged_into, stall.id) from ${wholesalers} stall where stall.id = ${id})`)
+    : undefined;
+}
+
+/** Puts writers of the directory in a row, so that two cannot add the same stall. Readers do not wait. */
+export async function lockDirectory(tx: Db): Promise<void> {
+  await tx.execute(sql`lock table ${wholesalers} in share row exclusive mode`);
+}
+
+/** Runs a change to stalls that shops' receipts and invoices may refer to, then tells every open screen. */
+export async function changeStalls<Result>({ db, live }: Services, work: (tx: Db) => Promise<Result>): Promise<Result> {
+  const result = await db.transaction(async (tx) => {
+    await lockAllShops(tx);
+    await lockDirectory(tx);
+    return work(tx);
+  });
+  live.changed('everyone', ['wholesalers', ...RECEIPT_TOPICS]);
+  return result;
+}
