@@ -36,8 +36,8 @@ function photograph(content: string, random: Random): Promise<Buffer> {
   return sharp(Buffer.from(svg)).jpeg({ quality: 80 }).toBuffer();
 }
 
-/** The purchase as a stall keeper fills in her printed pad. */
-export function drawReceipt({ stall: { details }, date, lines }: Purchase, random: Random): Promise<Buffer> {
+/** The purchase as a wholesaler keeper fills in her printed pad. */
+export function drawReceipt({ wholesaler: { details }, date, lines }: Purchase, random: Random): Promise<Buffer> {
   const { vatAmount, totalAmount } = amountsFromSupply(sum(lines.map((line) => line.amount)), details.defaultTaxType);
   const rows = [
     ...lines.map(({ itemName, quantity, amount }) => [itemName, String(quantity), groupDigits(amount)]),

@@ -33,13 +33,13 @@ const USUAL_PRICES = {
 type Item = keyof typeof USUAL_PRICES;
 export const ITEMS = Object.keys(USUAL_PRICES) as Item[];
 
-export interface Stall {
+export interface Wholesaler {
   details: WholesalerInput & { bizRegNo: string; defaultTaxType: TaxType };
   sells: Item[];
   priceLevel: number;
 }
 
-const STALL_ROWS: [
+const WHOLESALER_ROWS: [
   name: string,
   market: string,
   isPartner: boolean,
@@ -55,7 +55,7 @@ const STALL_ROWS: [
   ['고운포장자재', '고속터미널', true, 'taxable', 1, ['포장지', '리본', '플로랄폼', '화병']],
 ];
 
-export const STALLS: Stall[] = STALL_ROWS.map(
+export const WHOLESALERS: Wholesaler[] = WHOLESALER_ROWS.map(
   ([name, marketName, isPartner, defaultTaxType, priceLevel, sells], index) => ({
     sells,
     priceLevel,
@@ -90,29 +90,29 @@ export function shopDetails(name: string, serial: number, email: string): Omit<S
 const SEASON = [1, 1.7, 1.2, 1, 2.2, 0.8, 0.6, 0.6, 0.9, 1, 1.1, 1.3];
 
 export interface Purchase {
-  stall: Stall;
+  wholesaler: Wholesaler;
   date: string;
   lines: { itemName: string; quantity: number; unitPrice: number; amount: number }[];
 }
 
-export function purchaseAt(stall: Stall, date: string, random: Random): Purchase {
+export function purchaseAt(wholesaler: Wholesaler, date: string, random: Random): Purchase {
   const season = SEASON[Number(date.slice(5, 7)) - 1]!;
-  const bought = stall.sells.filter(() => random.chance(0.6));
-  const lines = (bought.length > 0 ? bought : [random.pick(stall.sells)]).map((itemName) => {
-    const price = USUAL_PRICES[itemName] * stall.priceLevel * (0.8 + season / 5) * random.between(0.9, 1.1);
+  const bought = wholesaler.sells.filter(() => random.chance(0.6));
+  const lines = (bought.length > 0 ? bought : [random.pick(wholesaler.sells)]).map((itemName) => {
+    const price = USUAL_PRICES[itemName] * wholesaler.priceLevel * (0.8 + season / 5) * random.between(0.9, 1.1);
     const unitPrice = Math.round(price / 500) * 500;
     const quantity = Math.ceil(random.between(0.5, 5) * season);
     return { itemName, quantity, unitPrice, amount: quantity * unitPrice };
   });
-  return { stall, date, lines };
+  return { wholesaler, date, lines };
 }
 
 /** A trip to the market every four days up to `lastDate`, oldest first. */
 export function marketTrips(lastDate: string, days: number, random: Random): Purchase[] {
   const purchases: Purchase[] = [];
   for (let daysAgo = days - (days % 4); daysAgo >= 0; daysAgo -= 4) {
-    const visited = STALLS.filter((_, rank) => random.chance(0.8 - rank * 0.11));
-    purchases.push(...visited.map((stall) => purchaseAt(stall, shiftDate(lastDate, -daysAgo), random)));
+    const visited = WHOLESALERS.filter((_, rank) => random.chance(0.8 - rank * 0.11));
+    purchases.push(...visited.map((wholesaler) => purchaseAt(wholesaler, shiftDate(lastDate, -daysAgo), random)));
   }
   return purchases;
 }

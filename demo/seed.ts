@@ -6,7 +6,7 @@ import type { Shop } from '@flower/domain/shops';
 import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { drawCertificate, drawReceipt } from './drawing';
-import { marketTrips, purchaseAt, shopDetails, STALLS, type Purchase, type Stall } from './market';
+import { marketTrips, purchaseAt, shopDetails, WHOLESALERS, type Purchase, type Wholesaler } from './market';
 import { seededRandom } from './random';
 
 export const DEMO_OPERATOR = 'operator@example.com';
@@ -41,8 +41,9 @@ async function closeMonths(operator: AxiosInstance, owner: AxiosInstance, purcha
 /** Fills an empty server through its API, as the people in it would have. */
 export async function seedDemo(url: string, password: string, days: number): Promise<void> {
   const operator = await signedIn(url, '/auth/login', DEMO_OPERATOR, password);
-  const stallIds = new Map<Stall, string>();
-  for (const stall of STALLS) stallIds.set(stall, (await operator.post('/wholesalers', stall.details)).data.id);
+  const wholesalerIds = new Map<Wholesaler, string>();
+  for (const wholesaler of WHOLESALERS)
+    wholesalerIds.set(wholesaler, (await operator.post('/wholesalers', wholesaler.details)).data.id);
 
   const signUp = async (name: string, serial: number, email: string): Promise<[AxiosInstance, Shop]> => {
     const user = await signedIn(url, '/auth/signup', email, password);
@@ -61,16 +62,16 @@ export async function seedDemo(url: string, password: string, days: number): Pro
       id,
       photoUrl,
       purchaseDate: purchase.date,
-      wholesalerId: stallIds.get(purchase.stall),
+      wholesalerId: wholesalerIds.get(purchase.wholesaler),
     });
     return id;
   };
   const register = async (purchase: Purchase): Promise<void> => {
-    const { stall, date, lines } = purchase;
+    const { wholesaler, date, lines } = purchase;
     await operator.put(`/receipts/${await photograph(purchase)}/entry`, {
-      wholesalerId: stallIds.get(stall),
+      wholesalerId: wholesalerIds.get(wholesaler),
       purchaseDate: date,
-      taxType: stall.details.defaultTaxType,
+      taxType: wholesaler.details.defaultTaxType,
       supplyAmount: sum(lines.map((line) => line.amount)),
       lines,
     });
@@ -81,5 +82,5 @@ export async function seedDemo(url: string, password: string, days: number): Pro
     await Promise.all(purchases.slice(start, start + 4).map(register));
   await closeMonths(operator, owner, purchases);
   // This morning's receipts wait in the operators' queue.
-  for (const stall of STALLS) await photograph(purchaseAt(stall, seoulDate(), random));
+  for (const wholesaler of WHOLESALERS) await photograph(purchaseAt(wholesaler, seoulDate(), random));
 }

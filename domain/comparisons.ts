@@ -24,28 +24,31 @@ export function percentChange(now: number, before: number): number | null {
   return before > 0 ? roundWon(((now - before) * 1000) / before) / 10 : null;
 }
 
-interface StallTotal {
+interface WholesalerTotal {
   wholesalerId: string;
   name: string;
   totalAmount: number;
 }
 
-export interface StallPair {
+export interface WholesalerPair {
   wholesalerId: string;
   name: string;
   first: number;
   second: number;
 }
 
-/** Every stall of either period with its total in both, the largest difference first. */
-export function pairStalls(first: readonly StallTotal[], second: readonly StallTotal[]): StallPair[] {
-  const pairs = new Map<string, StallPair>();
+/** Every wholesaler of either period with its total in both, the largest difference first. */
+export function pairWholesalers(
+  first: readonly WholesalerTotal[],
+  second: readonly WholesalerTotal[],
+): WholesalerPair[] {
+  const pairs = new Map<string, WholesalerPair>();
   for (const side of ['first', 'second'] as const) {
     for (const { wholesalerId, name, totalAmount } of { first, second }[side]) {
       const pair = pairs.get(wholesalerId) ?? { wholesalerId, name, first: 0, second: 0 };
       pairs.set(wholesalerId, { ...pair, [side]: totalAmount });
     }
   }
-  const gap = (pair: StallPair): number => Math.abs(pair.first - pair.second);
+  const gap = (pair: WholesalerPair): number => Math.abs(pair.first - pair.second);
   return [...pairs.values()].sort((a, b) => gap(b) - gap(a));
 }

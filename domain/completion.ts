@@ -2,7 +2,7 @@ import { disassemble } from 'es-hangul';
 import { searchIndex } from './search';
 import { matchKey } from './text';
 
-/** Offered after a stall's own items, so that a new stall's first receipt completes too. */
+/** Offered after a wholesaler's own items, so that a new wholesaler's first receipt completes too. */
 const COMMON_ITEMS = (
   '장미 국화 소국 거베라 프리지아 리시안셔스 스토크 백합 작약 라넌큘러스 튤립 카라 해바라기 수국 스타티스 안개 델피니움 ' +
   '카네이션 다알리아 유칼립투스 루스커스 편백 조팝 포장지 리본 플로랄폼 꽃바구니 화병'
@@ -36,7 +36,7 @@ export function rankByName<Option>(typed: string, options: Option[], nameOf: (op
 }
 
 /**
- * Completes an item name. A finished word is replaced only by something that this stall sold and that begins with
+ * Completes an item name. A finished word is replaced only by something that this wholesaler sold and that begins with
  * it, so a new item can be typed without looking up.
  */
 export function completeItem(typed: string, sold: string[]): Completion<string> {

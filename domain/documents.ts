@@ -28,7 +28,7 @@ export const hometaxPlanSchema = z.object({
       fields: z.array(z.enum(HOMETAX_MANDATORY_FIELDS)),
     }),
   ),
-  /** Revised invoices are in no file: the stall corrects them on Hometax one by one. */
+  /** Revised invoices are in no file: the wholesaler corrects them on Hometax one by one. */
   revisedCount: z.number(),
   files: z.array(
     z.object({

@@ -10,7 +10,7 @@ export const lookalikeQuerySchema = z.object({
 });
 export type LookalikeQuery = z.infer<typeof lookalikeQuerySchema>;
 
-/** Another receipt with the same photo bytes, or a saved one of the same shop, stall and date. */
+/** Another receipt with the same photo bytes, or a saved one of the same shop, wholesaler and date. */
 export const lookalikeSchema = receiptSchema.extend({ shopName: z.string(), samePhoto: z.boolean() });
 export type Lookalike = z.infer<typeof lookalikeSchema>;
 

@@ -14,7 +14,7 @@ export function isOverdue(invoice: Pick<Invoice, 'closedAt' | 'dueDate' | 'revis
   return isOpen(invoice) && invoice.revision === 1 && today > invoice.dueDate;
 }
 
-/** The totals other than today's that the stall may have been given. If there are any, closing asks which it issued. */
+/** The totals other than today's that the wholesaler may have been given. If there are any, closing asks which it issued. */
 export function earlierAmounts(invoice: Pick<Invoice, 'closedAt' | 'seenAmounts' | 'totalAmount'>): number[] {
   return isOpen(invoice) ? invoice.seenAmounts.filter((amount) => amount !== invoice.totalAmount) : [];
 }

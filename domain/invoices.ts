@@ -146,14 +146,14 @@ export const invoiceScopeSchema = z.object({
   yearMonth: monthSchema,
   shopId: idSchema.optional(),
   wholesalerId: idSchema.optional(),
-  /** The stall may have invoiced a scanned receipt's month already, so those stay off unless asked for. */
+  /** The wholesaler may have invoiced a scanned receipt's month already, so those stay off unless asked for. */
   includeScanProxy: z.boolean().optional(),
 });
 export type InvoiceScope = z.infer<typeof invoiceScopeSchema>;
 
 export const closingSchema = z.object({
   approvalNo: approvalNoSchema,
-  /** The total that the stall really issued. Needed once the invoice has changed since it was handed out. */
+  /** The total that the wholesaler really issued. Needed once the invoice has changed since it was handed out. */
   issuedAmount: z.int('bad_amount').optional(),
   /** The total on the caller's screen. If the invoice has another by now, it stays open. */
   shownAmount: z.int('bad_amount').optional(),

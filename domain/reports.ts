@@ -10,7 +10,7 @@ import { requiredText } from './text';
 const spendSchema = z.object({ totalAmount: z.number(), receiptCount: z.number() });
 export type Spend = z.infer<typeof spendSchema>;
 const periodTotalSchema = z.object({ from: z.string(), to: z.string(), totalAmount: z.number() });
-const stallFields = { wholesalerId: z.string(), name: z.string() };
+const wholesalerFields = { wholesalerId: z.string(), name: z.string() };
 
 export const periodSchema = z.object({ from: dateSchema, to: dateSchema });
 export const periodQuerySchema = periodSchema.partial();
@@ -32,7 +32,7 @@ export const homeReportSchema = spendSchema.extend({
   processingCount: z.number(),
   retakeCount: z.number(),
   formCount: z.number(),
-  /** The earliest due date among the forms that she has yet to get back from a stall. */
+  /** The earliest due date among the forms that she has yet to get back from a wholesaler. */
   formsDueDate: z.string().nullable(),
 });
 export type HomeReport = z.infer<typeof homeReportSchema>;
@@ -49,21 +49,21 @@ export type MonthTotal = z.infer<typeof monthTotalSchema>;
 export const monthlyReportSchema = z.object({ months: z.array(monthTotalSchema) });
 export type MonthlyReport = z.infer<typeof monthlyReportSchema>;
 
-const stallSpendSchema = z.object({
-  ...stallFields,
+const wholesalerSpendSchema = z.object({
+  ...wholesalerFields,
   marketName: z.string(),
   ...spendSchema.shape,
   share: z.number(),
   averageAmount: z.number(),
   previousAmount: z.number(),
 });
-export type StallSpend = z.infer<typeof stallSpendSchema>;
+export type WholesalerSpend = z.infer<typeof wholesalerSpendSchema>;
 
 export const wholesalerReportSchema = spendSchema.extend({
   processingCount: z.number(),
   /** The period that each `previousAmount` is of. */
   previous: periodTotalSchema,
-  wholesalers: z.array(stallSpendSchema),
+  wholesalers: z.array(wholesalerSpendSchema),
 });
 export type WholesalerReport = z.infer<typeof wholesalerReportSchema>;
 
@@ -85,8 +85,8 @@ export type MainItems = z.infer<typeof mainItemsSchema>;
 export const priceQuerySchema = periodQuerySchema.extend({ item: requiredText(100) });
 
 /** Prices are for one unit and include any VAT. */
-const stallPriceSchema = z.object({
-  ...stallFields,
+const wholesalerPriceSchema = z.object({
+  ...wholesalerFields,
   unitPrice: z.number(),
   purchaseCount: z.number(),
   latestPrice: z.number(),
@@ -94,7 +94,7 @@ const stallPriceSchema = z.object({
   /** Oldest first. Each date is the first of its step. */
   trend: z.array(z.object({ date: z.string(), unitPrice: z.number() })),
 });
-export type StallPrice = z.infer<typeof stallPriceSchema>;
+export type WholesalerPrice = z.infer<typeof wholesalerPriceSchema>;
 
 export const priceReportSchema = z.object({
   purchaseCount: z.number(),
@@ -102,7 +102,7 @@ export const priceReportSchema = z.object({
   leftOutCount: z.number(),
   trendStep: z.enum(['day', 'month']),
   /** Cheapest first. */
-  wholesalers: z.array(stallPriceSchema),
+  wholesalers: z.array(wholesalerPriceSchema),
 });
 export type PriceReport = z.infer<typeof priceReportSchema>;
 

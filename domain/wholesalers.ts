@@ -44,7 +44,7 @@ export function lacksPartnerNumber({ isPartner, bizRegNo }: WholesalerPatch): bo
   return Boolean(isPartner) && !bizRegNo;
 }
 
-export const wholesalerInputSchema = wholesalerFieldsSchema.refine((stall) => !lacksPartnerNumber(stall), {
+export const wholesalerInputSchema = wholesalerFieldsSchema.refine((wholesaler) => !lacksPartnerNumber(wholesaler), {
   error: 'partner_needs_biz_reg_no',
   path: ['bizRegNo'],
 });
@@ -52,34 +52,36 @@ export type WholesalerInput = z.infer<typeof wholesalerInputSchema>;
 
 export const wholesalerQuerySchema = pageQuerySchema.extend({
   q: freeText(100).optional(),
-  /** Inactive stalls are left out unless asked for. */
+  /** Inactive wholesalers are left out unless asked for. */
   includeInactive: z.stringbool().optional(),
 });
 export type WholesalerQuery = z.infer<typeof wholesalerQuerySchema>;
 
-/** The fields of a patch that would change the stall. */
-export function changedFields(stall: Wholesaler, patch: WholesalerPatch): WholesalerPatch {
+/** The fields of a patch that would change the wholesaler. */
+export function changedFields(wholesaler: Wholesaler, patch: WholesalerPatch): WholesalerPatch {
   return Object.fromEntries(
-    Object.entries(patch).filter(([field, value]) => value !== undefined && value !== stall[field as keyof Wholesaler]),
+    Object.entries(patch).filter(
+      ([field, value]) => value !== undefined && value !== wholesaler[field as keyof Wholesaler],
+    ),
   );
 }
 
-export type StallIdentity = Pick<WholesalerPatch, 'name' | 'marketName' | 'bizRegNo'>;
+export type WholesalerIdentity = Pick<WholesalerPatch, 'name' | 'marketName' | 'bizRegNo'>;
 
 /** Two registration numbers mean two businesses, whatever their names. */
-export function numbersDiffer(a: StallIdentity, b: StallIdentity): boolean {
+export function numbersDiffer(a: WholesalerIdentity, b: WholesalerIdentity): boolean {
   return Boolean(a.bizRegNo && b.bizRegNo) && a.bizRegNo !== b.bizRegNo;
 }
 
 /** What two spellings of one name in one market share. */
-export function placeKey({ name = '', marketName = '' }: StallIdentity): string {
+export function placeKey({ name = '', marketName = '' }: WholesalerIdentity): string {
   return `${matchKey(name)} ${matchKey(marketName)}`;
 }
 
 export const mergeSchema = z.object({ intoId: idSchema });
 
-/** The stall that remains of a merge: it keeps its own details, and takes those it lacks from the other. */
-export function mergedStall(from: Wholesaler, into: Wholesaler): Wholesaler {
+/** The wholesaler that remains of a merge: it keeps its own details, and takes those it lacks from the other. */
+export function mergedWholesaler(from: Wholesaler, into: Wholesaler): Wholesaler {
   if (from.id === into.id) throw new Refusal('merge_into_itself');
   if (numbersDiffer(from, into)) throw new Refusal('merge_numbers_differ');
   const known = Object.entries(into).filter(([, value]) => value !== null && value !== '');
@@ -98,7 +100,7 @@ export const importResultSchema = z.object({
   created: z.number(),
   updated: z.number(),
   unchanged: z.number(),
-  /** Rows left out because they name a stall that was merged into another. */
+  /** Rows left out because they name a wholesaler that was merged into another. */
   merged: z.number(),
   /** Headers that name no field. */
   ignoredColumns: z.array(z.string()),

@@ -35,7 +35,10 @@ for (const colorScheme of ['light', 'dark']) {
 
   test(`an owner's screens and sheets pass axe in the ${colorScheme} theme`, async ({ open, operator }) => {
     test.slow();
-    const pair = await tradingPair(operator, { yearMonth: shiftMonth(thisMonth(), -1), stall: { isPartner: false } });
+    const pair = await tradingPair(operator, {
+      yearMonth: shiftMonth(thisMonth(), -1),
+      wholesaler: { isPartner: false },
+    });
     const invoice = await pair.invoice(50_000);
     const lines = [{ itemName: '장미', quantity: 2, amount: 30_000 }];
     const entered = await pair.buy(30_000, { purchaseDate: seoulDate(), lines });
@@ -51,7 +54,7 @@ for (const colorScheme of ['light', 'dark']) {
       [`/receipt/${entered.id}`, 'Delete receipt'],
       [`/receipt/${waiting.id}`, 'Change date or wholesaler'],
       [`/receipt/${rejected.id}`, 'Retake photo'],
-      ['/reports', /^Wholesalers$/, pair.stall.name],
+      ['/reports', /^Wholesalers$/, pair.wholesaler.name],
       ['/reports', /^Prices$/, /^Tax$/, /^Period/],
       [`/report/compare?month=${thisMonth()}`],
       ['/invoices', 'Mark received'],

@@ -1,7 +1,7 @@
 import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { addStall, uploadedReceipt } from '../server/__tests__/support/client';
+import { addWholesaler, uploadedReceipt } from '../server/__tests__/support/client';
 import {
   cutApi,
   jpegFile,
@@ -56,9 +56,9 @@ test('a round ends at ten, and another starts with one tap', async ({ open, owne
   await expect.poll(async () => (await receiptsOf(owner)).length).toBe(11);
 });
 
-test('with no signal, each photo gets its own stall and date', async ({ open, owner, operator }) => {
+test('with no signal, each photo gets its own wholesaler and date', async ({ open, owner, operator }) => {
   const tag = randomUUID().slice(0, 4);
-  const [rose, usual] = [await addStall(operator, { name: `장미상회${tag}` }), await addStall(operator)];
+  const [rose, usual] = [await addWholesaler(operator, { name: `장미상회${tag}` }), await addWholesaler(operator)];
   await uploadedReceipt(owner, { wholesalerId: usual.id, purchaseDate: '2024-01-02' });
   const page = await open(owner, '/receipts');
   await expect(rows(page)).toHaveCount(1);

@@ -1,6 +1,6 @@
 import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
-import { addStall, PASSWORD, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
+import { addWholesaler, PASSWORD, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
 import {
   cutApi,
   loseReplies,
@@ -64,7 +64,7 @@ test('lost replies to POST /receipts make one receipt, with the edit made meanwh
   owner,
   operator,
 }) => {
-  const stall = await addStall(operator);
+  const wholesaler = await addWholesaler(operator);
   const page = await open(owner, '/capture');
   const lost = await loseReplies(page, 'POST', '/receipts');
   await photograph(page);
@@ -74,14 +74,14 @@ test('lost replies to POST /receipts make one receipt, with the edit made meanwh
   await button(page, 'Change date or wholesaler').click();
   await field(page, 'Purchase date').fill('2024-03-05');
   await button(page, 'Wholesaler: No wholesaler yet').click();
-  await field(page, 'Search wholesalers').fill(stall.name);
-  await radio(page, stall.name).click();
+  await field(page, 'Search wholesalers').fill(wholesaler.name);
+  await radio(page, wholesaler.name).click();
   await button(page, 'Save').click();
   await expect(text(page, '5 Mar 2024')).toBeVisible();
   lost.stop();
   await button(page, 'Back').click();
   await expectSent(page, owner, 1);
-  expect(await receiptsOf(owner)).toMatchObject([{ purchaseDate: '2024-03-05', wholesalerId: stall.id }]);
+  expect(await receiptsOf(owner)).toMatchObject([{ purchaseDate: '2024-03-05', wholesalerId: wholesaler.id }]);
 });
 
 test('a photo discarded after a lost reply goes from the server too', async ({ open, owner }) => {
@@ -184,7 +184,7 @@ test('a photo dated by a wrong clock says why, holds up nothing, and goes once c
   await expectSent(page, owner, 2);
 });
 
-test('a swept photo, a taken id and an unknown stall are each got past', async ({ open, owner, operator }) => {
+test('a swept photo, a taken id and an unknown wholesaler are each got past', async ({ open, owner, operator }) => {
   const taken = await uploadedReceipt(await verifiedOwner(operator));
   const spoilers = [{ photoUrl: `/media/${randomUUID()}` }, { id: taken.id }, { wholesalerId: randomUUID() }];
   const page = await open(owner, '/capture');

@@ -52,15 +52,15 @@ test('a month is closed in one batch, and what is left over is settled from the 
   operator,
   smtp,
 }) => {
-  const pair = (shop, stall, isPartner = true) =>
-    tradingPair(operator, { shop: { name: shop }, stall: { name: stall, isPartner } });
+  const pair = (shop, wholesaler, isPartner = true) =>
+    tradingPair(operator, { shop: { name: shop }, wholesaler: { name: wholesaler, isPartner } });
   const plain = await pair('가람꽃집', '가나상회');
   const bouncing = await pair('나래꽃집', '다라상회');
   const changed = await pair('다솜꽃집', '마바상회');
   const selfIssue = await pair('라온꽃집', '사아상회', false);
   for (const { buy } of [plain, bouncing, selfIssue]) await buy(10_000);
   await changed.invoice(10_000);
-  const plan = await operator.get(`/invoices/hometax?yearMonth=2025-05&wholesalerId=${changed.stall.id}`);
+  const plan = await operator.get(`/invoices/hometax?yearMonth=2025-05&wholesalerId=${changed.wholesaler.id}`);
   await operator.get(plan.files[0].url);
   await changed.buy(5_000);
   const unprocessed = await uploadedReceipt(plain.owner, { purchaseDate: '2025-05-30' });
@@ -75,10 +75,10 @@ test('a month is closed in one batch, and what is left over is settled from the 
   await expect(text(page, '4 selected · ₩45,000')).toBeVisible();
   await button(page, 'Issue and e-mail').click();
   const batch = sheet(page, 'Issue and e-mail');
-  await expect(batch).toContainText('1 changed after the stall was given the amount');
+  await expect(batch).toContainText('1 changed after the wholesaler was given the amount');
   await button(batch, 'Issue and e-mail').click();
   await expect(batch).toContainText('2 done.');
-  await expect(batch).toContainText('The stall was given 10,000 won, but the total is now 15,000 won.');
+  await expect(batch).toContainText('The wholesaler was given 10,000 won, but the total is now 15,000 won.');
   await expect(batch).toContainText('Not delivered this month: 1', MAIL_WAIT);
 
   await test.step('the changed invoice asks which amount was issued', async () => {
@@ -125,7 +125,7 @@ test('Hometax files wait for the missing field, and the attached PDF is the one 
   operator,
   smtp,
 }) => {
-  const { owner, invoice } = await tradingPair(operator, { stall: { representative: null } });
+  const { owner, invoice } = await tradingPair(operator, { wholesaler: { representative: null } });
   await invoice(10_000);
   const other = await (await tradingPair(operator, { yearMonth: '2025-01' })).invoice(1);
   const issuedPdf = await operator.get(other.pdfUrl);
@@ -161,10 +161,10 @@ test("one invoice is created alone, issued from the keyboard, and outlives its s
   open,
   operator,
 }) => {
-  const { owner, buy } = await tradingPair(operator, { stall: { name: '가나상회' } });
-  const second = await tradingPair(operator, { stall: { name: '다라상회' } });
+  const { owner, buy } = await tradingPair(operator, { wholesaler: { name: '가나상회' } });
+  const second = await tradingPair(operator, { wholesaler: { name: '다라상회' } });
   await buy(10_000);
-  await buy(20_000, { wholesalerId: second.stall.id });
+  await buy(20_000, { wholesalerId: second.wholesaler.id });
 
   const page = await open(operator, DESK, DESKTOP);
   await filter(page, 'By shop').click();

@@ -11,7 +11,7 @@ test("acceptance 5: lines of 50,000 with supply 50,000 are saved, and the owner'
   open,
   desk,
 }) => {
-  await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.stall.id, amount: 7000 });
+  await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.wholesaler.id, amount: 7000 });
   await desk.waiting();
   const home = await open(desk.owner, '/home');
   const page = await open(desk.operator, '/queue');
@@ -61,7 +61,7 @@ for (const keys of ['ㅈ⏎2⏎24-⏎ㅅ⏎3⏎15-⏎ㅇ⏎1⏎11-⏎⏎50-⏎',
       itemName,
       amount: 1000,
     }));
-    await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.stall.id, lines });
+    await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.wholesaler.id, lines });
     const [receipt] = [await desk.waiting(), await desk.waiting()];
     const page = await open(desk.operator, '/entry/next', DESKTOP);
     const nextPhoto = await photoAhead(page).getAttribute('src');
@@ -110,7 +110,7 @@ test('Enter inside a Hangul syllable keeps it once and moves on once, in each or
   await expect(field(page, 'Item 6')).toHaveValue('튤립');
 });
 
-test('the keyboard alone adds a stall, sets the date, VAT and evidence, edits lines and works the photo', async ({
+test('the keyboard alone adds a wholesaler, sets the date, VAT and evidence, edits lines and works the photo', async ({
   open,
   desk,
 }) => {
@@ -221,7 +221,7 @@ test('a saved receipt is found by shop and month and corrected, and the history 
   desk,
 }) => {
   const lines = [{ itemName: '장미', quantity: 2, unitPrice: 12_000, amount: 24_000 }];
-  const receipt = await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.stall.id, lines });
+  const receipt = await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.wholesaler.id, lines });
   const page = await open(desk.operator, '/queue', DESKTOP);
   await expect(button(page, 'Find')).toBeVisible();
   await page.keyboard.press('/');

@@ -1,5 +1,5 @@
 import { shiftMonth, thisMonth } from '@flower/domain/dates';
-import { addStall, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
+import { addWholesaler, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
 import { notice, test, typeEntry } from './support/entry';
 import { button, DESKTOP, expect, field, text } from './support/fixtures';
 
@@ -22,8 +22,8 @@ test('thirty receipts are entered and their month is closed with no mouse', asyn
   test.slow();
   const operator = await signIn((await ownServer({ SMTP_URL: smtp.url })).url);
   const owner = await verifiedOwner(operator);
-  const stall = await addStall(operator, { isPartner: true, representative: '김도매' });
-  const fields = { wholesalerId: stall.id, purchaseDate: `${shiftMonth(thisMonth(), -1)}-15` };
+  const wholesaler = await addWholesaler(operator, { isPartner: true, representative: '김도매' });
+  const fields = { wholesalerId: wholesaler.id, purchaseDate: `${shiftMonth(thisMonth(), -1)}-15` };
   for (let count = 0; count < RECEIPTS; count++) await uploadedReceipt(owner, fields);
 
   const page = await open(operator, '/queue', DESKTOP);

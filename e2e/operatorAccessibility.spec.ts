@@ -1,6 +1,6 @@
 import { seoulDate } from '@flower/domain/dates';
 import {
-  addStall,
+  addWholesaler,
   enteredReceipt,
   newPhoto,
   pendingOwner,
@@ -20,7 +20,7 @@ for (const device of [{ colorScheme: 'light', ...DESKTOP }, { colorScheme: 'dark
   }) => {
     test.slow();
     const operator = await signIn((await ownServer({ SMTP_URL: smtp.url })).url);
-    const { owner, stall, invoice } = await tradingPair(operator);
+    const { owner, wholesaler, invoice } = await tradingPair(operator);
     await invoice(10_000);
     const bouncing = await tradingPair(operator, { yearMonth: '2025-04', shop: { name: '나래꽃집' } });
     const leaving = await tradingPair(operator, { yearMonth: '2025-03', shop: { name: '다솜꽃집' } });
@@ -29,12 +29,12 @@ for (const device of [{ colorScheme: 'light', ...DESKTOP }, { colorScheme: 'dark
     smtp.refuse(bouncing.owner.email, '550 No such user');
     await operator.post(`/invoices/${bounced.id}/email`, {});
     await leaving.owner.delete('/account');
-    await addStall(operator, { name: '가나상회', bizRegNo: null });
+    await addWholesaler(operator, { name: '가나상회', bizRegNo: null });
     const photo = await newPhoto();
-    await uploadedReceipt(owner, { wholesalerId: stall.id });
+    await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
     const upload = async () => uploadedReceipt(owner, { photoUrl: await owner.upload(photo) });
     const [, copy] = [await upload(), await upload()];
-    const entered = await enteredReceipt(operator, owner, { wholesalerId: stall.id });
+    const entered = await enteredReceipt(operator, owner, { wholesalerId: wholesaler.id });
     await pendingOwner(operator.url, { name: '들꽃화원' });
     await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 40, returnOption: 'discard' });
 
@@ -96,14 +96,14 @@ for (const device of [{ colorScheme: 'light', ...DESKTOP }, { colorScheme: 'dark
     await press('Close');
 
     await tab('Wholesalers');
-    await check('wholesalers', text(page, stall.name));
+    await check('wholesalers', text(page, wholesaler.name));
     await checkSheet('Add', field(page, 'Name'));
     await checkSheet('Import', button(page, 'Choose a file'));
     await text(page, '가나상회').click();
     await press('Merge into another');
     await press('Wholesaler to keep: Choose');
-    await check('wholesaler to keep', page.getByRole('radio', { name: stall.name }));
-    await page.getByRole('radio', { name: stall.name }).click();
+    await check('wholesaler to keep', page.getByRole('radio', { name: wholesaler.name }));
+    await page.getByRole('radio', { name: wholesaler.name }).click();
     await check('merge', text(page, 'After the merge'));
 
     await page.goto(`/app/thread/${owner.shop.id}`);

@@ -1,11 +1,11 @@
 import JSZip from 'jszip';
 import { readFile } from 'node:fs/promises';
-import { addStall } from '../server/__tests__/support/client';
+import { addWholesaler } from '../server/__tests__/support/client';
 import { tradingPair } from '../server/__tests__/support/invoices';
 import { pdfText } from '../server/__tests__/support/pdf';
 import { button, expect, test, text } from './support/fixtures';
 
-const NON_PARTNER = { stall: { name: '장미상회', isPartner: false } };
+const NON_PARTNER = { wholesaler: { name: '장미상회', isPartner: false } };
 const containing = (page, words) => page.getByRole('button', { name: words }).filter({ visible: true });
 
 async function downloadBy(control) {
@@ -55,8 +55,10 @@ test('acceptance 12: an invoiced receipt links to its invoice and offers no dele
 test('"Download all" zips the period under distinct Korean names, or saves nothing', async ({ open, operator }) => {
   const pair = await tradingPair(operator, NON_PARTNER);
   await pair.buy(11_000);
-  await pair.buy(22_000, { wholesalerId: (await addStall(operator, { name: '장미상회', marketName: '남대문' })).id });
-  await pair.buy(33_000, { wholesalerId: (await addStall(operator, { name: '가동/12호', isPartner: true })).id });
+  await pair.buy(22_000, {
+    wholesalerId: (await addWholesaler(operator, { name: '장미상회', marketName: '남대문' })).id,
+  });
+  await pair.buy(33_000, { wholesalerId: (await addWholesaler(operator, { name: '가동/12호', isPartner: true })).id });
   await pair.buy(44_000, { purchaseDate: `${new Date().getUTCFullYear()}-01-01` });
   const [first] = await pair.create();
   await pair.create({ yearMonth: `${new Date().getUTCFullYear()}-01` });

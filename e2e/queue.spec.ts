@@ -62,7 +62,10 @@ test('a stale save gets a 409, keeps what was typed, and can then go through', a
   const receipt = await desk.waiting();
   const page = await open(desk.operator, `/entry/${receipt.id}`, DESKTOP);
   await typeEntry(page, '수국⏎3⏎15-⏎⏎15-');
-  await desk.operator.put(`/receipts/${receipt.id}/entry`, entryBody({ wholesalerId: desk.stall.id, amount: 51_000 }));
+  await desk.operator.put(
+    `/receipts/${receipt.id}/entry`,
+    entryBody({ wholesalerId: desk.wholesaler.id, amount: 51_000 }),
+  );
   const [reply] = await Promise.all([page.waitForResponse('**/entry'), page.keyboard.press('Enter')]);
   expect(reply.status()).toBe(409);
   await expect(notice(page, /changed after you opened it.*₩51,000/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { shiftMonth, thisMonth } from '@flower/domain/dates';
 import { readFile } from 'node:fs/promises';
-import { addStall, enteredReceipt, entryBody, uploadedReceipt } from '../server/__tests__/support/client';
+import { addWholesaler, enteredReceipt, entryBody, uploadedReceipt } from '../server/__tests__/support/client';
 import { cutApi, radio, receiptsOf, rows, rowsSaying } from './support/capture';
 import { drawPad } from './support/drawnPad';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
@@ -8,7 +8,7 @@ import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
 const lastMonth = () => shiftMonth(thisMonth(), -1);
 
 test('the list filters by month, wholesaler and status, also with no signal', async ({ open, owner, operator }) => {
-  const [rose, lily] = [await addStall(operator), await addStall(operator)];
+  const [rose, lily] = [await addWholesaler(operator), await addWholesaler(operator)];
   await enteredReceipt(operator, owner, { wholesalerId: rose.id, amount: 11_000, purchaseDate: `${lastMonth()}-15` });
   await enteredReceipt(operator, owner, { wholesalerId: lily.id, amount: 22_000 });
   await uploadedReceipt(owner, { wholesalerId: rose.id });
@@ -65,9 +65,9 @@ test('the list loads further pages as she scrolls, and back at the top a change 
     const { pathname, searchParams } = new URL(request.url());
     if (pathname === '/receipts') cursors.add(searchParams.get('cursor'));
   });
-  const stall = await addStall(operator);
-  await uploadedReceipt(owner, { wholesalerId: stall.id });
-  await expect(text(page, stall.name)).toBeVisible();
+  const wholesaler = await addWholesaler(operator);
+  await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
+  await expect(text(page, wholesaler.name)).toBeVisible();
   expect(cursors.size).toBe(2);
 });
 
@@ -85,18 +85,18 @@ test('a row never shows its old photo in place of a new one that will not load',
 });
 
 test('an open receipt shows its amounts as soon as it is entered', async ({ open, owner, operator }) => {
-  const stall = await addStall(operator);
+  const wholesaler = await addWholesaler(operator);
   const { id } = await uploadedReceipt(owner);
   const page = await open(owner, `/receipt/${id}`);
   await expect(button(page, 'Change date or wholesaler')).toBeVisible();
   await operator.put(`/receipts/${id}/entry`, {
-    ...entryBody({ wholesalerId: stall.id, lines: [{ itemName: '<b>리본</b>', quantity: 2, amount: 50_000 }] }),
+    ...entryBody({ wholesalerId: wholesaler.id, lines: [{ itemName: '<b>리본</b>', quantity: 2, amount: 50_000 }] }),
     taxType: 'taxable',
     vatIncluded: true,
     supplyAmount: undefined,
     totalAmount: 50_000,
   });
-  for (const words of [stall.name, '<b>리본</b>', '₩50,000 on the receipt, VAT included', '₩4,545', 'Taxable'])
+  for (const words of [wholesaler.name, '<b>리본</b>', '₩50,000 on the receipt, VAT included', '₩4,545', 'Taxable'])
     await expect(text(page, words)).toBeVisible();
   await expect(button(page, 'Change date or wholesaler')).toBeHidden();
   await expect(button(page, 'Delete receipt')).toBeVisible();
@@ -127,8 +127,8 @@ test('acceptance 12: an invoiced receipt leads to its invoice and offers no dele
   owner,
   operator,
 }) => {
-  const stall = await addStall(operator);
-  const { id } = await enteredReceipt(operator, owner, { wholesalerId: stall.id });
+  const wholesaler = await addWholesaler(operator);
+  const { id } = await enteredReceipt(operator, owner, { wholesalerId: wholesaler.id });
   await uploadedReceipt(owner);
   const { items } = await operator.post('/invoices', { yearMonth: thisMonth(), shopId: owner.shop.id });
   const path = `/receipt-list?title=January&invoiceId=${items[0].id}`;

@@ -2,7 +2,7 @@ import { seoulDate, shiftMonth, thisMonth } from '@flower/domain/dates';
 import { readFile } from 'node:fs/promises';
 import JSZip from 'jszip';
 import {
-  addStall,
+  addWholesaler,
   enteredReceipt,
   entryBody,
   signIn,
@@ -18,8 +18,8 @@ const MAY = `${LAST_YEAR}-05`;
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const row = (page, words) => page.getByRole('button').filter({ hasText: words });
-const buyer = (operator, owner) => (stall, purchaseDate, entry) =>
-  enteredReceipt(operator, owner, { wholesalerId: stall.id, purchaseDate, ...entry });
+const buyer = (operator, owner) => (wholesaler, purchaseDate, entry) =>
+  enteredReceipt(operator, owner, { wholesalerId: wholesaler.id, purchaseDate, ...entry });
 
 async function chooseMonth(page, opener, month) {
   await page.getByRole('button', { name: opener }).click();
@@ -35,17 +35,17 @@ test('acceptance 5: an open Home rises by 50,000 when the operator saves', async
 
   const { id } = await uploadedReceipt(owner);
   await expect(text(page, '1 processing')).toBeVisible();
-  await operator.put(`/receipts/${id}/entry`, entryBody({ wholesalerId: (await addStall(operator)).id }));
+  await operator.put(`/receipts/${id}/entry`, entryBody({ wholesalerId: (await addWholesaler(operator)).id }));
   await expect(shown(page, 'home-total')).toHaveText('₩50,000');
   await expect(text(page, '1 processing')).toBeHidden();
   await expect(page.getByText('%')).toHaveCount(0);
 });
 
 test('Home shows the change from last month and what needs her', async ({ open, owner, operator }) => {
-  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
+  const [buy, wholesaler] = [buyer(operator, owner), await addWholesaler(operator)];
   const lastMonth = shiftMonth(thisMonth(), -1);
-  await buy(stall, `${lastMonth}-01`, { amount: 40_000 });
-  await buy(stall, seoulDate(), { amount: 50_000 });
+  await buy(wholesaler, `${lastMonth}-01`, { amount: 40_000 });
+  await buy(wholesaler, seoulDate(), { amount: 50_000 });
   await operator.post('/invoices', { yearMonth: lastMonth, shopId: owner.shop.id });
   await operator.post(`/receipts/${(await uploadedReceipt(owner)).id}/reject`, { rejectReason: 'Too dark' });
 
@@ -62,7 +62,7 @@ test('acceptance 7: May ranks both wholesalers with shares that make 100%, down 
   operator,
 }) => {
   const buy = buyer(operator, owner);
-  const [small, large] = [await addStall(operator), await addStall(operator)];
+  const [small, large] = [await addWholesaler(operator), await addWholesaler(operator)];
   await buy(small, `${MAY}-01`, { amount: 50_000 });
   await buy(large, `${MAY}-15`, { amount: 61_000 });
   await buy(large, `${MAY}-31`, { amount: 39_000 });
@@ -71,13 +71,13 @@ test('acceptance 7: May ranks both wholesalers with shares that make 100%, down 
   const page = await open(owner, '/reports');
   await choose(page, 'Wholesalers');
   await chooseMonth(page, /^Period:/, `May ${LAST_YEAR}`);
-  await expect(shown(page, 'stall-row')).toHaveText([
+  await expect(shown(page, 'wholesaler-row')).toHaveText([
     new RegExp(`1${large.name}₩100,00066.7%2 receipts · avg ₩50,000.*Up 25%`),
     new RegExp(`2${small.name}₩50,00033.3%1 receipt`),
   ]);
   await expect(shown(page, 'period-total')).toHaveText('₩150,000');
 
-  await shown(page, 'stall-row').first().click();
+  await shown(page, 'wholesaler-row').first().click();
   await expect(row(page, '2 purchases')).toContainText('장미₩100,000');
   await row(page, `${large.name} · May`).click();
   await expect(text(page, '₩61,000')).toBeVisible();
@@ -87,8 +87,8 @@ test('acceptance 7: May ranks both wholesalers with shares that make 100%, down 
 });
 
 test('any two dates make a period, once they are in order', async ({ open, owner, operator }) => {
-  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
-  for (const day of ['04', '05', '08', '09']) await buy(stall, `${MAY}-${day}`, { amount: Number(day) * 1000 });
+  const [buy, wholesaler] = [buyer(operator, owner), await addWholesaler(operator)];
+  for (const day of ['04', '05', '08', '09']) await buy(wholesaler, `${MAY}-${day}`, { amount: Number(day) * 1000 });
 
   const page = await open(owner, '/reports');
   await choose(page, 'Wholesalers');
@@ -105,10 +105,10 @@ test('any two dates make a period, once they are in order', async ({ open, owner
 });
 
 test('a bar opens its month, which compares with any other', async ({ open, owner, operator }) => {
-  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
-  await buy(stall, `${MAY}-08`, { amount: 70_000 });
-  await buy(stall, `${MAY}-09`, { amount: 20_000, taxType: 'taxable' });
-  await buy(stall, `${LAST_YEAR - 1}-05-08`, { amount: 46_000 });
+  const [buy, wholesaler] = [buyer(operator, owner), await addWholesaler(operator)];
+  await buy(wholesaler, `${MAY}-08`, { amount: 70_000 });
+  await buy(wholesaler, `${MAY}-09`, { amount: 20_000, taxType: 'taxable' });
+  await buy(wholesaler, `${LAST_YEAR - 1}-05-08`, { amount: 46_000 });
 
   const page = await open(owner, '/reports');
   await expect(page.getByRole('button', { name: /A year earlier: / })).toHaveCount(12);
@@ -121,12 +121,12 @@ test('a bar opens its month, which compares with any other', async ({ open, owne
 
   await button(page, 'Compare with another month').click();
   await chooseMonth(page, /^Against:/, `May ${LAST_YEAR - 1}`);
-  await expect(shown(page, 'month-pair').last()).toContainText(`${stall.name}₩46,000 more`);
+  await expect(shown(page, 'month-pair').last()).toContainText(`${wholesaler.name}₩46,000 more`);
 });
 
-test('prices name the cheaper stall, not the one where she spent less', async ({ open, owner, operator }) => {
+test('prices name the cheaper wholesaler, not the one where she spent less', async ({ open, owner, operator }) => {
   const buy = buyer(operator, owner);
-  const [cheap, dear] = [await addStall(operator), await addStall(operator)];
+  const [cheap, dear] = [await addWholesaler(operator), await addWholesaler(operator)];
   const rose = { itemName: '장미', quantity: 1, amount: 9000 };
   await buy(cheap, seoulDate(), {
     lines: [rose, rose, rose, { itemName: '리시안셔스', quantity: 10, amount: 80_000 }],
@@ -145,9 +145,9 @@ test('prices name the cheaper stall, not the one where she spent less', async ({
 });
 
 test('she sees what has no evidence, and downloads the files for her accountant', async ({ open, owner, operator }) => {
-  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
-  await buy(stall, `${MAY}-08`, { amount: 45_000 });
-  await buy(stall, `${MAY}-09`, { amount: 12_000 });
+  const [buy, wholesaler] = [buyer(operator, owner), await addWholesaler(operator)];
+  await buy(wholesaler, `${MAY}-08`, { amount: 45_000 });
+  await buy(wholesaler, `${MAY}-09`, { amount: 12_000 });
 
   const page = await open(owner, '/reports');
   const download = async (label) => {
@@ -173,10 +173,10 @@ test('reports paint from the device while the server is slow or away, then catch
   const server = await ownServer();
   const operator = await signIn(server.url);
   const owner = await verifiedOwner(operator);
-  const [buy, stall] = [buyer(operator, owner), await addStall(operator)];
-  await buy(stall, seoulDate(), { amount: 50_000 });
+  const [buy, wholesaler] = [buyer(operator, owner), await addWholesaler(operator)];
+  await buy(wholesaler, seoulDate(), { amount: 50_000 });
   const page = await open(owner, '/reports');
-  await expect(shown(page, 'stall-row')).toHaveCount(1);
+  await expect(shown(page, 'wholesaler-row')).toHaveCount(1);
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/reports/wholesalers')));
 
   const reports = (url) => url.pathname.startsWith('/reports/');
@@ -184,13 +184,13 @@ test('reports paint from the device while the server is slow or away, then catch
     await page.route(reports, trouble);
     await page.reload();
     await expect(shown(page, 'month-total')).toHaveText('₩50,000');
-    await expect(shown(page, 'stall-row')).toContainText('₩50,000');
+    await expect(shown(page, 'wholesaler-row')).toContainText('₩50,000');
     await expect(text(page, 'Offline')).toBeVisible();
     await expect(page.getByText(/^As of /)).toBeVisible();
   }
 
   await page.unroute(reports);
-  await buy(stall, seoulDate(), { amount: 1000 });
+  await buy(wholesaler, seoulDate(), { amount: 1000 });
   await expect(shown(page, 'month-total')).toHaveText('₩51,000');
   await expect(text(page, 'Offline')).toBeHidden();
 });
@@ -208,16 +208,16 @@ const overflowing = (page) =>
       .map((node) => node.textContent),
   );
 
-test('a huge month, a negative one, 100 stalls and long names fit 320 px', async ({ open, owner, operator }) => {
+test('a huge month, a negative one, 100 wholesalers and long names fit 320 px', async ({ open, owner, operator }) => {
   const buy = buyer(operator, owner);
   const name = (index) => `고속버스터미널화훼상가삼층수입생화전문도매 Wholesale Flowers ${index}`;
-  const stalls = await Promise.all(
-    Array.from({ length: 100 }, (_, index) => addStall(operator, { name: name(index) })),
+  const wholesalers = await Promise.all(
+    Array.from({ length: 100 }, (_, index) => addWholesaler(operator, { name: name(index) })),
   );
   const lines = (amount) => [{ itemName: '장미', quantity: 1, amount }];
-  for (const [index, stall] of stalls.entries())
-    await buy(stall, seoulDate(), { lines: lines(index < 12 ? 1e9 : 1000) });
-  await buy(stalls[0], `${shiftMonth(thisMonth(), -1)}-01`, { amount: -900_000_000 });
+  for (const [index, wholesaler] of wholesalers.entries())
+    await buy(wholesaler, seoulDate(), { lines: lines(index < 12 ? 1e9 : 1000) });
+  await buy(wholesalers[0], `${shiftMonth(thisMonth(), -1)}-01`, { amount: -900_000_000 });
 
   const page = await open(owner, '/home', { viewport: { width: 320, height: 640 } });
   await expect(shown(page, 'home-total')).toHaveText('₩12,000,088,000');
@@ -226,8 +226,10 @@ test('a huge month, a negative one, 100 stalls and long names fit 320 px', async
 
   await page.goto('/app/reports');
   await button(page, 'Show all 100').click();
-  await expect(shown(page, 'stall-row')).toHaveCount(100);
-  const shares = (await shown(page, 'stall-row').allInnerTexts()).map((words) => Number(/^([\d.]+)%$/m.exec(words)[1]));
+  await expect(shown(page, 'wholesaler-row')).toHaveCount(100);
+  const shares = (await shown(page, 'wholesaler-row').allInnerTexts()).map((words) =>
+    Number(/^([\d.]+)%$/m.exec(words)[1]),
+  );
   expect(shares.reduce((tenths, share) => tenths + Math.round(share * 10), 0)).toBe(1000);
   expect(await overflowing(page)).toEqual([]);
   for (const [view, sign] of [
@@ -240,7 +242,7 @@ test('a huge month, a negative one, 100 stalls and long names fit 320 px', async
     expect(await overflowing(page)).toEqual([]);
   }
   await choose(page, 'Wholesalers');
-  await shown(page, 'stall-row').first().click();
+  await shown(page, 'wholesaler-row').first().click();
   await expect(text(page, 'Main items')).toBeVisible();
   expect(await overflowing(page)).toEqual([]);
 });

@@ -62,7 +62,7 @@ test('a batch goes from its row in the queue through instructions and entry to d
   await expect(text(page, (await refusal.json()).message)).toBeVisible();
 
   const [receipt] = (await desk.owner.get('/receipts')).items;
-  await desk.operator.put(`/receipts/${receipt.id}/entry`, entryBody({ wholesalerId: desk.stall.id }));
+  await desk.operator.put(`/receipts/${receipt.id}/entry`, entryBody({ wholesalerId: desk.wholesaler.id }));
   await button(page, 'Mark done').click();
   await expect(button(hers, 'New request')).toBeVisible();
   expect(await desk.owner.get(`/scan-requests/${id}`)).toMatchObject({ status: 'done', registeredCount: 1 });

@@ -4,7 +4,7 @@ import {
   PASSWORD,
   signIn,
   uploadedReceipt,
-  addStall,
+  addWholesaler,
   entryBody,
   verifiedOwner,
 } from '../server/__tests__/support/client';
@@ -47,7 +47,7 @@ test('a florist with large text gets from sign-up to her report on a link that k
   link,
   operator,
 }) => {
-  const stall = await addStall(operator, { name: `고속터미널 ${newEmail().slice(0, 4)}` });
+  const wholesaler = await addWholesaler(operator, { name: `고속터미널 ${newEmail().slice(0, 4)}` });
   const email = newEmail();
   const page = await open(link, '/sign-up', { locale: 'ko-KR' });
   await enlargeText(page);
@@ -81,8 +81,11 @@ test('a florist with large text gets from sign-up to her report on a link that k
 
   const receipts = await receiptsOf(owner);
   expect(receipts).toHaveLength(1);
-  await operator.put(`/receipts/${receipts[0].id}/entry`, entryBody({ wholesalerId: stall.id, amount: 1_345_000 }));
-  const name = rows(page).getByText(stall.name);
+  await operator.put(
+    `/receipts/${receipts[0].id}/entry`,
+    entryBody({ wholesalerId: wholesaler.id, amount: 1_345_000 }),
+  );
+  const name = rows(page).getByText(wholesaler.name);
   expect(await name.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
   await openTab(page, '리포트');
   await expect(page.getByRole('button', { name: /1,345,000원/ }).first()).toBeVisible();
@@ -98,7 +101,7 @@ test('a deletion that lost its reply ends as a deletion', async ({ open, link, o
 });
 
 test('marking an invoice received succeeds after a lost reply', async ({ open, link, operator }) => {
-  const { owner, invoice } = await tradingPair(operator, { stall: { isPartner: false } });
+  const { owner, invoice } = await tradingPair(operator, { wholesaler: { isPartner: false } });
   await invoice(10_000);
   const page = await open({ ...owner, url: link.url }, '/invoices');
   await withoutSocket(page);
@@ -108,7 +111,7 @@ test('marking an invoice received succeeds after a lost reply', async ({ open, l
 });
 
 test('closing on an earlier amount after a lost reply leaves the correction open', async ({ open, link, operator }) => {
-  const pair = await tradingPair(operator, { stall: { isPartner: false } });
+  const pair = await tradingPair(operator, { wholesaler: { isPartner: false } });
   const { id, pdfUrl } = await pair.invoice(10_000);
   await pair.owner.get(pdfUrl);
   await pair.invoice(2000);
@@ -117,7 +120,7 @@ test('closing on an earlier amount after a lost reply leaves the correction open
   await button(page, 'Mark received').click();
   await page.getByRole('radio', { name: /10,000/ }).click();
   await pressTwice(link, /^POST \/invoices/, button(page.getByRole('dialog'), 'Mark received'));
-  await expect(text(page, 'Recorded. The stall still has to issue a correction.')).toBeVisible();
+  await expect(text(page, 'Recorded. The wholesaler still has to issue a correction.')).toBeVisible();
   expect(await operator.get(`/invoices/${id}`)).toMatchObject({ revision: 2, closedAt: null });
 });
 

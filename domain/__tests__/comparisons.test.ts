@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { pairStalls, percentChange, sharesOf } from '../comparisons';
+import { pairWholesalers, percentChange, sharesOf } from '../comparisons';
 import { sum } from '../money';
 
 test('shares make exactly 100.0, stay within a tenth of the truth and keep the order of the totals', () => {
@@ -44,9 +44,11 @@ test.each([
   [100, -20, null],
 ])('%d after %d is a change of %s percent', (now, before, percent) => expect(percentChange(now, before)).toBe(percent));
 
-test('two months are paired by stall, with a stall of only one month at zero in the other', () => {
-  const stall = (wholesalerId, totalAmount) => ({ wholesalerId, name: 'same name', totalAmount });
-  expect(pairStalls([stall('a', 100), stall('b', 30)], [stall('a', 90), stall('c', 50)])).toMatchObject([
+test('two months are paired by wholesaler, with a wholesaler of only one month at zero in the other', () => {
+  const wholesaler = (wholesalerId, totalAmount) => ({ wholesalerId, name: 'same name', totalAmount });
+  expect(
+    pairWholesalers([wholesaler('a', 100), wholesaler('b', 30)], [wholesaler('a', 90), wholesaler('c', 50)]),
+  ).toMatchObject([
     { wholesalerId: 'c', first: 0, second: 50 },
     { wholesalerId: 'b', first: 30, second: 0 },
     { wholesalerId: 'a', first: 100, second: 90 },

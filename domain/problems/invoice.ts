@@ -18,7 +18,7 @@ export const invoiceProblems = {
   },
   invoice_self_issue: {
     status: 409,
-    en: 'This is a self-issue invoice: the owner gets it from the stall herself.',
+    en: 'This is a self-issue invoice: the owner gets it from the wholesaler herself.',
     ko: '사장님이 도매상에서 직접 받는 계산서예요.',
   },
   invoice_not_self_issue: {
@@ -44,7 +44,7 @@ export const invoiceProblems = {
   },
   invoice_changed_since_seen: {
     status: 409,
-    en: 'The stall was given {seen} won, but the total is now {total} won. Say which amount it issued.',
+    en: 'The wholesaler was given {seen} won, but the total is now {total} won. Say which amount it issued.',
     ko: '도매상에 전달한 금액은 {seen}원인데 지금 합계는 {total}원이에요. 실제로 발행된 금액을 골라 주세요.',
   },
   invoice_amount_unknown: {

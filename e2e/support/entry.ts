@@ -1,8 +1,8 @@
-import { addStall, signIn, uploadedReceipt, verifiedOwner } from '../../server/__tests__/support/client';
+import { addWholesaler, signIn, uploadedReceipt, verifiedOwner } from '../../server/__tests__/support/client';
 import { test as base, expect, field } from './fixtures';
 import { launchServer } from './server';
 
-/** Adds `desk`: an operator, a shop and a stall on a server whose queue holds only what the test puts there. */
+/** Adds `desk`: an operator, a shop and a wholesaler on a server whose queue holds only what the test puts there. */
 export const test = base.extend({
   queueServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -20,10 +20,10 @@ export const test = base.extend({
       await operator.post(`/receipts/${id}/reject`, { rejectReason: 'Left by an earlier test' });
     }
     const owner = await verifiedOwner(operator);
-    const stall = await addStall(operator);
-    const waiting = (fields = {}) => uploadedReceipt(owner, { wholesalerId: stall.id, ...fields });
+    const wholesaler = await addWholesaler(operator);
+    const waiting = (fields = {}) => uploadedReceipt(owner, { wholesalerId: wholesaler.id, ...fields });
     const read = ({ id }) => owner.get(`/receipts/${id}`);
-    await use({ operator, owner, stall, waiting, read });
+    await use({ operator, owner, wholesaler, waiting, read });
   },
 });
 

@@ -11,7 +11,7 @@ export const DESKTOP = { viewport: { width: 1440, height: 900 } };
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
 
 export const test = base.extend({
-  /** One server for the worker. Tests share its data, so each makes its own shops and stalls. */
+  /** One server for the worker. Tests share its data, so each makes its own shops and wholesalers. */
   sharedServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {

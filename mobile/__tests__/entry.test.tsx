@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { answer, openApp, OPERATOR } from './support/app';
 
-const STALL = { id: '00000000-0000-4000-8000-0000000000aa', name: '장미상회', marketName: '양재', active: true };
+const WHOLESALER = { id: '00000000-0000-4000-8000-0000000000aa', name: '장미상회', marketName: '양재', active: true };
 
 const task = (id, purchaseDate) => ({
   shopName: '새벽꽃집',
@@ -9,8 +9,8 @@ const task = (id, purchaseDate) => ({
   receipt: {
     id,
     purchaseDate,
-    wholesalerId: STALL.id,
-    wholesalerName: STALL.name,
+    wholesalerId: WHOLESALER.id,
+    wholesalerName: WHOLESALER.name,
     photoUrl: `/media/${id}`,
     source: 'camera',
     status: 'uploaded',
@@ -42,7 +42,7 @@ test('on a phone, a receipt is entered from an offer and saved, and the next one
   expect(requests.filter(({ method }) => method === 'put').map(({ data }) => data)).toMatchObject([
     {
       version: 1,
-      wholesalerId: STALL.id,
+      wholesalerId: WHOLESALER.id,
       purchaseDate: '2025-05-01',
       supplyAmount: 24_000,
       lines: [{ itemName: '장미', quantity: 2, amount: 24_000 }],

@@ -59,7 +59,7 @@ test('on a phone, a form goes to the share sheet, and the groups count every pag
     'GET /invoices/a/pdf': new Uint8Array([1]).buffer,
   });
   await openApp('/invoices', OWNER);
-  fireEvent.press(await screen.findByRole('button', { name: 'Send to the stall' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Send to the wholesaler' }));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [uri] = shareAsync.mock.lastCall;
   expect(decodeURIComponent(uri)).toMatch(/\/2026-05_장미상회_계산서\.pdf$/);

@@ -1,5 +1,5 @@
 import { findFlaw } from '@/utils/capture/photoFlaw';
-import { findStalls } from '@/utils/wholesalers/stallSearch';
+import { findWholesalers } from '@/utils/wholesalers/wholesalerSearch';
 import { fitInto, panned, WHOLE, zoomed } from '@/utils/ui/zoom';
 
 /** Squares of ink on paper, each pixel the mean of `smearX` by `smearY` others. */
@@ -24,13 +24,13 @@ test.each([
   ['poor light', { paper: 70, ink: 10 }, 'dark'],
 ])('the hint for %s', (_name, look, flaw) => expect(findFlaw(page(look))).toBe(flaw));
 
-test('stalls rank by her own use, then by how the name matches, then by market', () => {
-  const stalls = ['국화원', '대박장미', '장미상회', '흑장미', '튤립'].map((name) => ({
+test('wholesalers rank by her own use, then by how the name matches, then by market', () => {
+  const wholesalers = ['국화원', '대박장미', '장미상회', '흑장미', '튤립'].map((name) => ({
     id: name,
     name,
     marketName: name === '국화원' ? '장미시장' : '양재',
   }));
-  const found = (query) => findStalls(stalls, query, ['튤립', '흑장미']).map(({ name }) => name);
+  const found = (query) => findWholesalers(wholesalers, query, ['튤립', '흑장미']).map(({ name }) => name);
   expect(found('ㅈㅁ')).toEqual(['흑장미', '장미상회', '대박장미', '국화원']);
   expect(found(' ')).toEqual(['튤립', '흑장미', '국화원', '대박장미', '장미상회']);
 });

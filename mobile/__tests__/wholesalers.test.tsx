@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { answer, openApp, OPERATOR } from './support/app';
 
-const stall = (id, name) => ({
+const wholesaler = (id, name) => ({
   id,
   name,
   marketName: '양재',
@@ -11,7 +11,7 @@ const stall = (id, name) => ({
   active: true,
   defaultTaxType: 'exempt',
 });
-const [ROSE, PEONY] = [stall('rose', '장미상회'), stall('peony', '작약상회')];
+const [ROSE, PEONY] = [wholesaler('rose', '장미상회'), wholesaler('peony', '작약상회')];
 
 test('after a merge the two sheets close one after the other, which is the only way iOS can', async () => {
   answer({

@@ -12,7 +12,7 @@ export const home = wording({
     retakeTitle: 'Photos to retake',
     forms_one: '{{count}} invoice to collect',
     forms_other: '{{count}} invoices to collect',
-    formsDue: 'Take the form to the stall by {{date}}',
+    formsDue: 'Take the form to the wholesaler by {{date}}',
     formsOverdue: 'Overdue since {{date}}',
     scan: 'Scan proxy',
     scanHint: 'Mail us your old receipts and we register them',

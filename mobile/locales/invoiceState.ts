@@ -25,21 +25,23 @@ export const invoiceState = wording({
     close: {
       issue: 'Mark issued',
       receive: 'Mark received',
-      receiveTitle: 'Did the stall give you this invoice?',
+      receiveTitle: 'Did the wholesaler give you this invoice?',
       issueHint: 'Once issued, its amount and receipts can change only by a revision.',
-      receiveHint: 'Check that the stall’s invoice shows this amount. After this, only the care team can change it.',
+      receiveHint:
+        'Check that the wholesaler’s invoice shows this amount. After this, only the care team can change it.',
       waiting_one: '{{count}} newer receipt is not on this invoice yet.',
       waiting_other: '{{count}} newer receipts are not on this invoice yet.',
       changed: 'The total changed after the form went out.',
-      question: 'Which amount did the stall issue?',
+      question: 'Which amount did the wholesaler issue?',
       current: 'The total now',
       earlier: 'On an earlier form',
-      staysOpen: 'That amount goes on record, and the invoice stays open for the stall to correct it to {{total}}.',
+      staysOpen:
+        'That amount goes on record, and the invoice stays open for the wholesaler to correct it to {{total}}.',
       approvalNo: 'Approval number (optional)',
       approvalHint: 'The 24 characters from Hometax, which begin with a date.',
       issued: 'Marked issued.',
       received: 'Marked received.',
-      reopened: 'Recorded. The stall still has to issue a correction.',
+      reopened: 'Recorded. The wholesaler still has to issue a correction.',
     },
   },
   ko: {

@@ -30,7 +30,7 @@ export const receipts = wording({
       allStatuses: 'All statuses',
       clear: 'Clear filters',
     },
-    stall: {
+    picker: {
       search: 'Search wholesalers',
       searchHint: 'Name or initials, such as ㅈㅁ',
       leaveBlank: 'Leave blank',
@@ -137,7 +137,7 @@ export const receipts = wording({
       allStatuses: '전체 상태',
       clear: '조건 지우기',
     },
-    stall: {
+    picker: {
       search: '도매상 검색',
       searchHint: '상호나 초성으로 검색 (예: ㅈㅁ)',
       leaveBlank: '선택 안 함',

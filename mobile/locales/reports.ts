@@ -60,7 +60,7 @@ export const reports = wording({
       less: '{{amount}} less',
       empty: 'Neither month has purchases. Choose other months above.',
     },
-    stalls: {
+    wholesalers: {
       tab: 'Wholesalers',
       ranking: 'By wholesaler',
       against: 'Change vs. {{period}}',
@@ -81,7 +81,7 @@ export const reports = wording({
       search: 'Search items',
       trend: 'Price trend',
       unit: 'Won for one, VAT included',
-      charted: 'The {{number}} stalls you used most, in won',
+      charted: 'The {{number}} wholesalers you used most, in won',
       ranking: 'Average price for one',
       restsOn_one: 'VAT included · from {{count}} purchase',
       restsOn_other: 'VAT included · from {{count}} purchases',
@@ -90,7 +90,7 @@ export const reports = wording({
       leftOut_one: '{{count}} line is left out: it has no quantity or no charge, or is a return.',
       leftOut_other: '{{count}} lines are left out: they have no quantity or no charge, or are returns.',
       method:
-        'A price is what you paid, with any VAT, divided by the quantity on your own receipts. Grade, bunch size and season may differ between stalls.',
+        'A price is what you paid, with any VAT, divided by the quantity on your own receipts. Grade, bunch size and season may differ between wholesalers.',
       noItems: 'Prices appear here once receipts with item names and quantities have been entered.',
       noMatch: 'No item has that name. Try a shorter word.',
       empty: 'This item has no price in this period. Choose another period or item.',
@@ -110,9 +110,9 @@ export const reports = wording({
         none: 'invoice overdue',
       },
       risk_one:
-        '{{count}} receipt over {{limit}} has no evidence ({{amount}}). That can cost a 2% penalty. Ask the stall for an invoice, or mark its form received.',
+        '{{count}} receipt over {{limit}} has no evidence ({{amount}}). That can cost a 2% penalty. Ask the wholesaler for an invoice, or mark its form received.',
       risk_other:
-        '{{count}} receipts over {{limit}} have no evidence ({{amount}}). That can cost a 2% penalty. Ask the stalls for invoices, or mark their forms received.',
+        '{{count}} receipts over {{limit}} have no evidence ({{amount}}). That can cost a 2% penalty. Ask the wholesalers for invoices, or mark their forms received.',
       seeRisk: 'See these receipts',
     },
     export: {
@@ -190,7 +190,7 @@ export const reports = wording({
       less: '{{amount}} 덜 샀어요',
       empty: '두 달 모두 매입이 없어요. 위에서 다른 달을 골라 보세요.',
     },
-    stalls: {
+    wholesalers: {
       tab: '도매상',
       ranking: '도매상별 매입',
       against: '증감은 {{period}} 대비',

@@ -11,7 +11,7 @@ export const wholesalers = wording({
     addTitle: 'Add a wholesaler',
     editTitle: 'Edit wholesaler',
     detailsHeading: 'Invoice details (optional)',
-    lookalikes: 'It may be listed already: {{stalls}}',
+    lookalikes: 'It may be listed already: {{wholesalers}}',
     taxTypes: { exempt: 'Exempt', taxable: 'Taxable' },
     fields: {
       name: 'Name',
@@ -68,7 +68,7 @@ export const wholesalers = wording({
     addTitle: '도매상 추가',
     editTitle: '도매상 수정',
     detailsHeading: '계산서 정보 (선택)',
-    lookalikes: '이미 등록된 곳일 수 있어요: {{stalls}}',
+    lookalikes: '이미 등록된 곳일 수 있어요: {{wholesalers}}',
     taxTypes: { exempt: '면세', taxable: '과세' },
     fields: {
       name: '상호',

@@ -1,4 +1,4 @@
-// The stall's own PDF belongs to the total that it was attached at.
+// The wholesaler's own PDF belongs to the total that it was attached at.
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { rawRows } from '../db/database';

@@ -7,7 +7,7 @@ import { scanRequests } from '../db/schema/scans';
 import { storePhoto } from '../core/photos';
 import { removeDiscardedFiles } from '../core/discard';
 import {
-  addStall,
+  addWholesaler,
   client,
   enteredReceipt,
   fileForm,
@@ -47,7 +47,7 @@ async function tablesHolding(text) {
 
 async function invoiceOf(owner, amount) {
   const { operator } = server;
-  const { id: wholesalerId } = await addStall(operator, { isPartner: true });
+  const { id: wholesalerId } = await addWholesaler(operator, { isPartner: true });
   await enteredReceipt(operator, owner, { wholesalerId, amount, purchaseDate });
   const scope = { yearMonth: monthOf(purchaseDate), shopId: owner.shop.id, wholesalerId };
   return (await operator.post('/invoices', scope)).items[0];

@@ -15,7 +15,7 @@ const planOf = ({ id }) => server.operator.get(`/invoices/hometax?yearMonth=2025
 const sheetAt = async (url) => readSheet(await server.operator.get(url), '엑셀업로드양식', { trim: false });
 
 test('only its owner and operators get the form, and its total is noted as handed out', async () => {
-  const pair = await tradingPair(server.operator, { stall: { isPartner: false, name: '장미/상회' } });
+  const pair = await tradingPair(server.operator, { wholesaler: { isPartner: false, name: '장미/상회' } });
   const { id, pdfUrl } = await pair.invoice(30_000, 12_500);
   const { headers, body } = await pair.owner.send('GET', pdfUrl);
   expect(headers.get('content-type')).toBe('application/pdf');
@@ -69,26 +69,26 @@ test('each revision keeps its own PDF, also after the account is deleted', async
 
 test('Hometax gets a sheet of text for each tax type, once the mandatory fields are there', async () => {
   const shop = { name: `=1+1🌹${'꽃'.repeat(40)}`, invoiceEmail: `${'a'.repeat(40)}@example.com` };
-  const pair = await tradingPair(server.operator, { stall: { representative: null }, shop });
+  const pair = await tradingPair(server.operator, { wholesaler: { representative: null }, shop });
   await pair.buy(50_000);
   await pair.buy(30_000, { taxType: 'taxable' });
   const [invoice] = await pair.create();
 
-  const { missing, files } = await planOf(pair.stall);
+  const { missing, files } = await planOf(pair.wholesaler);
   expect(missing).toEqual([
-    { party: 'wholesaler', id: pair.stall.id, name: pair.stall.name, fields: ['representative'] },
+    { party: 'wholesaler', id: pair.wholesaler.id, name: pair.wholesaler.name, fields: ['representative'] },
   ]);
   expect((await server.operator.send('GET', files[0].url)).body.code).toBe('hometax_fields_missing');
   expect((await pair.owner.send('GET', files[0].url)).status).toBe(403);
-  await server.operator.patch(`/wholesalers/${pair.stall.id}`, { representative: '김도매' });
+  await server.operator.patch(`/wholesalers/${pair.wholesaler.id}`, { representative: '김도매' });
 
   const [exempt, taxable] = [await sheetAt(files[0].url), await sheetAt(files[1].url)];
   expect([exempt.length, exempt[5].length, taxable[5].length]).toEqual([7, 54, 59]);
   const filled = (row) => Object.fromEntries(Object.entries(row).filter(([, value]) => value));
   const parties = {
     1: '20250531',
-    2: pair.stall.bizRegNo,
-    4: pair.stall.name,
+    2: pair.wholesaler.bizRegNo,
+    4: pair.wholesaler.name,
     5: '김도매',
     10: pair.owner.shop.bizRegNo,
     12: `=1+1${'꽃'.repeat(33)}`,
@@ -104,13 +104,13 @@ test('an issued or revised invoice is on no sheet, so Hometax never gets a month
   const pair = await tradingPair(server.operator);
   const { id } = await pair.invoice(50_000);
   await server.operator.post(`/invoices/${id}/issue`);
-  expect(await planOf(pair.stall)).toMatchObject({ files: [], revisedCount: 0 });
+  expect(await planOf(pair.wholesaler)).toMatchObject({ files: [], revisedCount: 0 });
   await server.operator.post(`/invoices/${id}/revise`, { reason: '금액 정정' });
-  expect(await planOf(pair.stall)).toMatchObject({ files: [], revisedCount: 1 });
+  expect(await planOf(pair.wholesaler)).toMatchObject({ files: [], revisedCount: 1 });
 });
 
 test('101 shops make two sheets that hold each shop once', async () => {
-  const { owner, stall } = await tradingPair(server.operator);
+  const { owner, wholesaler } = await tradingPair(server.operator);
   const { db } = server.services;
   const accounts = Array.from({ length: 101 }, () => ({ email: newEmail(), role: 'owner', passwordHash: '' }));
   const { name, representative, invoiceEmail, certPhotoUrl } = owner.shop;
@@ -128,10 +128,10 @@ test('101 shops make two sheets that hold each shop once', async () => {
       })),
     )
     .returning();
-  const month = { wholesalerId: stall.id, yearMonth: '2025-05', taxType: 'exempt', status: 'requested' };
+  const month = { wholesalerId: wholesaler.id, yearMonth: '2025-05', taxType: 'exempt', status: 'requested' };
   await db.insert(invoices).values(buyers.map(({ id }) => ({ shopId: id, ...month })));
 
-  const { files } = await planOf(stall);
+  const { files } = await planOf(wholesaler);
   expect(files.map(({ rowCount }) => rowCount)).toEqual([100, 1]);
   const rows = [...(await sheetAt(files[0].url)).slice(6), ...(await sheetAt(files[1].url)).slice(6)];
   expect(rows.map((row) => row[10]).sort()).toEqual(buyers.map(({ bizRegNo }) => bizRegNo).sort());

@@ -2,7 +2,7 @@ import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
-  addStall,
+  addWholesaler,
   enteredReceipt,
   entryBody,
   newPhoto,
@@ -13,22 +13,23 @@ import {
 import { useServer } from './support/server';
 
 const server = useServer();
-let operator, owner, stall;
+let operator, owner, wholesaler;
 beforeAll(async () => {
   operator = server.operator;
   owner = await verifiedOwner(operator);
 });
 beforeEach(async () => {
-  stall = await addStall(operator);
+  wholesaler = await addWholesaler(operator);
 });
 
-const body = (fields = {}) => entryBody({ wholesalerId: stall.id, ...fields });
+const body = (fields = {}) => entryBody({ wholesalerId: wholesaler.id, ...fields });
 const enter = (id, fields?) => operator.send('PUT', `/receipts/${id}/entry`, body(fields));
-const saved = (fields = {}) => enteredReceipt(operator, owner, { wholesalerId: stall.id, ...fields });
+const saved = (fields = {}) => enteredReceipt(operator, owner, { wholesalerId: wholesaler.id, ...fields });
 const history = async (id) => (await operator.get(`/receipts/${id}/history`)).items;
 const linesOf = (...amounts) => amounts.map((amount) => ({ itemName: '리본', amount }));
 const lookalikes = async (id, purchaseDate = seoulDate()) =>
-  (await operator.get(`/receipts/${id}/lookalikes?wholesalerId=${stall.id}&purchaseDate=${purchaseDate}`)).lookalikes;
+  (await operator.get(`/receipts/${id}/lookalikes?wholesalerId=${wholesaler.id}&purchaseDate=${purchaseDate}`))
+    .lookalikes;
 
 describe('entry', () => {
   test('the owner sees the lines and amounts that were entered, in composed form', async () => {
@@ -110,18 +111,18 @@ describe('entry', () => {
     const changes = await history(id);
     expect(changes).toMatchObject([
       { action: 'corrected', actorEmail: OPERATOR.email, changes: { totalAmount: [1000, 2000] } },
-      { action: 'entered', changes: { wholesalerName: [null, stall.name] } },
+      { action: 'entered', changes: { wholesalerName: [null, wholesaler.name] } },
       { action: 'edited', actorEmail: owner.email, changes: { purchaseDate: ['2026-05-01', '2026-05-02'] } },
     ]);
     expect(Object.keys(changes[0].changes).sort()).toEqual(['lines', 'supplyAmount', 'totalAmount']);
   });
 
-  test("suggestions are this stall's items, the most frequent first, each once", async () => {
+  test("suggestions are this wholesaler's items, the most frequent first, each once", async () => {
     const named = (...names) => ({ lines: names.map((itemName) => ({ itemName, amount: 1000 })) });
     await saved(named('미니 장미', '수국', UNREADABLE_ITEM));
     await saved(named('미니장미', '미니 장미'));
-    await saved({ ...named('작약'), wholesalerId: (await addStall(operator)).id });
-    expect((await operator.get(`/wholesalers/${stall.id}/sold-items`)).names).toEqual(['미니 장미', '수국']);
+    await saved({ ...named('작약'), wholesalerId: (await addWholesaler(operator)).id });
+    expect((await operator.get(`/wholesalers/${wholesaler.id}/sold-items`)).names).toEqual(['미니 장미', '수국']);
   });
 });
 
@@ -136,11 +137,11 @@ describe('duplicates', () => {
     expect(await lookalikes(second.id)).toEqual([]);
   });
 
-  test('a lookalike has the same shop, stall and date', async () => {
+  test('a lookalike has the same shop, wholesaler and date', async () => {
     const twin = await saved();
     await saved({ purchaseDate: '2026-05-01' });
-    await saved({ wholesalerId: (await addStall(operator)).id });
-    await enteredReceipt(operator, await verifiedOwner(operator), { wholesalerId: stall.id });
+    await saved({ wholesalerId: (await addWholesaler(operator)).id });
+    await enteredReceipt(operator, await verifiedOwner(operator), { wholesalerId: wholesaler.id });
     const { id } = await uploadedReceipt(owner);
     expect(await lookalikes(id)).toMatchObject([{ id: twin.id, samePhoto: false }]);
     expect(await lookalikes(twin.id)).toEqual([]);
@@ -163,7 +164,7 @@ describe('split', () => {
     const { id, photoUrl } = await uploadedReceipt(owner);
     const { entered, rest } = (await split(id, { amount: 11_000 })).body;
     expect(entered).toMatchObject({ id, status: 'entered', taxType: 'exempt', totalAmount: 11_000 });
-    expect(rest).toMatchObject({ status: 'uploaded', taxType: 'taxable', photoUrl, wholesalerId: stall.id });
+    expect(rest).toMatchObject({ status: 'uploaded', taxType: 'taxable', photoUrl, wholesalerId: wholesaler.id });
     expect((await enter(rest.id, { taxType: 'taxable', amount: 10_000, distinctFrom: [] })).body.totalAmount).toBe(
       11_000,
     );
@@ -177,11 +178,11 @@ describe('split', () => {
   });
 
   test('a refused or repeated split makes no further receipt', async () => {
-    const { id } = await uploadedReceipt(owner, { wholesalerId: stall.id });
+    const { id } = await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
     expect((await split(id, { supplyAmount: 1 })).body.code).toBe('lines_mismatch');
     expect((await owner.get(`/receipts/${id}`)).paperId).toBeNull();
     const { rest } = (await split(id)).body;
     for (const half of [id, rest.id]) expect((await split(half)).body.code).toBe('already_split');
-    expect((await owner.get(`/receipts?wholesalerId=${stall.id}`)).items).toHaveLength(2);
+    expect((await owner.get(`/receipts?wholesalerId=${wholesaler.id}`)).items).toHaveLength(2);
   });
 });

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { beforeAll, expect, test } from 'vitest';
 import { streamZip } from '../features/export/zip';
-import { addStall, enteredReceipt, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, enteredReceipt, uploadedReceipt, verifiedOwner } from './support/client';
 import { readSheets } from './support/reports';
 import { useServer } from './support/server';
 
@@ -12,10 +12,10 @@ let owner, first, waiting;
 beforeAll(async () => {
   const { operator } = server;
   owner = await verifiedOwner(operator);
-  const partner = await addStall(operator, { name: '../장미/상회', isPartner: true, bizRegNo: '1234567891' });
-  const plain = await addStall(operator, { name: '@SUM(A1) <&>', bizRegNo: null });
-  const buy = (stall, purchaseDate, entry) =>
-    enteredReceipt(operator, owner, { wholesalerId: stall.id, purchaseDate, ...entry });
+  const partner = await addWholesaler(operator, { name: '../장미/상회', isPartner: true, bizRegNo: '1234567891' });
+  const plain = await addWholesaler(operator, { name: '@SUM(A1) <&>', bizRegNo: null });
+  const buy = (wholesaler, purchaseDate, entry) =>
+    enteredReceipt(operator, owner, { wholesalerId: wholesaler.id, purchaseDate, ...entry });
   const lines = [
     { itemName: '=1+1', quantity: 1.5, unitPrice: 20_000, amount: 30_000 },
     { itemName: '0012', amount: -5000 },

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { lockAllShops, lockShop } from '../db/locks';
 import { orphanInvoices } from '../ledger/invoices/orphan';
 import { mergeInvoices } from '../ledger/invoices/wholesalerChanges';
-import { addStall, OPERATOR } from './support/client';
+import { addWholesaler, OPERATOR } from './support/client';
 import { tradingPair } from './support/invoices';
 import { useServer } from './support/server';
 
@@ -35,7 +35,7 @@ test('an open invoice goes to its owner and back, and every other move is refuse
 });
 
 test("the owner marks a non-partner's invoice received", async () => {
-  const { owner, invoice } = await tradingPair(server.operator, { stall: { isPartner: false } });
+  const { owner, invoice } = await tradingPair(server.operator, { wholesaler: { isPartner: false } });
   const form = await invoice(1_000);
   expect(await refusal(form, 'request')).toBe('409 invoice_not_partner');
   expect(await owner.post(`/invoices/${form.id}/receive`)).toMatchObject({ status: 'self_issue', stage: 'received' });
@@ -76,7 +76,7 @@ test('a revision left with no receipts stays, and can be issued for nothing', as
 });
 
 test('an invoice that changed after its form went out asks which amount was issued', async () => {
-  const { owner, invoice } = await tradingPair(server.operator, { stall: { isPartner: false } });
+  const { owner, invoice } = await tradingPair(server.operator, { wholesaler: { isPartner: false } });
   await owner.get((await invoice(10_000)).pdfUrl);
   const changed = await invoice(2_000);
   await owner.get(changed.pdfUrl);
@@ -88,7 +88,7 @@ test('an invoice that changed after its form went out asks which amount was issu
 });
 
 test('an earlier amount goes on record as it was handed out, and the invoice stays open for the correction', async () => {
-  const { owner, buy, correct, invoice } = await tradingPair(server.operator, { stall: { isPartner: false } });
+  const { owner, buy, correct, invoice } = await tradingPair(server.operator, { wholesaler: { isPartner: false } });
   const receipt = await buy(10_000);
   const form = await invoice();
   await owner.get(form.pdfUrl);
@@ -106,7 +106,9 @@ test('an earlier amount goes on record as it was handed out, and the invoice sta
 test('a selection gets a result each, and of two desks only one issues an invoice', async () => {
   const { operator } = server;
   const [fresh, moved, form] = await Promise.all(
-    [true, true, false].map(async (isPartner) => (await tradingPair(operator, { stall: { isPartner } })).invoice(500)),
+    [true, true, false].map(async (isPartner) =>
+      (await tradingPair(operator, { wholesaler: { isPartner } })).invoice(500),
+    ),
   );
   const items = [
     { id: fresh.id, approvalNo: APPROVAL_NO },
@@ -148,18 +150,18 @@ test('a merge combines open invoices, and is refused where a closed one collides
   const { operator, services } = server;
   const merge = (from, into) =>
     services.db.transaction((tx) => lockAllShops(tx).then(() => mergeInvoices(tx, from.id, into.id)));
-  const { owner, stall, buy, create, invoice } = await tradingPair(operator);
-  const twin = await addStall(operator, { isPartner: true });
+  const { owner, wholesaler, buy, create, invoice } = await tradingPair(operator);
+  const twin = await addWholesaler(operator, { isPartner: true });
   await buy(2_000, { wholesalerId: twin.id });
   await create();
   const issued = await act(await invoice(1_000), 'issue');
-  await expect(merge(stall, twin)).rejects.toMatchObject({ code: 'merge_invoices_collide' });
+  await expect(merge(wholesaler, twin)).rejects.toMatchObject({ code: 'merge_invoices_collide' });
 
   await act(issued, 'revise', { reason: '도매상 합치기' });
-  await merge(stall, twin);
+  await merge(wholesaler, twin);
   expect((await owner.get('/invoices')).items).toMatchObject([
     { id: issued.id, wholesalerId: twin.id, revision: 2, totalAmount: 3_000, status: 'requested' },
   ]);
-  await merge(twin, await addStall(operator));
+  await merge(twin, await addWholesaler(operator));
   expect((await read(issued)).status).toBe('self_issue');
 });

@@ -2,16 +2,16 @@ import { sum } from '@flower/domain/money';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { receipts } from '../db/schema/receipts';
-import { addStall, uploadedReceipt } from './support/client';
+import { addWholesaler, uploadedReceipt } from './support/client';
 import { tradingPair } from './support/invoices';
 import { useServer } from './support/server';
 
 const server = useServer();
 
-test('a month gives one invoice per stall and tax type, from the receipts of that month alone', async () => {
+test('a month gives one invoice per wholesaler and tax type, from the receipts of that month alone', async () => {
   const { operator } = server;
-  const { owner, stall, buy, create } = await tradingPair(operator);
-  const other = await addStall(operator);
+  const { owner, wholesaler, buy, create } = await tradingPair(operator);
+  const other = await addWholesaler(operator);
   const first = await buy(30_000, { purchaseDate: '2025-05-01' });
   await buy(-5_000, { purchaseDate: '2025-05-31' });
   await buy(1_005, { taxType: 'taxable' });
@@ -22,12 +22,12 @@ test('a month gives one invoice per stall and tax type, from the receipts of tha
     await buy(1, { purchaseDate: '2025-06-01' }),
     await buy(1, { evidence: 'card' }),
     await buy(1, { evidence: 'cash_receipt' }),
-    await uploadedReceipt(owner, { wholesalerId: stall.id, purchaseDate: '2025-05-02' }),
+    await uploadedReceipt(owner, { wholesalerId: wholesaler.id, purchaseDate: '2025-05-02' }),
   ];
 
   const items = await create();
   expect(items.toSorted((a, b) => b.totalAmount - a.totalAmount)).toMatchObject([
-    { wholesalerId: stall.id, taxType: 'exempt', status: 'requested', totalAmount: 25_000, receiptCount: 2 },
+    { wholesalerId: wholesaler.id, taxType: 'exempt', status: 'requested', totalAmount: 25_000, receiptCount: 2 },
     { wholesalerId: other.id, status: 'self_issue', totalAmount: 7_000, dueDate: '2025-06-10' },
     // The receipts' own VAT, 101 twice, and not a tenth of 2,010.
     { taxType: 'taxable', supplyAmount: 2_010, vatAmount: 202, totalAmount: 2_212 },
@@ -86,7 +86,7 @@ test('an invoice may sum past what one receipt can hold', async () => {
 
 test('the list filters and pages, and an owner sees only her own', async () => {
   const { operator } = server;
-  const { owner, stall, buy, create } = await tradingPair(operator);
+  const { owner, wholesaler, buy, create } = await tradingPair(operator);
   for (const yearMonth of ['2025-01', '2025-02', '2025-03']) {
     await buy(1_000, { purchaseDate: `${yearMonth}-01` });
     await create({ yearMonth });
@@ -94,7 +94,7 @@ test('the list filters and pages, and an owner sees only her own', async () => {
   const page = await owner.get('/invoices?limit=2');
   await operator.post(`/invoices/${page.items[0].id}/issue`);
   const months = async (query) =>
-    (await operator.get(`/invoices?wholesalerId=${stall.id}&${query}`)).items.map(({ yearMonth }) => yearMonth);
+    (await operator.get(`/invoices?wholesalerId=${wholesaler.id}&${query}`)).items.map(({ yearMonth }) => yearMonth);
   expect(await months(`cursor=${page.nextCursor}`)).toEqual(['2025-01']);
   expect(await months('from=2025-02&to=2025-02')).toEqual(['2025-02']);
   expect(await months('status=issued')).toEqual(['2025-03']);
@@ -115,14 +115,18 @@ test('the list filters and pages, and an owner sees only her own', async () => {
 test('the desk counts a month by wholesaler and by shop, and each count is a filter of the list', async () => {
   const { operator } = server;
   const yearMonth = '2023-03';
-  const a = await tradingPair(operator, { yearMonth, stall: { name: '가' }, shop: { name: '둘' } });
-  const b = await tradingPair(operator, { yearMonth, stall: { name: '나', isPartner: false }, shop: { name: '넷' } });
+  const a = await tradingPair(operator, { yearMonth, wholesaler: { name: '가' }, shop: { name: '둘' } });
+  const b = await tradingPair(operator, {
+    yearMonth,
+    wholesaler: { name: '나', isPartner: false },
+    shop: { name: '넷' },
+  });
   await operator.post(`/invoices/${(await a.invoice(10_000)).id}/issue`);
   await a.buy(500);
   await b.owner.get((await b.invoice(3_000)).pdfUrl);
   await b.invoice(1_000);
   await b.buy(200);
-  await b.buy(200, { wholesalerId: a.stall.id });
+  await b.buy(200, { wholesalerId: a.wholesaler.id });
   await b.buy(200, { evidence: 'card' });
   await uploadedReceipt(a.owner, { purchaseDate: `${yearMonth}-31` });
 
@@ -139,7 +143,7 @@ test('the desk counts a month by wholesaler and by shop, and each count is a fil
     ['둘', { to_email: 1, late: 1, unprocessed: 1 }],
   ]);
   const onePair = await operator.get(
-    `/invoices/desk?yearMonth=${yearMonth}&shopId=${b.owner.shop.id}&wholesalerId=${a.stall.id}`,
+    `/invoices/desk?yearMonth=${yearMonth}&shopId=${b.owner.shop.id}&wholesalerId=${a.wholesaler.id}`,
   );
   expect(onePair.groups.map(nonZero)).toEqual([['가', { ready: 1 }]]);
   for (const only of ['to_issue', 'to_email', 'self_issue', 'overdue', 'late', 'changed']) {

@@ -30,17 +30,19 @@ test('an invoice revised down to no receipts is e-mailed as 0, and leaves the fi
   expect(await suppliersOf(invoice.owner)).toEqual([]);
 });
 
-test('a stall whose number was added after its invoice closed is one supplier in the export', async () => {
-  const { owner, stall, invoice } = await tradingPair(server.operator, { stall: { isPartner: false, bizRegNo: null } });
+test('a wholesaler whose number was added after its invoice closed is one supplier in the export', async () => {
+  const { owner, wholesaler, invoice } = await tradingPair(server.operator, {
+    wholesaler: { isPartner: false, bizRegNo: null },
+  });
   await owner.post(`/invoices/${(await invoice(50_000)).id}/receive`);
-  await server.operator.patch(`/wholesalers/${stall.id}`, { bizRegNo: newBizRegNo() });
+  await server.operator.patch(`/wholesalers/${wholesaler.id}`, { bizRegNo: newBizRegNo() });
   expect(await suppliersOf(owner)).toEqual([
-    [2025, 'Exempt', expect.stringMatching(/^\d{3}-/), stall.name, 1, 50_000, 0, 1, 50_000, 0, 50_000],
+    [2025, 'Exempt', expect.stringMatching(/^\d{3}-/), wholesaler.name, 1, 50_000, 0, 1, 50_000, 0, 50_000],
   ]);
 });
 
 test('Home counts a revised form as one to collect, with no due date to have missed', async () => {
-  const { owner, invoice } = await tradingPair(server.operator, { stall: { isPartner: false } });
+  const { owner, invoice } = await tradingPair(server.operator, { wholesaler: { isPartner: false } });
   const { id } = await invoice(50_000);
   await owner.post(`/invoices/${id}/receive`);
   await server.operator.post(`/invoices/${id}/revise`, { reason: '누락' });

@@ -1,7 +1,7 @@
 import { sum } from '@flower/domain/money';
 import fc from 'fast-check';
 import { afterAll, expect, test, vi } from 'vitest';
-import { addStall, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
 import { useServer } from './support/server';
 import { startSmtp } from './support/smtp';
 
@@ -22,7 +22,7 @@ const SUITS = { close: isOpen, handOut: isOpen, revise: ({ closedAt }) => closed
 const step = fc.record({
   kind: fc.constantFrom(...KINDS),
   target: fc.nat(),
-  stall: fc.nat(1),
+  wholesaler: fc.nat(1),
   month: fc.constantFrom(...MONTHS),
   amount: fc.integer({ min: -9_999, max: 99_999 }),
   taxType: fc.constantFrom('exempt', 'exempt', 'taxable'),
@@ -30,10 +30,13 @@ const step = fc.record({
 });
 
 /** Sends one step. It picks its subject from the last look at the books, which the steps beside it may overtake. */
-async function perform({ operator, owner, stalls, receipts, invoices }, { kind, target, stall, month, ...entry }) {
+async function perform(
+  { operator, owner, wholesalers, receipts, invoices },
+  { kind, target, wholesaler, month, ...entry },
+) {
   const pick = (list) => list[target % list.length];
   const receipt = pick(receipts);
-  const body = entryBody({ ...entry, wholesalerId: stalls[stall].id, purchaseDate: `${month}-15` });
+  const body = entryBody({ ...entry, wholesalerId: wholesalers[wholesaler].id, purchaseDate: `${month}-15` });
   if (kind === 'buy') return operator.send('PUT', `/receipts/${(await uploadedReceipt(owner)).id}/entry`, body);
   if (kind === 'create') return operator.send('POST', '/invoices', { yearMonth: month, shopId: owner.shop.id });
   if (kind === 'correct') return receipt && operator.send('PUT', `/receipts/${receipt.id}/entry`, body);
@@ -91,7 +94,7 @@ test.each([1, 2])(
   async (seed) => {
     const { operator } = server;
     const owner = await verifiedOwner(operator);
-    const stalls = [await addStall(operator, { isPartner: true }), await addStall(operator)];
+    const wholesalers = [await addWholesaler(operator, { isPartner: true }), await addWholesaler(operator)];
     const steps = fc.sample(step, { seed, numRuns: 260, unbiased: true });
     const closed = new Map();
     const succeeded = new Set();
@@ -99,7 +102,7 @@ test.each([1, 2])(
 
     while (steps.length > 0) {
       const batch = steps.splice(0, 4);
-      const replies = await Promise.all(batch.map((next) => perform({ operator, owner, stalls, ...books }, next)));
+      const replies = await Promise.all(batch.map((next) => perform({ operator, owner, wholesalers, ...books }, next)));
       replies.forEach((reply, index) => {
         expect([undefined, 200, 202, 404, 409], JSON.stringify(batch[index])).toContain(reply?.status);
         if (reply?.status < 300) succeeded.add(batch[index].kind);

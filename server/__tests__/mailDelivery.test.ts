@@ -34,7 +34,7 @@ async function deferredInvoice(reply = '451 4.3.0 Try later') {
 }
 
 test('an issued invoice reaches the shop with a PDF of its totals, and becomes emailed', async () => {
-  const invoice = await issuedInvoice(server, { amounts: [50_000, 73_450], stall: { name: '<b>장미</b>&상회' } });
+  const invoice = await issuedInvoice(server, { amounts: [50_000, 73_450], wholesaler: { name: '<b>장미</b>&상회' } });
   const mail = await invoice.email();
 
   expect(mail.from).toEqual({ name: '꽃장부', address: 'care@flowers.example' });
@@ -68,7 +68,7 @@ test('a double click sends one, a repeat sends none, and a resend carries the re
 test('a selection has a result for each, and only issued invoices go', async () => {
   const issued = await issuedInvoice(server);
   const requested = await (await tradingPair(server.operator)).invoice(1_000);
-  const own = await (await tradingPair(server.operator, { stall: { isPartner: false } })).invoice(1_000);
+  const own = await (await tradingPair(server.operator, { wholesaler: { isPartner: false } })).invoice(1_000);
   const ids = [issued.id, requested.id, own.id, randomUUID()];
 
   const { results } = await server.operator.post('/invoices/email', { ids });

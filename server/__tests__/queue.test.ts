@@ -4,21 +4,29 @@ import { fromNow } from '../db/columns';
 import { receiptClaims, receipts } from '../db/schema/receipts';
 import { scanRequests } from '../db/schema/scans';
 import { listQueuedReceipts, summarizeQueue } from '../features/entry/queue';
-import { addStall, entryBody, OPERATOR, pendingOwner, signIn, uploadedReceipt, verifiedOwner } from './support/client';
+import {
+  addWholesaler,
+  entryBody,
+  OPERATOR,
+  pendingOwner,
+  signIn,
+  uploadedReceipt,
+  verifiedOwner,
+} from './support/client';
 import { useServer } from './support/server';
 
 const server = useServer();
-let first, second, owner, stall;
+let first, second, owner, wholesaler;
 beforeAll(async () => {
   [first, second] = [server.operator, await signIn(server.url)];
   owner = await verifiedOwner(first);
-  stall = await addStall(first);
+  wholesaler = await addWholesaler(first);
 });
 afterEach(() => server.services.db.delete(receipts));
 
 async function waiting(count) {
   const ids = [];
-  while (ids.length < count) ids.push((await uploadedReceipt(owner, { wholesalerId: stall.id })).id);
+  while (ids.length < count) ids.push((await uploadedReceipt(owner, { wholesalerId: wholesaler.id })).id);
   return ids;
 }
 const next = async (operator, except = []) => (await operator.post('/queue/next', { except })).task?.receipt.id;
@@ -27,7 +35,7 @@ const queued = async (kind) => (await first.get(`/queue/${kind}`)).items;
 test('the queue holds pending shops, uploaded receipts and open batches, oldest first', async () => {
   const shops = [await pendingOwner(server.url), await pendingOwner(server.url)].map(({ shop }) => shop);
   const [retaken, entered, plain] = await waiting(3);
-  await first.put(`/receipts/${entered}/entry`, entryBody({ wholesalerId: stall.id }));
+  await first.put(`/receipts/${entered}/entry`, entryBody({ wholesalerId: wholesaler.id }));
   await first.post(`/receipts/${retaken}/reject`, { rejectReason: '흐림' });
   await owner.patch(`/receipts/${retaken}`, { photoUrl: await owner.upload() });
   const batch = { shopId: owner.shop.id, fromDate: '2026-01-01', estCount: 80, returnOption: 'discard' };
@@ -38,7 +46,7 @@ test('the queue holds pending shops, uploaded receipts and open batches, oldest 
   expect((await queued('shops')).map(({ id }) => id)).toEqual(shops.map(({ id }) => id));
   expect(await queued('batches')).toMatchObject([{ status: 'received', shopName: owner.shop.name }]);
   const page = await first.get('/queue/receipts?limit=1');
-  expect(page.items).toMatchObject([{ id: plain, wholesalerName: stall.name, heldBy: null }]);
+  expect(page.items).toMatchObject([{ id: plain, wholesalerName: wholesaler.name, heldBy: null }]);
   expect(await first.get(`/queue/receipts?cursor=${page.nextCursor}`)).toMatchObject({
     items: [{ id: retaken }],
     nextCursor: null,
@@ -99,7 +107,7 @@ test('a receipt is free again once it is skipped, its lease runs out, or it is r
 
 test('the rest of a split keeps its place in the queue and stays with who split it', async () => {
   const [id, later] = await waiting(2);
-  const { rest } = await first.post(`/receipts/${id}/split`, entryBody({ wholesalerId: stall.id }));
+  const { rest } = await first.post(`/receipts/${id}/split`, entryBody({ wholesalerId: wholesaler.id }));
   expect([await next(second), await next(first)]).toEqual([later, rest.id]);
 });
 

@@ -2,14 +2,14 @@ import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { photoKeys } from '../core/photos';
-import { addStall, enteredReceipt, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, enteredReceipt, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
 import { connectSocket, useServer } from './support/server';
 
 const server = useServer();
-let owner, stall;
+let owner, wholesaler;
 beforeAll(async () => {
   owner = await verifiedOwner(server.operator);
-  stall = await addStall(server.operator, { defaultTaxType: 'taxable' });
+  wholesaler = await addWholesaler(server.operator, { defaultTaxType: 'taxable' });
 });
 
 const isStored = (url) =>
@@ -24,13 +24,13 @@ const newReceipt = async (fields = {}) => ({
   ...fields,
 });
 
-test("a new receipt keeps its calendar date and takes its stall's tax type", async () => {
-  const receipt = await uploadedReceipt(owner, { wholesalerId: stall.id, purchaseDate: '2026-05-01' });
+test("a new receipt keeps its calendar date and takes its wholesaler's tax type", async () => {
+  const receipt = await uploadedReceipt(owner, { wholesalerId: wholesaler.id, purchaseDate: '2026-05-01' });
   expect(receipt).toMatchObject({
     status: 'uploaded',
     purchaseDate: '2026-05-01',
     taxType: 'taxable',
-    wholesalerName: stall.name,
+    wholesalerName: wholesaler.name,
   });
   const idsIn = async (month) => (await owner.get(`/receipts?month=${month}`)).items.map(({ id }) => id);
   expect(await idsIn('2026-05')).toContain(receipt.id);
@@ -80,16 +80,16 @@ test('a shared photo goes with the last of its receipts', async () => {
 
 test('the owner edits only until it is entered, and hears of the entry', async () => {
   const { id } = await uploadedReceipt(owner);
-  const edited = await owner.patch(`/receipts/${id}`, { purchaseDate: '2026-03-02', wholesalerId: stall.id });
-  expect(edited).toMatchObject({ purchaseDate: '2026-03-02', wholesalerId: stall.id });
+  const edited = await owner.patch(`/receipts/${id}`, { purchaseDate: '2026-03-02', wholesalerId: wholesaler.id });
+  expect(edited).toMatchObject({ purchaseDate: '2026-03-02', wholesalerId: wholesaler.id });
   const socket = await connectSocket(owner);
-  await server.operator.put(`/receipts/${id}/entry`, entryBody({ wholesalerId: stall.id }));
+  await server.operator.put(`/receipts/${id}/entry`, entryBody({ wholesalerId: wholesaler.id }));
   await expect.poll(() => socket.heard.flatMap(([, { topics }]) => topics)).toContain('receipts');
   expect((await owner.send('PATCH', `/receipts/${id}`, { purchaseDate: '2026-03-03' })).status).toBe(409);
 });
 
 test('a retake returns a rejected receipt to the queue, drops the old photo and may be repeated', async () => {
-  const receipt = await enteredReceipt(server.operator, owner, { wholesalerId: stall.id });
+  const receipt = await enteredReceipt(server.operator, owner, { wholesalerId: wholesaler.id });
   const path = `/receipts/${receipt.id}`;
   const photoUrl = await owner.upload();
   expect((await owner.send('PATCH', path, { photoUrl })).body.code).toBe('receipt_not_rejected');

@@ -2,15 +2,15 @@ import { monthOf, monthPeriod, seoulDate, shiftDate, shiftMonth, thisMonth } fro
 import { sum } from '@flower/domain/money';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { addStall, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
 import { allReceipts, query, readSheets } from './support/reports';
 import { useServer } from './support/server';
 
 const server = useServer();
-let stalls;
+let wholesalers;
 beforeAll(async () => {
   const partner = (index) => ({ isPartner: index % 2 === 0 });
-  stalls = await Promise.all([0, 1, 2, 3].map((index) => addStall(server.operator, partner(index))));
+  wholesalers = await Promise.all([0, 1, 2, 3].map((index) => addWholesaler(server.operator, partner(index))));
 });
 
 const daysAgo = fc.oneof(fc.nat(8), fc.nat(70), fc.nat(450));
@@ -21,7 +21,7 @@ const amount = fc.oneof(
 );
 const purchase = fc.record({
   daysAgo,
-  stall: fc.nat(3),
+  wholesaler: fc.nat(3),
   amounts: fc.array(amount, { minLength: 1, maxLength: 3 }),
   tax: fc.constantFrom('exempt', 'taxable', 'vatIncluded'),
   evidence: fc.constantFrom('none', 'none', 'none', 'card', 'cash_receipt'),
@@ -32,8 +32,12 @@ const purchase = fc.record({
 async function play(owner, purchases) {
   const photoUrl = owner.shop.certPhotoUrl;
   const played = [];
-  for (const { daysAgo, stall, amounts, tax, evidence, fate } of purchases) {
-    const [purchaseDate, wholesalerId, typed] = [shiftDate(seoulDate(), -daysAgo), stalls[stall].id, sum(amounts)];
+  for (const { daysAgo, wholesaler, amounts, tax, evidence, fate } of purchases) {
+    const [purchaseDate, wholesalerId, typed] = [
+      shiftDate(seoulDate(), -daysAgo),
+      wholesalers[wholesaler].id,
+      sum(amounts),
+    ];
     const { id } = await uploadedReceipt(owner, { photoUrl, purchaseDate });
     const lines = amounts.map((amount) => ({ itemName: '장미', amount }));
     const taxType = tax === 'exempt' ? tax : 'taxable';

@@ -3,7 +3,7 @@ import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import { beforeEach, expect, test } from 'vitest';
 import { firstUndueDate } from '../features/reports/coverage';
 import { homeReport } from '../features/reports/home';
-import { addStall, enteredReceipt, pendingOwner, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, enteredReceipt, pendingOwner, uploadedReceipt, verifiedOwner } from './support/client';
 import { allReceipts, query } from './support/reports';
 import { useServer } from './support/server';
 
@@ -12,18 +12,18 @@ const MAY = { from: '2025-05-01', to: '2025-05-31' };
 let owner, partner, plain;
 beforeEach(async () => {
   owner = await verifiedOwner(server.operator);
-  partner = await addStall(server.operator, { isPartner: true });
-  plain = await addStall(server.operator);
+  partner = await addWholesaler(server.operator, { isPartner: true });
+  plain = await addWholesaler(server.operator);
 });
 
-const buy = (stall, entry, buyer = owner) =>
-  enteredReceipt(server.operator, buyer, { wholesalerId: stall.id, purchaseDate: '2025-05-10', ...entry });
+const buy = (wholesaler, entry, buyer = owner) =>
+  enteredReceipt(server.operator, buyer, { wholesalerId: wholesaler.id, purchaseDate: '2025-05-10', ...entry });
 const invoiceMonth = async (yearMonth) =>
   (await server.operator.post('/invoices', { yearMonth, shopId: owner.shop.id })).items;
 const line = (itemName, quantity, amount) => ({ itemName, quantity, amount });
 
-test('wholesalers are ranked over inclusive dates, with a return-only stall last and shareless', async () => {
-  const returned = await addStall(server.operator);
+test('wholesalers are ranked over inclusive dates, with a return-only wholesaler last and shareless', async () => {
+  const returned = await addWholesaler(server.operator);
   await buy(plain, { amount: 10_000, purchaseDate: MAY.from });
   await buy(plain, { amount: 10_001, purchaseDate: MAY.to });
   await buy(partner, { amount: 40_000 });
@@ -42,8 +42,8 @@ test('wholesalers are ranked over inclusive dates, with a return-only stall last
   });
 });
 
-test('months end where asked, can be of one stall, and sum past 2³¹', async () => {
-  for (const stall of [plain, plain, plain, partner]) await buy(stall, { amount: 1_000_000_000 });
+test('months end where asked, can be of one wholesaler, and sum past 2³¹', async () => {
+  for (const wholesaler of [plain, plain, plain, partner]) await buy(wholesaler, { amount: 1_000_000_000 });
   const { months } = await owner.get('/reports/monthly?to=2025-05');
   expect([months.length, months[0].yearMonth, months[11].totalAmount]).toEqual([12, '2024-06', 4_000_000_000]);
   expect((await owner.get(`/reports/monthly?to=2025-05&months=1&wholesalerId=${plain.id}`)).months).toEqual([
@@ -139,7 +139,7 @@ test('a price is weighted, ignores spelling, and leaves out returns and lines wi
 });
 
 test('prices are what she paid, whether the paper is exempt, adds VAT or includes it', async () => {
-  const inclusive = await addStall(server.operator);
+  const inclusive = await addWholesaler(server.operator);
   await buy(plain, { lines: [line('수국', 2, 21_000)] });
   await buy(partner, { lines: [line('수국', 2, 20_000)], taxType: 'taxable' });
   await buy(inclusive, {
@@ -152,7 +152,7 @@ test('prices are what she paid, whether the paper is exempt, adds VAT or include
   expect(wholesalers.map(({ unitPrice }) => unitPrice)).toEqual([10_005, 10_500, 11_000]);
 });
 
-test("a stall's main items are by amount, net of returns, under their commonest spelling", async () => {
+test("a wholesaler's main items are by amount, net of returns, under their commonest spelling", async () => {
   const lines = [
     line('리본 끈', 1, 5000),
     line('리본 끈', 1, -1000),

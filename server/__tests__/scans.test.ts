@@ -1,7 +1,7 @@
 import { seoulDate, shiftDate, shiftMonth, thisMonth } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { addStall, entryBody, newPhoto, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, entryBody, newPhoto, uploadedReceipt, verifiedOwner } from './support/client';
 import { useServer } from './support/server';
 
 const server = useServer();
@@ -95,7 +95,7 @@ test('scanned photos go through ordinary entry, and she sees how many are regist
   expect(await owner.get(path)).toMatchObject({ status: 'registering', registeredCount: 0, processingCount: 2 });
   expect(await move('done')).toMatchObject(refused('scan_still_processing'));
 
-  await operator.put(`/receipts/${first.id}/entry`, entryBody({ wholesalerId: (await addStall(operator)).id }));
+  await operator.put(`/receipts/${first.id}/entry`, entryBody({ wholesalerId: (await addWholesaler(operator)).id }));
   await operator.post(`/receipts/${copy.id}/reject`, { rejectReason: '중복' });
   await move('done');
   expect((await owner.get('/scan-requests')).items).toMatchObject([

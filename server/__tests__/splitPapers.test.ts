@@ -1,7 +1,7 @@
 import { seoulDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { addStall, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, entryBody, uploadedReceipt, verifiedOwner } from './support/client';
 import { useServer } from './support/server';
 
 const server = useServer();
@@ -9,7 +9,7 @@ const server = useServer();
 async function setUp() {
   const { operator } = server;
   const owner = await verifiedOwner(operator);
-  const entry = entryBody({ wholesalerId: (await addStall(operator)).id });
+  const entry = entryBody({ wholesalerId: (await addWholesaler(operator)).id });
   return {
     owner,
     entry,

@@ -26,7 +26,7 @@ const TABLE = [HEADER, ROSE, TULIP];
 const ENGLISH = [['Name', 'market_name', 'Biz Reg No', 'isPartner', 'phone'], ROSE, TULIP];
 const withRose = (index, cell) => [HEADER, ROSE.with(index, cell), TULIP];
 
-describe('a file as people save it gives the same stalls', () => {
+describe('a file as people save it gives the same wholesalers', () => {
   test.each(
     Object.entries({
       'UTF-8': () => csv(TABLE),
@@ -94,7 +94,7 @@ describe('a file as people save it gives the same stalls', () => {
 describe('importing again', () => {
   beforeEach(() => upload(csv(TABLE)));
 
-  test('never blanks a field or revives an inactive stall', async () => {
+  test('never blanks a field or revives an inactive wholesaler', async () => {
     const [rose] = await listed();
     await server.operator.patch(`/wholesalers/${rose.id}`, { active: false });
     expect(
@@ -108,7 +108,7 @@ describe('importing again', () => {
     expect((await listed())[0]).toEqual({ ...rose, active: false, representative: '홍길동' });
   });
 
-  test('follows a stall by its number when it is renamed or moves, and gives one its number', async () => {
+  test('follows a wholesaler by its number when it is renamed or moves, and gives one its number', async () => {
     const ids = (await listed()).map(({ id }) => id);
     expect(await upload(csv([HEADER, ROSE.with(0, '장미플라워'), TULIP.with(2, '1111111119')]))).toMatchObject(
       counts(0, 2, 0),
@@ -117,7 +117,7 @@ describe('importing again', () => {
     expect((await listed()).map(({ id }) => id)).toEqual(ids);
   });
 
-  test("adds a business's second stall, and a namesake with another number", async () => {
+  test("adds a business's second wholesaler, and a namesake with another number", async () => {
     const file = csv([HEADER, ROSE.with(1, '남대문'), ROSE, ROSE.with(2, '1111111119')]);
     expect(await upload(file)).toMatchObject(counts(2, 0, 1));
     expect(await upload(file)).toMatchObject(counts(0, 0, 3));
@@ -126,7 +126,7 @@ describe('importing again', () => {
     });
   });
 
-  test('does not bring back a merged stall', async () => {
+  test('does not bring back a merged wholesaler', async () => {
     const [rose, tulip] = await listed();
     await server.operator.post(`/wholesalers/${tulip.id}/merge`, { intoId: rose.id });
     expect(await upload(csv(TABLE))).toMatchObject(counts(0, 0, 1, 1));

@@ -1,7 +1,7 @@
 import { thisMonth } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { addStall, enteredReceipt, newBizRegNo, uploadedReceipt, verifiedOwner } from './support/client';
+import { addWholesaler, enteredReceipt, newBizRegNo, uploadedReceipt, verifiedOwner } from './support/client';
 import { useServer } from './support/server';
 
 const server = useServer();
@@ -14,12 +14,12 @@ const search = async (q, more = '') =>
   (await server.operator.get(`/wholesalers?q=${encodeURIComponent(q)}${more}`)).items.map(({ name }) => name);
 const refused = (status, code) => ({ status, body: { code } });
 
-/** A shop that bought from each stall this month, and the month's invoices. */
-async function invoicedShop(...stalls) {
+/** A shop that bought from each wholesaler this month, and the month's invoices. */
+async function invoicedShop(...wholesalers) {
   const owner = await verifiedOwner(server.operator);
-  for (const { id } of stalls) await enteredReceipt(server.operator, owner, { wholesalerId: id, amount: 10_000 });
+  for (const { id } of wholesalers) await enteredReceipt(server.operator, owner, { wholesalerId: id, amount: 10_000 });
   const { items } = await server.operator.post('/invoices', { yearMonth: thisMonth(), shopId: owner.shop.id });
-  return { owner, invoices: stalls.map(({ id }) => items.find(({ wholesalerId }) => wholesalerId === id)) };
+  return { owner, invoices: wholesalers.map(({ id }) => items.find(({ wholesalerId }) => wholesalerId === id)) };
 }
 
 describe('the directory', () => {
@@ -36,7 +36,7 @@ describe('the directory', () => {
     expect(await search('%')).toEqual([]);
   });
 
-  test('a repeat makes no second stall, and a respelling is refused', async () => {
+  test('a repeat makes no second wholesaler, and a respelling is refused', async () => {
     const [first, again] = await Promise.all([add({ name: 'Lily 상회' }), add({ name: 'Lily 상회' })]);
     expect(again.body).toEqual(first.body);
     expect(await add({ name: 'lily상회' })).toMatchObject(refused(409, 'wholesaler_exists'));
@@ -45,42 +45,42 @@ describe('the directory', () => {
     expect(await edit(elsewhere.body, { marketName: '양재' })).toMatchObject(refused(409, 'wholesaler_exists'));
   });
 
-  test('namesakes with different numbers are two stalls', async () => {
+  test('namesakes with different numbers are two wholesalers', async () => {
     await add({ name: '동명상회', bizRegNo: newBizRegNo() });
     await add({ name: '동명상회', bizRegNo: newBizRegNo() });
     expect(await search('동명상회')).toHaveLength(2);
   });
 
   test('an edit changes only what it names, and a partner keeps her number', async () => {
-    const stall = await addStall(server.operator, { isPartner: true, phone: '02-000-0000', address: '서울' });
-    expect((await edit(stall, { address: '' })).body).toEqual({ ...stall, address: null });
-    expect((await edit(stall, {})).body).toEqual({ ...stall, address: null });
-    expect(await edit(stall, { bizRegNo: null })).toMatchObject(refused(400, 'partner_needs_biz_reg_no'));
+    const wholesaler = await addWholesaler(server.operator, { isPartner: true, phone: '02-000-0000', address: '서울' });
+    expect((await edit(wholesaler, { address: '' })).body).toEqual({ ...wholesaler, address: null });
+    expect((await edit(wholesaler, {})).body).toEqual({ ...wholesaler, address: null });
+    expect(await edit(wholesaler, { bizRegNo: null })).toMatchObject(refused(400, 'partner_needs_biz_reg_no'));
     expect((await edit({ id: randomUUID() }, {})).status).toBe(404);
   });
 
-  test('an inactive stall leaves the list, and a queued capture can still name it', async () => {
-    const { body: stall } = await add({ name: '폐업상회' });
-    await edit(stall, { active: false });
+  test('an inactive wholesaler leaves the list, and a queued capture can still name it', async () => {
+    const { body: wholesaler } = await add({ name: '폐업상회' });
+    await edit(wholesaler, { active: false });
     expect(await search('폐업상회')).toEqual([]);
     expect(await search('폐업상회', '&includeInactive=true')).toEqual(['폐업상회']);
     expect(await add({ name: '폐업상회' })).toMatchObject(refused(409, 'wholesaler_exists_inactive'));
-    const receipt = await uploadedReceipt(await verifiedOwner(server.operator), { wholesalerId: stall.id });
+    const receipt = await uploadedReceipt(await verifiedOwner(server.operator), { wholesalerId: wholesaler.id });
     expect(receipt.wholesalerName).toBe('폐업상회');
   });
 
-  test("ending a partnership hands the stall's open invoices to their owners", async () => {
-    const stall = await addStall(server.operator, { isPartner: true });
-    const { owner } = await invoicedShop(stall);
-    await edit(stall, { isPartner: false });
+  test("ending a partnership hands the wholesaler's open invoices to their owners", async () => {
+    const wholesaler = await addWholesaler(server.operator, { isPartner: true });
+    const { owner } = await invoicedShop(wholesaler);
+    await edit(wholesaler, { isPartner: false });
     expect((await owner.get('/invoices')).items).toMatchObject([{ status: 'self_issue' }]);
   });
 });
 
 describe('merging', () => {
   test('receipts move, open invoices combine, and the old id still resolves', async () => {
-    const from = await addStall(server.operator, { isPartner: true, phone: '02-111-1111', address: '옛 주소' });
-    const into = await addStall(server.operator, { bizRegNo: null, address: '새 주소' });
+    const from = await addWholesaler(server.operator, { isPartner: true, phone: '02-111-1111', address: '옛 주소' });
+    const into = await addWholesaler(server.operator, { bizRegNo: null, address: '새 주소' });
     const { owner } = await invoicedShop(from, into);
 
     const kept = { ...into, bizRegNo: from.bizRegNo, isPartner: true, phone: from.phone };
@@ -95,8 +95,8 @@ describe('merging', () => {
     expect(await edit(from, { phone: '1' })).toMatchObject(refused(409, 'wholesaler_merged'));
   });
 
-  test('a chain of merges leads to the last stall, and cannot loop', async () => {
-    const [a, b, c] = await Promise.all([1, 2, 3].map(() => addStall(server.operator, { bizRegNo: null })));
+  test('a chain of merges leads to the last wholesaler, and cannot loop', async () => {
+    const [a, b, c] = await Promise.all([1, 2, 3].map(() => addWholesaler(server.operator, { bizRegNo: null })));
     const { owner } = await invoicedShop(a);
     await merge(a, b);
     await merge(b, c);
@@ -105,13 +105,13 @@ describe('merging', () => {
   });
 
   test('two registration numbers are refused', async () => {
-    const [from, into] = [await addStall(server.operator), await addStall(server.operator)];
+    const [from, into] = [await addWholesaler(server.operator), await addWholesaler(server.operator)];
     expect(await merge(from, into)).toMatchObject(refused(409, 'merge_numbers_differ'));
   });
 
   test('a collision with a closed invoice is refused, and changes nothing', async () => {
-    const from = await addStall(server.operator, { isPartner: true });
-    const into = await addStall(server.operator, { bizRegNo: null });
+    const from = await addWholesaler(server.operator, { isPartner: true });
+    const into = await addWholesaler(server.operator, { bizRegNo: null });
     const { owner, invoices } = await invoicedShop(from, into);
     await server.operator.post(`/invoices/${invoices[0].id}/issue`);
     expect(await merge(from, into)).toMatchObject(refused(409, 'merge_invoices_collide'));

@@ -2,7 +2,7 @@ import { monthPeriod } from '@flower/domain/dates';
 import type { ListedReceipt } from '@flower/domain/invoices';
 import { groupDigits, sum } from '@flower/domain/money';
 
-// Documents are Korean whatever the reader's language: they are for the stall and the accountant.
+// Documents are Korean whatever the reader's language: they are for the wholesaler and the accountant.
 
 export function koreanMonth(yearMonth: string): string {
   return `${yearMonth.slice(0, 4)}년 ${Number(yearMonth.slice(5, 7))}월`;

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { PurchaseDateField } from '@/components/receipts/PurchaseDateField';
-import { StallPicker } from '@/components/receipts/StallPicker';
+import { WholesalerPicker } from '@/components/receipts/WholesalerPicker';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Chips } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
-import { useRecentStallIds } from '@/hooks/wholesalers/useRecentStallIds';
-import { useStallDirectory, type Stall } from '@/hooks/wholesalers/useStallDirectory';
+import { useRecentWholesalerIds } from '@/hooks/wholesalers/useRecentWholesalerIds';
+import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
 import type { CaptureDetails } from '@/store/captures/record';
 import { formatDay } from '@/utils/format/format';
 
@@ -18,15 +18,17 @@ interface Props {
   onChange: (details: Partial<CaptureDetails>) => void;
 }
 
-/** A photo's date and wholesaler, both optional. Her recent stalls take one tap. */
+/** A photo's date and wholesaler, both optional. Her recent wholesalers take one tap. */
 export function ShotDetails({
   details: { purchaseDate, wholesalerId, wholesalerName },
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation(['capture', 'receipts', 'common']);
-  const [open, setOpen] = useState<'date' | 'stall'>();
-  const directory = useStallDirectory().data;
-  const recent = useRecentStallIds().flatMap((id) => directory?.find((stall) => stall.id === id && stall.active) ?? []);
+  const [open, setOpen] = useState<'date' | 'wholesaler'>();
+  const directory = useWholesalerDirectory().data;
+  const recent = useRecentWholesalerIds().flatMap(
+    (id) => directory?.find((wholesaler) => wholesaler.id === id && wholesaler.active) ?? [],
+  );
   const searchedFor = wholesalerId !== null && !recent.some(({ id }) => id === wholesalerId);
   const today = seoulDate();
   const days = [
@@ -34,8 +36,8 @@ export function ShotDetails({
     { value: shiftDate(today, -1), label: t('yesterday') },
   ];
   const close = (): void => setOpen(undefined);
-  const setStall = (stall: Stall | null): void =>
-    onChange({ wholesalerId: stall?.id ?? null, wholesalerName: stall?.name ?? null });
+  const setWholesaler = (wholesaler: ListedWholesaler | null): void =>
+    onChange({ wholesalerId: wholesaler?.id ?? null, wholesalerName: wholesaler?.name ?? null });
 
   function pickDay(day: string): void {
     onChange({ purchaseDate: day });
@@ -55,24 +57,24 @@ export function ShotDetails({
           label={(searchedFor && wholesalerName) || t('receipts:wholesaler')}
           icon="search"
           selected={searchedFor}
-          onPress={() => setOpen('stall')}
+          onPress={() => setOpen('wholesaler')}
         />
-        {recent.map((stall) => (
+        {recent.map((wholesaler) => (
           <Chip
-            key={stall.id}
+            key={wholesaler.id}
             role="radio"
-            label={stall.name}
-            selected={stall.id === wholesalerId}
-            onPress={() => setStall(stall.id === wholesalerId ? null : stall)}
+            label={wholesaler.name}
+            selected={wholesaler.id === wholesalerId}
+            onPress={() => setWholesaler(wholesaler.id === wholesalerId ? null : wholesaler)}
           />
         ))}
       </ScrollView>
-      <StallPicker
-        visible={open === 'stall'}
+      <WholesalerPicker
+        visible={open === 'wholesaler'}
         onClose={close}
         value={wholesalerId}
-        onChange={setStall}
-        noneLabel={t('receipts:stall.leaveBlank')}
+        onChange={setWholesaler}
+        noneLabel={t('receipts:picker.leaveBlank')}
       />
       <Sheet visible={open === 'date'} title={t('receipts:purchaseDate')} onClose={close}>
         <Chips label={t('receipts:purchaseDate')} options={days} value={purchaseDate} onChange={pickDay} />

@@ -1,6 +1,6 @@
 import { monthOf } from '@flower/domain/dates';
 import { groupDigits } from '@flower/domain/money';
-import type { PriceReport, StallPrice } from '@flower/domain/reports';
+import type { PriceReport, WholesalerPrice } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,12 +17,18 @@ import { useSeriesColors } from './useSeriesColors';
 const INSET = 8;
 const FINEST_STEP_WON = 100;
 
-/** Each stall's price over time. */
-export function PriceLines({ stalls, step }: { stalls: StallPrice[]; step: PriceReport['trendStep'] }): ReactElement {
+/** Each wholesaler's price over time. */
+export function PriceLines({
+  wholesalers,
+  step,
+}: {
+  wholesalers: WholesalerPrice[];
+  step: PriceReport['trendStep'];
+}): ReactElement {
   const { t } = useTranslation('reports');
   const { card } = usePalette();
   const colorAt = useSeriesColors();
-  const points = stalls.flatMap((stall) => stall.trend);
+  const points = wholesalers.flatMap((wholesaler) => wholesaler.trend);
   const dates = [...new Set(points.map((point) => point.date))].sort();
   const [first, last] = [dates[0]!, dates.at(-1)!];
   const axis = axisFor(
@@ -31,7 +37,7 @@ export function PriceLines({ stalls, step }: { stalls: StallPrice[]; step: Price
   );
   const short = step === 'month' ? formatBriefMonth : formatBriefDay;
   const long = (date: string): string => (step === 'month' ? formatMonth(monthOf(date)) : formatDate(date));
-  const spoken = stalls.map(
+  const spoken = wholesalers.map(
     ({ name, trend }) => `${name}: ${trend.map((at) => `${long(at.date)} ${formatWon(at.unitPrice)}`).join(', ')}`,
   );
 
@@ -49,7 +55,7 @@ export function PriceLines({ stalls, step }: { stalls: StallPrice[]; step: Price
             <ChartLabel x={left + width} y={bottom + 15} anchor="end" text={short(last)} />
           </>
         )}
-        {stalls.map(({ wholesalerId, trend }, index) => (
+        {wholesalers.map(({ wholesalerId, trend }, index) => (
           <G key={wholesalerId} stroke={colorAt(index)} strokeWidth={2.25} strokeLinejoin="round">
             <Polyline fill="none" points={trend.map((at) => `${x(at.date)},${y(at.unitPrice)}`).join(' ')} />
             {trend.map((at) => (
@@ -68,7 +74,7 @@ export function PriceLines({ stalls, step }: { stalls: StallPrice[]; step: Price
           {draw}
         </ChartFrame>
       </View>
-      <Legend entries={stalls.map(({ name }, index) => ({ label: name, color: colorAt(index) }))} />
+      <Legend entries={wholesalers.map(({ name }, index) => ({ label: name, color: colorAt(index) }))} />
     </View>
   );
 }

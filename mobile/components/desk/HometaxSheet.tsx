@@ -15,7 +15,7 @@ import { HometaxFileRow } from './HometaxFileRow';
 export function HometaxSheet({ onClose, ...month }: HometaxQuery & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('desk', { keyPrefix: 'hometax' });
   const plan = useHometaxPlan(month);
-  const stall = useWholesaler(month.wholesalerId).data;
+  const wholesaler = useWholesaler(month.wholesalerId).data;
   const [editing, setEditing] = useState(false);
   return (
     <Sheet visible title={t('title')} onClose={onClose}>
@@ -29,7 +29,7 @@ export function HometaxSheet({ onClose, ...month }: HometaxQuery & { onClose: ()
                 message={t('missing', { name, fields: fields.map((field) => t(`field.${field}`)).join(', ') })}
               >
                 {party === 'wholesaler' && (
-                  <Button label={t('fill')} disabled={!stall} onPress={() => setEditing(true)} />
+                  <Button label={t('fill')} disabled={!wholesaler} onPress={() => setEditing(true)} />
                 )}
               </Notice>
             ))}
@@ -41,7 +41,7 @@ export function HometaxSheet({ onClose, ...month }: HometaxQuery & { onClose: ()
           </>
         )}
       </QueryState>
-      {editing && <WholesalerFormSheet stall={stall} onClose={() => setEditing(false)} />}
+      {editing && <WholesalerFormSheet wholesaler={wholesaler} onClose={() => setEditing(false)} />}
     </Sheet>
   );
 }

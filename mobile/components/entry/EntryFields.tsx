@@ -6,7 +6,7 @@ import type { EntryEditor } from '@/hooks/entry/useEntryForm';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { DateInput } from './DateInput';
 import { LinesSection } from './LinesSection';
-import { StallInput } from './StallInput';
+import { WholesalerInput } from './WholesalerInput';
 import { TaxSection } from './TaxSection';
 
 interface Props {
@@ -21,7 +21,7 @@ export const EntryFields = memo(function EntryFields({ form, receipt }: Props) {
   return (
     <FormProvider {...form}>
       <View className="z-20 flex-row flex-wrap gap-3">
-        <StallInput receipt={receipt} className="z-10 min-w-64 flex-[3]" />
+        <WholesalerInput receipt={receipt} className="z-10 min-w-64 flex-[3]" />
         <DateInput className="min-w-36 flex-1" />
       </View>
       {wide && tax}

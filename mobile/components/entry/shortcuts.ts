@@ -2,7 +2,7 @@
 export const SHORTCUTS = {
   save: 'Ctrl+Enter',
   wholesaler: 'Alt+W',
-  addStall: 'Alt+A',
+  addWholesaler: 'Alt+A',
   date: 'Alt+Q',
   tax: 'Alt+T',
   evidence: 'Alt+C',

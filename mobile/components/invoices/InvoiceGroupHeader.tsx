@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { GroupHeader } from '@/components/ui/GroupHeader';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import { useStallDirectory } from '@/hooks/wholesalers/useStallDirectory';
+import { useWholesalerDirectory } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { formatWon } from '@/utils/format/format';
 import type { InvoiceGroup } from '@/utils/invoices/invoiceGroups';
 import { STAGE_LOOKS } from './stageLooks';
@@ -16,11 +16,11 @@ interface Props {
   onToggle: () => void;
 }
 
-/** A stall, with how many of its invoices are at each stage. */
+/** A wholesaler, with how many of its invoices are at each stage. */
 export function InvoiceGroupHeader({ group, open, onToggle }: Props): ReactElement {
   const { t } = useTranslation('invoiceState');
-  // Two stalls may share a name.
-  const market = useStallDirectory().data?.find(({ id }) => id === group.wholesalerId)?.marketName;
+  // Two wholesalers may share a name.
+  const market = useWholesalerDirectory().data?.find(({ id }) => id === group.wholesalerId)?.marketName;
   const overdue = group.invoices.filter((invoice) => isOverdue(invoice)).length;
   return (
     <View className="border-t border-ink/15 pt-1">

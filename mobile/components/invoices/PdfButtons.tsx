@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { usePdfDownload } from '@/hooks/invoices/useInvoiceFiles';
 import { CAN_SHARE } from '@/utils/device/saveFile';
 
-/** Saving and sharing an invoice's PDF and, while it awaits the stall's stamp, marking it received. */
+/** Saving and sharing an invoice's PDF and, while it awaits the wholesaler's stamp, marking it received. */
 export function PdfButtons({ invoice, onReceive }: { invoice: Invoice; onReceive: () => void }): ReactElement {
   const { t } = useTranslation(['invoices', 'invoiceState', 'common']);
   const saving = usePdfDownload('save');
@@ -27,7 +27,7 @@ export function PdfButtons({ invoice, onReceive }: { invoice: Invoice; onReceive
           className="grow"
           variant="secondary"
           icon="share-outline"
-          label={t(awaited ? 'sendToStall' : 'common:share')}
+          label={t(awaited ? 'sendToWholesaler' : 'common:share')}
           busy={sharing.busy}
           onPress={() => sharing.start(invoice)}
         />

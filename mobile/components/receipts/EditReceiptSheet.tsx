@@ -8,21 +8,24 @@ import { useEditReceipt } from '@/hooks/receipts/useReceiptActions';
 import { errorMessage } from '@/utils/api/errors';
 import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { PurchaseDateField } from './PurchaseDateField';
-import { StallPicker } from './StallPicker';
+import { WholesalerPicker } from './WholesalerPicker';
 
 export function EditReceiptSheet({ receipt, onClose }: { receipt: ReceiptItem; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['receipts', 'common']);
   const edit = useEditReceipt(receipt);
   const [purchaseDate, setPurchaseDate] = useState(receipt.purchaseDate);
   const [dateValid, setDateValid] = useState(true);
-  const [stall, setStall] = useState({ wholesalerId: receipt.wholesalerId, wholesalerName: receipt.wholesalerName });
+  const [wholesaler, setWholesaler] = useState({
+    wholesalerId: receipt.wholesalerId,
+    wholesalerName: receipt.wholesalerName,
+  });
   const [choosing, setChoosing] = useState(false);
   return (
     <Sheet visible title={t('detail.edit')} onClose={onClose} closeOnBackdrop={false}>
       <PurchaseDateField value={purchaseDate} onChange={setPurchaseDate} onValidity={setDateValid} />
       <PickerField
         label={t('wholesaler')}
-        text={stall.wholesalerName ?? t('noWholesaler')}
+        text={wholesaler.wholesalerName ?? t('noWholesaler')}
         onPress={() => setChoosing(true)}
       />
       <Notice tone="bad" message={edit.error && errorMessage(edit.error)} />
@@ -30,14 +33,14 @@ export function EditReceiptSheet({ receipt, onClose }: { receipt: ReceiptItem; o
         label={t('common:save')}
         busy={edit.isPending}
         disabled={!dateValid}
-        onPress={() => edit.mutate({ purchaseDate, ...stall }, { onSuccess: onClose })}
+        onPress={() => edit.mutate({ purchaseDate, ...wholesaler }, { onSuccess: onClose })}
       />
-      <StallPicker
+      <WholesalerPicker
         visible={choosing}
         onClose={() => setChoosing(false)}
-        noneLabel={t('stall.leaveBlank')}
-        value={stall.wholesalerId}
-        onChange={(chosen) => setStall({ wholesalerId: chosen?.id ?? null, wholesalerName: chosen?.name ?? null })}
+        noneLabel={t('picker.leaveBlank')}
+        value={wholesaler.wholesalerId}
+        onChange={(chosen) => setWholesaler({ wholesalerId: chosen?.id ?? null, wholesalerName: chosen?.name ?? null })}
       />
     </Sheet>
   );

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Select } from '@/components/ui/Select';
-import { useStallDirectory } from '@/hooks/wholesalers/useStallDirectory';
+import { useWholesalerDirectory } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { formatMonth } from '@/utils/format/format';
 import type { TabFilter } from '@/utils/receipts/receiptRows';
-import { StallPicker } from './StallPicker';
+import { WholesalerPicker } from './WholesalerPicker';
 
 /** Tax records are kept for five years. */
 const MONTHS_OFFERED = 72;
@@ -21,8 +21,8 @@ interface Props {
 
 export function ReceiptFilters({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation('receipts');
-  const [choosingStall, setChoosingStall] = useState(false);
-  const stall = useStallDirectory().data?.find(({ id }) => id === filter.wholesalerId);
+  const [choosingWholesaler, setChoosingWholesaler] = useState(false);
+  const wholesaler = useWholesalerDirectory().data?.find(({ id }) => id === filter.wholesalerId);
   const months = Array.from({ length: MONTHS_OFFERED }, (_, ago) => shiftMonth(thisMonth(), -ago));
   return (
     <View className="flex-row flex-wrap gap-2 px-4 pb-2 pt-1">
@@ -38,14 +38,14 @@ export function ReceiptFilters({ filter, onChange }: Props): ReactElement {
         onChange={(month) => onChange({ ...filter, month })}
       />
       <Chip
-        label={stall?.name ?? t('wholesaler')}
+        label={wholesaler?.name ?? t('wholesaler')}
         icon="chevron-down"
         selected={filter.wholesalerId !== undefined}
-        onPress={() => setChoosingStall(true)}
+        onPress={() => setChoosingWholesaler(true)}
       />
-      <StallPicker
-        visible={choosingStall}
-        onClose={() => setChoosingStall(false)}
+      <WholesalerPicker
+        visible={choosingWholesaler}
+        onClose={() => setChoosingWholesaler(false)}
         includeInactive
         noneLabel={t('filter.allWholesalers')}
         value={filter.wholesalerId}

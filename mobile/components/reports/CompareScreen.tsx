@@ -1,4 +1,4 @@
-import { pairStalls } from '@flower/domain/comparisons';
+import { pairWholesalers } from '@flower/domain/comparisons';
 import { monthPeriod, monthSchema, shiftMonth, thisMonth } from '@flower/domain/dates';
 import type { WholesalerReport } from '@flower/domain/reports';
 import { useLocalSearchParams } from 'expo-router';
@@ -25,7 +25,7 @@ function Comparison({
   second: WholesalerReport;
 }): ReactElement {
   const { t } = useTranslation('reports');
-  const pairs = pairStalls(first.wholesalers, second.wholesalers);
+  const pairs = pairWholesalers(first.wholesalers, second.wholesalers);
   if (pairs.length === 0) return <EmptyState icon="swap-horizontal" message={t('compare.empty')} />;
   const totals = { name: t('compare.total'), first: first.totalAmount, second: second.totalAmount };
   const largest = Math.max(...pairs.flatMap((pair) => [pair.first, pair.second]));
@@ -34,7 +34,7 @@ function Comparison({
       <Card className="py-1">
         <MonthPair months={months} pair={totals} largest={Math.max(totals.first, totals.second)} />
       </Card>
-      <RowsCard icon="storefront-outline" title={t('stalls.ranking')} subtitle={t('compare.order')}>
+      <RowsCard icon="storefront-outline" title={t('wholesalers.ranking')} subtitle={t('compare.order')}>
         {pairs.map((pair) => (
           <View key={pair.wholesalerId} className="border-t border-ink/10">
             <MonthPair months={months} pair={pair} largest={largest} />

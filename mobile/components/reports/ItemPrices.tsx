@@ -25,45 +25,48 @@ interface Props {
 function PriceComparison({ itemName, period, report }: Props & { report: PriceReport }): ReactElement {
   const { t } = useTranslation('reports');
   const colorAt = useSeriesColors();
-  const stalls = report.wholesalers;
-  const charted = [...stalls].sort((a, b) => b.purchaseCount - a.purchaseCount).slice(0, NAMED_SERIES);
-  const [lowest, highest] = [stalls[0]!.unitPrice, stalls.at(-1)!.unitPrice];
+  const wholesalers = report.wholesalers;
+  const charted = [...wholesalers].sort((a, b) => b.purchaseCount - a.purchaseCount).slice(0, NAMED_SERIES);
+  const [lowest, highest] = [wholesalers[0]!.unitPrice, wholesalers.at(-1)!.unitPrice];
   return (
     <>
       <Card
         icon="trending-up"
         title={t('prices.trend')}
-        subtitle={charted.length < stalls.length ? t('prices.charted', { number: charted.length }) : t('prices.unit')}
+        subtitle={
+          charted.length < wholesalers.length ? t('prices.charted', { number: charted.length }) : t('prices.unit')
+        }
       >
-        <PriceLines stalls={charted} step={report.trendStep} />
+        <PriceLines wholesalers={charted} step={report.trendStep} />
       </Card>
       <RowsCard
         icon="pricetags-outline"
         title={t('prices.ranking')}
         subtitle={t('prices.restsOn', { count: report.purchaseCount })}
       >
-        {stalls.map((stall, index) => (
+        {wholesalers.map((wholesaler, index) => (
           <FigureRow
-            key={stall.wholesalerId}
+            key={wholesaler.wholesalerId}
             testID="price-row"
             lead={<Rank index={index} />}
-            label={stall.name}
-            value={formatWon(stall.unitPrice)}
-            hint={t('purchases', { count: stall.purchaseCount })}
+            label={wholesaler.name}
+            value={formatWon(wholesaler.unitPrice)}
+            hint={t('purchases', { count: wholesaler.purchaseCount })}
             aside={
-              stall.unitPrice === lowest && lowest < highest && <StatusTag tone="good" label={t('prices.cheapest')} />
+              wholesaler.unitPrice === lowest &&
+              lowest < highest && <StatusTag tone="good" label={t('prices.cheapest')} />
             }
             onPress={() =>
-              showReceipts(`${stall.name} · ${itemName}`, {
+              showReceipts(`${wholesaler.name} · ${itemName}`, {
                 ...period,
-                wholesalerId: stall.wholesalerId,
+                wholesalerId: wholesaler.wholesalerId,
                 pricedItem: itemName,
               })
             }
           >
-            <Meter value={stall.unitPrice} of={highest} color={colorAt(charted.indexOf(stall))} />
+            <Meter value={wholesaler.unitPrice} of={highest} color={colorAt(charted.indexOf(wholesaler))} />
             <Text variant="caption" tabular>
-              {t('prices.latest', { price: formatWon(stall.latestPrice), date: formatDay(stall.latestDate) })}
+              {t('prices.latest', { price: formatWon(wholesaler.latestPrice), date: formatDay(wholesaler.latestDate) })}
             </Text>
           </FigureRow>
         ))}

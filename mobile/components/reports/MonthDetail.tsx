@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { EarlierRow } from './EarlierRow';
 import { ProcessingRow } from './ProcessingRow';
-import { StallRanking } from './StallRanking';
+import { WholesalerRanking } from './WholesalerRanking';
 import { TaxRows } from './TaxRows';
 import { TotalCard } from './TotalCard';
 
@@ -43,10 +43,10 @@ export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEar
       ) : (
         <QueryState query={ranking} offlineTag={false}>
           {({ wholesalers, previous }) => (
-            <StallRanking
-              stalls={wholesalers}
+            <WholesalerRanking
+              wholesalers={wholesalers}
               period={period}
-              subtitle={t('stalls.against', { period: formatPeriod(previous) })}
+              subtitle={t('wholesalers.against', { period: formatPeriod(previous) })}
             />
           )}
         </QueryState>

@@ -9,14 +9,14 @@ import { MonthlyView } from './MonthlyView';
 import { PricesView } from './PricesView';
 import { WholesalersView } from './WholesalersView';
 
-const VIEWS = ['monthly', 'stalls', 'prices', 'coverage'] as const;
+const VIEWS = ['monthly', 'wholesalers', 'prices', 'coverage'] as const;
 
 /** Holds each view's choices, so that switching away and back keeps them. */
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const [view, setView] = useState<(typeof VIEWS)[number]>('monthly');
   const [month, setMonth] = useState(thisMonth);
-  const [stallPeriod, setStallPeriod] = useState(() => presetPeriod('thisMonth'));
+  const [wholesalerPeriod, setWholesalerPeriod] = useState(() => presetPeriod('thisMonth'));
   const [pricePeriod, setPricePeriod] = useState(() => presetPeriod('twelveMonths'));
   const [coveragePeriod, setCoveragePeriod] = useState(() => presetPeriod('twelveMonths'));
   const [itemKey, setItemKey] = useState<string>();
@@ -29,7 +29,7 @@ export function ReportsScreen(): ReactElement {
         onChange={setView}
       />
       {view === 'monthly' && <MonthlyView month={month} onMonth={setMonth} />}
-      {view === 'stalls' && <WholesalersView period={stallPeriod} onPeriod={setStallPeriod} />}
+      {view === 'wholesalers' && <WholesalersView period={wholesalerPeriod} onPeriod={setWholesalerPeriod} />}
       {view === 'prices' && (
         <PricesView period={pricePeriod} onPeriod={setPricePeriod} itemKey={itemKey} onItem={setItemKey} />
       )}

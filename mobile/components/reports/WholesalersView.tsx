@@ -1,5 +1,5 @@
 import { sum } from '@flower/domain/money';
-import type { StallSpend } from '@flower/domain/reports';
+import type { WholesalerSpend } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWholesalerReport } from '@/hooks/reports/useReports';
@@ -14,23 +14,26 @@ import { Text } from '../ui/Text';
 import { EarlierRow } from './EarlierRow';
 import { PeriodPicker, type PeriodProps } from './PeriodPicker';
 import { ProcessingRow } from './ProcessingRow';
-import { StallRanking } from './StallRanking';
+import { WholesalerRanking } from './WholesalerRanking';
 import { TotalCard } from './TotalCard';
 
-function ShareChart({ stalls }: { stalls: StallSpend[] }): ReactElement {
+function ShareChart({ wholesalers }: { wholesalers: WholesalerSpend[] }): ReactElement {
   const { t } = useTranslation('reports');
   const colorAt = useSeriesColors();
-  const named = stalls.slice(0, NAMED_SERIES).map(({ name, share }) => ({ label: name, value: share }));
-  const others = { label: t('stalls.others'), value: sum(stalls.slice(NAMED_SERIES).map(({ share }) => share)) };
+  const named = wholesalers.slice(0, NAMED_SERIES).map(({ name, share }) => ({ label: name, value: share }));
+  const others = {
+    label: t('wholesalers.others'),
+    value: sum(wholesalers.slice(NAMED_SERIES).map(({ share }) => share)),
+  };
   const slices = [...named, others]
     .map((slice, index) => ({ ...slice, color: colorAt(index) }))
     .filter(({ value }) => value > 0);
   return (
     <Card>
       <Ring slices={slices}>
-        <Text variant="display">{stalls.length}</Text>
+        <Text variant="display">{wholesalers.length}</Text>
         <Text variant="caption" className="text-center">
-          {t('stalls.counted', { count: stalls.length })}
+          {t('wholesalers.counted', { count: wholesalers.length })}
         </Text>
       </Ring>
       <Legend centered entries={slices} />
@@ -48,14 +51,14 @@ export function WholesalersView({ period, onPeriod }: PeriodProps): ReactElement
         {(report) => (
           <>
             {report.receiptCount > 0 ? (
-              <ShareChart stalls={report.wholesalers} />
+              <ShareChart wholesalers={report.wholesalers} />
             ) : (
               <Notice message={t('emptyPeriod')} />
             )}
-            <StallRanking
-              stalls={report.wholesalers}
+            <WholesalerRanking
+              wholesalers={report.wholesalers}
               period={period}
-              subtitle={t('stalls.against', { period: formatPeriod(report.previous) })}
+              subtitle={t('wholesalers.against', { period: formatPeriod(report.previous) })}
             />
             <TotalCard
               title={t('spentIn', { period: formatPeriod(period) })}

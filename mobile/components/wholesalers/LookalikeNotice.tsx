@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { useLookalikeStalls } from '@/hooks/wholesalers/useWholesalers';
-import { stallLabel } from './stallLabel';
+import { useLookalikeWholesalers } from '@/hooks/wholesalers/useWholesalers';
+import { wholesalerLabel } from './wholesalerLabel';
 
-/** Warns that the stall being added may be listed already. It never blocks. */
+/** Warns that the wholesaler being added may be listed already. It never blocks. */
 export function LookalikeNotice({ name, bizRegNo }: { name: string; bizRegNo: string }): ReactElement {
   const { t } = useTranslation('wholesalers');
-  const stalls = useLookalikeStalls(name, bizRegNo).map(stallLabel).join(', ');
-  return <Notice tone="warning" message={stalls && t('lookalikes', { stalls })} />;
+  const wholesalers = useLookalikeWholesalers(name, bizRegNo).map(wholesalerLabel).join(', ');
+  return <Notice tone="warning" message={wholesalers && t('lookalikes', { wholesalers })} />;
 }

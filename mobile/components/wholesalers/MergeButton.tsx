@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { MergeSheet } from './MergeSheet';
 
 interface Props {
-  stall: Wholesaler;
+  wholesaler: Wholesaler;
   /** The form has edits, which a merge would drop. */
   unsaved: boolean;
   onMerged: () => void;
@@ -15,7 +15,7 @@ interface Props {
 /** iOS cannot dismiss two sheets at once, so the form closes this long after the merge's own. */
 const DISMISSAL_MS = 200;
 
-export function MergeButton({ stall, unsaved, onMerged }: Props): ReactElement {
+export function MergeButton({ wholesaler, unsaved, onMerged }: Props): ReactElement {
   const { t } = useTranslation('wholesalers');
   const [open, setOpen] = useState(false);
   return (
@@ -30,7 +30,11 @@ export function MergeButton({ stall, unsaved, onMerged }: Props): ReactElement {
       />
       {unsaved && <Text variant="caption">{t('merge.saveFirst')}</Text>}
       {open && (
-        <MergeSheet from={stall} onMerged={() => setTimeout(onMerged, DISMISSAL_MS)} onClose={() => setOpen(false)} />
+        <MergeSheet
+          from={wholesaler}
+          onMerged={() => setTimeout(onMerged, DISMISSAL_MS)}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

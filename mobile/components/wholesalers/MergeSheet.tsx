@@ -1,15 +1,15 @@
-import { mergedStall, type Wholesaler } from '@flower/domain/wholesalers';
+import { mergedWholesaler, type Wholesaler } from '@flower/domain/wholesalers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StallPicker } from '@/components/receipts/StallPicker';
+import { WholesalerPicker } from '@/components/receipts/WholesalerPicker';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
-import type { Stall } from '@/hooks/wholesalers/useStallDirectory';
+import type { ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { useMergeWholesaler, useWholesaler } from '@/hooks/wholesalers/useWholesalers';
 import { showToast } from '@/store/toast';
 import { errorMessage } from '@/utils/api/errors';
-import { stallLabel } from './stallLabel';
+import { wholesalerLabel } from './wholesalerLabel';
 import { WholesalerCard } from './WholesalerCard';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 
 function preview(from: Wholesaler, into: Wholesaler | undefined): { kept?: Wholesaler; refusal?: unknown } {
   try {
-    return { kept: into && mergedStall(from, into) };
+    return { kept: into && mergedWholesaler(from, into) };
   } catch (refusal) {
     return { refusal };
   }
@@ -29,7 +29,7 @@ function preview(from: Wholesaler, into: Wholesaler | undefined): { kept?: Whole
 export function MergeSheet({ from, onMerged, onClose }: Props): ReactElement {
   const { t } = useTranslation(['wholesalers', 'common']);
   const [picking, setPicking] = useState(false);
-  const [chosen, setChosen] = useState<Stall | null>(null);
+  const [chosen, setChosen] = useState<ListedWholesaler | null>(null);
   const into = useWholesaler(chosen?.id);
   const merge = useMergeWholesaler(from.id);
   const { kept, refusal = into.error } = preview(from, into.data);
@@ -45,7 +45,7 @@ export function MergeSheet({ from, onMerged, onClose }: Props): ReactElement {
       visible
       danger
       title={t('merge.title')}
-      message={t('merge.explanation', { name: stallLabel(from) })}
+      message={t('merge.explanation', { name: wholesalerLabel(from) })}
       confirmLabel={t('merge.confirm')}
       disabled={!kept}
       onConfirm={confirm}
@@ -53,16 +53,16 @@ export function MergeSheet({ from, onMerged, onClose }: Props): ReactElement {
     >
       <PickerField
         label={t('merge.into')}
-        text={chosen ? stallLabel(chosen) : t('common:choose')}
+        text={chosen ? wholesalerLabel(chosen) : t('common:choose')}
         error={refusal ? errorMessage(refusal) : undefined}
         onPress={() => setPicking(true)}
       />
       {kept && (
         <Field label={t('merge.result')}>
-          <WholesalerCard stall={kept} />
+          <WholesalerCard wholesaler={kept} />
         </Field>
       )}
-      <StallPicker
+      <WholesalerPicker
         visible={picking}
         includeInactive
         except={from.id}

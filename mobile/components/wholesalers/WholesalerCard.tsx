@@ -7,10 +7,16 @@ import { Card } from '@/components/ui/Card';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 
-export function WholesalerCard({ stall, onPress }: { stall: Wholesaler; onPress?: () => void }): ReactElement {
+export function WholesalerCard({
+  wholesaler,
+  onPress,
+}: {
+  wholesaler: Wholesaler;
+  onPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation('wholesalers');
   const wide = useIsWide();
-  const { name, marketName, bizRegNo, representative, phone, isPartner, active } = stall;
+  const { name, marketName, bizRegNo, representative, phone, isPartner, active } = wholesaler;
   const facts = [marketName, bizRegNo && formatBizRegNo(bizRegNo), ...(wide ? [representative, phone] : [])];
   return (
     <Card

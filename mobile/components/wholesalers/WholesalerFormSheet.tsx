@@ -29,33 +29,39 @@ const KEYBOARDS: Partial<Record<TextName, Partial<FormTextFieldProps<Typed, unkn
 };
 
 interface Props {
-  /** The stall to edit. Left out, the sheet adds one. */
-  stall?: Wholesaler;
+  /** The wholesaler to edit. Left out, the sheet adds one. */
+  wholesaler?: Wholesaler;
   /** What was typed in a search that found nothing. */
   initialName?: string;
-  /** Offers to merge the stall into another. */
+  /** Offers to merge the wholesaler into another. */
   mergeable?: boolean;
-  onSaved?: (stall: Wholesaler) => void;
+  onSaved?: (wholesaler: Wholesaler) => void;
   onClose: () => void;
 }
 
-function typedValues(stall: Wholesaler | undefined, name: string): Typed {
+function typedValues(wholesaler: Wholesaler | undefined, name: string): Typed {
   return {
-    name: stall?.name ?? name,
-    marketName: stall?.marketName ?? '',
-    bizRegNo: formatBizRegNo(stall?.bizRegNo ?? ''),
-    isPartner: stall?.isPartner ?? false,
-    active: stall?.active ?? true,
-    defaultTaxType: stall?.defaultTaxType ?? 'exempt',
-    ...Object.fromEntries(DETAILS.map((detail) => [detail, stall?.[detail] ?? ''])),
+    name: wholesaler?.name ?? name,
+    marketName: wholesaler?.marketName ?? '',
+    bizRegNo: formatBizRegNo(wholesaler?.bizRegNo ?? ''),
+    isPartner: wholesaler?.isPartner ?? false,
+    active: wholesaler?.active ?? true,
+    defaultTaxType: wholesaler?.defaultTaxType ?? 'exempt',
+    ...Object.fromEntries(DETAILS.map((detail) => [detail, wholesaler?.[detail] ?? ''])),
   };
 }
 
 /** Adds or edits a wholesaler. Render it only while it is open. */
-export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSaved, onClose }: Props): ReactElement {
+export function WholesalerFormSheet({
+  wholesaler,
+  initialName = '',
+  mergeable,
+  onSaved,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation(['wholesalers', 'common']);
-  // Changes are measured against the stall as it was opened, even if a newer copy arrives meanwhile.
-  const [opened] = useState(stall);
+  // Changes are measured against the wholesaler as it was opened, even if a newer copy arrives meanwhile.
+  const [opened] = useState(wholesaler);
   const form = useForm({
     resolver: zodResolver(wholesalerInputSchema),
     defaultValues: typedValues(opened, initialName),
@@ -75,7 +81,7 @@ export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSave
       control={control}
       name={name}
       label={t(`fields.${name}`)}
-      autoFocus={name === 'name' && !stall}
+      autoFocus={name === 'name' && !wholesaler}
       autoComplete="off"
       autoCorrect={false}
       onSubmitEditing={submission.submit}
@@ -86,13 +92,17 @@ export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSave
   );
 
   return (
-    <FormSheet title={t(stall ? 'editTitle' : 'addTitle')} submitLabel={t('common:save')} {...{ submission, onClose }}>
+    <FormSheet
+      title={t(wholesaler ? 'editTitle' : 'addTitle')}
+      submitLabel={t('common:save')}
+      {...{ submission, onClose }}
+    >
       {input('name')}
       {input('marketName')}
       {input('bizRegNo')}
-      {!stall && !submission.busy && <LookalikeNotice name={watch('name')} bizRegNo={watch('bizRegNo') ?? ''} />}
+      {!wholesaler && !submission.busy && <LookalikeNotice name={watch('name')} bizRegNo={watch('bizRegNo') ?? ''} />}
       {flag('isPartner')}
-      {stall && flag('active')}
+      {wholesaler && flag('active')}
       <Field label={t('fields.defaultTaxType')}>
         <Controller
           control={control}
@@ -111,7 +121,7 @@ export function WholesalerFormSheet({ stall, initialName = '', mergeable, onSave
         {t('detailsHeading')}
       </Text>
       {DETAILS.map(input)}
-      {stall && mergeable && <MergeButton stall={stall} unsaved={submission.dirty} onMerged={onClose} />}
+      {wholesaler && mergeable && <MergeButton wholesaler={wholesaler} unsaved={submission.dirty} onMerged={onClose} />}
     </FormSheet>
   );
 }

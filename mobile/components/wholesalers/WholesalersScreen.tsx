@@ -53,14 +53,14 @@ export function WholesalersScreen(): ReactElement {
         list={list}
         rows={list.items}
         keyExtractor={({ id }) => id}
-        renderRow={(stall) => <WholesalerCard stall={stall} onPress={() => setSheet(stall)} />}
+        renderRow={(wholesaler) => <WholesalerCard wholesaler={wholesaler} onPress={() => setSheet(wholesaler)} />}
         empty={<EmptyState icon="storefront-outline" message={t(q ? 'noMatch' : 'empty')} />}
       />
       {sheet === 'import' && <ImportSheet onClose={close} />}
       {sheet && sheet !== 'import' && (
         <WholesalerFormSheet
           mergeable
-          stall={sheet === 'add' ? undefined : sheet}
+          wholesaler={sheet === 'add' ? undefined : sheet}
           initialName={list.items.length === 0 ? q : ''}
           onSaved={() => showToast(t('common:saved'), 'good')}
           onClose={close}

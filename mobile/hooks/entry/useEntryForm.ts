@@ -53,7 +53,7 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
     run.show(now);
   }
 
-  // The owner may set the stall or date while the receipt waits. With nothing typed, there is nothing to ask.
+  // The owner may set the wholesaler or date while the receipt waits. With nothing typed, there is nothing to ask.
   useEffect(() => {
     if (conflict?.status === 'uploaded' && !unsaved) takeTheirs();
   });

@@ -15,7 +15,7 @@ import type { LocalFile } from '@/utils/device/fileTypes';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
-import { useStallDirectory, type Stall } from './useStallDirectory';
+import { useWholesalerDirectory, type ListedWholesaler } from './useWholesalerDirectory';
 
 const TOPICS: Topic[] = ['wholesalers', ...RECEIPT_TOPICS];
 const MAX_LOOKALIKES = 3;
@@ -28,14 +28,14 @@ export function useWholesaler(id: string | undefined): UseQueryResult<Wholesaler
   return useApiQuery<Wholesaler>('wholesalers', `/wholesalers/${id}`, { enabled: id !== undefined });
 }
 
-/** Adds a stall, or sends only what changed of `stall`, which leaves another operator's edits alone. */
-export function useSaveWholesaler(stall: Wholesaler | undefined): ApiMutation<WholesalerInput, Wholesaler> {
+/** Adds a wholesaler, or sends only what changed of `wholesaler`, which leaves another operator's edits alone. */
+export function useSaveWholesaler(wholesaler: Wholesaler | undefined): ApiMutation<WholesalerInput, Wholesaler> {
   return useApiMutation(
     (input: WholesalerInput) =>
-      stall
-        ? api.patch<Wholesaler>(`/wholesalers/${stall.id}`, changedFields(stall, input))
+      wholesaler
+        ? api.patch<Wholesaler>(`/wholesalers/${wholesaler.id}`, changedFields(wholesaler, input))
         : api.post<Wholesaler>('/wholesalers', input),
-    stall ? TOPICS : ['wholesalers'],
+    wholesaler ? TOPICS : ['wholesalers'],
   );
 }
 
@@ -47,18 +47,24 @@ export function useImportWholesalers(): ApiMutation<LocalFile, ImportResult> {
   return useApiMutation((file: LocalFile) => upload<ImportResult>('/wholesalers/import', file), TOPICS);
 }
 
-/** Listed stalls that the one being typed may already be: those with its number, then those with a name like it. */
-export function useLookalikeStalls(name: string, typedNumber: string): Stall[] {
+/** Listed wholesalers that the one being typed may already be: those with its number, then those with a name like it. */
+export function useLookalikeWholesalers(name: string, typedNumber: string): ListedWholesaler[] {
   const number = normalizeBizRegNo(typedNumber);
-  const { data: directory } = useStallDirectory();
+  const { data: directory } = useWholesalerDirectory();
   const { items: numbered } = usePagedList<Wholesaler>('wholesalers', '/wholesalers', {
     params: { q: number, includeInactive: true },
     enabled: isBizRegNo(number),
   });
-  const keyed = useMemo(() => directory?.map((stall) => [matchKey(stall.name), stall] as const) ?? [], [directory]);
+  const keyed = useMemo(
+    () => directory?.map((wholesaler) => [matchKey(wholesaler.name), wholesaler] as const) ?? [],
+    [directory],
+  );
   const typed = matchKey(name);
   const named = keyed
     .filter(([key]) => Math.min(key.length, typed.length) > 1 && (key.includes(typed) || typed.includes(key)))
-    .map(([, stall]) => stall);
-  return [...new Map([...numbered, ...named].map((stall) => [stall.id, stall])).values()].slice(0, MAX_LOOKALIKES);
+    .map(([, wholesaler]) => wholesaler);
+  return [...new Map([...numbered, ...named].map((wholesaler) => [wholesaler.id, wholesaler])).values()].slice(
+    0,
+    MAX_LOOKALIKES,
+  );
 }

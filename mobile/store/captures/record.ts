@@ -18,7 +18,7 @@ const captureSchema = z.object({
   sized: z.boolean(),
   /** Set once the photo is uploaded. From then on the server may have the receipt, though no reply has said so. */
   photoUrl: z.string().nullable(),
-  /** How many times she has changed the date or stall. */
+  /** How many times she has changed the date or wholesaler. */
   edits: z.number(),
   /** She deleted it when the server might already have it, so the server must be told. */
   withdrawn: z.boolean(),

@@ -18,7 +18,7 @@ const REMEDIES: Record<string, () => Partial<Capture> | null> = {
   receipt_id_taken: () => ({ receiptId: newId() }),
   // An operator entered it just before her edit arrived. The next round finds it so, and ends.
   receipt_not_editable: () => ({}),
-  // The operator reads the stall from the paper in any case.
+  // The operator reads the wholesaler from the paper in any case.
   unknown_wholesaler: () => ({ wholesalerId: null, wholesalerName: null }),
 };
 

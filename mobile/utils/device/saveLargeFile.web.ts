@@ -2,7 +2,7 @@ import { signedRequest } from '@/utils/api/client';
 import { DeviceError } from '@/utils/api/errors';
 import type { LargeFile } from './fileTypes';
 import { i18n } from '@/utils/format/i18n';
-import { saveBlob } from '@/utils/saveFile.web';
+import { saveBlob } from './saveFile.web';
 
 /** A browser keeps a large blob on disk, where it would hold an array buffer in memory. */
 export async function saveLargeFile({ path, params, name, mimeType }: LargeFile): Promise<void> {

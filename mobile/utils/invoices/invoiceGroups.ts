@@ -26,11 +26,12 @@ export type InvoiceRow =
 
 const needsOwner = ({ stage }: Invoice): boolean => stage === 'self_issue' || stage === 'undelivered';
 
-/** By the stall's name. Each group keeps the order that its invoices came in. */
+/** By the wholesaler's name. Each group keeps the order that its invoices came in. */
 export function groupInvoices(all: readonly Invoice[]): InvoiceGroup[] {
-  const byStall = new Map<string, Invoice[]>();
-  for (const invoice of all) byStall.set(invoice.wholesalerId, [...(byStall.get(invoice.wholesalerId) ?? []), invoice]);
-  return [...byStall]
+  const byWholesaler = new Map<string, Invoice[]>();
+  for (const invoice of all)
+    byWholesaler.set(invoice.wholesalerId, [...(byWholesaler.get(invoice.wholesalerId) ?? []), invoice]);
+  return [...byWholesaler]
     .map(([wholesalerId, invoices]) => ({
       wholesalerId,
       name: invoices[0]!.wholesalerName,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { newClusterEnv } from '../support/backing';
-import { addStall, client, enteredReceipt, newEmail, signIn, verifiedOwner } from '../support/client';
+import { addWholesaler, client, enteredReceipt, newEmail, signIn, verifiedOwner } from '../support/client';
 import { mailServer, serverProcess } from '../support/command';
 import { withBacking } from '../support/contents';
 import { connectSocket } from '../support/server';
@@ -57,14 +57,14 @@ test('a chat runs across two servers, and so do sign-out and the sign-in throttl
   expect(await Promise.all([a.stop(), b.stop()])).toEqual([0, 0]);
 });
 
-test('a month that two servers close at once gives each shop one invoice and one e-mail for each stall', async () => {
+test('a month that two servers close at once gives each shop one invoice and one e-mail for each wholesaler', async () => {
   const { b, smtp, operator } = await twoServers();
   const operators = [operator, at(b, operator)];
   const both = (work) => Promise.allSettled(operators.map(work));
-  const stalls = await Promise.all([1, 2, 3].map(() => addStall(operator, { isPartner: true })));
+  const wholesalers = await Promise.all([1, 2, 3].map(() => addWholesaler(operator, { isPartner: true })));
   const owners = await Promise.all([1, 2, 3, 4].map(() => verifiedOwner(operator)));
   for (const owner of owners) {
-    const entries = stalls.map(({ id }) => ({ wholesalerId: id, purchaseDate: '2026-05-08', amount: 20_000 }));
+    const entries = wholesalers.map(({ id }) => ({ wholesalerId: id, purchaseDate: '2026-05-08', amount: 20_000 }));
     await Promise.all(entries.flatMap((entry) => operators.map((each) => enteredReceipt(each, owner, entry))));
   }
 

@@ -44,11 +44,13 @@ test('the package, installed outside the checkout, runs the main job and backs i
   const drawn = (await owner.get('/invoices')).items.find(({ status }) => status !== 'emailed');
   expect(await pdfText(await owner.get(`/invoices/${drawn.id}/pdf`))).toContain(owner.shop.name);
   expect(JSON.stringify(await readSheets(await owner.get('/reports/export?year=2026')))).toContain('리본');
-  const stalls = await writeXlsxFile([
+  const wholesalers = await writeXlsxFile([
     ['상호', '시장', '제휴'],
     ['튤립농원', '남대문', 'N'],
   ]).toBuffer();
-  expect(await operator.post('/wholesalers/import', fileForm(stalls, 'stalls.xlsx'))).toMatchObject({ created: 1 });
+  expect(await operator.post('/wholesalers/import', fileForm(wholesalers, 'wholesalers.xlsx'))).toMatchObject({
+    created: 1,
+  });
 
   const story = await readStory(server.url, owner.credentials);
   const [backup, restored] = [join(folder, 'backup'), { DATA_DIR: join(folder, 'restored') }];

@@ -82,7 +82,7 @@ export async function verifiedOwner(operator, shopFields = {}) {
   return { ...owner, shop: await operator.post(`/shops/${owner.shop.id}/review`, { status: 'verified' }) };
 }
 
-export function addStall(operator, fields = {}) {
+export function addWholesaler(operator, fields = {}) {
   const name = `장미상회 ${randomUUID().slice(0, 4)}`;
   return operator.post('/wholesalers', {
     name,

@@ -2,7 +2,7 @@
 import { seoulDate, thisMonth } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import {
-  addStall,
+  addWholesaler,
   enteredReceipt,
   fileForm,
   newBizRegNo,
@@ -26,9 +26,9 @@ export async function listOperations(caller) {
 /** A verified owner with a record of every kind. `ids` has them by the first segment of their routes. */
 export async function furnishedOwner(operator, shopFields = {}) {
   const owner = await verifiedOwner(operator, shopFields);
-  const stall = await addStall(operator);
+  const wholesaler = await addWholesaler(operator);
   const entry = {
-    wholesalerId: stall.id,
+    wholesalerId: wholesaler.id,
     lines: [{ itemName: shopFields.name ?? '장미', quantity: 1, amount: 987_654 }],
   };
   await enteredReceipt(operator, owner, entry);
@@ -37,7 +37,7 @@ export async function furnishedOwner(operator, shopFields = {}) {
   const scan = await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 10, returnOption: 'discard' });
   const ids = {
     shops: owner.shop.id,
-    wholesalers: stall.id,
+    wholesalers: wholesaler.id,
     receipts: receipt.id,
     invoices: items[0].id,
     'scan-requests': scan.id,

@@ -11,8 +11,8 @@ export async function pdfText(bytes) {
   return (await pdfPages(bytes)).join('\n');
 }
 
-/** A PDF such as a stall might have issued. */
-export function newPdf(words = 'issued by the stall') {
+/** A PDF such as a wholesaler might have issued. */
+export function newPdf(words = 'issued by the wholesaler') {
   const pdf = new PDFDocument().text(words);
   pdf.end();
   return buffer(pdf);

@@ -4,7 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { io } from 'socket.io-client';
 import { sha256 } from '../../core/secrets';
 import {
-  addStall,
+  addWholesaler,
   enteredReceipt,
   fileForm,
   PASSWORD,
@@ -23,8 +23,8 @@ export const somePdf = () => Buffer.from(`%PDF-1.4\n% ${randomUUID()}\nstartxref
 export async function tellStory(operator) {
   const owner = await verifiedOwner(operator);
   await pendingOwner(operator.url);
-  const partner = await addStall(operator, { isPartner: true, defaultTaxType: 'taxable' });
-  const other = await addStall(operator);
+  const partner = await addWholesaler(operator, { isPartner: true, defaultTaxType: 'taxable' });
+  const other = await addWholesaler(operator);
   const purchaseDate = `${MONTH}-08`;
   const lines = [
     { itemName: '리본', quantity: 2.5, unitPrice: 4000, amount: 10_000 },

@@ -4,11 +4,11 @@ import { shiftMonth } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
-import { addStall, client, entryBody, fileForm, newPhoto, signIn, verifiedOwner } from './client';
+import { addWholesaler, client, entryBody, fileForm, newPhoto, signIn, verifiedOwner } from './client';
 import { somePdf } from './story';
 
 const MONTHS = 300;
-const STALLS = 10;
+const WHOLESALERS = 10;
 const GIVE_UP_MS = 180_000;
 /** One call may have to sit out a whole fault, and filling a disk to the last byte is slow. */
 const CALL_PATIENCE_MS = 15 * 60_000;
@@ -28,7 +28,9 @@ async function allOf(caller, path) {
 /** Calls go to each of `urls` in turn. `setbacks` counts the failures seen, by error code or as `no answer`. */
 export async function startTrade(urls, smtp, { shops = 3 } = {}) {
   const operator = await signIn(urls[0]);
-  const stalls = await Promise.all(Array.from({ length: STALLS }, () => addStall(operator, { isPartner: true })));
+  const wholesalers = await Promise.all(
+    Array.from({ length: WHOLESALERS }, () => addWholesaler(operator, { isPartner: true })),
+  );
   const owners = await Promise.all(Array.from({ length: shops }, () => verifiedOwner(operator)));
   const trade = { operator, owners, purchases: [], setbacks: {}, answers: 0, finish, carryOn };
   let turn = 0;
@@ -59,7 +61,10 @@ export async function startTrade(urls, smtp, { shops = 3 } = {}) {
   /** From photo to e-mail, on an invoice of its own. */
   async function purchase(owner, number) {
     const [id, photo, amount] = [randomUUID(), await newPhoto(300, 400), 1000 + number];
-    const [wholesalerId, yearMonth] = [stalls[Math.floor(number / MONTHS)].id, shiftMonth('2000-01', number % MONTHS)];
+    const [wholesalerId, yearMonth] = [
+      wholesalers[Math.floor(number / MONTHS)].id,
+      shiftMonth('2000-01', number % MONTHS),
+    ];
     const purchaseDate = `${yearMonth}-15`;
     const { url: photoUrl } = await insist(owner, 'POST', '/media', fileForm(photo));
     await insist(owner, 'POST', '/receipts', { id, photoUrl, purchaseDate });
@@ -75,7 +80,8 @@ export async function startTrade(urls, smtp, { shops = 3 } = {}) {
 
   const working = Promise.all(
     owners.map(async (owner) => {
-      for (let number = 0; state === 'running' && number < MONTHS * STALLS; number += 1) await purchase(owner, number);
+      for (let number = 0; state === 'running' && number < MONTHS * WHOLESALERS; number += 1)
+        await purchase(owner, number);
     }),
   );
   working.catch(() => {});

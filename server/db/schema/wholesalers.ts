@@ -17,7 +17,7 @@ export const wholesalers = pgTable(
     businessItem: text(),
     phone: text(),
     email: text(),
-    /** The stall that took this one's place; never itself a merged one. */
+    /** The wholesaler that took this one's place; never itself a merged one. */
     mergedInto: uuid().references((): AnyPgColumn => wholesalers.id),
   },
   (table) => [index('wholesalers_name').on(table.name, table.id)],

@@ -52,7 +52,7 @@ export const entryRoutes: Routes = (api, services) => {
     {
       config: { access: 'operator' },
       schema: {
-        summary: 'Receipts with the same photo bytes, and saved ones of the same shop, stall and date',
+        summary: 'Receipts with the same photo bytes, and saved ones of the same shop, wholesaler and date',
         params: idParamsSchema,
         querystring: lookalikeQuerySchema,
         response: { 200: z.object({ lookalikes: z.array(lookalikeSchema) }) },
@@ -86,7 +86,7 @@ export const entryRoutes: Routes = (api, services) => {
     {
       config: { access: 'operator' },
       schema: {
-        summary: 'The names of what a stall sold lately, the most frequent first',
+        summary: 'The names of what a wholesaler sold lately, the most frequent first',
         params: idParamsSchema,
         response: { 200: z.object({ names: z.array(z.string()) }) },
       },

@@ -5,11 +5,11 @@ import { receiptLines, receipts } from '../../db/schema/receipts';
 import { isCountedReceipt } from '../../ledger/receipts/read';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
 
-/** Enough to know a stall's range, few enough to follow the season and to cost the same for any stall. */
+/** Enough to know a wholesaler's range, few enough to follow the season and to cost the same for any wholesaler. */
 const RECENT_RECEIPTS = 300;
 const MAX_ITEMS = 300;
 
-/** The names of what a stall sold lately, the most frequent first, each in its usual spelling. */
+/** The names of what a wholesaler sold lately, the most frequent first, each in its usual spelling. */
 export async function listSoldItems(db: Db, wholesalerId: string): Promise<string[]> {
   const recent = db
     .select({ id: receipts.id })

@@ -28,7 +28,7 @@ export interface ExportedReceipt
   lines: LedgerLine[] | null;
 }
 
-/** A revision that the stall really issued. */
+/** A revision that the wholesaler really issued. */
 export interface IssuedInvoice extends Amounts {
   id: string;
   revision: number;

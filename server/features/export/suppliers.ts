@@ -14,7 +14,7 @@ export interface SupplierTotal extends Supplier {
 }
 
 /**
- * The filing goes by year, tax type and registration number, so stalls that share a number share a row. A revised
+ * The filing goes by year, tax type and registration number, so wholesalers that share a number share a row. A revised
  * invoice counts once, as it was last issued, and not at all if that left it no receipts.
  */
 export function groupBySupplier(counted: ExportedReceipt[], issued: IssuedInvoice[]): SupplierTotal[] {
@@ -24,7 +24,7 @@ export function groupBySupplier(counted: ExportedReceipt[], issued: IssuedInvoic
     return rows.get(key) ?? rows.set(key, { ...supplier, invoices: [], receipts: [] }).get(key)!;
   };
   const yearOf = (date: string): number => Number(date.slice(0, 4));
-  // A stall's number may have been added only after its invoice closed.
+  // A wholesaler's number may have been added only after its invoice closed.
   const numbers = new Map(counted.map(({ wholesalerId, bizRegNo }) => [wholesalerId, bizRegNo]));
 
   for (const invoice of new Map(issued.map((revision) => [revision.id, revision])).values()) {

@@ -41,7 +41,7 @@ export const invoiceRoutes: Routes = (api, services) => {
     {
       config: operator,
       schema: {
-        summary: "Create a month's invoices, or one shop's or stall's; safe to repeat",
+        summary: "Create a month's invoices, or one shop's or wholesaler's; safe to repeat",
         body: invoiceScopeSchema,
         response: { 200: z.object({ items: z.array(invoiceSchema) }) },
       },

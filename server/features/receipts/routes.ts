@@ -51,7 +51,7 @@ export const receiptRoutes: Routes = (api, services) => {
     {
       config: { access: 'verifiedOwner' },
       schema: {
-        summary: 'Change the date or stall, or retake a rejected photo',
+        summary: 'Change the date or wholesaler, or retake a rejected photo',
         body: receiptPatchSchema,
         ...oneReceipt,
       },

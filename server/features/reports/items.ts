@@ -41,7 +41,7 @@ export async function listItems(db: Db, shopId: string): Promise<ItemList> {
   return { items: await pricedItems(db).execute({ shopId }) };
 }
 
-const stallItems = perDatabase((db) => {
+const wholesalerItems = perDatabase((db) => {
   const spellings = db
     .select({ ...SPELLING, paid: sql`sum(${paidTenths})`.as('paid') })
     .from(receipts)
@@ -56,10 +56,10 @@ const stallItems = perDatabase((db) => {
     .groupBy(spellings.itemKey)
     .orderBy(desc(totalAmount), spellings.itemKey)
     .limit(MAIN_ITEM_COUNT)
-    .prepare('stall_items');
+    .prepare('wholesaler_items');
 });
 
-/** What she spent most on at one stall. */
+/** What she spent most on at one wholesaler. */
 export async function mainItems(db: Db, scope: ShopPeriod, wholesalerId: string): Promise<MainItems> {
-  return { items: await stallItems(db).execute({ ...scope, wholesalerId }) };
+  return { items: await wholesalerItems(db).execute({ ...scope, wholesalerId }) };
 }

@@ -39,12 +39,15 @@ function totalsByMonth(name: string, which?: SQL) {
 }
 
 const shopMonths = totalsByMonth('shop_months');
-const stallMonths = totalsByMonth('stall_months', ofWholesaler(receipts.wholesalerId, sql.placeholder('wholesalerId')));
+const wholesalerMonths = totalsByMonth(
+  'wholesaler_months',
+  ofWholesaler(receipts.wholesalerId, sql.placeholder('wholesalerId')),
+);
 
 export async function monthlyReport(db: Db, shopId: string, query: MonthlyQuery): Promise<MonthlyReport> {
   const { to: last = thisMonth(), wholesalerId } = query;
   const months = monthsEnding(last, query.months);
-  const totals = wholesalerId ? stallMonths : shopMonths;
+  const totals = wholesalerId ? wholesalerMonths : shopMonths;
   const rows = await totals(db).execute({ shopId, wholesalerId, from: `${months[0]}-01`, to: monthPeriod(last).to });
   const empty = { totalAmount: 0, receiptCount: 0, processingCount: 0 };
   return {

@@ -1,6 +1,6 @@
 import { roundWon, sum } from '@flower/domain/money';
 import { dayCount } from '@flower/domain/periods';
-import type { PriceReport, StallPrice } from '@flower/domain/reports';
+import type { PriceReport, WholesalerPrice } from '@flower/domain/reports';
 import { matchKey } from '@flower/domain/text';
 import { and, eq, sql } from 'drizzle-orm';
 import { countOf, sumOf } from '../../db/columns';
@@ -15,7 +15,7 @@ const MAX_DAILY_TREND_DAYS = 92;
 
 type Day = [date: string, paidTenths: number, quantity: number];
 
-const daysByStall = perDatabase((db) => {
+const daysByWholesaler = perDatabase((db) => {
   const days = db
     .select({
       wholesalerId: receipts.wholesalerId,
@@ -58,7 +58,7 @@ function priceOfOne(days: Day[]): number {
   return roundWon(sum(days.map(([, paid]) => paid)) / (10 * sum(days.map(([, , quantity]) => quantity))));
 }
 
-function trendOf(days: Day[], step: PriceReport['trendStep']): StallPrice['trend'] {
+function trendOf(days: Day[], step: PriceReport['trendStep']): WholesalerPrice['trend'] {
   const steps = new Map<string, Day[]>();
   for (const day of days) {
     const date = step === 'day' ? day[0] : `${day[0].slice(0, 8)}01`;
@@ -68,17 +68,17 @@ function trendOf(days: Day[], step: PriceReport['trendStep']): StallPrice['trend
 }
 
 export async function priceReport(db: Db, scope: ShopPeriod, item: string): Promise<PriceReport> {
-  const sellers = await daysByStall(db).execute({ ...scope, itemKey: matchKey(item) });
+  const sellers = await daysByWholesaler(db).execute({ ...scope, itemKey: matchKey(item) });
   const trendStep = dayCount(scope) > MAX_DAILY_TREND_DAYS ? 'month' : 'day';
-  const purchaseCount = sum(sellers.map((stall) => stall.purchaseCount));
+  const purchaseCount = sum(sellers.map((wholesaler) => wholesaler.purchaseCount));
   return {
     purchaseCount,
-    leftOutCount: sum(sellers.map((stall) => stall.lineCount)) - purchaseCount,
+    leftOutCount: sum(sellers.map((wholesaler) => wholesaler.lineCount)) - purchaseCount,
     trendStep,
     wholesalers: sellers
-      .filter((stall) => stall.purchaseCount > 0)
-      .map(({ days, lineCount, ...stall }) => ({
-        ...stall,
+      .filter((wholesaler) => wholesaler.purchaseCount > 0)
+      .map(({ days, lineCount, ...wholesaler }) => ({
+        ...wholesaler,
         unitPrice: priceOfOne(days),
         latestPrice: priceOfOne(days.slice(-1)),
         latestDate: days.at(-1)![0],

@@ -11,7 +11,7 @@ import { isCountedReceipt } from '../../ledger/receipts/read';
 import { FROM, inShopSince, isProcessing, type ShopPeriod } from './scope';
 
 /** Reads the period and the one before it in a single pass. */
-const stallTotals = perDatabase((db) => {
+const wholesalerTotals = perDatabase((db) => {
   const { purchaseDate, totalAmount } = receipts;
   const current = gte(purchaseDate, FROM);
   const counted = and(current, isCountedReceipt);
@@ -30,7 +30,7 @@ const stallTotals = perDatabase((db) => {
     .as('totals');
   return db
     .select({
-      stall: { wholesalerId: wholesalers.id, name: wholesalers.name, marketName: wholesalers.marketName },
+      wholesaler: { wholesalerId: wholesalers.id, name: wholesalers.name, marketName: wholesalers.marketName },
       totalAmount: totals.totalAmount,
       receiptCount: totals.receiptCount,
       processingCount: totals.processingCount,
@@ -39,14 +39,14 @@ const stallTotals = perDatabase((db) => {
     .from(totals)
     .leftJoin(wholesalers, eq(wholesalers.id, totals.wholesalerId))
     .orderBy(desc(totals.totalAmount), wholesalers.name, wholesalers.id)
-    .prepare('stall_totals');
+    .prepare('wholesaler_totals');
 });
 
 export async function wholesalerReport(db: Db, scope: ShopPeriod): Promise<WholesalerReport> {
   const previous = periodBefore(scope);
-  const rows = await stallTotals(db).execute({ ...scope, previousFrom: previous.from, previousTo: previous.to });
-  const total = (key: Exclude<keyof (typeof rows)[number], 'stall'>): number => sum(rows.map((row) => row[key]));
-  // Only a receipt that is not entered yet can lack a stall.
+  const rows = await wholesalerTotals(db).execute({ ...scope, previousFrom: previous.from, previousTo: previous.to });
+  const total = (key: Exclude<keyof (typeof rows)[number], 'wholesaler'>): number => sum(rows.map((row) => row[key]));
+  // Only a receipt that is not entered yet can lack a wholesaler.
   const ranked = rows.filter((row) => row.receiptCount > 0);
   const shares = sharesOf(ranked.map((row) => row.totalAmount));
   return {
@@ -54,8 +54,8 @@ export async function wholesalerReport(db: Db, scope: ShopPeriod): Promise<Whole
     receiptCount: total('receiptCount'),
     processingCount: total('processingCount'),
     previous: { ...previous, totalAmount: total('previousAmount') },
-    wholesalers: ranked.map(({ stall, totalAmount, receiptCount, previousAmount }, rank) => ({
-      ...stall!,
+    wholesalers: ranked.map(({ wholesaler, totalAmount, receiptCount, previousAmount }, rank) => ({
+      ...wholesaler!,
       totalAmount,
       receiptCount,
       share: shares[rank]!,

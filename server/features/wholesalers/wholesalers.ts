@@ -8,7 +8,7 @@ import {
   lacksPartnerNumber,
   numbersDiffer,
   placeKey,
-  type StallIdentity,
+  type WholesalerIdentity,
   type Wholesaler,
   type WholesalerInput,
   type WholesalerPatch,
@@ -21,7 +21,7 @@ import { wholesalers } from '../../db/schema/wholesalers';
 import { keyset, pageRows } from '../../core/http/paging';
 import { followPartnership } from '../../ledger/invoices/wholesalerChanges';
 import type { Services } from '../../core/services';
-import { changeStalls, lockDirectory, type StallRow } from '../../ledger/wholesalers/directory';
+import { changeWholesalers, lockDirectory, type WholesalerRow } from '../../ledger/wholesalers/directory';
 
 const byName = keyset('asc', { name: wholesalers.name, id: wholesalers.id });
 const unmerged = isNull(wholesalers.mergedInto);
@@ -32,32 +32,32 @@ const identity = {
   bizRegNo: wholesalers.bizRegNo,
 };
 
-const stallById = perDatabase((db) =>
+const wholesalerById = perDatabase((db) =>
   db
     .select()
     .from(wholesalers)
     .where(eq(wholesalers.id, sql.placeholder('id')))
-    .prepare('stall'),
+    .prepare('wholesaler'),
 );
 
-export async function findStall(db: Db, id: string): Promise<StallRow | undefined> {
-  return (await stallById(db).execute({ id }))[0];
+export async function findWholesaler(db: Db, id: string): Promise<WholesalerRow | undefined> {
+  return (await wholesalerById(db).execute({ id }))[0];
 }
 
-/** The stall that an id stands for today: a merged stall's id leads to the one that took its place. */
+/** The wholesaler that an id stands for today: a merged wholesaler's id leads to the one that took its place. */
 export async function resolveWholesaler(db: Db, id: string, field = 'wholesalerId'): Promise<Wholesaler> {
-  const row = await findStall(db, id);
+  const row = await findWholesaler(db, id);
   if (!row) throw new Refusal('unknown_wholesaler', { field });
   return row.mergedInto ? resolveWholesaler(db, row.mergedInto) : row;
 }
 
 export async function readWholesaler(db: Db, id: string): Promise<Wholesaler> {
-  const row = found(await findStall(db, id));
+  const row = found(await findWholesaler(db, id));
   return row.mergedInto ? resolveWholesaler(db, row.mergedInto) : row;
 }
 
 /** Finds a name as every search does, and a market or three or more digits of a number as written. */
-function matcher(query: string): (stall: StallIdentity) => boolean {
+function matcher(query: string): (wholesaler: WholesalerIdentity) => boolean {
   const market = matchKey(query);
   const digits = normalizeBizRegNo(query);
   return ({ name = '', marketName = '', bizRegNo }) =>
@@ -90,22 +90,22 @@ export async function listWholesalers(db: Db, query: WholesalerQuery): Promise<P
   return byName.page(rows, query);
 }
 
-/** Another stall of this name in this market, unless their registration numbers tell them apart. */
-async function findTwin(tx: Db, stall: StallIdentity & { id?: string }): Promise<StallRow | undefined> {
-  const place = placeKey(stall);
+/** Another wholesaler of this name in this market, unless their registration numbers tell them apart. */
+async function findTwin(tx: Db, wholesaler: WholesalerIdentity & { id?: string }): Promise<WholesalerRow | undefined> {
+  const place = placeKey(wholesaler);
   const listed = await tx.select(identity).from(wholesalers).where(unmerged);
   const twin = listed.find(
-    (other) => other.id !== stall.id && !numbersDiffer(other, stall) && placeKey(other) === place,
+    (other) => other.id !== wholesaler.id && !numbersDiffer(other, wholesaler) && placeKey(other) === place,
   );
-  return twin && findStall(tx, twin.id);
+  return twin && findWholesaler(tx, twin.id);
 }
 
 const alreadyListed = (twin: Wholesaler): Refusal =>
   new Refusal(twin.active ? 'wholesaler_exists' : 'wholesaler_exists_inactive', { field: 'name' });
 
-/** Sending the same stall again returns the one that was made. */
+/** Sending the same wholesaler again returns the one that was made. */
 export async function createWholesaler({ db, live }: Services, input: WholesalerInput): Promise<Wholesaler> {
-  const stall = await db.transaction(async (tx) => {
+  const wholesaler = await db.transaction(async (tx) => {
     await lockDirectory(tx);
     const twin = await findTwin(tx, input);
     if (!twin) return (await tx.insert(wholesalers).values(input).returning())[0]!;
@@ -113,12 +113,12 @@ export async function createWholesaler({ db, live }: Services, input: Wholesaler
     return twin;
   });
   live.changed('everyone', ['wholesalers']);
-  return stall;
+  return wholesaler;
 }
 
 export function updateWholesaler(services: Services, id: string, patch: WholesalerPatch): Promise<Wholesaler> {
-  return changeStalls(services, async (tx) => {
-    const before = found(await findStall(tx, id));
+  return changeWholesalers(services, async (tx) => {
+    const before = found(await findWholesaler(tx, id));
     if (before.mergedInto) throw new Refusal('wholesaler_merged');
     const changes = changedFields(before, patch);
     const after = { ...before, ...changes };

@@ -56,7 +56,7 @@ export async function setAttachedPdf(tx: Db, caller: Caller, invoice: Invoice, p
   const before = found(await loadInvoiceContent(tx, invoice.id));
   await tx.update(invoices).set({ pdfKey }).where(eq(invoices.id, invoice.id));
   if (before.pdfKey) await discardFiles(tx, [before.pdfKey]);
-  // The stall made this PDF, so it has seen this total.
+  // The wholesaler made this PDF, so it has seen this total.
   if (pdfKey) await recordHandouts(tx, [before]);
   await tx
     .update(invoiceHandouts)

@@ -38,8 +38,8 @@ function checkClosing({ invoice, closing }: ClosingItem, move: ClosingMove): voi
 }
 
 /**
- * The stall issued a figure that it was given earlier, so the invoice closes on that one's receipts and PDF. If that
- * figure has no PDF, one attached since is taken to be what the stall issued. Returns the PDF left for the correction.
+ * The wholesaler issued a figure that it was given earlier, so the invoice closes on that one's receipts and PDF. If that
+ * figure has no PDF, one attached since is taken to be what the wholesaler issued. Returns the PDF left for the correction.
  */
 async function takeEarlierAmount(tx: Db, invoice: Invoice, issuedAmount: number): Promise<string[]> {
   const handouts = await tx.select().from(invoiceHandouts).where(eq(invoiceHandouts.invoiceId, invoice.id));

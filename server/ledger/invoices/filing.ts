@@ -11,7 +11,7 @@ import { dropHandouts, pdfForTotal } from './handouts';
 /** A receipt that needs an invoice and is on none. */
 export const awaitsInvoice = sql`${receipts.status} = 'entered' and ${receipts.evidence} = 'none'`;
 
-/** Picks the one invoice that a month's purchases of a shop, stall and tax type go on. */
+/** Picks the one invoice that a month's purchases of a shop, wholesaler and tax type go on. */
 export function isInvoiceOf(bought: Record<'shopId' | 'wholesalerId' | 'taxType', Column>, month: SQL | string): SQL {
   return sql`${bought.shopId} = ${invoices.shopId} and ${bought.wholesalerId} = ${invoices.wholesalerId}
     and ${bought.taxType} = ${invoices.taxType} and ${month} = ${invoices.yearMonth}`;

@@ -67,7 +67,7 @@ export async function dropHandouts(
   );
 }
 
-/** Notes that these very figures went out on a form or a Hometax row, so the stall may issue them. */
+/** Notes that these very figures went out on a form or a Hometax row, so the wholesaler may issue them. */
 export async function noteHandedOut({ db, live }: Services, contents: InvoiceContent[]): Promise<void> {
   const open = contents.filter(isOpen);
   if (open.length === 0) return;

@@ -10,7 +10,7 @@ import { resumInvoices } from './filing';
 
 // What a change to a wholesaler does to its invoices. Callers hold `lockAllShops`.
 
-/** Only a partner's invoice can be `requested`: if this stall is not one, its open invoices become `self_issue`. */
+/** Only a partner's invoice can be `requested`: if this wholesaler is not one, its open invoices become `self_issue`. */
 export async function followPartnership(tx: Db, wholesalerId: string): Promise<void> {
   if (await tx.$count(wholesalers, and(eq(wholesalers.id, wholesalerId), eq(wholesalers.isPartner, true)))) return;
   await makeSelfIssue(tx, eq(invoices.wholesalerId, wholesalerId));
@@ -31,7 +31,7 @@ async function combine(tx: Db, droppedId: string, keptId: string): Promise<void>
 }
 
 /**
- * Moves one stall's invoices to another, combining two open ones of the same shop, month and tax type. Refuses if
+ * Moves one wholesaler's invoices to another, combining two open ones of the same shop, month and tax type. Refuses if
  * either of such a pair is closed, or if both have closed revisions. The caller moves the receipts' `wholesalerId`.
  */
 export async function mergeInvoices(tx: Db, fromId: string, intoId: string): Promise<void> {

@@ -17,7 +17,7 @@ import type { Services } from '../../core/services';
 import { removeDiscardedFiles } from '../../core/discard';
 import { applyChange, withReceipt, type ReceiptChange } from './change';
 import { endBrokenSplit } from './halves';
-import { stallFields } from './register';
+import { wholesalerFields } from './register';
 
 /** Gives a rejected receipt a new photo, which puts it back in the queue. */
 async function replacePhoto(
@@ -40,7 +40,7 @@ async function replacePhoto(
   return retaken;
 }
 
-/** An owner's edit of the date or stall, or her retake of a rejected photo. */
+/** An owner's edit of the date or wholesaler, or her retake of a rejected photo. */
 export async function amendReceipt(
   services: Services,
   caller: Caller,
@@ -49,7 +49,7 @@ export async function amendReceipt(
 ): Promise<ReceiptDetail> {
   const { photoUrl, purchaseDate, wholesalerId } = patch;
   const amended = await withReceipt(services, caller, id, async (tx, receipt) => {
-    const fields = { purchaseDate, ...(wholesalerId !== undefined && (await stallFields(tx, wholesalerId))) };
+    const fields = { purchaseDate, ...(wholesalerId !== undefined && (await wholesalerFields(tx, wholesalerId))) };
     if (!photoUrl) {
       if (!ownerCanEdit(receipt)) throw new Refusal('receipt_not_editable');
       return applyChange(tx, caller, receipt, { action: 'edited', fields });

@@ -24,7 +24,7 @@ export const receiptFields = {
   ...getTableColumns(receipts),
   wholesalerName: sql<
     string | null
-  >`(select stall.name from ${wholesalers} stall where stall.id = ${receipts}.wholesaler_id)`,
+  >`(select wholesaler.name from ${wholesalers} wholesaler where wholesaler.id = ${receipts}.wholesaler_id)`,
 };
 
 /** Written into the statement: a list of parameters is built anew for every row. */

@@ -14,13 +14,13 @@ import type { Services } from '../../core/services';
 import { resolveWholesaler } from '../../features/wholesalers/wholesalers';
 import { findReceipt, receiptFields } from './read';
 
-/** A receipt's stall, with the tax type that the stall presets. */
-export async function stallFields(
+/** A receipt's wholesaler, with the tax type that the wholesaler presets. */
+export async function wholesalerFields(
   tx: Db,
   wholesalerId: string | null | undefined,
 ): Promise<Pick<Receipt, 'wholesalerId' | 'taxType'>> {
-  const stall = wholesalerId ? await resolveWholesaler(tx, wholesalerId) : undefined;
-  return { wholesalerId: stall?.id ?? null, taxType: stall?.defaultTaxType ?? 'exempt' };
+  const wholesaler = wholesalerId ? await resolveWholesaler(tx, wholesalerId) : undefined;
+  return { wholesalerId: wholesaler?.id ?? null, taxType: wholesaler?.defaultTaxType ?? 'exempt' };
 }
 
 const deletedById = perDatabase((tx) =>
@@ -56,7 +56,7 @@ export async function addReceipt(
   await attachPhoto(tx, caller, input.photoUrl, shop.ownerId);
   const { source = 'camera', scanRequestId = null } = input;
   const [created] = await insertReceipt(tx)
-    .execute({ ...input, ...(await stallFields(tx, input.wholesalerId)), shopId: shop.id, source, scanRequestId })
+    .execute({ ...input, ...(await wholesalerFields(tx, input.wholesalerId)), shopId: shop.id, source, scanRequestId })
     .catch(onViolation('receipts_pkey', 'receipt_id_taken'));
   return created!;
 }

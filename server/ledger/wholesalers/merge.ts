@@ -1,6 +1,6 @@
 import type { ReceiptAction } from '@flower/domain/history';
 import { Refusal } from '@flower/domain/problems';
-import { mergedStall, type Wholesaler } from '@flower/domain/wholesalers';
+import { mergedWholesaler, type Wholesaler } from '@flower/domain/wholesalers';
 import { eq, or, sql } from 'drizzle-orm';
 import type { Caller } from '../../core/sessions';
 import { NOW } from '../../db/columns';
@@ -9,25 +9,25 @@ import { receiptChanges, receipts } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { mergeInvoices } from '../invoices/wholesalerChanges';
 import type { Services } from '../../core/services';
-import { changeStalls } from './directory';
-import { findStall, resolveWholesaler } from '../../features/wholesalers/wholesalers';
+import { changeWholesalers } from './directory';
+import { findWholesaler, resolveWholesaler } from '../../features/wholesalers/wholesalers';
 
 const RECORDED_AS: ReceiptAction = 'edited';
 
-/** Moves a stall's receipts and invoices to another, which its id stands for from then on. Safe to repeat. */
+/** Moves a wholesaler's receipts and invoices to another, which its id stands for from then on. Safe to repeat. */
 export function mergeWholesalers(
   services: Services,
   caller: Caller,
   fromId: string,
   intoId: string,
 ): Promise<Wholesaler> {
-  return changeStalls(services, async (tx) => {
-    const from = found(await findStall(tx, fromId));
+  return changeWholesalers(services, async (tx) => {
+    const from = found(await findWholesaler(tx, fromId));
     const into = await resolveWholesaler(tx, intoId, 'intoId');
     if (from.mergedInto === into.id) return into;
     if (from.mergedInto) throw new Refusal('wholesaler_merged');
 
-    const kept = mergedStall(from, into);
+    const kept = mergedWholesaler(from, into);
     await tx.update(wholesalers).set(kept).where(eq(wholesalers.id, kept.id));
     await tx
       .update(wholesalers)
@@ -40,7 +40,7 @@ export function mergeWholesalers(
       insert into ${receiptChanges} (receipt_id, actor_email, action, changes)
       select id, ${caller.email}, ${RECORDED_AS}, ${JSON.stringify({ wholesalerName: [from.name, kept.name] })}::text::jsonb
       from ${receipts} where ${itsReceipts}`);
-    // The version stays: an entry that is being typed against the old id still saves, to the right stall.
+    // The version stays: an entry that is being typed against the old id still saves, to the right wholesaler.
     await tx.update(receipts).set({ wholesalerId: kept.id, updatedAt: NOW }).where(itsReceipts);
     return kept;
   });

@@ -6,7 +6,7 @@ import type { Fault, Source } from './faults';
 import { groupBy } from './groupBy';
 import { tooManyRows, type Sheet } from './sheets';
 
-/** One stall as the file gives it. A blank cell is a field left out. */
+/** One wholesaler as the file gives it. A blank cell is a field left out. */
 export interface Entry {
   source: Source;
   fields: WholesalerPatch & { name: string };
@@ -42,7 +42,7 @@ function readRow(source: Source): Entry | Fault[] {
     : { source, fields: fields as Entry['fields'] };
 }
 
-/** Folds rows about one stall into the first of them. They may add to each other, but not disagree. */
+/** Folds rows about one wholesaler into the first of them. They may add to each other, but not disagree. */
 function fold([first, ...repeats]: Entry[], faults: Fault[]): Entry {
   const { source, fields } = first!;
   for (const repeat of repeats) {
@@ -65,7 +65,7 @@ function withoutRepeats(entries: Entry[], faults: Fault[]): Entry[] {
   });
 }
 
-/** The stalls on every sheet that has a header row. */
+/** The wholesalers on every sheet that has a header row. */
 export function readEntries(sheets: Sheet[]): { entries: Entry[]; faults: Fault[]; ignoredColumns: string[] } {
   const tables = sheets.flatMap(({ name, rows }) => {
     const header = findHeader(rows);

@@ -5,7 +5,7 @@ import type { Db } from '../../../db/database';
 import { wholesalers } from '../../../db/schema/wholesalers';
 import { followPartnership } from '../../../ledger/invoices/wholesalerChanges';
 import type { Services } from '../../../core/services';
-import { changeStalls } from '../../../ledger/wholesalers/directory';
+import { changeWholesalers } from '../../../ledger/wholesalers/directory';
 import { readEntries } from './entries';
 import { BadRows, type Fault } from './faults';
 import { readSheets } from './files';
@@ -18,7 +18,7 @@ const AS_GIVEN = Object.fromEntries(
     .map((field) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]),
 );
 
-async function saveStalls(tx: Db, rows: (typeof wholesalers.$inferInsert)[]): Promise<void> {
+async function saveWholesalers(tx: Db, rows: (typeof wholesalers.$inferInsert)[]): Promise<void> {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     await tx
       .insert(wholesalers)
@@ -27,39 +27,39 @@ async function saveStalls(tx: Db, rows: (typeof wholesalers.$inferInsert)[]): Pr
   }
 }
 
-/** Adds the file's new stalls and updates the listed ones, or throws `BadRows` and changes nothing. */
+/** Adds the file's new wholesalers and updates the listed ones, or throws `BadRows` and changes nothing. */
 export async function importWholesalers(services: Services, bytes: Buffer): Promise<ImportResult> {
   const { entries, faults: badCells, ignoredColumns } = readEntries(await readSheets(bytes));
-  return changeStalls(services, async (tx) => {
+  return changeWholesalers(services, async (tx) => {
     const matches = matchEntries(entries, await tx.select().from(wholesalers));
-    const current = [...matches.stalls].filter(([, stall]) => !stall.mergedInto);
+    const current = [...matches.wholesalers].filter(([, wholesaler]) => !wholesaler.mergedInto);
     const created = matches.fresh.map(({ source, fields }) => ({
       source,
-      stall: { marketName: '', isPartner: false, ...fields },
+      wholesaler: { marketName: '', isPartner: false, ...fields },
     }));
     const updated = current
-      .map(([{ source, fields }, before]) => ({ source, before, stall: { ...before, ...fields } }))
-      .filter(({ before, stall }) => Object.keys(changedFields(before, stall)).length > 0);
+      .map(([{ source, fields }, before]) => ({ source, before, wholesaler: { ...before, ...fields } }))
+      .filter(({ before, wholesaler }) => Object.keys(changedFields(before, wholesaler)).length > 0);
     const written = [...created, ...updated];
 
     const unnumbered = written
-      .filter(({ stall }) => lacksPartnerNumber(stall))
+      .filter(({ wholesaler }) => lacksPartnerNumber(wholesaler))
       .map(({ source }): Fault => ({ source, field: 'bizRegNo', cause: 'partner_needs_biz_reg_no' }));
     const faults = [...badCells, ...matches.faults, ...unnumbered];
     if (faults.length > 0) throw new BadRows(faults);
 
-    await saveStalls(
+    await saveWholesalers(
       tx,
-      written.map(({ stall }) => stall),
+      written.map(({ wholesaler }) => wholesaler),
     );
-    for (const { before, stall } of updated) {
-      if (before.isPartner && !stall.isPartner) await followPartnership(tx, stall.id);
+    for (const { before, wholesaler } of updated) {
+      if (before.isPartner && !wholesaler.isPartner) await followPartnership(tx, wholesaler.id);
     }
     return {
       created: created.length,
       updated: updated.length,
       unchanged: current.length - updated.length,
-      merged: matches.stalls.size - current.length,
+      merged: matches.wholesalers.size - current.length,
       ignoredColumns,
     };
   });

@@ -1,34 +1,34 @@
 import { matchKey } from '@flower/domain/text';
-import { numbersDiffer, placeKey, type StallIdentity } from '@flower/domain/wholesalers';
-import type { StallRow } from '../../../ledger/wholesalers/directory';
+import { numbersDiffer, placeKey, type WholesalerIdentity } from '@flower/domain/wholesalers';
+import type { WholesalerRow } from '../../../ledger/wholesalers/directory';
 import type { Entry } from './entries';
 import type { Fault } from './faults';
 import { groupBy } from './groupBy';
 
 interface Clue {
-  /** What a row and its stall share. Empty where this clue says nothing. */
-  key: (stall: StallIdentity) => string;
-  fits?: (row: StallIdentity, stall: StallIdentity) => boolean;
+  /** What a row and its wholesaler share. Empty where this clue says nothing. */
+  key: (wholesaler: WholesalerIdentity) => string;
+  fits?: (row: WholesalerIdentity, wholesaler: WholesalerIdentity) => boolean;
 }
 
-const numberInMarket = ({ bizRegNo, marketName = '' }: StallIdentity): string =>
+const numberInMarket = ({ bizRegNo, marketName = '' }: WholesalerIdentity): string =>
   bizRegNo ? `${bizRegNo} ${matchKey(marketName)}` : '';
 
-/** The ways that a row is known to be a listed stall, the surest first. */
+/** The ways that a row is known to be a listed wholesaler, the surest first. */
 const CLUES: Clue[] = [
-  { key: (stall) => (stall.bizRegNo ? `${placeKey(stall)} ${stall.bizRegNo}` : '') },
+  { key: (wholesaler) => (wholesaler.bizRegNo ? `${placeKey(wholesaler)} ${wholesaler.bizRegNo}` : '') },
   { key: placeKey },
   // Renamed.
   { key: numberInMarket },
   // One of the two has no market.
-  { key: ({ name = '' }) => matchKey(name), fits: (row, stall) => !row.marketName || !stall.marketName },
+  { key: ({ name = '' }) => matchKey(name), fits: (row, wholesaler) => !row.marketName || !wholesaler.marketName },
   // Moved to another market.
   { key: ({ bizRegNo }) => bizRegNo ?? '' },
 ];
 
 export interface Matches {
-  stalls: Map<Entry, StallRow>;
-  /** The entries that are no listed stall. */
+  wholesalers: Map<Entry, WholesalerRow>;
+  /** The entries that are no listed wholesaler. */
   fresh: Entry[];
   faults: Fault[];
 }
@@ -43,9 +43,9 @@ function repeatedNumbers(entries: Entry[], fresh: Entry[]): Fault[] {
   });
 }
 
-/** Pairs each entry with at most one stall, and each stall with at most one entry. Merged stalls still count. */
-export function matchEntries(entries: Entry[], listed: StallRow[]): Matches {
-  const stalls = new Map<Entry, StallRow>();
+/** Pairs each entry with at most one wholesaler, and each wholesaler with at most one entry. Merged wholesalers still count. */
+export function matchEntries(entries: Entry[], listed: WholesalerRow[]): Matches {
+  const wholesalers = new Map<Entry, WholesalerRow>();
   const unclaimed = new Set(listed);
   const unmatched = new Set(entries);
   const faults: Fault[] = [];
@@ -56,20 +56,20 @@ export function matchEntries(entries: Entry[], listed: StallRow[]): Matches {
     for (const entry of unmatched) {
       const { fields, source } = entry;
       const candidates = (index.get(key(fields)) ?? []).filter(
-        (stall) => unclaimed.has(stall) && !numbersDiffer(fields, stall) && fits(fields, stall),
+        (wholesaler) => unclaimed.has(wholesaler) && !numbersDiffer(fields, wholesaler) && fits(fields, wholesaler),
       );
       const [current, rival] = candidates.filter(({ mergedInto }) => !mergedInto);
-      const stall = current ?? candidates[0];
-      if (!stall) continue;
+      const wholesaler = current ?? candidates[0];
+      if (!wholesaler) continue;
       unmatched.delete(entry);
       if (rival) {
         faults.push({ source, cause: 'import_ambiguous' });
       } else {
-        stalls.set(entry, stall);
-        unclaimed.delete(stall);
+        wholesalers.set(entry, wholesaler);
+        unclaimed.delete(wholesaler);
       }
     }
   }
   const fresh = [...unmatched];
-  return { stalls, fresh, faults: [...faults, ...repeatedNumbers(entries, fresh)] };
+  return { wholesalers, fresh, faults: [...faults, ...repeatedNumbers(entries, fresh)] };
 }

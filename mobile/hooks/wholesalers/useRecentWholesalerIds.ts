@@ -6,7 +6,7 @@ import { useReceipts } from '@/hooks/receipts/useReceipts';
 const MOST = 12;
 
 /** The wholesalers of an owner's latest receipts, latest first. An operator has none. */
-export function useRecentStallIds(): string[] {
+export function useRecentWholesalerIds(): string[] {
   const queued = useQueuedCaptures();
   const operator = useIsOperator();
   const { items } = useReceipts({}, !operator);

@@ -3,11 +3,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getAllPages } from '@/utils/api/allPages';
 
 /** What choosing a wholesaler takes. The rest is left out, so that a whole market fits on the device. */
-export type Stall = Pick<Wholesaler, 'id' | 'name' | 'marketName' | 'isPartner' | 'active' | 'defaultTaxType'>;
+export type ListedWholesaler = Pick<
+  Wholesaler,
+  'id' | 'name' | 'marketName' | 'isPartner' | 'active' | 'defaultTaxType'
+>;
 
-async function fetchDirectory(): Promise<Stall[]> {
-  const stalls = await getAllPages<Wholesaler>('/wholesalers', { includeInactive: true });
-  return stalls.map(({ id, name, marketName, isPartner, active, defaultTaxType }) => ({
+async function fetchDirectory(): Promise<ListedWholesaler[]> {
+  const wholesalers = await getAllPages<Wholesaler>('/wholesalers', { includeInactive: true });
+  return wholesalers.map(({ id, name, marketName, isPartner, active, defaultTaxType }) => ({
     id,
     name,
     marketName,
@@ -18,7 +21,7 @@ async function fetchDirectory(): Promise<Stall[]> {
 }
 
 /** Every wholesaler by name, inactive ones included. An owner's device keeps it for use with no signal. */
-export function useStallDirectory(): UseQueryResult<Stall[]> {
+export function useWholesalerDirectory(): UseQueryResult<ListedWholesaler[]> {
   // The socket announces changes, so the directory need not be fetched again for each screen.
   return useQuery({ queryKey: ['wholesalers', 'directory'], queryFn: fetchDirectory, staleTime: 3_600_000 });
 }

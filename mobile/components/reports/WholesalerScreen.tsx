@@ -1,6 +1,6 @@
 import { monthOf, thisMonth, type Period } from '@flower/domain/dates';
 import { presetPeriod } from '@flower/domain/periods';
-import { periodSchema, type StallSpend } from '@flower/domain/reports';
+import { periodSchema, type WholesalerSpend } from '@flower/domain/reports';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,37 +18,42 @@ import { RowsCard } from './RowsCard';
 import { showReceipts } from './showReceipts';
 import { TotalCard } from './TotalCard';
 
-function StallReport({
-  stall,
+function WholesalerReport({
+  wholesaler,
   period,
   previous,
 }: {
-  stall: StallSpend;
+  wholesaler: WholesalerSpend;
   period: Period;
   previous: Period;
 }): ReactElement {
   const { t } = useTranslation('reports');
-  const { wholesalerId, name } = stall;
+  const { wholesalerId, name } = wholesaler;
   const last = monthOf(period.to) < thisMonth() ? monthOf(period.to) : thisMonth();
   const trend = useTwoYears({ wholesalerId, to: last });
   const mainItems = useMainItems(wholesalerId, period);
   const filter = { ...period, wholesalerId };
   return (
     <>
-      <TotalCard icon="storefront-outline" title={`${name} · ${formatPeriod(period)}`} spend={stall} filter={filter}>
+      <TotalCard
+        icon="storefront-outline"
+        title={`${name} · ${formatPeriod(period)}`}
+        spend={wholesaler}
+        filter={filter}
+      >
         <FigureRow
-          label={t('stalls.average')}
-          value={formatWon(stall.averageAmount)}
+          label={t('wholesalers.average')}
+          value={formatWon(wholesaler.averageAmount)}
           onPress={() => showReceipts(name, filter)}
         />
         <EarlierRow
           label={t('periodBefore')}
-          earlier={{ ...previous, totalAmount: stall.previousAmount }}
-          now={stall.totalAmount}
+          earlier={{ ...previous, totalAmount: wholesaler.previousAmount }}
+          now={wholesaler.totalAmount}
           wholesalerId={wholesalerId}
         />
       </TotalCard>
-      <Card icon="stats-chart-outline" title={t('stalls.trend')} subtitle={t('stalls.trendHint')}>
+      <Card icon="stats-chart-outline" title={t('wholesalers.trend')} subtitle={t('wholesalers.trendHint')}>
         <QueryState query={trend} offlineTag={false}>
           {({ months }) => (
             <MonthBars
@@ -62,7 +67,7 @@ function StallReport({
       <QueryState query={mainItems} offlineTag={false}>
         {({ items }) =>
           items.length > 0 && (
-            <RowsCard icon="flower-outline" title={t('stalls.mainItems')} subtitle={t('withVat')}>
+            <RowsCard icon="flower-outline" title={t('wholesalers.mainItems')} subtitle={t('withVat')}>
               {items.map(({ itemKey, itemName, totalAmount, purchaseCount }) => (
                 <FigureRow
                   key={itemKey}
@@ -81,20 +86,20 @@ function StallReport({
 }
 
 /** One wholesaler over a period: its total, its trend and what she bought there. */
-export function StallScreen(): ReactElement {
+export function WholesalerScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const { id, ...params } = useLocalSearchParams();
   const period = periodSchema.safeParse(params).data ?? presetPeriod('thisMonth');
   const query = useWholesalerReport(period);
-  const stall = query.data?.wholesalers.find(({ wholesalerId }) => wholesalerId === id);
+  const wholesaler = query.data?.wholesalers.find(({ wholesalerId }) => wholesalerId === id);
   return (
-    <Screen title={stall?.name ?? t('stalls.tab')}>
+    <Screen title={wholesaler?.name ?? t('wholesalers.tab')}>
       <QueryState query={query}>
         {({ previous }) =>
-          stall ? (
-            <StallReport stall={stall} period={period} previous={previous} />
+          wholesaler ? (
+            <WholesalerReport wholesaler={wholesaler} period={period} previous={previous} />
           ) : (
-            <EmptyState icon="storefront-outline" message={t('stalls.nothingHere')} />
+            <EmptyState icon="storefront-outline" message={t('wholesalers.nothingHere')} />
           )
         }
       </QueryState>

@@ -1,4 +1,4 @@
 /** `장미상회 · 양재`: the market tells namesakes apart. */
-export function stallLabel({ name, marketName }: { name: string; marketName: string }): string {
+export function wholesalerLabel({ name, marketName }: { name: string; marketName: string }): string {
   return marketName ? `${name} · ${marketName}` : name;
 }

@@ -7,45 +7,49 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { stallLabel } from '@/components/wholesalers/stallLabel';
+import { wholesalerLabel } from '@/components/wholesalers/wholesalerLabel';
 import { WholesalerFormSheet } from '@/components/wholesalers/WholesalerFormSheet';
 import { useKeys } from '@/hooks/ui/useKeys';
-import { useStallDirectory, type Stall } from '@/hooks/wholesalers/useStallDirectory';
+import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { CompletingInput } from './CompletingInput';
 import { FieldFocusContext } from './fieldFocus';
 import { SHORTCUTS } from './shortcuts';
 
-export function StallInput({ receipt, className }: { receipt: Receipt; className?: string }): ReactElement {
+export function WholesalerInput({ receipt, className }: { receipt: Receipt; className?: string }): ReactElement {
   const { t } = useTranslation('entry');
   const focus = useContext(FieldFocusContext);
   const { control, setValue } = useFormContext<EntryDraft>();
   const { field, fieldState } = useController({ control, name: 'wholesalerId' });
-  const { data: directory = [] } = useStallDirectory();
+  const { data: directory = [] } = useWholesalerDirectory();
   const [typed, setTyped] = useState('');
-  const [picked, setPicked] = useState<Stall>();
+  const [picked, setPicked] = useState<ListedWholesaler>();
   const [adding, setAdding] = useState(false);
-  useKeys({ [SHORTCUTS.wholesaler]: () => focus.moveTo('wholesalerId'), [SHORTCUTS.addStall]: () => setAdding(true) });
+  useKeys({
+    [SHORTCUTS.wholesaler]: () => focus.moveTo('wholesalerId'),
+    [SHORTCUTS.addWholesaler]: () => setAdding(true),
+  });
 
   const chosen = picked?.id === field.value ? picked : directory.find(({ id }) => id === field.value);
-  const text = chosen ? stallLabel(chosen) : field.value ? (receipt.wholesalerName ?? '') : typed;
-  const error = fieldState.error && t('chooseStall');
+  const text = chosen ? wholesalerLabel(chosen) : field.value ? (receipt.wholesalerName ?? '') : typed;
+  const error = fieldState.error && t('chooseWholesaler');
 
-  function complete(name: string): Completion<Stall> {
-    // An old receipt may be from a stall that has closed since, so those come last but do come.
+  function complete(name: string): Completion<ListedWholesaler> {
+    // An old receipt may be from a wholesaler that has closed since, so those come last but do come.
     const offers = rankByName(
       name,
       [...directory].sort((a, b) => Number(b.active) - Number(a.active)),
-      (stall) => stall.name,
+      (wholesaler) => wholesaler.name,
     );
     const namesakes = offers[0]?.name === offers[1]?.name;
     return { offers, confident: !namesakes };
   }
 
-  function choose(stall: Stall): void {
-    const taxTypeSettled = isCounted(receipt) || receipt.paperId || stall.id === (picked?.id ?? receipt.wholesalerId);
-    if (!taxTypeSettled) setValue('taxType', stall.defaultTaxType);
-    setPicked(stall);
-    field.onChange(stall.id);
+  function choose(wholesaler: ListedWholesaler): void {
+    const taxTypeSettled =
+      isCounted(receipt) || receipt.paperId || wholesaler.id === (picked?.id ?? receipt.wholesalerId);
+    if (!taxTypeSettled) setValue('taxType', wholesaler.defaultTaxType);
+    setPicked(wholesaler);
+    field.onChange(wholesaler.id);
   }
 
   const toDate = (): void => focus.moveTo('purchaseDate');
@@ -57,18 +61,22 @@ export function StallInput({ receipt, className }: { receipt: Receipt; className
             name="wholesalerId"
             label={t('wholesaler')}
             error={error}
-            placeholder={t('stallExample')}
+            placeholder={t('wholesalerExample')}
             value={text}
             onChangeText={(name) => {
               setTyped(name);
               field.onChange('');
             }}
             complete={complete}
-            describe={(stall) => (stall.active ? stallLabel(stall) : t('inactiveStall', { name: stallLabel(stall) }))}
+            describe={(wholesaler) =>
+              wholesaler.active
+                ? wholesalerLabel(wholesaler)
+                : t('inactiveWholesaler', { name: wholesalerLabel(wholesaler) })
+            }
             mustChoose
             onChoose={choose}
-            onDone={(stall) => {
-              if (stall || field.value) toDate();
+            onDone={(wholesaler) => {
+              if (wholesaler || field.value) toDate();
               else if (typed.trim() && complete(typed).offers.length === 0) setAdding(true);
             }}
             keys={{ ArrowDown: toDate }}
@@ -76,7 +84,7 @@ export function StallInput({ receipt, className }: { receipt: Receipt; className
         </View>
         <IconButton
           icon="add-circle-outline"
-          label={t('keys.addStall')}
+          label={t('keys.addWholesaler')}
           tabIndex={-1}
           onPress={() => setAdding(true)}
         />

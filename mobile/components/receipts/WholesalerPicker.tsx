@@ -8,19 +8,19 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
-import { useRecentStallIds } from '@/hooks/wholesalers/useRecentStallIds';
-import { useStallDirectory, type Stall } from '@/hooks/wholesalers/useStallDirectory';
-import { findStalls } from '@/utils/wholesalers/stallSearch';
+import { useRecentWholesalerIds } from '@/hooks/wholesalers/useRecentWholesalerIds';
+import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
+import { findWholesalers } from '@/utils/wholesalers/wholesalerSearch';
 
 interface Props {
   visible: boolean;
   onClose: () => void;
   /** The chosen wholesaler's id. */
   value: string | null | undefined;
-  onChange: (stall: Stall | null) => void;
+  onChange: (wholesaler: ListedWholesaler | null) => void;
   /** Offers a first row with these words, which chooses no wholesaler. */
   noneLabel?: string;
-  /** For looking one up rather than naming a new receipt's: a stall that has closed still has records. */
+  /** For looking one up rather than naming a new receipt's: a wholesaler that has closed still has records. */
   includeInactive?: boolean;
   /** The id of a wholesaler not to offer. */
   except?: string;
@@ -33,11 +33,11 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const hasKeyboard = useHasKeyboard();
-  const directory = useStallDirectory();
-  const recentIds = useRecentStallIds();
-  const stalls = useMemo(
+  const directory = useWholesalerDirectory();
+  const recentIds = useRecentWholesalerIds();
+  const wholesalers = useMemo(
     () =>
-      findStalls(
+      findWholesalers(
         directory.data?.filter(({ id, active }) => id !== except && (active || includeInactive)) ?? [],
         query,
         recentIds,
@@ -45,12 +45,12 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
     [directory.data, except, includeInactive, query, recentIds],
   );
 
-  function row(stall: Stall | null): ReactElement {
-    const chosen = (stall?.id ?? null) === (value ?? null);
-    const facts = stall && [
-      stall.marketName,
-      stall.isPartner && t('stall.partner'),
-      recentIds.includes(stall.id) && t('stall.recent'),
+  function row(wholesaler: ListedWholesaler | null): ReactElement {
+    const chosen = (wholesaler?.id ?? null) === (value ?? null);
+    const facts = wholesaler && [
+      wholesaler.marketName,
+      wholesaler.isPartner && t('picker.partner'),
+      recentIds.includes(wholesaler.id) && t('picker.recent'),
     ];
     return (
       <View className="px-5 py-0.5">
@@ -58,11 +58,11 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
           role="radio"
           aria-checked={chosen}
           icon={chosen ? 'radio-button-on' : 'radio-button-off'}
-          label={stall?.name ?? noneLabel ?? ''}
+          label={wholesaler?.name ?? noneLabel ?? ''}
           hint={facts?.filter(Boolean).join(' · ')}
           onPress={() => {
             onClose();
-            onChange(stall);
+            onChange(wholesaler);
           }}
         />
       </View>
@@ -72,9 +72,9 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
   return (
     <>
       <TextField
-        label={t('stall.search')}
+        label={t('picker.search')}
         hideLabel
-        placeholder={t('stall.searchHint')}
+        placeholder={t('picker.searchHint')}
         value={typed}
         onChangeText={setTyped}
         autoFocus={hasKeyboard}
@@ -87,17 +87,17 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
         <FlashList
           // A new search starts at its best match, wherever the last one was scrolled to.
           key={query}
-          data={stalls}
+          data={wholesalers}
           extraData={value}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => row(item)}
-          ListHeaderComponent={noneLabel && (!query || stalls.length === 0) ? row(null) : null}
+          ListHeaderComponent={noneLabel && (!query || wholesalers.length === 0) ? row(null) : null}
           ListEmptyComponent={
             <QueryState query={directory} offlineTag={false}>
               {() => (
                 <EmptyState
                   icon="storefront-outline"
-                  message={t(includeInactive ? 'stall.notFound' : 'stall.leaveToTeam')}
+                  message={t(includeInactive ? 'picker.notFound' : 'picker.leaveToTeam')}
                 />
               )}
             </QueryState>
@@ -111,7 +111,7 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
 }
 
 /** A sheet of wholesalers, an owner's recent ones first. It searches on the device, by initial consonants too. */
-export function StallPicker(props: Props): ReactElement {
+export function WholesalerPicker(props: Props): ReactElement {
   const { t } = useTranslation('receipts');
   return (
     <Sheet visible={props.visible} title={t('wholesaler')} onClose={props.onClose} scroll={false}>

@@ -1,1 +1,0 @@
-export { StallScreen as default } from '@/components/reports/StallScreen';

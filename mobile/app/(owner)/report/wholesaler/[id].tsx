@@ -1,0 +1,1 @@
+export { WholesalerScreen as default } from '@/components/reports/WholesalerScreen';
