@@ -47,7 +47,7 @@ test('acceptance 9: an issued partner invoice is e-mailed, and the PDF that arri
     expect(arrived).toContain(figure);
 });
 
-test('a month is closed in one batch, and what is left over is settled from the desk', async ({
+test('a month is closed as one selection, and what is left over is settled from the desk', async ({
   open,
   operator,
   smtp,
@@ -74,15 +74,15 @@ test('a month is closed in one batch, and what is left over is settled from the 
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await expect(text(page, '4 selected · ₩45,000')).toBeVisible();
   await button(page, 'Issue and e-mail').click();
-  const batch = sheet(page, 'Issue and e-mail');
-  await expect(batch).toContainText('1 changed after the wholesaler was given the amount');
-  await button(batch, 'Issue and e-mail').click();
-  await expect(batch).toContainText('2 done.');
-  await expect(batch).toContainText('The wholesaler was given 10,000 won, but the total is now 15,000 won.');
-  await expect(batch).toContainText('Not delivered this month: 1', MAIL_WAIT);
+  const selection = sheet(page, 'Issue and e-mail');
+  await expect(selection).toContainText('1 changed after the wholesaler was given the amount');
+  await button(selection, 'Issue and e-mail').click();
+  await expect(selection).toContainText('2 done.');
+  await expect(selection).toContainText('The wholesaler was given 10,000 won, but the total is now 15,000 won.');
+  await expect(selection).toContainText('Not delivered this month: 1', MAIL_WAIT);
 
   await test.step('the changed invoice asks which amount was issued', async () => {
-    await row(batch, '다솜꽃집').click();
+    await row(selection, '다솜꽃집').click();
     await button(page, 'Mark issued').click();
     const question = sheet(page, 'Mark issued');
     await expect(button(question, 'Mark issued')).toBeDisabled();
@@ -90,7 +90,7 @@ test('a month is closed in one batch, and what is left over is settled from the 
     await button(question, 'Mark issued').click();
     await button(page, 'Send the e-mail').click();
     await button(sheet(page, '다솜꽃집'), 'Close').click();
-    await button(batch, 'Close').click();
+    await button(selection, 'Close').click();
   });
 
   await test.step('the bounce shows its reason, and goes to a corrected address', async () => {
@@ -190,17 +190,17 @@ test("one invoice is created alone, issued from the keyboard, and outlives its s
   await expect(button(page, 'Download PDF')).toBeVisible();
 });
 
-test('a batch that is cut off says so for each invoice, and can be run again', async ({ open, operator, smtp }) => {
+test('an action on a selection that is cut off says so for each invoice, and can be run again', async ({ open, operator, smtp }) => {
   const { owner, invoice } = await tradingPair(operator);
   await invoice(10_000);
   const page = await open(operator, DESK, DESKTOP);
-  const batch = sheet(page, 'Issue and e-mail');
+  const selection = sheet(page, 'Issue and e-mail');
   await page.route('**/invoices/email', (route) => route.abort(), { times: 1 });
   await page.getByRole('checkbox', { name: 'Select 새벽꽃집 Exempt invoice' }).press('Space');
   await button(page, 'Issue and e-mail').click();
-  await button(batch, 'Issue and e-mail').click();
-  await expect(batch).toContainText('Issued · The server could not be reached.');
-  await button(batch, 'Close').click();
+  await button(selection, 'Issue and e-mail').click();
+  await expect(selection).toContainText('Issued · The server could not be reached.');
+  await button(selection, 'Close').click();
 
   await filter(page, 'To e-mail 1').click();
   await page.getByRole('checkbox', { name: 'Select all' }).click();

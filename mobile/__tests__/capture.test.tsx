@@ -6,7 +6,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { encode } from 'jpeg-js';
 import { AppState } from 'react-native';
 import { discardQueue, useCaptureQueueStore } from '@/store/captures/queue';
-import { saveToGallery } from '@/utils/device/gallery';
+import { saveToGallery } from '@/store/files';
 import { redrawAsJpeg } from '@/utils/device/jpeg';
 import { sampleSize } from '@/utils/capture/photoFlaw';
 import { answer, openApp, OWNER } from './support/app';

@@ -1,6 +1,6 @@
 import { DESK_COUNTS } from '@flower/domain/desk';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { runBatch } from '@/utils/desk/invoiceBatch';
+import { actOnSelection } from '@/utils/desk/selectionActions';
 import { answer, openApp, OPERATOR, refusal } from './support/app';
 
 const requested = (id) => ({
@@ -41,7 +41,7 @@ test('on a phone, a selection is issued on the totals shown and then e-mailed', 
   ]);
 });
 
-test('a batch goes 200 at a time, and a call that fails leaves its reason on all that were left', async () => {
+test('a selection goes 200 at a time, and a call that fails leaves its reason on all that were left', async () => {
   let calls = 0;
   answer({
     'POST /invoices/issue': ({ data }) => allDone(data.items.map(({ id }) => id)),
@@ -49,7 +49,7 @@ test('a batch goes 200 at a time, and a call that fails leaves its reason on all
   });
   const progress = [];
   const invoices = Array.from({ length: 401 }, (_, index) => requested(`${index}`));
-  const results = await runBatch(invoices, 'issueAndEmail', (done) => progress.push(done));
+  const results = await actOnSelection(invoices, 'issueAndEmail', (done) => progress.push(done));
   expect(progress).toEqual([0, 200]);
   expect([199, 200, 400].map((index) => results[index]).map(({ invoice, ...outcome }) => outcome)).toEqual([
     { issued: true, queued: true },

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { socket } from '@/utils/api/socket';
+import { socket } from '@/store/live/socket';
 import { answer, openApp, OWNER, SHOP } from './support/app';
 
 const PENDING = { ...OWNER, shop: { ...SHOP, status: 'pending' } };

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { usePagedList } from '@/hooks/api/usePagedList';
 import { beginSession } from '@/store/session';
-import { queryClient, refreshTopics } from '@/utils/api/queryClient';
+import { queryClient, refreshTopics } from '@/store/live/queryClient';
 import { answer, OPERATOR } from './support/app';
 
 const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;

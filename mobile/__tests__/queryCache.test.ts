@@ -3,7 +3,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { apiQuery } from '@/hooks/api/useApiQuery';
 import { beginSession, endSession } from '@/store/session';
-import { queryClient, refreshTopics } from '@/utils/api/queryClient';
+import { queryClient, refreshTopics } from '@/store/live/queryClient';
 import { answer, OWNER } from './support/app';
 
 const report = (params?) => apiQuery('reports', '/report', params);

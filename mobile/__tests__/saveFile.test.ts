@@ -3,7 +3,8 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { usePreferences } from '@/store/preferences';
 import { forgetDownloads } from '@/utils/device/leftovers';
-import { saveFile, shareFile } from '@/utils/device/saveFile';
+import { saveFile } from '@/store/files';
+import { shareFile } from '@/utils/device/saveFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

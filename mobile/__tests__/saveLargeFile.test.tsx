@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { beginSession, endSession } from '@/store/session';
 import { SHARED_FOLDER } from '@/utils/device/leftovers';
-import { saveLargeFile } from '@/utils/device/saveLargeFile';
+import { saveLargeFile } from '@/store/files';
 import { OWNER } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

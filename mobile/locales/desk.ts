@@ -54,7 +54,7 @@ export const desk = wording({
       done_one: '{{count}} invoice is ready.',
       done_other: '{{count, number}} invoices are ready.',
     },
-    batch: {
+    selection: {
       issueAndEmail: 'Issue and e-mail',
       keys: 'Ctrl+Enter start · Esc close',
       issue: 'Issue only',
@@ -165,7 +165,7 @@ export const desk = wording({
       done_one: '계산서 {{count}}건이 준비됐어요.',
       done_other: '계산서 {{count, number}}건이 준비됐어요.',
     },
-    batch: {
+    selection: {
       issueAndEmail: '발행하고 메일 보내기',
       keys: 'Ctrl+Enter 시작 · Esc 닫기',
       issue: '발행만',

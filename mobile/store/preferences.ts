@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Scheme } from '@/utils/ui/palette';
+import { deviceLanguage, i18n } from '@/utils/format/i18n';
 
 export interface Preferences {
   theme: Scheme | 'system';
@@ -19,3 +20,7 @@ export const usePreferences = create<Preferences>()(
     skipHydration: true,
   }),
 );
+
+usePreferences.subscribe(({ language }, before) => {
+  if (language !== before.language) void i18n.changeLanguage(language === 'system' ? deviceLanguage() : language);
+});

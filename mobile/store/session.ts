@@ -2,6 +2,7 @@ import type { Me } from '@flower/domain/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { tokenVault } from '@/utils/device/tokenVault';
+import { bearer } from '@/utils/api/bearer';
 
 const ME_KEY = 'me';
 
@@ -36,3 +37,6 @@ export async function endSession({ expired = false } = {}): Promise<void> {
   useSession.setState({ token: null, me: null, expired });
   await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(ME_KEY)]);
 }
+
+useSession.subscribe(({ token }) => (bearer.token = token));
+bearer.onExpired = () => endSession({ expired: true });

@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import { renderRouter } from 'expo-router/testing-library';
 import { beginSession, endSession } from '@/store/session';
 import { http } from '@/utils/api/client';
-import { queryClient } from '@/utils/api/queryClient';
+import { queryClient } from '@/store/live/queryClient';
 
 export const SHOP = {
   id: 'shop-1',

@@ -10,7 +10,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRecentWholesalerIds } from '@/hooks/wholesalers/useRecentWholesalerIds';
 import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
-import type { CaptureDetails } from '@/store/captures/record';
+import type { CaptureDetails } from '@/utils/capture/record';
 import { formatDay } from '@/utils/format/format';
 
 interface Props {

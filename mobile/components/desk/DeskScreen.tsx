@@ -17,7 +17,7 @@ import { useDeskView } from '@/hooks/desk/useDeskView';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { notTyping, useKeys } from '@/hooks/ui/useKeys';
 import { shownGroups } from '@/utils/desk/deskView';
-import { batchSubjects, fullestBatch } from '@/utils/desk/invoiceBatch';
+import { subjectsOf, fullestAction } from '@/utils/desk/selectionActions';
 import { DeskFilters } from './DeskFilters';
 import { DeskList } from './DeskList';
 import { DeskSheets, type DeskSheet } from './DeskSheets';
@@ -37,8 +37,8 @@ export function DeskScreen(): ReactElement {
   const groups = shownGroups(desk?.groups ?? [], view);
   const selection = useDeskSelection(view);
   const [sheet, setSheet] = useState<DeskSheet>();
-  // Other sheets come back when she returns to the desk; a batch's would ask to run again.
-  if (!focused && sheet?.kind === 'batch') setSheet(undefined);
+  // Other sheets come back when she returns to the desk; a selection's would ask to run again.
+  if (!focused && sheet?.kind === 'selection') setSheet(undefined);
 
   useKeys(
     {
@@ -47,8 +47,8 @@ export function DeskScreen(): ReactElement {
       BracketRight: () => yearMonth < thisMonth() && change({ yearMonth: shiftMonth(yearMonth, 1) }),
       A: () => selection.toggleGroups(groups),
       E() {
-        const batch = fullestBatch(selection.invoices);
-        if (batchSubjects(selection.invoices, batch).length > 0) setSheet({ kind: 'batch', batch });
+        const action = fullestAction(selection.invoices);
+        if (subjectsOf(selection.invoices, action).length > 0) setSheet({ kind: 'selection', action });
       },
     },
     notTyping,
@@ -107,7 +107,7 @@ export function DeskScreen(): ReactElement {
             }
             onOpen={setSheet}
           />
-          <SelectionBar selection={selection} onRun={(batch) => setSheet({ kind: 'batch', batch })} />
+          <SelectionBar selection={selection} onRun={(action) => setSheet({ kind: 'selection', action })} />
           <KeyHint keys={t('keys')} />
         </View>
       </View>

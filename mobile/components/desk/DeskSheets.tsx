@@ -2,8 +2,8 @@ import type { Desk, DeskGroup } from '@flower/domain/desk';
 import type { ReactElement } from 'react';
 import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import type { DeskView } from '@/utils/desk/deskView';
-import type { BatchKind } from '@/utils/desk/invoiceBatch';
-import { BatchSheet } from './BatchSheet';
+import type { SelectionAction } from '@/utils/desk/selectionActions';
+import { SelectionSheet } from './SelectionSheet';
 import { CreateSheet } from './CreateSheet';
 import { HometaxSheet } from './HometaxSheet';
 import { InvoiceSheet } from './InvoiceSheet';
@@ -12,7 +12,7 @@ import { OrphanedSheet } from './OrphanedSheet';
 export type DeskSheet =
   | { kind: 'invoice' | 'hometax'; id: string }
   | { kind: 'create'; group: DeskGroup }
-  | { kind: 'batch'; batch: BatchKind }
+  | { kind: 'selection'; action: SelectionAction }
   | { kind: 'orphaned' };
 
 interface Props {
@@ -31,8 +31,8 @@ export function DeskSheets({ sheet, view, desk, selection, onClose }: Props): Re
       return <HometaxSheet yearMonth={view.yearMonth} wholesalerId={sheet.id} onClose={onClose} />;
     case 'create':
       return <CreateSheet group={sheet.group} view={view} onClose={onClose} />;
-    case 'batch':
-      return desk && <BatchSheet kind={sheet.batch} selection={selection} counts={desk.counts} onClose={onClose} />;
+    case 'selection':
+      return desk && <SelectionSheet action={sheet.action} selection={selection} counts={desk.counts} onClose={onClose} />;
     case 'orphaned':
       return <OrphanedSheet onClose={onClose} />;
   }

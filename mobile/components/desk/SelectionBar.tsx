@@ -7,17 +7,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import { formatWon } from '@/utils/format/format';
-import { batchSubjects, fullestBatch, type BatchKind } from '@/utils/desk/invoiceBatch';
+import { subjectsOf, fullestAction, type SelectionAction } from '@/utils/desk/selectionActions';
 
 interface Props {
   selection: DeskSelection;
-  onRun: (kind: BatchKind) => void;
+  onRun: (action: SelectionAction) => void;
 }
 
 export function SelectionBar({ selection: { invoices, clear }, onRun }: Props): ReactElement | null {
   const { t } = useTranslation('desk');
   if (invoices.length === 0) return null;
-  const main = fullestBatch(invoices);
+  const main = fullestAction(invoices);
   const total = formatWon(sum(invoices.map(({ totalAmount }) => totalAmount)));
   return (
     <View className="my-2 flex-row flex-wrap items-center gap-x-2 rounded-2xl border border-brand bg-card p-2">
@@ -29,13 +29,13 @@ export function SelectionBar({ selection: { invoices, clear }, onRun }: Props): 
       </View>
       <View className="max-w-full grow flex-row gap-2">
         {main === 'issueAndEmail' && (
-          <Button variant="secondary" label={t('batch.issue')} onPress={() => onRun('issue')} />
+          <Button variant="secondary" label={t('selection.issue')} onPress={() => onRun('issue')} />
         )}
-        {batchSubjects(invoices, main).length > 0 ? (
-          <Button className="shrink grow" label={t(`batch.${main}`)} onPress={() => onRun(main)} />
+        {subjectsOf(invoices, main).length > 0 ? (
+          <Button className="shrink grow" label={t(`selection.${main}`)} onPress={() => onRun(main)} />
         ) : (
           <Text variant="caption" className="px-2">
-            {t('batch.nothing')}
+            {t('selection.nothing')}
           </Text>
         )}
       </View>

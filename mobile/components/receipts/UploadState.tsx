@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/ui/useLanguage';
-import { useCaptureQueueStore, type QueuedCapture } from '@/store/captures/queue';
+import { useCaptureQueueStore } from '@/store/captures/queue';
+import type { QueuedCapture } from '@/utils/capture/record';
 
 /** Refusals whose general wording would not tell her what to do about a queued photo. */
 const EXPLAINED = ['future_date', 'not_found', 'receipt_not_rejected', 'photo_lost'] as const;

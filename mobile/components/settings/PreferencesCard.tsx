@@ -10,7 +10,7 @@ import { LANGUAGE_NAMES } from '@/locales/wording';
 import { usePreferences } from '@/store/preferences';
 import { showToast } from '@/store/toast';
 import { errorMessage } from '@/utils/api/errors';
-import { chooseSaveFolder } from '@/utils/device/saveFile';
+import { chooseSaveFolder } from '@/store/files';
 
 /** Android names a folder like `content://…/tree/primary%3ADocuments%2FTax`. */
 const folderName = (uri: string): string => decodeURIComponent(uri).replace(/^.*:|\/$/g, '');

@@ -1,6 +1,6 @@
 import { discardQueue } from '@/store/captures/queue';
 import { endSession, useSession } from '@/store/session';
-import { signOut } from '@/utils/api/auth';
+import { signOut } from '@/store/auth';
 import { api } from '@/utils/api/client';
 import { hasCode, isUnreachable } from '@/utils/api/errors';
 import { forgetPhotoDrafts } from '@/utils/device/leftovers';

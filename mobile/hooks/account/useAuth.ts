@@ -1,6 +1,6 @@
 import type { Credentials, Me, PasswordChange, PasswordReset } from '@flower/domain/accounts';
 import type { ProblemCode } from '@flower/domain/problems';
-import { authenticate } from '@/utils/api/auth';
+import { authenticate } from '@/store/auth';
 import { api } from '@/utils/api/client';
 import { hasCode, isUnreachable } from '@/utils/api/errors';
 

@@ -2,9 +2,9 @@ import type { Me } from '@flower/domain/accounts';
 import type { Shop, ShopInput } from '@flower/domain/shops';
 import { useRef, useState } from 'react';
 import { updateMe, useSession } from '@/store/session';
-import { createAccount } from '@/utils/api/auth';
+import { createAccount } from '@/store/auth';
 import { api, uploadPhoto } from '@/utils/api/client';
-import { refreshTopics } from '@/utils/api/queryClient';
+import { refreshTopics } from '@/store/live/queryClient';
 import { hasCode } from '@/utils/api/errors';
 import type { SignUpValues } from '@/utils/account/shopForm';
 

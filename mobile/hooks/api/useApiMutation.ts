@@ -1,6 +1,6 @@
 import type { Topic } from '@flower/domain/live';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { refreshTopics } from '@/utils/api/queryClient';
+import { refreshTopics } from '@/store/live/queryClient';
 
 export type ApiMutation<Input = void, Reply = unknown> = UseMutationResult<Reply, Error, Input>;
 

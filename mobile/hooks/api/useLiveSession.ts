@@ -2,8 +2,8 @@ import type { Me } from '@flower/domain/accounts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { updateMe, useSession } from '@/store/session';
-import { watchNetwork } from '@/utils/api/network';
-import { openSocket } from '@/utils/api/socket';
+import { watchNetwork } from '@/store/live/network';
+import { openSocket } from '@/store/live/socket';
 import { useApiQuery } from './useApiQuery';
 
 export function useMeQuery(): UseQueryResult<Me> {

@@ -10,7 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useId, useMemo } from 'react';
 import { isNear, itemsOf, readPage, type LoadedPage, type PageStart } from '@/utils/api/pages';
-import { queryClient } from '@/utils/api/queryClient';
+import { queryClient } from '@/store/live/queryClient';
 import type { ReadOptions } from './useApiQuery';
 
 type Pages<Item> = InfiniteData<LoadedPage<Item>>;

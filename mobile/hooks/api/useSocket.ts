@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { socket } from '@/utils/api/socket';
+import { socket } from '@/store/live/socket';
 
 function onConnectionChange(notify: () => void): () => void {
   socket.on('connect', notify).on('disconnect', notify);

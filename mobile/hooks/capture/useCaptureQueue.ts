@@ -1,11 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
-import { loadQueue, useCaptureQueueStore, type QueuedCapture } from '@/store/captures/queue';
+import { loadQueue, useCaptureQueueStore } from '@/store/captures/queue';
 import { hurryUploads, startUploads } from '@/store/captures/uploader';
 import { useSession } from '@/store/session';
-import { onNetworkChange } from '@/utils/api/network';
+import { onNetworkChange } from '@/store/live/network';
 import { watchShelf } from '@/utils/device/captureShelf';
 import { useSocketEvent } from '@/hooks/api/useSocket';
+import type { QueuedCapture } from '@/utils/capture/record';
 
 /** The signed-in account's photos that the server has not confirmed, newest first. */
 export function useQueuedCaptures(): QueuedCapture[] {

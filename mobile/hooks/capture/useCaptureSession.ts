@@ -2,7 +2,7 @@ import { seoulDate } from '@flower/domain/dates';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { keepCapture, newId } from '@/store/captures/queue';
-import type { CaptureDetails } from '@/store/captures/record';
+import type { CaptureDetails } from '@/utils/capture/record';
 import { releasePhoto } from '@/utils/device/captureShelf';
 import { errorMessage } from '@/utils/api/errors';
 import { findFlaw, type PhotoFlaw } from '@/utils/capture/photoFlaw';

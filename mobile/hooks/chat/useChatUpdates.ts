@@ -1,7 +1,7 @@
 import { MESSAGE_NEW, MESSAGE_READ, THREAD_UNREAD } from '@flower/domain/chat';
 import { useEffect } from 'react';
 import { openOutbox } from '@/store/chatOutbox';
-import { refreshTopics } from '@/utils/api/queryClient';
+import { refreshTopics } from '@/store/live/queryClient';
 import { useMe } from '@/hooks/account/useMe';
 import { useSocketEvent } from '@/hooks/api/useSocket';
 

@@ -5,9 +5,9 @@ import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, download, upload } from '@/utils/api/client';
-import { runBatch, type BatchKind, type BatchResult } from '@/utils/desk/invoiceBatch';
+import { actOnSelection, type SelectionAction, type SelectionResult } from '@/utils/desk/selectionActions';
 import { pickFile } from '@/utils/device/pickFile';
-import { saveFile } from '@/utils/device/saveFile';
+import { saveFile } from '@/store/files';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
 
@@ -24,9 +24,9 @@ export function useCreateInvoices(): ApiMutation<InvoiceScope, number> {
   }, RECEIPT_TOPICS);
 }
 
-export function useInvoiceBatch(kind: BatchKind): { batch: ApiMutation<Invoice[], BatchResult[]>; done: number } {
+export function useSelectionAction(action: SelectionAction): { run: ApiMutation<Invoice[], SelectionResult[]>; done: number } {
   const [done, setDone] = useState(0);
-  return { batch: useApiMutation((invoices: Invoice[]) => runBatch(invoices, kind, setDone), RECEIPT_TOPICS), done };
+  return { run: useApiMutation((invoices: Invoice[]) => actOnSelection(invoices, action, setDone), RECEIPT_TOPICS), done };
 }
 
 export function useEmailInvoice(id: string): ApiMutation<{ resend: boolean }> {

@@ -11,7 +11,7 @@ import { useApiMutation } from '@/hooks/api/useApiMutation';
 export type Ticked = boolean | 'mixed';
 
 export interface DeskSelection {
-  /** As they were when ticked, so that a batch acts on the totals that she saw. */
+  /** As they were when ticked, so that an action acts on the totals that she saw. */
   invoices: Invoice[];
   loading: boolean;
   has: (invoice: Invoice) => boolean;

@@ -5,7 +5,7 @@ import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { ReceiptDetail } from '@flower/domain/receipts';
 import { forgetEntry, keepUntilSent, type UnsavedEntry } from '@/store/unsavedEntries';
 import { api } from '@/utils/api/client';
-import { queryClient, refreshTopics } from '@/utils/api/queryClient';
+import { queryClient, refreshTopics } from '@/store/live/queryClient';
 import { errorMessage } from '@/utils/api/errors';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { apiQuery, useApiQuery } from '@/hooks/api/useApiQuery';

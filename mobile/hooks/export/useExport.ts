@@ -2,8 +2,8 @@ import { exportFileName, type ExportQuery } from '@flower/domain/reports';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { download } from '@/utils/api/client';
 import { currentLanguage } from '@/utils/format/i18n';
-import { saveFile } from '@/utils/device/saveFile';
-import { saveLargeFile } from '@/utils/device/saveLargeFile';
+import { saveFile } from '@/store/files';
+import { saveLargeFile } from '@/store/files';
 import type { ApiMutation } from '@/hooks/api/useApiMutation';
 
 const PATH = '/reports/export';

@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { showToast } from '@/store/toast';
 import { download } from '@/utils/api/client';
 import { errorMessage } from '@/utils/api/errors';
-import { saveFile, shareFile } from '@/utils/device/saveFile';
+import { saveFile } from '@/store/files';
+import { shareFile } from '@/utils/device/saveFile';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 
 /** An invoice, or one of its earlier revisions. */
@@ -48,8 +49,8 @@ export function useZipDownload(): ZipDownload {
     const zip = new JSZip();
     for (let done = 0; done < pdfs.length; done += DOWNLOADS_AT_ONCE) {
       setProgress(done / pdfs.length);
-      const batch = pdfs.slice(done, done + DOWNLOADS_AT_ONCE);
-      const files = await Promise.all(batch.map(({ pdfUrl }, index) => download(pdfUrl, names[done + index]!)));
+      const next = pdfs.slice(done, done + DOWNLOADS_AT_ONCE);
+      const files = await Promise.all(next.map(({ pdfUrl }, index) => download(pdfUrl, names[done + index]!)));
       for (const file of files) zip.file(file.name, file.bytes);
     }
     setProgress(1);

@@ -1,9 +1,10 @@
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { discardCapture, editCapture } from '@/store/captures/queue';
-import type { CaptureDetails } from '@/store/captures/record';
+import type { CaptureDetails } from '@/utils/capture/record';
 import { api, download } from '@/utils/api/client';
 import { hasCode } from '@/utils/api/errors';
-import { readPhoto, saveToGallery } from '@/utils/device/gallery';
+import { saveToGallery } from '@/store/files';
+import { readPhoto } from '@/utils/device/gallery';
 import { photoOf, type ReceiptItem } from '@/utils/receipts/receiptRows';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 

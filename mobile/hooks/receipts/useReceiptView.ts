@@ -2,7 +2,7 @@ import type { Page } from '@flower/domain/api';
 import type { Receipt, ReceiptLine } from '@flower/domain/receipts';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useCaptureQueueStore } from '@/store/captures/queue';
-import { queryClient } from '@/utils/api/queryClient';
+import { queryClient } from '@/store/live/queryClient';
 import { uploadingReceipt, type ReceiptItem } from '@/utils/receipts/receiptRows';
 import { useQueuedCaptures } from '@/hooks/capture/useCaptureQueue';
 import { useIsOperator } from '@/hooks/account/useMe';

@@ -1,6 +1,6 @@
 import type { Receipt, ReceiptDetail, ReceiptQuery } from '@flower/domain/receipts';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { queryClient } from '@/utils/api/queryClient';
+import { queryClient } from '@/store/live/queryClient';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { pagedQuery, usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
 

@@ -10,7 +10,7 @@ import type {
   WholesalerReport,
 } from '@flower/domain/reports';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { queryClient } from '@/utils/api/queryClient';
+import { queryClient } from '@/store/live/queryClient';
 import { apiQuery, useApiQuery } from '@/hooks/api/useApiQuery';
 
 export function useHomeReport(): UseQueryResult<HomeReport> {

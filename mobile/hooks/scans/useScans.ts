@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
 import { api, uploadPhoto } from '@/utils/api/client';
-import { refreshTopics } from '@/utils/api/queryClient';
+import { refreshTopics } from '@/store/live/queryClient';
 import { pickPhotos, sizePhoto } from '@/utils/capture/photos';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { useApiQuery } from '@/hooks/api/useApiQuery';

@@ -1,5 +1,5 @@
-import { queryClient } from '@/utils/api/queryClient';
-import { clearStoredQueries } from '@/utils/api/queryStorage';
+import { queryClient } from '@/store/live/queryClient';
+import { clearStoredQueries } from '@/store/live/queryStorage';
 
 /** Restarts without the replies that the device holds, since one that broke a screen would break it at every start. */
 export function useFreshStart(restart: () => unknown): () => void {

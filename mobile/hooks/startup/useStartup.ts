@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { usePreferences } from '@/store/preferences';
 import { restoreSession, useSession } from '@/store/session';
-import { queryClient } from '@/utils/api/queryClient';
+import { queryClient } from '@/store/live/queryClient';
 import { FONTS } from '@/utils/device/fonts';
 import { standingOf } from '@/hooks/account/useMe';
 import { prefetchReceipts } from '@/hooks/receipts/useReceipts';

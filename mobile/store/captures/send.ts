@@ -3,8 +3,8 @@ import { api, uploadPhoto } from '@/utils/api/client';
 import { releasePhoto } from '@/utils/device/captureShelf';
 import { ApiError, DeviceError, hasCode } from '@/utils/api/errors';
 import { sizePhoto } from '@/utils/capture/photos';
-import { changeCapture, newId, useCaptureQueueStore, type QueuedCapture } from './queue';
-import type { Capture } from './record';
+import { changeCapture, newId, useCaptureQueueStore } from './queue';
+import type { Capture, QueuedCapture } from '@/utils/capture/record';
 
 /** Refusals that pass by themselves. Any other in the 400s would only be repeated. */
 const PASSING_STATUSES = [401, 403, 408, 429];

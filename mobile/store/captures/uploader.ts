@@ -1,13 +1,14 @@
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { api } from '@/utils/api/client';
-import { refreshTopics } from '@/utils/api/queryClient';
+import { refreshTopics } from '@/store/live/queryClient';
 import { ApiError, isUnreachable } from '@/utils/api/errors';
-import { changeCapture, loadQueue, useCaptureQueueStore as queue, type QueuedCapture } from './queue';
+import type { QueuedCapture } from '@/utils/capture/record';
+import { changeCapture, loadQueue, useCaptureQueueStore as queue } from './queue';
 import { sendCapture } from './send';
 
 /** One photo that hangs leaves the other lane free. More would only split a weak signal. */
 const LANES = 2;
-/** Progress counts bytes handed to the system, so a weak signal looks like a wholesaler. Each further try waits longer. */
+/** Progress counts bytes handed to the system, so a weak signal looks like a hang. Each further try waits longer. */
 const PATIENCE_MS = [30_000, 60_000, 120_000, 240_000];
 const PROBE_TIMEOUT_MS = 8000;
 const LONGEST_OFFLINE_WAIT_MS = 30_000;

@@ -1,10 +1,10 @@
 import { errorSchema } from '@flower/domain/api';
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { endSession, useSession } from '@/store/session';
 import { ApiError } from './errors';
 import type { FileContent, LocalFile } from '@/utils/device/fileTypes';
 import { currentLanguage, i18n } from '@/utils/format/i18n';
 import { API_URL } from './address';
+import { bearer } from './bearer';
 import { appendFile } from './filePart';
 
 const CALL_TIMEOUT_MS = 15_000;
@@ -43,7 +43,7 @@ function headersFor(token: string | null): Record<string, string> {
 }
 
 async function send<Reply>({
-  token = useSession.getState().token,
+  token = bearer.token,
   ...config
 }: AxiosRequestConfig & Pick<CallOptions, 'token'>): Promise<AxiosResponse<Reply>> {
   const headers = headersFor(token);
@@ -53,8 +53,8 @@ async function send<Reply>({
   } catch (thrown) {
     if (!isAxiosError(thrown)) throw thrown;
     const error = toApiError(thrown.response);
-    if (error.code === 'unauthorized' && token && token === useSession.getState().token)
-      await endSession({ expired: true });
+    if (error.code === 'unauthorized' && token && token === bearer.token)
+      await bearer.onExpired?.();
     throw error;
   }
   if (String(response.headers['content-type']).startsWith('text/html')) throw toApiError(undefined);
@@ -91,7 +91,7 @@ export async function upload<Reply>(
   file: LocalFile,
   { onProgress, ...options }: UploadOptions = {},
 ): Promise<Reply> {
-  const { token } = useSession.getState();
+  const { token } = bearer;
   const data = new FormData();
   await appendFile(data, file);
   const response = await send<Reply>({
@@ -131,5 +131,5 @@ export async function download(
 
 /** The address and headers of a GET, for a downloader other than axios. */
 export function signedRequest(url: string, params: object): { url: string; headers: Record<string, string> } {
-  return { url: http.getUri({ url, params }), headers: headersFor(useSession.getState().token) };
+  return { url: http.getUri({ url, params }), headers: headersFor(bearer.token) };
 }

@@ -28,3 +28,12 @@ export interface LargeFile {
   name: string;
   mimeType: string;
 }
+
+/** Where the address of Android's save folder is remembered. */
+export interface FolderMemory {
+  recall: () => string | null;
+  remember: (uri: string) => void;
+}
+
+/** `handedOver` is to the share sheet or the browser, which shows her the rest. */
+export type SaveOutcome = 'saved' | 'handedOver' | 'cancelled';

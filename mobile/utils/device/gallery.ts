@@ -1,8 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { showToast } from '@/store/toast';
 import { DeviceError } from '@/utils/api/errors';
-import type { FileContent } from './fileTypes';
+import type { FileContent, SaveOutcome } from './fileTypes';
 import { i18n } from '@/utils/format/i18n';
 
 export function readPhoto(uri: string): Promise<FileContent['bytes']> {
@@ -10,7 +9,7 @@ export function readPhoto(uri: string): Promise<FileContent['bytes']> {
 }
 
 /** Adds a photo to the gallery, asking only for the right to write there. */
-export async function saveToGallery({ name, bytes }: FileContent): Promise<void> {
+export async function addToGallery({ name, bytes }: FileContent): Promise<SaveOutcome> {
   const { granted } = await requestPermissionsAsync(true, []);
   if (!granted) throw new DeviceError(i18n.t('photo.denied', { ns: 'receipts' }));
   const file = new File(Paths.cache, name);
@@ -21,5 +20,5 @@ export async function saveToGallery({ name, bytes }: FileContent): Promise<void>
   } finally {
     file.delete();
   }
-  showToast(i18n.t('photo.saved', { ns: 'receipts' }));
+  return 'saved';
 }

@@ -5,4 +5,4 @@ export async function readPhoto(uri: string): Promise<FileContent['bytes']> {
 }
 
 // A browser has no gallery, and downloads the photo.
-export { saveFile as saveToGallery } from './saveFile';
+export { writeFile as addToGallery } from './saveFile';

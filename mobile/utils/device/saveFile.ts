@@ -1,10 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { usePreferences } from '@/store/preferences';
-import { showToast } from '@/store/toast';
-import { safeFileName, type FileContent } from './fileTypes';
-import { i18n } from '@/utils/format/i18n';
+import { safeFileName, type FileContent, type FolderMemory, type SaveOutcome } from './fileTypes';
 import { SHARED_FOLDER } from './leftovers';
 
 export const CAN_SHARE: boolean = true;
@@ -18,10 +15,10 @@ export async function shareFile({ name, mimeType, bytes }: FileContent): Promise
 }
 
 /** Asks Android for a folder and remembers it. Undefined if she cancels. */
-export async function chooseSaveFolder(): Promise<Directory | undefined> {
+export async function pickFolder(memory: FolderMemory): Promise<Directory | undefined> {
   try {
     const folder = await Directory.pickDirectoryAsync();
-    usePreferences.setState({ saveFolder: folder.uri });
+    memory.remember(folder.uri);
     return folder;
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return undefined;
@@ -30,18 +27,17 @@ export async function chooseSaveFolder(): Promise<Directory | undefined> {
 }
 
 /** Android's remembered folder, asked for if there is none. Undefined if she cancels. */
-export async function saveFolder(): Promise<Directory | undefined> {
-  const uri = usePreferences.getState().saveFolder;
+export async function saveFolder(memory: FolderMemory): Promise<Directory | undefined> {
+  const uri = memory.recall();
   const remembered = uri ? new Directory(uri) : undefined;
-  return remembered?.exists ? remembered : chooseSaveFolder();
+  return remembered?.exists ? remembered : pickFolder(memory);
 }
 
-/** Saves to the remembered folder on Android, and says so. On iOS it opens the share sheet, which has "Save to Files". */
-export async function saveFile(content: FileContent): Promise<void> {
-  if (Platform.OS !== 'android') return shareFile(content);
-  const folder = await saveFolder();
-  if (!folder) return;
-  const name = safeFileName(content.name);
-  folder.createFile(name, content.mimeType).write(content.bytes);
-  showToast(i18n.t('fileSaved', { name }));
+/** Saves to the remembered folder on Android. On iOS it opens the share sheet, which has "Save to Files". */
+export async function writeFile(content: FileContent, memory: FolderMemory): Promise<SaveOutcome> {
+  if (Platform.OS !== 'android') return shareFile(content).then(() => 'handedOver');
+  const folder = await saveFolder(memory);
+  if (!folder) return 'cancelled';
+  folder.createFile(safeFileName(content.name), content.mimeType).write(content.bytes);
+  return 'saved';
 }

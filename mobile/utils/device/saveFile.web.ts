@@ -1,4 +1,4 @@
-import { safeFileName, type FileContent } from './fileTypes';
+import { safeFileName, type FileContent, type SaveOutcome } from './fileTypes';
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -10,11 +10,12 @@ export function saveBlob(blob: Blob, name: string): void {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
 
-export async function saveFile({ name, mimeType, bytes }: FileContent): Promise<void> {
+export async function writeFile({ name, mimeType, bytes }: FileContent): Promise<SaveOutcome> {
   saveBlob(new Blob([bytes], { type: mimeType }), name);
+  return 'handedOver';
 }
 
 // A browser downloads to its own folder.
 export const CAN_SHARE: boolean = false;
-export const shareFile = saveFile;
-export async function chooseSaveFolder(): Promise<void> {}
+export const shareFile = writeFile;
+export async function pickFolder(): Promise<void> {}

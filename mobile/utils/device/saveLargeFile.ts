@@ -1,10 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { showToast } from '@/store/toast';
 import { signedRequest } from '@/utils/api/client';
 import { DeviceError } from '@/utils/api/errors';
-import { safeFileName, type LargeFile } from './fileTypes';
+import { safeFileName, type FolderMemory, type LargeFile, type SaveOutcome } from './fileTypes';
 import { i18n } from '@/utils/format/i18n';
 import { SHARED_FOLDER } from './leftovers';
 import { saveFolder } from './saveFile';
@@ -23,11 +22,14 @@ async function downloadToCache({ path, params, name }: LargeFile): Promise<File>
   }
 }
 
-/** Like `saveFile`, but the bytes go from the network to the disk without passing through memory. */
-export async function saveLargeFile(remote: LargeFile): Promise<void> {
-  if (Platform.OS !== 'android') return shareAsync((await downloadToCache(remote)).uri, { mimeType: remote.mimeType });
-  const folder = await saveFolder();
-  if (!folder) return;
+/** Like `writeFile`, but the bytes go from the network to the disk without passing through memory. */
+export async function writeLargeFile(remote: LargeFile, memory: FolderMemory): Promise<SaveOutcome> {
+  if (Platform.OS !== 'android') {
+    await shareAsync((await downloadToCache(remote)).uri, { mimeType: remote.mimeType });
+    return 'handedOver';
+  }
+  const folder = await saveFolder(memory);
+  if (!folder) return 'cancelled';
   await (await downloadToCache(remote)).move(folder, { overwrite: true });
-  showToast(i18n.t('fileSaved', { name: remote.name }));
+  return 'saved';
 }

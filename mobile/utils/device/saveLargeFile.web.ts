@@ -1,15 +1,16 @@
 import { signedRequest } from '@/utils/api/client';
 import { DeviceError } from '@/utils/api/errors';
-import type { LargeFile } from './fileTypes';
+import type { LargeFile, SaveOutcome } from './fileTypes';
 import { i18n } from '@/utils/format/i18n';
 import { saveBlob } from './saveFile.web';
 
 /** A browser keeps a large blob on disk, where it would hold an array buffer in memory. */
-export async function saveLargeFile({ path, params, name, mimeType }: LargeFile): Promise<void> {
+export async function writeLargeFile({ path, params, name, mimeType }: LargeFile): Promise<SaveOutcome> {
   const { url, headers } = signedRequest(path, params);
   const blob = await fetch(url, { headers })
     .then((response) => response.blob())
     .catch(() => undefined);
   if (blob?.type !== mimeType) throw new DeviceError(i18n.t('reports:export.failed'));
   saveBlob(blob, name);
+  return 'handedOver';
 }

@@ -1,6 +1,6 @@
 import { monthOf } from '@flower/domain/dates';
 import { isCounted, type Receipt, type ReceiptQuery } from '@flower/domain/receipts';
-import type { QueuedCapture } from '@/store/captures/queue';
+import type { QueuedCapture } from '@/utils/capture/record';
 
 /** A line of a receipt list: a receipt on the server, or a capture that is still on the device. */
 export type ReceiptItem = Receipt | UploadingReceipt;

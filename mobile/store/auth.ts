@@ -1,7 +1,7 @@
 import type { Credentials, Me, SignedIn } from '@flower/domain/accounts';
-import { beginSession, endSession, useSession } from '@/store/session';
-import { hasCode } from './errors';
-import { api } from './client';
+import { beginSession, endSession, useSession } from './session';
+import { hasCode } from '@/utils/api/errors';
+import { api } from '@/utils/api/client';
 
 /** Calls one of the routes that answer with a token, and begins that session. */
 export async function authenticate(

@@ -28,6 +28,7 @@ const captureSchema = z.object({
 const storedSchema = captureSchema.extend({ format: z.literal(FORMAT) });
 
 export type Capture = z.infer<typeof captureSchema>;
+export type QueuedCapture = Capture & { localUri: string | null };
 export type CaptureDetails = Pick<Capture, 'purchaseDate' | 'wholesalerId' | 'wholesalerName'>;
 
 export function writeCapture(capture: Capture): string {

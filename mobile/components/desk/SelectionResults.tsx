@@ -6,13 +6,13 @@ import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { formatWon } from '@/utils/format/format';
-import type { BatchResult } from '@/utils/desk/invoiceBatch';
+import type { SelectionResult } from '@/utils/desk/selectionActions';
 import { InvoiceSheet } from './InvoiceSheet';
 
 const PADDING = { paddingHorizontal: 20, paddingBottom: 20 };
 
 /** Failures come first, and each opens its invoice to be settled there. `counts` follows the mail as it goes out. */
-export function BatchResults({ results, counts }: { results: BatchResult[]; counts: Desk['counts'] }): ReactElement {
+export function SelectionResults({ results, counts }: { results: SelectionResult[]; counts: Desk['counts'] }): ReactElement {
   const { t } = useTranslation('desk');
   const [openId, setOpenId] = useState<string>();
   const sorted = useMemo(() => [...results].sort((a, b) => Number(!a.problem) - Number(!b.problem)), [results]);
@@ -21,11 +21,11 @@ export function BatchResults({ results, counts }: { results: BatchResult[]; coun
 
   const summary = (
     <View role="status" className="gap-2 pb-2">
-      {failed < results.length && <Notice tone="good" message={t('batch.done', { count: results.length - failed })} />}
-      {failed > 0 && <Notice tone="bad" message={t('batch.failed', { count: failed })} />}
-      {mailed && counts.sending > 0 && <Notice tone="info" message={t('batch.sending', { count: counts.sending })} />}
+      {failed < results.length && <Notice tone="good" message={t('selection.done', { count: results.length - failed })} />}
+      {failed > 0 && <Notice tone="bad" message={t('selection.failed', { count: failed })} />}
+      {mailed && counts.sending > 0 && <Notice tone="info" message={t('selection.sending', { count: counts.sending })} />}
       {mailed && counts.undelivered > 0 && (
-        <Notice tone="warning" message={t('batch.undelivered', { count: counts.undelivered })} />
+        <Notice tone="warning" message={t('selection.undelivered', { count: counts.undelivered })} />
       )}
     </View>
   );
@@ -42,7 +42,7 @@ export function BatchResults({ results, counts }: { results: BatchResult[]; coun
             icon={problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
             danger={Boolean(problem)}
             label={`${invoice.shopName} · ${invoice.wholesalerName} · ${formatWon(invoice.totalAmount)}`}
-            hint={[issued && t('batch.issued'), queued && t('batch.queued'), problem].filter(Boolean).join(' · ')}
+            hint={[issued && t('selection.issued'), queued && t('selection.queued'), problem].filter(Boolean).join(' · ')}
             onPress={() => setOpenId(invoice.id)}
           />
         )}

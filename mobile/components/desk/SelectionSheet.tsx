@@ -11,36 +11,36 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useInvoiceBatch } from '@/hooks/desk/useDesk';
+import { useSelectionAction } from '@/hooks/desk/useDesk';
 import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { sortInvoices } from '@/utils/desk/deskView';
 import { formatWon } from '@/utils/format/format';
-import { batchSubjects, type BatchKind } from '@/utils/desk/invoiceBatch';
-import { BatchResults } from './BatchResults';
+import { subjectsOf, type SelectionAction } from '@/utils/desk/selectionActions';
+import { SelectionResults } from './SelectionResults';
 
 interface Props {
-  kind: BatchKind;
+  action: SelectionAction;
   selection: DeskSelection;
   counts: Desk['counts'];
   onClose: () => void;
 }
 
-/** Says what a batch will do, then shows its progress and a result for each invoice. */
-export function BatchSheet({ kind, selection, counts, onClose }: Props): ReactElement {
+/** Says what an action will do, then shows its progress and a result for each invoice. */
+export function SelectionSheet({ action, selection, counts, onClose }: Props): ReactElement {
   const { t } = useTranslation('desk');
   const [selected] = useState(() => sortInvoices(selection.invoices, 'wholesaler'));
-  const subjects = batchSubjects(selected, kind);
-  const toIssue = batchSubjects(subjects, 'issue');
-  const { batch, done } = useInvoiceBatch(kind);
-  const title = t(`batch.${kind}`);
-  const start = (): void => batch.mutate(subjects, { onSuccess: selection.clear });
-  useKeys({ 'Ctrl+Enter': batch.isPending || batch.data ? undefined : start }, ({ inSheet }) => inSheet);
+  const subjects = subjectsOf(selected, action);
+  const toIssue = subjectsOf(subjects, 'issue');
+  const { run, done } = useSelectionAction(action);
+  const title = t(`selection.${action}`);
+  const start = (): void => run.mutate(subjects, { onSuccess: selection.clear });
+  useKeys({ 'Ctrl+Enter': run.isPending || run.data ? undefined : start }, ({ inSheet }) => inSheet);
 
-  if (batch.data) {
+  if (run.data) {
     return (
       <Sheet visible scroll={false} title={title} onClose={onClose}>
-        <BatchResults results={batch.data} counts={counts} />
+        <SelectionResults results={run.data} counts={counts} />
       </Sheet>
     );
   }
@@ -52,28 +52,28 @@ export function BatchSheet({ kind, selection, counts, onClose }: Props): ReactEl
     ['unprocessed', toIssue.length && counts.unprocessed],
   ] as const;
   const skipped = selected.length - subjects.length;
-  const progress = t('batch.progress', { done, count: subjects.length });
+  const progress = t('selection.progress', { done, count: subjects.length });
 
   return (
-    <Sheet visible title={title} onClose={batch.isPending ? () => undefined : onClose}>
+    <Sheet visible title={title} onClose={run.isPending ? () => undefined : onClose}>
       <ValueRow
         bold
         label={t('invoices', { count: subjects.length })}
         value={formatWon(sum(subjects.map(({ totalAmount }) => totalAmount)))}
       />
-      {toIssue.length > 0 && <Text>{t('batch.closes', { count: toIssue.length })}</Text>}
-      {skipped > 0 && <Text>{t('batch.skipped', { count: skipped })}</Text>}
+      {toIssue.length > 0 && <Text>{t('selection.closes', { count: toIssue.length })}</Text>}
+      {skipped > 0 && <Text>{t('selection.skipped', { count: skipped })}</Text>}
       {warnings.map(
-        ([name, count]) => count > 0 && <Notice key={name} tone="warning" message={t(`batch.${name}`, { count })} />,
+        ([name, count]) => count > 0 && <Notice key={name} tone="warning" message={t(`selection.${name}`, { count })} />,
       )}
-      {batch.isPending && (
+      {run.isPending && (
         <>
           <ProgressBar value={done / subjects.length} label={progress} />
           <Text variant="caption">{progress}</Text>
         </>
       )}
-      <Button label={title} busy={batch.isPending} onPress={start} />
-      <KeyHint keys={t('batch.keys')} />
+      <Button label={title} busy={run.isPending} onPress={start} />
+      <KeyHint keys={t('selection.keys')} />
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
 import { MESSAGE_SEND, type Acknowledgement, type ChatMessage } from '@flower/domain/chat';
-import { updateUnsent, type Unsent } from '@/store/chatOutbox';
-import { useSession } from '@/store/session';
-import { ApiError, isUnreachable } from './errors';
-import { uploadPhoto } from './client';
-import { socket } from './socket';
+import { updateUnsent, type Unsent } from './chatOutbox';
+import { useSession } from './session';
+import { ApiError, isUnreachable } from '@/utils/api/errors';
+import { uploadPhoto } from '@/utils/api/client';
+import { socket } from '@/store/live/socket';
 
 const ACKNOWLEDGE_WITHIN_MS = 8000;
 

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { API_URL } from './address';
+import { API_URL } from '@/utils/api/address';
 import { refreshTopics } from './queryClient';
 
 // Left alone, netinfo asks Google whether the internet is there.

@@ -2,9 +2,9 @@ import { MAX_SELECTION, type Invoice, type InvoiceOutcome } from '@flower/domain
 import { api } from '@/utils/api/client';
 import { errorMessage } from '@/utils/api/errors';
 
-export type BatchKind = 'issueAndEmail' | 'issue' | 'email';
+export type SelectionAction = 'issueAndEmail' | 'issue' | 'email';
 
-export interface BatchResult {
+export interface SelectionResult {
   invoice: Invoice;
   issued: boolean;
   queued: boolean;
@@ -17,15 +17,15 @@ const CALL_OPTIONS = { timeout: 60_000 };
 const needsIssuing = ({ stage }: Invoice): boolean => stage === 'to_issue';
 const needsEmailing = ({ stage }: Invoice): boolean => stage === 'to_email' || stage === 'undelivered';
 
-/** The part of a selection that a batch has work to do on. */
-export function batchSubjects(selection: Invoice[], kind: BatchKind): Invoice[] {
+/** The part of a selection that an action has work to do on. */
+export function subjectsOf(selection: Invoice[], action: SelectionAction): Invoice[] {
   return selection.filter(
-    (invoice) => (kind !== 'email' && needsIssuing(invoice)) || (kind !== 'issue' && needsEmailing(invoice)),
+    (invoice) => (action !== 'email' && needsIssuing(invoice)) || (action !== 'issue' && needsEmailing(invoice)),
   );
 }
 
 /** Makes one call for these results and notes what came of each. */
-async function step(results: BatchResult[], done: 'issued' | 'queued', path: string, body: object): Promise<void> {
+async function step(results: SelectionResult[], done: 'issued' | 'queued', path: string, body: object): Promise<void> {
   if (results.length === 0) return;
   const reply = await api.post<{ results: InvoiceOutcome[] }>(path, body, CALL_OPTIONS);
   reply.results.forEach(({ ok, error }, index) => {
@@ -35,28 +35,28 @@ async function step(results: BatchResult[], done: 'issued' | 'queued', path: str
   });
 }
 
-async function runChunk(chunk: BatchResult[], kind: BatchKind): Promise<void> {
+async function runChunk(chunk: SelectionResult[], action: SelectionAction): Promise<void> {
   const toIssue = chunk.filter(({ invoice }) => needsIssuing(invoice));
   const items = toIssue.map(({ invoice }) => ({ id: invoice.id, shownAmount: invoice.totalAmount }));
   await step(toIssue, 'issued', '/invoices/issue', { items });
-  const toEmail = kind === 'issue' ? [] : chunk.filter(({ problem }) => !problem);
+  const toEmail = action === 'issue' ? [] : chunk.filter(({ problem }) => !problem);
   await step(toEmail, 'queued', '/invoices/email', { ids: toEmail.map(({ invoice }) => invoice.id) });
 }
 
 /**
  * Works through the invoices a call's worth at a time, and gives a result for each. A call that fails as a whole stops
- * the batch, and its reason goes on everything that was left. Running it again repeats nothing.
+ * the rest, and its reason goes on everything that was left. Running it again repeats nothing.
  */
-export async function runBatch(
+export async function actOnSelection(
   invoices: Invoice[],
-  kind: BatchKind,
+  action: SelectionAction,
   onProgress: (done: number) => void,
-): Promise<BatchResult[]> {
-  const results = invoices.map((invoice): BatchResult => ({ invoice, issued: false, queued: false }));
+): Promise<SelectionResult[]> {
+  const results = invoices.map((invoice): SelectionResult => ({ invoice, issued: false, queued: false }));
   for (let done = 0; done < results.length; done += MAX_SELECTION) {
     onProgress(done);
     try {
-      await runChunk(results.slice(done, done + MAX_SELECTION), kind);
+      await runChunk(results.slice(done, done + MAX_SELECTION), action);
     } catch (error) {
       for (const result of results.slice(done)) result.problem ??= errorMessage(error);
       break;
@@ -65,7 +65,7 @@ export async function runBatch(
   return results;
 }
 
-/** The batch that takes a selection furthest. */
-export function fullestBatch(selection: Invoice[]): BatchKind {
+/** The action that takes a selection furthest. */
+export function fullestAction(selection: Invoice[]): SelectionAction {
   return selection.some(needsIssuing) ? 'issueAndEmail' : 'email';
 }

@@ -1,7 +1,7 @@
 import { DATA_CHANGED, type Topic } from '@flower/domain/live';
 import { io } from 'socket.io-client';
 import { currentLanguage } from '@/utils/format/i18n';
-import { API_URL } from './address';
+import { API_URL } from '@/utils/api/address';
 import { refreshTopics } from './queryClient';
 
 const REFRESH_EVERY_MS = 400;

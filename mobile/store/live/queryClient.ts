@@ -1,7 +1,7 @@
 import { TOPICS, type Topic } from '@flower/domain/live';
 import { QueryClient } from '@tanstack/react-query';
 import { useSession } from '@/store/session';
-import { isUnreachable } from './errors';
+import { isUnreachable } from '@/utils/api/errors';
 import { forgetDownloads } from '@/utils/device/leftovers';
 import { clearStoredQueries, persistForOwner } from './queryStorage';
 

@@ -1,0 +1,33 @@
+import { safeFileName, type FileContent, type FolderMemory, type LargeFile, type SaveOutcome } from '@/utils/device/fileTypes';
+import { addToGallery } from '@/utils/device/gallery';
+import { pickFolder, writeFile } from '@/utils/device/saveFile';
+import { writeLargeFile } from '@/utils/device/saveLargeFile';
+import { i18n } from '@/utils/format/i18n';
+import { usePreferences } from './preferences';
+import { showToast } from './toast';
+
+const memory: FolderMemory = {
+  recall: () => usePreferences.getState().saveFolder,
+  remember: (saveFolder) => void usePreferences.setState({ saveFolder }),
+};
+
+function announce(outcome: SaveOutcome, name: string): void {
+  if (outcome === 'saved') showToast(i18n.t('fileSaved', { name: safeFileName(name) }));
+}
+
+export async function chooseSaveFolder(): Promise<void> {
+  await pickFolder(memory);
+}
+
+export async function saveFile(content: FileContent): Promise<void> {
+  announce(await writeFile(content, memory), content.name);
+}
+
+/** Fetches and saves a file without holding it in memory. */
+export async function saveLargeFile(remote: LargeFile): Promise<void> {
+  announce(await writeLargeFile(remote, memory), remote.name);
+}
+
+export async function saveToGallery(photo: FileContent): Promise<void> {
+  if ((await addToGallery(photo)) === 'saved') showToast(i18n.t('receipts:photo.saved'));
+}
