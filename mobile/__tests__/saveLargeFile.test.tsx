@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 import { beginSession, endSession } from '@/store/session';
 import { SHARED_FOLDER } from '@/utils/device/leftovers';
 import { saveLargeFile } from '@/store/files';
+import { filePath } from '@/utils/api/client';
 import { OWNER } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const ZIP = {
-  path: '/reports/export',
-  params: { year: 2026, half: undefined },
+  path: filePath('/reports/export', { params: { year: 2026, half: undefined } }),
   name: '매입.zip',
   mimeType: 'application/zip',
 };

@@ -3,13 +3,13 @@ import { beginSession, endSession, useSession } from './session';
 import { hasCode } from '@/utils/api/errors';
 import { api } from '@/utils/api/client';
 
-/** Calls one of the routes that answer with a token, and begins that session. */
-export async function authenticate(
-  route: 'login' | 'signup' | 'first-operator' | 'password-reset/confirm',
-  body: Credentials,
-): Promise<Me> {
-  const { token } = await api.post<SignedIn>(`/auth/${route}`, body, { token: null });
-  const me = await api.get<Me>('/me', { token });
+/** The options of a call that signs someone in. */
+export const ANONYMOUS = { token: null };
+
+/** Begins the session of a call that answers with a token. */
+export async function authenticate(call: Promise<SignedIn>): Promise<Me> {
+  const { token } = await call;
+  const me = await api.get('/me', { token });
   await beginSession(token, me);
   return me;
 }
@@ -17,10 +17,10 @@ export async function authenticate(
 /** An earlier try may have made the account and lost the reply; the same password then signs in to it. */
 export async function createAccount(credentials: Credentials): Promise<Me> {
   try {
-    return await authenticate('signup', credentials);
+    return await authenticate(api.post('/auth/signup', credentials, ANONYMOUS));
   } catch (taken) {
     if (!hasCode(taken, 'email_taken')) throw taken;
-    return authenticate('login', credentials).catch((error: unknown) => {
+    return authenticate(api.post('/auth/login', credentials, ANONYMOUS)).catch((error: unknown) => {
       throw hasCode(error, 'wrong_credentials') ? taken : error;
     });
   }

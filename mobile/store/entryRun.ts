@@ -57,7 +57,7 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
       const { current, skipped } = get();
       const busy = [...Object.keys(useUnsavedEntries.getState()), ...(current ? [current.receipt.id] : [])];
       const except = [...skipped, ...busy].slice(-MAX_PASSED_OVER);
-      return (await api.post<{ task: EntryTask | null }>('/queue/next', { except })).task;
+      return (await api.post('/queue/next', { except })).task;
     }
 
     async function claimMissing(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Credentials, Me, PasswordChange, PasswordReset } from '@flower/domain/accounts';
 import type { ProblemCode } from '@flower/domain/problems';
-import { authenticate } from '@/store/auth';
+import { ANONYMOUS, authenticate } from '@/store/auth';
 import { api } from '@/utils/api/client';
 import { hasCode, isUnreachable } from '@/utils/api/errors';
 
@@ -25,19 +25,19 @@ function spending<Input, Reply>(
   };
 }
 
-const signIn = ({ email, password }: Credentials): Promise<Me> => authenticate('login', { email, password });
-const changePassword = (change: PasswordChange): Promise<void> => api.post('/account/password', change);
+const signIn = ({ email, password }: Credentials): Promise<Me> => authenticate(api.post('/auth/login', { email, password }, ANONYMOUS));
+const changePassword = (change: PasswordChange): Promise<unknown> => api.post('/account/password', change);
 
 const auth = {
   signIn,
   createFirstOperator: spending(
-    (body: Credentials & { code: string }) => authenticate('first-operator', body),
+    (body: Credentials & { code: string }) => authenticate(api.post('/auth/first-operator', body, ANONYMOUS)),
     'setup_link_spent',
     signIn,
   ),
-  requestResetCode: (email: string): Promise<void> => api.post('/auth/password-reset', { email }),
+  requestResetCode: (email: string): Promise<unknown> => api.post('/auth/password-reset', { email }),
   resetPassword: spending(
-    (reset: PasswordReset) => authenticate('password-reset/confirm', reset),
+    (reset: PasswordReset) => authenticate(api.post('/auth/password-reset/confirm', reset, ANONYMOUS)),
     'wrong_reset_code',
     signIn,
   ),

@@ -37,14 +37,14 @@ export function useOwnShop(): OwnShop {
     if (!me) return;
     const body = { ...input, certPhotoUrl: await storedCertificate(input.certPhotoUrl, me.user.id) };
     try {
-      const shop = await (me.shop ? api.patch<Shop>(`/shops/${me.shop.id}`, body) : api.post<Shop>('/shops', body));
+      const shop = await (me.shop ? api.patch(`/shops/${me.shop.id}`, body) : api.post('/shops', body));
       await updateMe({ ...me, shop });
       void refreshTopics(['me']);
     } catch (error) {
       // The server clears away a photo that stays unattached.
       if (hasCode(error, 'photo_missing')) uploaded.current.clear();
       // An earlier try was saved, and only its reply was lost.
-      if (hasCode(error, 'shop_exists')) return updateMe(await api.get<Me>('/me'));
+      if (hasCode(error, 'shop_exists')) return updateMe(await api.get('/me'));
       throw error;
     }
   }

@@ -11,6 +11,7 @@ import {
 import { useCallback, useEffect, useId, useMemo } from 'react';
 import { isNear, itemsOf, readPage, type LoadedPage, type PageStart } from '@/utils/api/pages';
 import { queryClient } from '@/store/live/queryClient';
+import type { ListItem, OptionsArgument, Params, ServedList } from '@/utils/api/calls';
 import type { ReadOptions } from './useApiQuery';
 
 type Pages<Item> = InfiniteData<LoadedPage<Item>>;
@@ -61,8 +62,9 @@ function catchUp(hash: string): void {
 
 type PagedQuery<Item> = UseInfiniteQueryOptions<LoadedPage<Item>, Error, Pages<Item>, QueryKey, PageStart | null>;
 
-export function pagedQuery<Item>(topic: Topic, path: string, params: object = {}): PagedQuery<Item> {
-  const queryKey = [topic, path, params, 'pages'];
+export function pagedQuery<Path extends string>(topic: Topic, path: ServedList<Path>, params?: Params<'get', Path>): PagedQuery<ListItem<Path>> {
+  type Item = ListItem<Path>;
+  const queryKey = [topic, path, params ?? {}, 'pages'];
   return {
     queryKey,
     async queryFn({ pageParam }): Promise<LoadedPage<Item>> {
@@ -70,7 +72,7 @@ export function pagedQuery<Item>(topic: Topic, path: string, params: object = {}
       const pages = queryClient.getQueryData<Pages<Item>>(queryKey)?.pages ?? [];
       const [loaded, rows] = [pages[index], watchedRows(hashKey(queryKey))];
       if (loaded && rows && !isNear(pages, index, rows)) return { ...loaded, outdated: true };
-      return readPage(path, params, cursor);
+      return readPage<Path>(path, params ?? {}, cursor);
     },
     initialPageParam: null as PageStart | null,
     getNextPageParam: ({ nextCursor: cursor }, pages) => (cursor ? { index: pages.length, cursor } : null),
@@ -81,12 +83,13 @@ export function pagedQuery<Item>(topic: Topic, path: string, params: object = {}
  * Reads a `{ items, nextCursor }` list a page at a time. A change to `topic` reads again only its top and the pages
  * around the screen, however far she has scrolled. The others follow when she comes near them.
  */
-export function usePagedList<Item>(
+export function usePagedList<Path extends string>(
   topic: Topic,
-  path: string,
-  { params = {}, enabled, persist, keepPrevious, keyOf = byId }: Options<Item> = {},
-): PagedResult<Item> {
-  const options = pagedQuery<Item>(topic, path, params);
+  path: ServedList<Path>,
+  ...[given]: OptionsArgument<'get', Path, Options<ListItem<Path>>>
+): PagedResult<ListItem<Path>> {
+  const { enabled, persist, keepPrevious, keyOf = byId }: Options<ListItem<Path>> = given ?? {};
+  const options = pagedQuery<Path>(topic, path, given?.params);
   const hash = hashKey(options.queryKey);
   const listId = useId();
   const query = useInfiniteQuery({

@@ -39,7 +39,7 @@ function useReadMark(shopId: string, messages: ChatMessage[], connected: boolean
 /** One shop's thread. Give the component that calls it the shop's id as its key. */
 export function useConversation(shopId: string): Conversation {
   const connected = useSocketConnected();
-  const history = usePagedList<ChatMessage>('messages', '/messages', { params: { shopId } });
+  const history = usePagedList('messages', '/messages', { params: { shopId } });
   // What the socket has said shows at once, until the history catches up with it.
   const [heard, setHeard] = useState<ChatMessage[]>([]);
   const outbox = useChatOutbox(({ unsent }) => unsent);

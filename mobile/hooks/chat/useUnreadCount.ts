@@ -2,5 +2,5 @@ import { useApiQuery } from '@/hooks/api/useApiQuery';
 
 /** Unread chat messages: the owner's own, or all shops' for an operator. */
 export function useUnreadCount(): number {
-  return useApiQuery<{ count: number }>('messages', '/messages/unread', { persist: false }).data?.count ?? 0;
+  return useApiQuery('messages', '/messages/unread', { persist: false }).data?.count ?? 0;
 }

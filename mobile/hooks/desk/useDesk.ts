@@ -14,12 +14,12 @@ import { useApiQuery } from '@/hooks/api/useApiQuery';
 const CREATE_TIMEOUT_MS = 120_000;
 
 export function useDesk(params: DeskQuery): UseQueryResult<Desk> {
-  return useApiQuery<Desk>('invoices', '/invoices/desk', { params });
+  return useApiQuery('invoices', '/invoices/desk', { params });
 }
 
 export function useCreateInvoices(): ApiMutation<InvoiceScope, number> {
   return useApiMutation(async (scope: InvoiceScope) => {
-    const { items } = await api.post<{ items: Invoice[] }>('/invoices', scope, { timeout: CREATE_TIMEOUT_MS });
+    const { items } = await api.post('/invoices', scope, { timeout: CREATE_TIMEOUT_MS });
     return items.length;
   }, RECEIPT_TOPICS);
 }
@@ -37,7 +37,7 @@ export function useEmailInvoice(id: string): ApiMutation<{ resend: boolean }> {
 export function useInvoicePdf(id: string): ApiMutation<'attach' | 'remove'> {
   return useApiMutation(
     async (change) => {
-      const path = `/invoices/${id}/pdf`;
+      const path = `/invoices/${id}/pdf` as const;
       if (change === 'remove') return api.post(path);
       const file = await pickFile(['application/pdf']);
       if (file) await upload(path, file);
@@ -51,7 +51,7 @@ export function useChangeInvoiceEmail(shopId: string | null): ApiMutation<{ invo
 }
 
 export function useHometaxPlan(params: HometaxQuery): UseQueryResult<HometaxPlan> {
-  return useApiQuery<HometaxPlan>('invoices', '/invoices/hometax', { params });
+  return useApiQuery('invoices', '/invoices/hometax', { params });
 }
 
 export function useSaveHometaxFile({ url, name }: HometaxPlan['files'][number]): ApiMutation {

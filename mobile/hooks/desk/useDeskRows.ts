@@ -1,5 +1,4 @@
 import type { DeskGroup } from '@flower/domain/desk';
-import type { Invoice } from '@flower/domain/invoices';
 import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getAllPages } from '@/utils/api/allPages';
@@ -29,7 +28,7 @@ export function useDeskRows(
       const params = invoiceParams(view, group);
       return {
         queryKey: ['invoices', '/invoices', params, 'all'],
-        queryFn: async () => sortInvoices(await getAllPages<Invoice>('/invoices', params), view.by),
+        queryFn: async () => sortInvoices(await getAllPages('/invoices', { params }), view.by),
       };
     }),
   });

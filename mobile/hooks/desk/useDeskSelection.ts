@@ -59,7 +59,7 @@ export function useDeskSelection(view: DeskView): DeskSelection {
   }
 
   const listing = useApiMutation((group: DeskGroup | undefined) =>
-    getAllPages<Invoice>('/invoices', invoiceParams(view, group)),
+    getAllPages('/invoices', { params: invoiceParams(view, group) }),
   );
 
   function toggleGroups(groups: DeskGroup[]): void {

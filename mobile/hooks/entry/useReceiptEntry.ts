@@ -12,16 +12,16 @@ import { apiQuery, useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
 
 const NONE: never[] = [];
-const soldItemsPath = (wholesalerId: unknown): string => `/wholesalers/${wholesalerId}/sold-items`;
+const soldItemsPath = (wholesalerId?: string | null) => `/wholesalers/${wholesalerId}/sold-items` as const;
 
 export function useSoldItems(wholesalerId: string | null | undefined): string[] {
   const options = { enabled: Boolean(wholesalerId) };
-  return useApiQuery<{ names: string[] }>('wholesalers', soldItemsPath(wholesalerId), options).data?.names ?? NONE;
+  return useApiQuery('wholesalers', soldItemsPath(wholesalerId), options).data?.names ?? NONE;
 }
 
 export function useLookalikes(receiptId: string, params: LookalikeQuery): Lookalike[] {
   const path = `/receipts/${receiptId}/lookalikes`;
-  return useApiQuery<{ lookalikes: Lookalike[] }>('receipts', path, { params }).data?.lookalikes ?? NONE;
+  return useApiQuery('receipts', path, { params }).data?.lookalikes ?? NONE;
 }
 
 export function useReceiptHistory(receiptId: string): PagedResult<ReceiptChangeRecord> {
@@ -37,10 +37,10 @@ export function useRejection(receiptId: string): ApiMutation<Rejection, void> {
 
 /** Saves an entry, and resolves with the rest of the receipt if it was split. It outlives the form that began it. */
 export async function sendEntry(typed: UnsavedEntry, entry: Entry): Promise<ReceiptDetail | undefined> {
-  const path = `/receipts/${typed.receiptId}`;
+  const path = `/receipts/${typed.receiptId}` as const;
   const body = { ...entry, version: typed.version };
   const send = async (): Promise<ReceiptDetail | undefined> => {
-    if (typed.draft.split) return (await api.post<{ rest: ReceiptDetail }>(`${path}/split`, body)).rest;
+    if (typed.draft.split) return (await api.post(`${path}/split`, body)).rest;
     await api.put(`${path}/entry`, body);
   };
   try {

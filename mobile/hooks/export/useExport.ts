@@ -1,6 +1,6 @@
 import { exportFileName, type ExportQuery } from '@flower/domain/reports';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { download } from '@/utils/api/client';
+import { download, filePath } from '@/utils/api/client';
 import { currentLanguage } from '@/utils/format/i18n';
 import { saveFile } from '@/store/files';
 import { saveLargeFile } from '@/store/files';
@@ -14,8 +14,9 @@ export function useExport(): ApiMutation<ExportQuery> {
     mutationKey: [PATH],
     async mutationFn(params: ExportQuery) {
       const name = exportFileName(params, currentLanguage());
-      if (params.format === 'zip') await saveLargeFile({ path: PATH, params, name, mimeType: 'application/zip' });
-      else await saveFile(await download(PATH, name, { params }));
+      const path = filePath(PATH, { params });
+      if (params.format === 'zip') await saveLargeFile({ path, name, mimeType: 'application/zip' });
+      else await saveFile(await download(path, name));
     },
   });
 }

@@ -10,25 +10,24 @@ import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
 
 export function useInvoiceList(params: Partial<InvoiceQuery> = {}): PagedResult<Invoice> {
-  return usePagedList<Invoice>('invoices', '/invoices', { params });
+  return usePagedList('invoices', '/invoices', { params });
 }
 
 export function useInvoiceDetail(id: string): UseQueryResult<InvoiceDetail> {
-  return useApiQuery<InvoiceDetail>('invoices', `/invoices/${id}`);
+  return useApiQuery('invoices', `/invoices/${id}`);
 }
 
 /** A move that is refused because it has been made already, as by a try whose reply was lost, is no failure. */
 async function moveInvoice(
   id: string,
-  move: string,
-  body: object | undefined,
+  move: Promise<Invoice>,
   isMade: (now: InvoiceDetail) => boolean,
 ): Promise<Invoice> {
   try {
-    return await api.post<Invoice>(`/invoices/${id}/${move}`, body);
+    return await move;
   } catch (error) {
     if (isUnreachable(error)) throw error;
-    const now = await api.get<InvoiceDetail>(`/invoices/${id}`);
+    const now = await api.get(`/invoices/${id}`);
     if (!isMade(now)) throw error;
     return now;
   }
@@ -39,7 +38,7 @@ export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): Ap
   const [revision] = useState(invoice.revision);
   return useApiMutation((closing) => {
     const { shownAmount, issuedAmount = shownAmount, approvalNo = null } = closing;
-    return moveInvoice(invoice.id, move, closing, (now) => {
+    return moveInvoice(invoice.id, api.post(`/invoices/${invoice.id}/${move}`, closing), (now) => {
       const closed = [now, ...now.history].find((each) => each.revision === revision && !isOpen(each));
       return closed !== undefined && closed.totalAmount === issuedAmount && closed.approvalNo === approvalNo;
     });
@@ -48,7 +47,7 @@ export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): Ap
 
 export function useReviseInvoice(id: string): ApiMutation<RevisionInput, Invoice> {
   return useApiMutation(
-    (input) => moveInvoice(id, 'revise', input, (now) => isOpen(now) && now.revisionReason === input.reason),
+    (input) => moveInvoice(id, api.post(`/invoices/${id}/revise`, input), (now) => isOpen(now) && now.revisionReason === input.reason),
     RECEIPT_TOPICS,
   );
 }
@@ -57,12 +56,12 @@ export function useReassignInvoice(id: string): ApiMutation<'self-issue' | 'requ
   return useApiMutation(
     (move) => {
       const status = move === 'request' ? 'requested' : 'self_issue';
-      return moveInvoice(id, move, undefined, (now) => isOpen(now) && now.status === status);
+      return moveInvoice(id, api.post(`/invoices/${id}/${move}`), (now) => isOpen(now) && now.status === status);
     },
     ['invoices'],
   );
 }
 
 export function useRecordApprovalNo(id: string): ApiMutation<string | null, Invoice> {
-  return useApiMutation((approvalNo) => api.put<Invoice>(`/invoices/${id}/approval`, { approvalNo }), ['invoices']);
+  return useApiMutation((approvalNo) => api.put(`/invoices/${id}/approval`, { approvalNo }), ['invoices']);
 }

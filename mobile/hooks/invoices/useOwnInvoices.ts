@@ -8,6 +8,6 @@ export function useOwnInvoices(period: string): UseQueryResult<Invoice[]> {
   const params = monthsOfPeriod(period);
   return useQuery({
     queryKey: ['invoices', '/invoices', params, 'all'],
-    queryFn: () => getAllPages<Invoice>('/invoices', params),
+    queryFn: () => getAllPages('/invoices', { params }),
   });
 }

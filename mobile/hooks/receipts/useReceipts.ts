@@ -8,13 +8,13 @@ export type ReceiptFilter = Omit<ReceiptQuery, 'limit' | 'cursor'>;
 
 /** The server's receipts, newest purchase first. */
 export function useReceipts(filter: ReceiptFilter = {}, enabled = true): PagedResult<Receipt> {
-  return usePagedList<Receipt>('receipts', '/receipts', { params: filter, enabled });
+  return usePagedList('receipts', '/receipts', { params: filter, enabled });
 }
 
 export function prefetchReceipts(): Promise<void> {
-  return queryClient.prefetchInfiniteQuery(pagedQuery<Receipt>('receipts', '/receipts'));
+  return queryClient.prefetchInfiniteQuery(pagedQuery('receipts', '/receipts'));
 }
 
 export function useReceipt(id: string, enabled = true): UseQueryResult<ReceiptDetail> {
-  return useApiQuery<ReceiptDetail>('receipts', `/receipts/${encodeURIComponent(id)}`, { enabled });
+  return useApiQuery('receipts', `/receipts/${encodeURIComponent(id)}`, { enabled });
 }

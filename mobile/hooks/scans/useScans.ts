@@ -14,11 +14,11 @@ import { useReceipts } from '@/hooks/receipts/useReceipts';
 const TOPICS: Topic[] = ['scans', 'queue'];
 
 export function useScanRequests(): PagedResult<ScanRequest> {
-  return usePagedList<ScanRequest>('scans', '/scan-requests');
+  return usePagedList('scans', '/scan-requests');
 }
 
 export function useScanRequest(id: string): UseQueryResult<ScanRequest> {
-  return useApiQuery<ScanRequest>('scans', `/scan-requests/${encodeURIComponent(id)}`);
+  return useApiQuery('scans', `/scan-requests/${encodeURIComponent(id)}`);
 }
 
 /** One form makes one request, however often it is sent. It stays busy until the list shows that request. */
@@ -35,7 +35,7 @@ export function useCancelScan(id: string): ApiMutation {
 }
 
 export function useChangeScan(id: string): ApiMutation<ScanPatch, ScanRequest> {
-  return useApiMutation((patch: ScanPatch) => api.patch<ScanRequest>(`/scan-requests/${id}`, patch), TOPICS);
+  return useApiMutation((patch: ScanPatch) => api.patch(`/scan-requests/${id}`, patch), TOPICS);
 }
 
 /** Picks the unreadable scans that the team has not replaced. */

@@ -9,7 +9,7 @@ export type ListedWholesaler = Pick<
 >;
 
 async function fetchDirectory(): Promise<ListedWholesaler[]> {
-  const wholesalers = await getAllPages<Wholesaler>('/wholesalers', { includeInactive: true });
+  const wholesalers = await getAllPages('/wholesalers', { params: { includeInactive: true } });
   return wholesalers.map(({ id, name, marketName, isPartner, active, defaultTaxType }) => ({
     id,
     name,

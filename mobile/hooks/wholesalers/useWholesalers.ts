@@ -21,11 +21,11 @@ const TOPICS: Topic[] = ['wholesalers', ...RECEIPT_TOPICS];
 const MAX_LOOKALIKES = 3;
 
 export function useWholesalers(params: Pick<WholesalerQuery, 'q' | 'includeInactive'>): PagedResult<Wholesaler> {
-  return usePagedList<Wholesaler>('wholesalers', '/wholesalers', { params, keepPrevious: true });
+  return usePagedList('wholesalers', '/wholesalers', { params, keepPrevious: true });
 }
 
 export function useWholesaler(id: string | undefined): UseQueryResult<Wholesaler> {
-  return useApiQuery<Wholesaler>('wholesalers', `/wholesalers/${id}`, { enabled: id !== undefined });
+  return useApiQuery('wholesalers', `/wholesalers/${id}`, { enabled: id !== undefined });
 }
 
 /** Adds a wholesaler, or sends only what changed of `wholesaler`, which leaves another operator's edits alone. */
@@ -33,25 +33,25 @@ export function useSaveWholesaler(wholesaler: Wholesaler | undefined): ApiMutati
   return useApiMutation(
     (input: WholesalerInput) =>
       wholesaler
-        ? api.patch<Wholesaler>(`/wholesalers/${wholesaler.id}`, changedFields(wholesaler, input))
-        : api.post<Wholesaler>('/wholesalers', input),
+        ? api.patch(`/wholesalers/${wholesaler.id}`, changedFields(wholesaler, input))
+        : api.post('/wholesalers', input),
     wholesaler ? TOPICS : ['wholesalers'],
   );
 }
 
 export function useMergeWholesaler(id: string): ApiMutation<string, Wholesaler> {
-  return useApiMutation((intoId: string) => api.post<Wholesaler>(`/wholesalers/${id}/merge`, { intoId }), TOPICS);
+  return useApiMutation((intoId: string) => api.post(`/wholesalers/${id}/merge`, { intoId }), TOPICS);
 }
 
 export function useImportWholesalers(): ApiMutation<LocalFile, ImportResult> {
-  return useApiMutation((file: LocalFile) => upload<ImportResult>('/wholesalers/import', file), TOPICS);
+  return useApiMutation((file: LocalFile) => upload('/wholesalers/import', file), TOPICS);
 }
 
 /** Listed wholesalers that the one being typed may already be: those with its number, then those with a name like it. */
 export function useLookalikeWholesalers(name: string, typedNumber: string): ListedWholesaler[] {
   const number = normalizeBizRegNo(typedNumber);
   const { data: directory } = useWholesalerDirectory();
-  const { items: numbered } = usePagedList<Wholesaler>('wholesalers', '/wholesalers', {
+  const { items: numbered } = usePagedList('wholesalers', '/wholesalers', {
     params: { q: number, includeInactive: true },
     enabled: isBizRegNo(number),
   });

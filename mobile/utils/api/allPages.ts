@@ -1,14 +1,15 @@
-import { MAX_PAGE_SIZE, type Page } from '@flower/domain/api';
-import { api } from './client';
+import { MAX_PAGE_SIZE } from '@flower/domain/api';
+import type { ListItem, OptionsArgument, ServedList } from './calls';
+import { readPage } from './pages';
 
 /** Reads a `{ items, nextCursor }` list to its end. */
-export async function getAllPages<Item>(path: string, params: object = {}): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null = null;
+export async function getAllPages<Path extends string>(path: ServedList<Path>, ...[options]: OptionsArgument<'get', Path, object>): Promise<ListItem<Path>[]> {
+  const items: ListItem<Path>[] = [];
+  let cursor: string | undefined;
   do {
-    const page: Page<Item> = await api.get(path, { params: { ...params, limit: MAX_PAGE_SIZE, cursor } });
+    const page = await readPage<Path>(path, { ...options?.params, limit: MAX_PAGE_SIZE }, cursor);
     items.push(...page.items);
-    cursor = page.nextCursor;
+    cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return items;
 }

@@ -5,14 +5,13 @@ import type { FileContent, LocalFile } from '@/utils/device/fileTypes';
 import { currentLanguage, i18n } from '@/utils/format/i18n';
 import { API_URL } from './address';
 import { bearer } from './bearer';
+import type { Body, Method, OptionsArgument, Reply, Served } from './calls';
 import { appendFile } from './filePart';
 
 const CALL_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 180_000;
 
 export interface CallOptions {
-  /** The query string. Undefined and null values are left out. */
-  params?: object;
   signal?: AbortSignal;
   timeout?: number;
   /** Pins the call to one sign-in, whoever is signed in by the time it is sent. Null sends no token. */
@@ -42,14 +41,14 @@ function headersFor(token: string | null): Record<string, string> {
   return { 'Accept-Language': currentLanguage(), ...(token && { Authorization: `Bearer ${token}` }) };
 }
 
-async function send<Reply>({
+async function send<Data>({
   token = bearer.token,
   ...config
-}: AxiosRequestConfig & Pick<CallOptions, 'token'>): Promise<AxiosResponse<Reply>> {
+}: AxiosRequestConfig & Pick<CallOptions, 'token'>): Promise<AxiosResponse<Data>> {
   const headers = headersFor(token);
-  let response: AxiosResponse<Reply>;
+  let response: AxiosResponse<Data>;
   try {
-    response = await http.request<Reply>({ ...config, headers: { ...headers, ...config.headers } });
+    response = await http.request<Data>({ ...config, headers: { ...headers, ...config.headers } });
   } catch (thrown) {
     if (!isAxiosError(thrown)) throw thrown;
     const error = toApiError(thrown.response);
@@ -61,24 +60,33 @@ async function send<Reply>({
   return response;
 }
 
+type WriteArguments<Verb extends Method, Path extends string> =
+  | [body: Body<Verb, Path>, ...OptionsArgument<Verb, Path, CallOptions>]
+  | (Record<string, never> extends Body<Verb, Path> ? [] : never);
+
 const withBody =
-  (method: string) =>
-  async <Reply = void>(url: string, data: unknown = {}, options?: CallOptions): Promise<Reply> =>
-    (await send<Reply>({ method, url, data, ...options })).data;
+  <Verb extends Method>(method: Verb) =>
+  async <Path extends string>(url: Served<Verb, Path>, ...[data, options]: WriteArguments<Verb, Path>): Promise<Reply<Verb, Path>> =>
+    (await send<Reply<Verb, Path>>({ method, url, data: data ?? {}, ...options })).data;
 
 const withoutBody =
-  (method: string) =>
-  async <Reply = void>(url: string, options?: CallOptions): Promise<Reply> =>
-    (await send<Reply>({ method, url, ...options })).data;
+  <Verb extends Method>(method: Verb) =>
+  async <Path extends string>(url: Served<Verb, Path>, ...[options]: OptionsArgument<Verb, Path, CallOptions>): Promise<Reply<Verb, Path>> =>
+    (await send<Reply<Verb, Path>>({ method, url, ...options })).data;
 
-/** Each call resolves with the reply's body, or rejects with an ApiError. */
+/** Each call resolves with the reply's body, or rejects with an ApiError. Its path decides all its types. */
 export const api = {
-  get: withoutBody('GET'),
-  delete: withoutBody('DELETE'),
-  post: withBody('POST'),
-  put: withBody('PUT'),
-  patch: withBody('PATCH'),
+  get: withoutBody('get'),
+  delete: withoutBody('delete'),
+  post: withBody('post'),
+  put: withBody('put'),
+  patch: withBody('patch'),
 };
+
+/** `api.get` for the hooks and list readers built on it, whose own signatures have checked `params`. */
+export async function read<Path extends string>(url: Served<'get', Path>, params: unknown): Promise<Reply<'get', Path>> {
+  return (await send<Reply<'get', Path>>({ url, params })).data;
+}
 
 export interface UploadOptions extends CallOptions {
   /** Called with the share sent so far, from 0 to 1. */
@@ -86,16 +94,17 @@ export interface UploadOptions extends CallOptions {
 }
 
 /** Posts one file as the multipart field `file`. */
-export async function upload<Reply>(
-  url: string,
+export async function upload<Path extends string>(
+  url: Served<'post', Path>,
   file: LocalFile,
-  { onProgress, ...options }: UploadOptions = {},
-): Promise<Reply> {
+  ...[given]: OptionsArgument<'post', Path, UploadOptions>
+): Promise<Reply<'post', Path>> {
+  const { onProgress, ...options }: UploadOptions = given ?? {};
   const { token } = bearer;
   const data = new FormData();
   await appendFile(data, file);
-  const response = await send<Reply>({
-    method: 'POST',
+  const response = await send<Reply<'post', Path>>({
+    method: 'post',
     url,
     data,
     token,
@@ -109,27 +118,25 @@ export async function upload<Reply>(
 
 /** Stores a photo on the server and returns its path there. */
 export async function uploadPhoto(photo: LocalFile, options?: UploadOptions): Promise<string> {
-  return (await upload<{ url: string }>('/media', photo, options)).url;
+  return (await upload('/media', photo, options)).url;
 }
 
-/** Fetches a file that needs the sign-in, to be saved or shared as `name`. With a `body` it is a POST. */
-export async function download(
-  url: string,
+/** A file's path with its query string, for `download` or `saveLargeFile`. */
+export function filePath<Path extends string>(url: Served<'get', Path>, ...[options]: OptionsArgument<'get', Path, object>): string {
+  return axios.getUri({ url, ...options });
+}
+
+/** Fetches a file that needs the sign-in, to be saved or shared as `name`. `url` comes from a reply or from `filePath`. */
+export async function download<Path extends string>(
+  url: string extends Path ? Path : Served<'get', Path>,
   name: string,
-  { body, ...options }: CallOptions & { body?: object } = {},
+  options?: CallOptions,
 ): Promise<FileContent> {
-  const { data, headers } = await send<ArrayBuffer>({
-    method: body ? 'POST' : 'GET',
-    url,
-    data: body,
-    responseType: 'arraybuffer',
-    timeout: TRANSFER_TIMEOUT_MS,
-    ...options,
-  });
+  const { data, headers } = await send<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS, ...options });
   return { name, mimeType: String(headers['content-type']).replace(/;.*/, ''), bytes: new Uint8Array(data) };
 }
 
 /** The address and headers of a GET, for a downloader other than axios. */
-export function signedRequest(url: string, params: object): { url: string; headers: Record<string, string> } {
-  return { url: http.getUri({ url, params }), headers: headersFor(bearer.token) };
+export function signedRequest(url: string): { url: string; headers: Record<string, string> } {
+  return { url: http.getUri({ url }), headers: headersFor(bearer.token) };
 }

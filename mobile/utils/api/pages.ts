@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE, type Page } from '@flower/domain/api';
-import { api } from './client';
+import type { ListItem, ServedList } from './calls';
+import { read } from './client';
 
 export interface LoadedPage<Item> extends Page<Item> {
   /** Was too far from the screen to be read again with the rest. It still holds its rows' place in the list. */
@@ -15,8 +16,10 @@ export interface PageStart {
 /** More than any screen shows, so that a page is read before she reaches it. */
 const NEAR_ROWS = 60;
 
-export function readPage<Item>(path: string, params: object, cursor?: string): Promise<Page<Item>> {
-  return api.get(path, { params: { ...params, ...(cursor && { cursor, limit: MAX_PAGE_SIZE }) } });
+/** One page, for the readers of lists, which have checked `params`. Every list takes a cursor and a limit. */
+export function readPage<Path extends string>(path: ServedList<Path>, params: object, cursor?: string): Promise<Page<ListItem<Path>>> {
+  const paging = cursor && { cursor, limit: MAX_PAGE_SIZE };
+  return read<Path>(path, { ...params, ...paging }) as Promise<Page<ListItem<Path>>>;
 }
 
 /** Whether page `index` has rows near one of `places`, which count rows from the top of the list. */

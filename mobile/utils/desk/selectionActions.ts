@@ -25,9 +25,9 @@ export function subjectsOf(selection: Invoice[], action: SelectionAction): Invoi
 }
 
 /** Makes one call for these results and notes what came of each. */
-async function step(results: SelectionResult[], done: 'issued' | 'queued', path: string, body: object): Promise<void> {
+async function step(results: SelectionResult[], done: 'issued' | 'queued', call: () => Promise<{ results: InvoiceOutcome[] }>): Promise<void> {
   if (results.length === 0) return;
-  const reply = await api.post<{ results: InvoiceOutcome[] }>(path, body, CALL_OPTIONS);
+  const reply = await call();
   reply.results.forEach(({ ok, error }, index) => {
     // Another desk got there first, or an earlier try whose reply was lost.
     if (ok || error?.code === 'invoice_closed') results[index]![done] = true;
@@ -38,9 +38,10 @@ async function step(results: SelectionResult[], done: 'issued' | 'queued', path:
 async function runChunk(chunk: SelectionResult[], action: SelectionAction): Promise<void> {
   const toIssue = chunk.filter(({ invoice }) => needsIssuing(invoice));
   const items = toIssue.map(({ invoice }) => ({ id: invoice.id, shownAmount: invoice.totalAmount }));
-  await step(toIssue, 'issued', '/invoices/issue', { items });
+  await step(toIssue, 'issued', () => api.post('/invoices/issue', { items }, CALL_OPTIONS));
   const toEmail = action === 'issue' ? [] : chunk.filter(({ problem }) => !problem);
-  await step(toEmail, 'queued', '/invoices/email', { ids: toEmail.map(({ invoice }) => invoice.id) });
+  const ids = toEmail.map(({ invoice }) => invoice.id);
+  await step(toEmail, 'queued', () => api.post('/invoices/email', { ids }, CALL_OPTIONS));
 }
 
 /**

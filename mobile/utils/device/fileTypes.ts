@@ -23,8 +23,8 @@ export function safeFileName(name: string): string {
 
 /** A file on the server that may be too large to hold in memory. */
 export interface LargeFile {
+  /** From a reply, or from `filePath`. */
   path: string;
-  params: object;
   name: string;
   mimeType: string;
 }

@@ -8,8 +8,8 @@ import { i18n } from '@/utils/format/i18n';
 import { SHARED_FOLDER } from './leftovers';
 import { saveFolder } from './saveFile';
 
-async function downloadToCache({ path, params, name }: LargeFile): Promise<File> {
-  const { url, headers } = signedRequest(path, params);
+async function downloadToCache({ path, name }: LargeFile): Promise<File> {
+  const { url, headers } = signedRequest(path);
   const folder = new Directory(Paths.cache, SHARED_FOLDER);
   folder.create({ intermediates: true, idempotent: true });
   const file = new File(folder, safeFileName(name));

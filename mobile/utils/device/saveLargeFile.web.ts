@@ -5,8 +5,8 @@ import { i18n } from '@/utils/format/i18n';
 import { saveBlob } from './saveFile.web';
 
 /** A browser keeps a large blob on disk, where it would hold an array buffer in memory. */
-export async function writeLargeFile({ path, params, name, mimeType }: LargeFile): Promise<SaveOutcome> {
-  const { url, headers } = signedRequest(path, params);
+export async function writeLargeFile({ path, name, mimeType }: LargeFile): Promise<SaveOutcome> {
+  const { url, headers } = signedRequest(path);
   const blob = await fetch(url, { headers })
     .then((response) => response.blob())
     .catch(() => undefined);
