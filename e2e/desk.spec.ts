@@ -190,7 +190,11 @@ test("one invoice is created alone, issued from the keyboard, and outlives its s
   await expect(button(page, 'Download PDF')).toBeVisible();
 });
 
-test('an action on a selection that is cut off says so for each invoice, and can be run again', async ({ open, operator, smtp }) => {
+test('an action on a selection that is cut off says so for each invoice, and can be run again', async ({
+  open,
+  operator,
+  smtp,
+}) => {
   const { owner, invoice } = await tradingPair(operator);
   await invoice(10_000);
   const page = await open(operator, DESK, DESKTOP);

@@ -7,7 +7,8 @@ import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
-const NOT_SOURCE = /^(node_modules|dist|android|ios|__tests__|__mocks__|(expo-env|openApi)\.d\.ts|\..*|.*\.tsbuildinfo)$/;
+const NOT_SOURCE =
+  /^(node_modules|dist|android|ios|__tests__|__mocks__|(expo-env|openApi)\.d\.ts|\..*|.*\.tsbuildinfo)$/;
 
 /** Runs a command line from the project's root, and exits with its status if it fails. */
 export function run(command, { cwd = '.', env = {} } = {}) {

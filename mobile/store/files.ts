@@ -1,4 +1,10 @@
-import { safeFileName, type FileContent, type FolderMemory, type LargeFile, type SaveOutcome } from '@/utils/device/fileTypes';
+import {
+  safeFileName,
+  type FileContent,
+  type FolderMemory,
+  type LargeFile,
+  type SaveOutcome,
+} from '@/utils/device/fileTypes';
 import { addToGallery } from '@/utils/device/gallery';
 import { pickFolder, writeFile } from '@/utils/device/saveFile';
 import { writeLargeFile } from '@/utils/device/saveLargeFile';

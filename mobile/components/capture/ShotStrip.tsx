@@ -1,11 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import type { CaptureSession, Shot } from '@/hooks/capture/useCaptureSession';
+import { Tappable } from '@/components/ui/Tappable';
 
 interface Props {
   session: CaptureSession;
@@ -34,7 +35,7 @@ export function ShotStrip({ session: { kept, limit }, onOpen, onDone }: Props): 
         contentContainerClassName="items-center gap-2"
       >
         {kept.map((shot, index) => (
-          <Pressable
+          <Tappable
             key={shot.key}
             role="button"
             aria-label={[t('keptPhoto', { number: index + 1 }), shot.flaw && t(shot.flaw)].filter(Boolean).join('. ')}
@@ -47,7 +48,7 @@ export function ShotStrip({ session: { kept, limit }, onOpen, onDone }: Props): 
                 <Icon name="warning-outline" size={16} tone="onGlow" />
               </View>
             ) : null}
-          </Pressable>
+          </Tappable>
         ))}
       </ScrollView>
       <Text bold tabular aria-live="polite">

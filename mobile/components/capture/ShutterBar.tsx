@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { Tappable } from '@/components/ui/Tappable';
 import type { CameraState } from './Viewfinder';
 
 interface Props {
@@ -18,7 +19,7 @@ export function ShutterBar({ camera, torch, onTorch, onShoot, onLibrary }: Props
   return (
     <View className="h-20 flex-row items-center justify-around">
       <IconButton icon="images-outline" label={t('library')} onPress={onLibrary} className="bg-card" />
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('shoot')}
         disabled={!live}
@@ -26,7 +27,7 @@ export function ShutterBar({ camera, torch, onTorch, onShoot, onLibrary }: Props
         className={`h-20 w-20 rounded-full border-4 border-brand p-1 active:opacity-60 ${live ? '' : 'opacity-40'}`}
       >
         <View className="flex-1 rounded-full bg-brand" />
-      </Pressable>
+      </Tappable>
       <IconButton
         icon={torch ? 'flashlight' : 'flashlight-outline'}
         label={t(torch ? 'torchOff' : 'torchOn')}

@@ -1,12 +1,13 @@
 import type { Invoice } from '@flower/domain/invoices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { InvoiceTags } from '@/components/invoices/InvoiceTags';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useOneLineRows } from '@/hooks/ui/useOneLineRows';
 import { formatWon } from '@/utils/format/format';
+import { Tappable } from '@/components/ui/Tappable';
 import { TickBox } from './TickBox';
 
 interface Props {
@@ -37,7 +38,7 @@ export function DeskInvoiceRow({ invoice, title, ticked, onTick, onOpen }: Props
       className={`mb-1.5 flex-row items-center rounded-xl border bg-card ${ticked ? 'border-brand' : 'border-transparent'}`}
     >
       <TickBox label={t('select', { name: `${title} ${form}` })} ticked={ticked} onPress={onTick} />
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => onOpen()}
         className="min-h-12 flex-1 flex-row items-center gap-3 py-1.5 pr-2 active:opacity-60"
@@ -62,7 +63,7 @@ export function DeskInvoiceRow({ invoice, title, ticked, onTick, onOpen }: Props
             <InvoiceTags invoice={invoice} />
           </View>
         )}
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

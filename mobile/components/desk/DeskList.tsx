@@ -1,11 +1,12 @@
 import type { DeskGroup } from '@flower/domain/desk';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDeskRows } from '@/hooks/desk/useDeskRows';
 import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import { useRowCursor } from '@/hooks/ui/useRowCursor';
 import { otherParty, type DeskRow, type DeskView } from '@/utils/desk/deskView';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { DeskGroupRow } from './DeskGroupRow';
 import { DeskInvoiceRow } from './DeskInvoiceRow';
 import type { DeskSheet } from './DeskSheets';
@@ -64,7 +65,7 @@ export function DeskList({ view, groups, selection, header, empty, onOpen }: Pro
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={list}
       data={rows}
       keyExtractor={({ key }) => key}

@@ -32,7 +32,9 @@ export function DeskSheets({ sheet, view, desk, selection, onClose }: Props): Re
     case 'create':
       return <CreateSheet group={sheet.group} view={view} onClose={onClose} />;
     case 'selection':
-      return desk && <SelectionSheet action={sheet.action} selection={selection} counts={desk.counts} onClose={onClose} />;
+      return (
+        desk && <SelectionSheet action={sheet.action} selection={selection} counts={desk.counts} onClose={onClose} />
+      );
     case 'orphaned':
       return <OrphanedSheet onClose={onClose} />;
   }

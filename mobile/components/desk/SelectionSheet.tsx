@@ -55,7 +55,7 @@ export function SelectionSheet({ action, selection, counts, onClose }: Props): R
   const progress = t('selection.progress', { done, count: subjects.length });
 
   return (
-    <Sheet visible title={title} onClose={run.isPending ? () => undefined : onClose}>
+    <Sheet visible title={title} busy={run.isPending} onClose={onClose}>
       <ValueRow
         bold
         label={t('invoices', { count: subjects.length })}
@@ -64,7 +64,8 @@ export function SelectionSheet({ action, selection, counts, onClose }: Props): R
       {toIssue.length > 0 && <Text>{t('selection.closes', { count: toIssue.length })}</Text>}
       {skipped > 0 && <Text>{t('selection.skipped', { count: skipped })}</Text>}
       {warnings.map(
-        ([name, count]) => count > 0 && <Notice key={name} tone="warning" message={t(`selection.${name}`, { count })} />,
+        ([name, count]) =>
+          count > 0 && <Notice key={name} tone="warning" message={t(`selection.${name}`, { count })} />,
       )}
       {run.isPending && (
         <>

@@ -16,6 +16,7 @@ interface Props {
 export function TickBox({ ticked, ...button }: Props): ReactElement {
   return (
     <IconButton
+      repeats
       role="checkbox"
       aria-checked={ticked}
       icon={ICONS[`${ticked}`]}

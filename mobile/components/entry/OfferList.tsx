@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, type Role } from 'react-native';
+import { ScrollView, type Role } from 'react-native';
 import { Revealed } from '@/components/ui/RevealingScroll';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { SOFT_SHADOW } from '@/utils/ui/palette';
+import { Tappable } from '@/components/ui/Tappable';
 
 interface Props {
   /** Each offer's id is this, a hyphen and its index. */
@@ -35,7 +36,7 @@ export function OfferList({ id, label, offers, active, onPress }: Props): ReactE
         keyboardShouldPersistTaps="always"
       >
         {offers.map((offer, index) => (
-          <Pressable
+          <Tappable
             key={index}
             id={`${id}-${index}`}
             role="option"
@@ -47,7 +48,7 @@ export function OfferList({ id, label, offers, active, onPress }: Props): ReactE
             <Text numberOfLines={1} bold={index === active} tone={index === active ? 'onBrand' : 'ink'}>
               {offer}
             </Text>
-          </Pressable>
+          </Tappable>
         ))}
       </ScrollView>
     </Revealed>

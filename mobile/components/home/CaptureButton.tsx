@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { SOFT_SHADOW } from '@/utils/ui/palette';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Tappable } from '../ui/Tappable';
 
 export function CaptureButton(): ReactElement {
   const { t } = useTranslation('home');
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => router.navigate('/capture')}
       className="min-h-20 flex-row items-center gap-3 rounded-2xl bg-brand p-4 active:opacity-80"
@@ -26,6 +27,6 @@ export function CaptureButton(): ReactElement {
           {t('captureHint')}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -43,6 +43,7 @@ export function CloseInvoiceSheet({ invoice, onClose }: Props): ReactElement {
     <Sheet
       visible
       title={t(move === 'issue' ? 'issue' : 'receiveTitle')}
+      busy={busy}
       onClose={onClose}
       closeOnBackdrop={!form.formState.isDirty}
     >

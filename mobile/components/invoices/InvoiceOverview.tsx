@@ -2,11 +2,12 @@ import { isOpen } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatMonth, formatWon } from '@/utils/format/format';
+import { Tappable } from '@/components/ui/Tappable';
 import { InvoiceTags } from './InvoiceTags';
 
 interface Props {
@@ -24,7 +25,7 @@ export function InvoiceOverview({ invoice, title, onPress, children }: Props): R
   if (isOpen(invoice) && invoice.revision === 1) facts.push(t('due', { date: formatDay(invoice.dueDate) }));
   return (
     <Card>
-      <Pressable role="button" onPress={() => onPress()} className="gap-2 active:opacity-70">
+      <Tappable role="button" onPress={onPress} className="gap-2 active:opacity-70">
         <View className="flex-row items-center gap-3">
           <IconTile icon="document-text-outline" />
           <View className="flex-1">
@@ -40,7 +41,7 @@ export function InvoiceOverview({ invoice, title, onPress, children }: Props): R
           </View>
         </View>
         <InvoiceTags invoice={invoice} />
-      </Pressable>
+      </Tappable>
       {children}
     </Card>
   );

@@ -2,12 +2,13 @@ import type { InvoiceDetail } from '@flower/domain/invoices';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatWon } from '@/utils/format/format';
+import { Tappable } from '@/components/ui/Tappable';
 
 const FIRST_SHOWN = 10;
 
@@ -20,7 +21,7 @@ export function InvoiceReceipts({ invoice: { receipts, orphaned } }: { invoice: 
     <Card icon="receipt-outline" title={t('invoiceState:receipts', { count: receipts.length })}>
       <View>
         {shown.map(({ id, purchaseDate, itemName, lineCount, totalAmount }) => (
-          <Pressable
+          <Tappable
             key={id}
             role="button"
             disabled={orphaned}
@@ -33,7 +34,7 @@ export function InvoiceReceipts({ invoice: { receipts, orphaned } }: { invoice: 
             </View>
             <Text tabular>{formatWon(totalAmount)}</Text>
             {!orphaned && <Icon name="chevron-forward" size={18} />}
-          </Pressable>
+          </Tappable>
         ))}
       </View>
       {shown.length < receipts.length && (

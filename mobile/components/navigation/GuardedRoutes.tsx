@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStanding, type Standing } from '@/hooks/account/useMe';
+import { STACK_PROPS } from './stackProps';
 
 /** Who may open each entry of `app/`. A new route inside one of these folders is guarded with it. */
 const ADMITS: Record<string, Standing[]> = {
@@ -18,7 +19,7 @@ const ADMITS: Record<string, Standing[]> = {
 export function GuardedRoutes(): ReactElement {
   const standing = useStanding();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack {...STACK_PROPS}>
       <Stack.Screen name="index" />
       {Object.entries(ADMITS).map(([name, admitted]) => (
         <Stack.Protected key={name} guard={admitted.includes(standing)}>

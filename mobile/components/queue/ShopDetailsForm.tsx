@@ -29,11 +29,10 @@ interface Props {
 export function ShopDetailsForm({ shop, onSaved, notice }: Props): ReactElement {
   const { t } = useTranslation(['queue', 'settings', 'common']);
   const form = useForm({ resolver: zodResolver(shopFormSchema), defaultValues: typedShop(shop) });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
   const correction = useShopCorrection(shop.id);
-  const submission = useSubmit(form, async (values) => {
-    const changed = Object.entries(values).filter(([name]) => dirtyFields[name as keyof typeof values]);
-    onSaved(await correction.mutateAsync(Object.fromEntries(changed)));
+  const submission = useSubmit(form, async (_values, edited) => {
+    onSaved(await correction.mutateAsync(edited));
     showToast(t('common:saved'));
   });
 

@@ -21,7 +21,7 @@ export function EditReceiptSheet({ receipt, onClose }: { receipt: ReceiptItem; o
   });
   const [choosing, setChoosing] = useState(false);
   return (
-    <Sheet visible title={t('detail.edit')} onClose={onClose} closeOnBackdrop={false}>
+    <Sheet visible title={t('detail.edit')} busy={edit.isPending} onClose={onClose} closeOnBackdrop={false}>
       <PurchaseDateField value={purchaseDate} onChange={setPurchaseDate} onValidity={setDateValid} />
       <PickerField
         label={t('wholesaler')}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
 import { useRecentWholesalerIds } from '@/hooks/wholesalers/useRecentWholesalerIds';
 import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { findWholesalers } from '@/utils/wholesalers/wholesalerSearch';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 
 interface Props {
   visible: boolean;
@@ -84,7 +84,7 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
         className="px-5 pb-2 pt-1"
       />
       <View role="radiogroup" aria-label={t('wholesaler')} className="flex-1">
-        <FlashList
+        <RecyclingList
           // A new search starts at its best match, wherever the last one was scrolled to.
           key={query}
           data={wholesalers}

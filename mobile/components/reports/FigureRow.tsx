@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Tappable } from '../ui/Tappable';
 
 interface Props {
   label: string;
@@ -23,10 +24,10 @@ const SPREAD = 'flex-row flex-wrap items-center justify-between gap-x-3';
 /** A line of a summary card that opens what is behind its figure. A figure too wide for its line moves down whole. */
 export function FigureRow({ label, value, hint, aside, lead, children, testID, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-12 flex-row items-center gap-2 border-t border-ink/10 py-2.5 active:opacity-60"
     >
       {lead}
@@ -56,6 +57,6 @@ export function FigureRow({ label, value, hint, aside, lead, children, testID, o
         ) : null}
       </View>
       <Icon name="chevron-forward" size={16} />
-    </Pressable>
+    </Tappable>
   );
 }

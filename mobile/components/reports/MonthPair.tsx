@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatMonth, formatWon } from '@/utils/format/format';
 import { Meter } from '../charts/Meter';
 import { useSeriesColors } from '../charts/useSeriesColors';
 import { Text } from '../ui/Text';
 import { Change } from './Change';
 import { showReceipts } from './showReceipts';
+import { Tappable } from '../ui/Tappable';
 
 export interface Months {
   first: string;
@@ -38,7 +39,7 @@ export function MonthPair({ months, pair, largest }: Props): ReactElement {
         <Change now={first} before={second} />
       </View>
       {(['first', 'second'] as const).map((side) => (
-        <Pressable
+        <Tappable
           key={side}
           role="button"
           aria-label={`${name}, ${formatMonth(months[side])}, ${formatWon(pair[side])}`}
@@ -52,7 +53,7 @@ export function MonthPair({ months, pair, largest }: Props): ReactElement {
             </Text>
           </View>
           <Meter value={pair[side]} of={largest} color={colorAt(side === 'first' ? 0 : -1)} />
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

@@ -1,18 +1,18 @@
 import type { Period } from '@flower/domain/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { StatusTag } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
 import { showReceipts } from './showReceipts';
+import { Tappable } from '../ui/Tappable';
 
 /** The receipts that a total leaves out because the team has yet to enter them. */
 export function ProcessingRow({ count, period }: { count: number; period?: Period }): ReactElement | null {
   const { t } = useTranslation('reports');
   if (count === 0) return null;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => showReceipts(t('processingTitle'), { ...period, status: 'uploaded' })}
       className="min-h-12 flex-row items-center gap-2 border-t border-ink/10 py-2.5 active:opacity-60"
@@ -22,6 +22,6 @@ export function ProcessingRow({ count, period }: { count: number; period?: Perio
         {t('notCounted')}
       </Text>
       <Icon name="chevron-forward" size={16} />
-    </Pressable>
+    </Tappable>
   );
 }

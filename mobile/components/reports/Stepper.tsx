@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { Tappable } from '../ui/Tappable';
 
 interface Step {
   label: string;
@@ -26,9 +27,9 @@ export function Stepper({ text, back, forward, onStep, chooser }: Props): ReactE
   );
   return (
     <View className="flex-row items-center justify-between rounded-xl bg-card">
-      <IconButton icon="chevron-back" label={back.label} disabled={!back.enabled} onPress={() => onStep(-1)} />
+      <IconButton repeats icon="chevron-back" label={back.label} disabled={!back.enabled} onPress={() => onStep(-1)} />
       {chooser ? (
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`${chooser.label}: ${text}`}
           onPress={() => chooser.open()}
@@ -36,11 +37,17 @@ export function Stepper({ text, back, forward, onStep, chooser }: Props): ReactE
         >
           {words}
           <Icon name="caret-down" size={14} />
-        </Pressable>
+        </Tappable>
       ) : (
         words
       )}
-      <IconButton icon="chevron-forward" label={forward.label} disabled={!forward.enabled} onPress={() => onStep(1)} />
+      <IconButton
+        repeats
+        icon="chevron-forward"
+        label={forward.label}
+        disabled={!forward.enabled}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import type { Spend } from '@flower/domain/reports';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatWon } from '@/utils/format/format';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { showReceipts, type ReceiptFilter } from './showReceipts';
+import { Tappable } from '../ui/Tappable';
 
 const LONGEST_IN_DISPLAY_SIZE = 13;
 
@@ -29,7 +30,7 @@ export function TotalCard({ title, icon = 'wallet-outline', spend, filter, testI
   return (
     <Card className="pb-1">
       <View>
-        <Pressable role="button" onPress={() => showReceipts(title, filter)} className="gap-2 pb-3 active:opacity-60">
+        <Tappable role="button" onPress={() => showReceipts(title, filter)} className="gap-2 pb-3 active:opacity-60">
           <View className="flex-row items-center gap-3">
             <IconTile icon={icon} />
             <View className="flex-1">
@@ -41,7 +42,7 @@ export function TotalCard({ title, icon = 'wallet-outline', spend, filter, testI
           <Text variant={total.length > LONGEST_IN_DISPLAY_SIZE ? 'title' : 'display'} tabular testID={testID}>
             {total}
           </Text>
-        </Pressable>
+        </Tappable>
         {children}
       </View>
     </Card>

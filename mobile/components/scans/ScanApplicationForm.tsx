@@ -33,7 +33,8 @@ export function ScanApplicationForm(): ReactElement {
   const { control } = form;
   const { field: from, fieldState } = useController({ control, name: 'fromDate' });
   const { field: afterwards } = useController({ control, name: 'returnOption' });
-  const submission = useSubmit(form, useApplyForScan().mutateAsync);
+  const apply = useApplyForScan();
+  const submission = useSubmit(form, (application) => apply.mutateAsync(application));
 
   return (
     <>

@@ -17,9 +17,9 @@ export function ShopSheet({ shop, onClose }: { shop: Shop; onClose: () => void }
   const { t } = useTranslation(['settings', 'auth', 'common']);
   const verified = shop.status === 'verified';
   const form = useForm({ resolver: zodResolver(shopFormSchema), defaultValues: typedShop(shop) });
-  const { save, progress } = useOwnShop();
-  const submission = useSubmit(form, async (input) => {
-    await save(input);
+  const { change, progress } = useOwnShop();
+  const submission = useSubmit(form, async (_values, edited) => {
+    await change(shop.id, edited);
     showToast(verified ? t('common:saved') : t('auth:pending.resubmitted'));
     onClose();
   });

@@ -1,8 +1,10 @@
-import type { ReactElement, Ref } from 'react';
-import { ActivityIndicator, Pressable, type PressableProps, type View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/hooks/ui/usePalette';
+import { useRunning } from '@/hooks/ui/useRunning';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Tappable, type TappableProps } from './Tappable';
 
 const VARIANTS = {
   primary: { box: 'bg-brand border-brand', tone: 'onBrand' },
@@ -11,14 +13,12 @@ const VARIANTS = {
   danger: { box: 'border-bad', tone: 'bad' },
 } as const;
 
-export interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
-  onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner and ignores presses, as it does by itself while a promise from `onPress` is pending. */
   busy?: boolean;
-  ref?: Ref<View>;
 }
 
 export function Button({
@@ -32,18 +32,20 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const { box, tone } = VARIANTS[variant];
+  const [start, running] = useRunning(onPress);
+  const working = busy || running;
   const palette = usePalette();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
+      aria-busy={working}
+      disabled={disabled || working}
+      onPress={start}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
       {...rest}
     >
-      {busy ? (
+      {working ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
         icon && <Icon name={icon} size={20} tone={tone} />
@@ -51,6 +53,6 @@ export function Button({
       <Text bold tone={tone} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { SOFT_SHADOW } from '@/utils/ui/palette';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { Tappable } from './Tappable';
 
 interface Props {
   /** With a title, the card leads with its icon tile, the title and subtitle, and `trailing`. */
@@ -51,15 +52,9 @@ export function Card({
     </>
   );
   return onPress ? (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => onPress()}
-      className={`${box} active:opacity-70`}
-      {...shared}
-    >
+    <Tappable role="button" aria-label={label} onPress={onPress} className={`${box} active:opacity-70`} {...shared}>
       {content}
-    </Pressable>
+    </Tappable>
   ) : (
     <View className={box} {...shared}>
       {content}

@@ -14,6 +14,7 @@ export function Checkbox({ value, onChange, ...row }: Props): ReactElement {
   const toggle = (): void => onChange(!value);
   return (
     <OptionRow
+      repeats
       role="checkbox"
       aria-checked={value}
       icon={value ? 'checkbox' : 'square-outline'}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Tappable } from './Tappable';
 
 interface Props {
   label: string;
@@ -14,16 +14,16 @@ interface Props {
 export function Chip({ label, onPress, selected = false, icon, role = 'button' }: Props): ReactElement {
   const tone = selected ? 'onBrand' : 'ink';
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={role === 'radio' ? selected : undefined}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 max-w-full flex-row items-center gap-1 rounded-full border active:opacity-70 ${icon ? 'pl-3.5 pr-2.5' : 'px-4'} ${selected ? 'border-brand bg-brand' : 'border-ink/30 bg-card'}`}
     >
       <Text variant="caption" bold={selected} tone={tone} numberOfLines={1} className="shrink">
         {label}
       </Text>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '@/utils/api/errors';
+import { useRunning } from '@/hooks/ui/useRunning';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
@@ -17,8 +18,7 @@ interface Props extends Pick<SheetProps, 'visible' | 'title' | 'onClose' | 'chil
   onConfirm: () => unknown;
 }
 
-export function ConfirmSheet({
-  visible,
+function OpenQuestion({
   title,
   onClose,
   message,
@@ -28,30 +28,28 @@ export function ConfirmSheet({
   disabled,
   onConfirm,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const { t } = useTranslation();
-  const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
-
-  function close(): void {
+  const [confirm, busy] = useRunning(async () => {
     setError(undefined);
-    onClose();
-  }
-
-  async function confirm(): Promise<void> {
-    setBusy(true);
     try {
       await onConfirm();
-      close();
+      onClose();
     } catch (thrown) {
       setError(errorMessage(thrown));
-    } finally {
-      setBusy(false);
     }
-  }
+  });
+
+  const [asked] = useState(title);
+  const overtaken = title !== asked;
+  useEffect(() => {
+    if (overtaken) onClose();
+  }, [overtaken, onClose]);
+  if (overtaken) return null;
 
   return (
-    <Sheet visible={visible} title={title} onClose={close}>
+    <Sheet visible title={title} busy={busy} onClose={onClose}>
       {message ? <Text>{message}</Text> : null}
       {children}
       <Notice tone="bad" message={error} />
@@ -62,7 +60,15 @@ export function ConfirmSheet({
         disabled={disabled}
         onPress={confirm}
       />
-      <Button label={cancelLabel ?? t('cancel')} variant="quiet" onPress={close} />
+      <Button label={cancelLabel ?? t('cancel')} variant="quiet" disabled={busy} onPress={onClose} />
     </Sheet>
   );
+}
+
+/**
+ * Asks before an action, and cannot be closed while that runs. The title is the question: if it changes while open,
+ * as when a colleague has acted first, the sheet closes rather than ask something else under her finger.
+ */
+export function ConfirmSheet(props: Props): ReactElement | null {
+  return props.visible ? <OpenQuestion {...props} /> : null;
 }

@@ -28,16 +28,23 @@ export function FormSheet({
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   // The question is not a second sheet, because iOS cannot dismiss two at once.
-  const footer = asking ? (
-    <Notice tone="warning" message={t('discard.title')}>
-      <Button label={t('discard.confirm')} variant="danger" onPress={onClose} />
-      <Button label={t('cancel')} variant="quiet" onPress={() => setAsking(false)} />
-    </Notice>
-  ) : (
-    <SubmitButton label={submitLabel} submission={submission} />
-  );
+  const footer =
+    asking && !submission.busy ? (
+      <Notice tone="warning" message={t('discard.title')}>
+        <Button label={t('discard.confirm')} variant="danger" onPress={onClose} />
+        <Button label={t('cancel')} variant="quiet" onPress={() => setAsking(false)} />
+      </Notice>
+    ) : (
+      <SubmitButton label={submitLabel} submission={submission} />
+    );
   return (
-    <Sheet visible title={title} onClose={dirty ? () => setAsking(true) : onClose} footer={footer}>
+    <Sheet
+      visible
+      title={title}
+      busy={submission.busy}
+      onClose={dirty ? () => setAsking(true) : onClose}
+      footer={footer}
+    >
       {children}
     </Sheet>
   );

@@ -17,11 +17,17 @@ export function MonthStepper({ value, onChange, max = thisMonth() }: Props): Rea
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center justify-between rounded-xl bg-card">
-      <IconButton icon="chevron-back" label={t('previousMonth')} onPress={() => onChange(shiftMonth(value, -1))} />
+      <IconButton
+        repeats
+        icon="chevron-back"
+        label={t('previousMonth')}
+        onPress={() => onChange(shiftMonth(value, -1))}
+      />
       <Text bold aria-live="polite" className="shrink px-2 text-center">
         {formatMonth(value)}
       </Text>
       <IconButton
+        repeats
         icon="chevron-forward"
         label={t('nextMonth')}
         disabled={value >= max}

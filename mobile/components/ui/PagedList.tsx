@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PagedResult } from '@/hooks/api/usePagedList';
@@ -6,6 +6,7 @@ import type { QueryLike } from '@/hooks/api/useShowsOldData';
 import { OfflineTag } from './OfflineTag';
 import { QueryState } from './QueryState';
 import { Spinner } from './Spinner';
+import { RecyclingList } from './RecyclingList';
 
 interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'renderItem' | 'ListEmptyComponent'> {
   /** A paged list, or a query that has read the whole of one. */
@@ -34,7 +35,7 @@ export function PagedList<Row>({ list, rows, renderRow, empty, ...rest }: Props<
   return (
     <View className="flex-1">
       <OfflineTag query={list} />
-      <FlashList
+      <RecyclingList
         data={rows}
         renderItem={({ item }) => <View className="px-4 py-1.5">{renderRow(item)}</View>}
         ListEmptyComponent={

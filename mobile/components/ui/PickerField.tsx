@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Field, inputBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Tappable } from './Tappable';
 
 interface Props extends FieldProps {
   text: string;
@@ -14,17 +14,17 @@ interface Props extends FieldProps {
 export function PickerField({ text, icon = 'chevron-down', onPress, ...field }: Props): ReactElement {
   return (
     <Field {...field}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${field.label}: ${text}`}
-        onPress={() => onPress()}
+        onPress={onPress}
         className={`${inputBox(field.error)} flex-row items-center gap-2 active:opacity-70`}
       >
         <Text numberOfLines={1} className="shrink grow">
           {text}
         </Text>
         <Icon name={icon} size={20} />
-      </Pressable>
+      </Tappable>
     </Field>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsOperator } from '@/hooks/account/useMe';
 import { useScheme } from '@/hooks/ui/usePalette';
 import { usePreferences } from '@/store/preferences';
+import { useBackStep } from '@/hooks/ui/useBackStep';
 import { ChatButton } from './ChatButton';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -19,16 +20,17 @@ export interface ScreenHeaderProps {
   title: string;
   /** A tab's screen: Chat and Settings take the place of the back button. */
   tab?: boolean;
-  /** What the back button does. Null hides it. */
+  /** Closes a step inside the screen, by the back button or Android's Back. Null hides the button. */
   onBack?: (() => void) | null;
   /** Icon buttons for the right side. */
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, tab, onBack = goBack, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, tab, onBack, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const dark = useScheme() === 'dark';
   const operator = useIsOperator();
+  useBackStep(onBack);
   const themeToggle = (
     <IconButton
       icon={dark ? 'sunny-outline' : 'moon-outline'}
@@ -39,7 +41,9 @@ export function ScreenHeader({ title, tab, onBack = goBack, actions }: ScreenHea
   return (
     <View className="min-h-14 flex-row items-center px-1">
       <View className="min-w-24 flex-row">
-        {tab ? themeToggle : onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
+        {tab
+          ? themeToggle
+          : onBack !== null && <IconButton icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />}
       </View>
       <Text
         role="heading"

@@ -1,13 +1,17 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/ui/useIsWide';
+import { CloseSheet, useSheetStack } from '@/hooks/ui/useSheetStack';
 import { IconButton } from './IconButton';
 import { SheetShown } from './sheetShown';
+import { Tappable } from './Tappable';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
+import { ToastBanner } from './ToastBanner';
 
 export interface SheetProps {
   visible: boolean;
@@ -17,6 +21,8 @@ export interface SheetProps {
   scroll?: boolean;
   /** False keeps a stray tap outside from closing it, as suits a form with typed text. */
   closeOnBackdrop?: boolean;
+  /** Its action is running, so she cannot close it. */
+  busy?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -31,12 +37,15 @@ function OpenSheet({
   onClose,
   scroll = true,
   closeOnBackdrop = true,
+  busy = false,
   footer,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  const { onTop, closeInTurn } = useSheetStack(onClose);
+  const dismiss = (): void => void (busy || onClose());
   const [shown, setShown] = useState(false);
   const [covered, setCovered] = useState(false);
   const coverBelow = useContext(CoverBelow);
@@ -55,7 +64,7 @@ function OpenSheet({
       navigationBarTranslucent
       aria-label={title}
       aria-hidden={covered}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
       onShow={() => setShown(true)}
     >
       <ThemeScope>
@@ -72,29 +81,33 @@ function OpenSheet({
                 <Text role="heading" variant="heading" className="flex-1">
                   {title}
                 </Text>
-                <IconButton icon="close" label={t('close')} onPress={onClose} />
+                <IconButton icon="close" label={t('close')} disabled={busy} onPress={onClose} />
               </View>
               <SheetShown value={shown}>
                 <CoverBelow value={setCovered}>
-                  {scroll ? (
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-5 pt-1">
-                      {children}
-                    </ScrollView>
-                  ) : (
-                    <View className="flex-1">{children}</View>
-                  )}
-                  {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
+                  <CloseSheet value={closeInTurn}>
+                    {scroll ? (
+                      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-5 pt-1">
+                        {children}
+                      </ScrollView>
+                    ) : (
+                      <View className="flex-1">{children}</View>
+                    )}
+                    {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
+                  </CloseSheet>
                 </CoverBelow>
               </SheetShown>
             </View>
           </Animated.View>
-          <Pressable
+          <Tappable
             aria-hidden
             tabIndex={-1}
-            onPress={closeOnBackdrop ? onClose : undefined}
+            onPress={() => closeOnBackdrop && dismiss()}
             className="absolute inset-0 bg-black/50"
           />
         </KeyboardAvoidingView>
+        {onTop && <ToastBanner />}
+        <TapShield />
       </ThemeScope>
     </Modal>
   );

@@ -1,17 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
+import { useIsSheetOpen } from '@/hooks/ui/useSheetStack';
 import { useToast } from '@/store/toast';
-import { SOFT_SHADOW } from '@/utils/ui/palette';
-import { Icon } from './Icon';
-import { STATUS_LOOKS } from './statusLooks';
-import { Text } from './Text';
+import { ToastBanner } from './ToastBanner';
 
 const SHOWN_MS = { good: 3000, bad: 7000 };
 
-export function ToastHost(): ReactElement {
+/** Announces and times each toast. While a sheet is open, the uppermost one draws it. */
+export function ToastHost(): ReactElement | null {
   const toast = useToast((state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const covered = useIsSheetOpen();
 
   useEffect(() => {
     if (!toast) return;
@@ -20,19 +18,5 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return (
-    <View role="status" className="absolute inset-x-4 items-center" style={{ top: top + 60, pointerEvents: 'none' }}>
-      {toast && (
-        <View
-          className={`max-w-full flex-row items-center gap-2 rounded-2xl px-4 py-3 ${toast.tone === 'bad' ? 'bg-bad' : 'bg-ink'}`}
-          style={SOFT_SHADOW}
-        >
-          <Icon name={STATUS_LOOKS[toast.tone].icon} tone="page" />
-          <Text tone="page" className="shrink">
-            {toast.message}
-          </Text>
-        </View>
-      )}
-    </View>
-  );
+  return covered ? null : <ToastBanner />;
 }

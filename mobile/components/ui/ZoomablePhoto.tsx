@@ -103,9 +103,9 @@ export function ZoomablePhoto(props: Props): ReactElement {
         </GestureDetector>
       </View>
       <View className="flex-row justify-center gap-2">
-        <IconButton icon="remove" label={t('photo.zoomOut')} tabIndex={tabIndex} onPress={controls.zoomOut} />
-        <IconButton icon="add" label={t('photo.zoomIn')} tabIndex={tabIndex} onPress={controls.zoomIn} />
-        <IconButton icon="refresh" label={t('photo.rotate')} tabIndex={tabIndex} onPress={controls.rotate} />
+        <IconButton repeats icon="remove" label={t('photo.zoomOut')} tabIndex={tabIndex} onPress={controls.zoomOut} />
+        <IconButton repeats icon="add" label={t('photo.zoomIn')} tabIndex={tabIndex} onPress={controls.zoomIn} />
+        <IconButton repeats icon="refresh" label={t('photo.rotate')} tabIndex={tabIndex} onPress={controls.rotate} />
         {actions}
       </View>
     </View>

@@ -31,7 +31,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }): ReactElement 
   );
 
   return (
-    <Sheet visible title={t('import.title')} onClose={onClose} footer={footer}>
+    <Sheet visible title={t('import.title')} busy={isPending} onClose={onClose} footer={footer}>
       {file && <Text bold>{file.name}</Text>}
       {result && (
         <>

@@ -3,21 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useCloseSheet } from '@/hooks/ui/useSheetStack';
 import { MergeSheet } from './MergeSheet';
 
 interface Props {
   wholesaler: Wholesaler;
   /** The form has edits, which a merge would drop. */
   unsaved: boolean;
-  onMerged: () => void;
 }
 
-/** iOS cannot dismiss two sheets at once, so the form closes this long after the merge's own. */
-const DISMISSAL_MS = 200;
-
-export function MergeButton({ wholesaler, unsaved, onMerged }: Props): ReactElement {
+/** Sits in a wholesaler's form, which closes after a merge. */
+export function MergeButton({ wholesaler, unsaved }: Props): ReactElement {
   const { t } = useTranslation('wholesalers');
   const [open, setOpen] = useState(false);
+  const closeForm = useCloseSheet();
   return (
     <>
       <Button
@@ -29,13 +28,7 @@ export function MergeButton({ wholesaler, unsaved, onMerged }: Props): ReactElem
         className="mt-2"
       />
       {unsaved && <Text variant="caption">{t('merge.saveFirst')}</Text>}
-      {open && (
-        <MergeSheet
-          from={wholesaler}
-          onMerged={() => setTimeout(onMerged, DISMISSAL_MS)}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {open && <MergeSheet from={wholesaler} onMerged={closeForm} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -121,7 +121,7 @@ export function WholesalerFormSheet({
         {t('detailsHeading')}
       </Text>
       {DETAILS.map(input)}
-      {wholesaler && mergeable && <MergeButton wholesaler={wholesaler} unsaved={submission.dirty} onMerged={onClose} />}
+      {wholesaler && mergeable && <MergeButton wholesaler={wholesaler} unsaved={submission.dirty} />}
     </FormSheet>
   );
 }

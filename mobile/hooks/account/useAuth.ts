@@ -25,7 +25,8 @@ function spending<Input, Reply>(
   };
 }
 
-const signIn = ({ email, password }: Credentials): Promise<Me> => authenticate(api.post('/auth/login', { email, password }, ANONYMOUS));
+const signIn = ({ email, password }: Credentials): Promise<Me> =>
+  authenticate(api.post('/auth/login', { email, password }, ANONYMOUS));
 const changePassword = (change: PasswordChange): Promise<unknown> => api.post('/account/password', change);
 
 const auth = {

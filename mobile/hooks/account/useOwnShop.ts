@@ -1,5 +1,5 @@
 import type { Me } from '@flower/domain/accounts';
-import type { Shop, ShopInput } from '@flower/domain/shops';
+import type { Shop, ShopPatch } from '@flower/domain/shops';
 import { useRef, useState } from 'react';
 import { updateMe, useSession } from '@/store/session';
 import { createAccount } from '@/store/auth';
@@ -11,8 +11,8 @@ import type { SignUpValues } from '@/utils/account/shopForm';
 interface OwnShop {
   /** Makes the account, uploads the certificate and submits the shop. Another try skips the steps that are done. */
   signUp: (values: SignUpValues) => Promise<void>;
-  /** Submits the shop, or changes it if there is one. */
-  save: (input: ShopInput) => Promise<void>;
+  /** Changes these fields. A rejected shop is thereby submitted again. */
+  change: (shopId: string, patch: ShopPatch) => Promise<void>;
   /** The share of the certificate sent, while it uploads. */
   progress: number | undefined;
 }
@@ -32,13 +32,9 @@ export function useOwnShop(): OwnShop {
     return url;
   }
 
-  async function save(input: ShopInput): Promise<void> {
-    const { me } = useSession.getState();
-    if (!me) return;
-    const body = { ...input, certPhotoUrl: await storedCertificate(input.certPhotoUrl, me.user.id) };
+  async function save(me: Me, saving: Promise<Shop>): Promise<void> {
     try {
-      const shop = await (me.shop ? api.patch(`/shops/${me.shop.id}`, body) : api.post('/shops', body));
-      await updateMe({ ...me, shop });
+      await updateMe({ ...me, shop: await saving });
       void refreshTopics(['me']);
     } catch (error) {
       // The server clears away a photo that stays unattached.
@@ -51,8 +47,17 @@ export function useOwnShop(): OwnShop {
 
   async function signUp({ email, password, ...shop }: SignUpValues): Promise<void> {
     const me = useSession.getState().me ?? (await createAccount({ email, password }));
-    if (me.user.role === 'owner' && !me.shop) await save(shop);
+    if (me.user.role !== 'owner' || me.shop) return;
+    const certPhotoUrl = await storedCertificate(shop.certPhotoUrl, me.user.id);
+    await save(me, api.post('/shops', { ...shop, certPhotoUrl }));
   }
 
-  return { signUp, save, progress };
+  async function change(shopId: string, patch: ShopPatch): Promise<void> {
+    const { me } = useSession.getState();
+    if (!me) return;
+    const certPhotoUrl = patch.certPhotoUrl && (await storedCertificate(patch.certPhotoUrl, me.user.id));
+    await save(me, api.patch(`/shops/${shopId}`, { ...patch, certPhotoUrl }));
+  }
+
+  return { signUp, change, progress };
 }

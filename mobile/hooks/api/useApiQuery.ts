@@ -12,7 +12,11 @@ export interface ReadOptions {
 }
 
 /** A GET as a query, for prefetching or for writing to the cache by its `queryKey`. */
-export function apiQuery<Path extends string>(topic: Topic, path: Served<'get', Path>, params?: Params<'get', Path>): UseQueryOptions<Reply<'get', Path>> {
+export function apiQuery<Path extends string>(
+  topic: Topic,
+  path: Served<'get', Path>,
+  params?: Params<'get', Path>,
+): UseQueryOptions<Reply<'get', Path>> {
   return { queryKey: [topic, path, params ?? {}], queryFn: () => read<Path>(path, params ?? {}) };
 }
 

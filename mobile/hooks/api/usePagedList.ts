@@ -62,7 +62,11 @@ function catchUp(hash: string): void {
 
 type PagedQuery<Item> = UseInfiniteQueryOptions<LoadedPage<Item>, Error, Pages<Item>, QueryKey, PageStart | null>;
 
-export function pagedQuery<Path extends string>(topic: Topic, path: ServedList<Path>, params?: Params<'get', Path>): PagedQuery<ListItem<Path>> {
+export function pagedQuery<Path extends string>(
+  topic: Topic,
+  path: ServedList<Path>,
+  params?: Params<'get', Path>,
+): PagedQuery<ListItem<Path>> {
   type Item = ListItem<Path>;
   const queryKey = [topic, path, params ?? {}, 'pages'];
   return {
@@ -112,7 +116,7 @@ export function usePagedList<Path extends string>(
   }
 
   // A FlatList refuses a new function here.
-  const noteVisible = useCallback<PagedResult<Item>['noteVisible']>(
+  const noteVisible = useCallback<PagedResult<unknown>['noteVisible']>(
     ({ viewableItems }) => {
       const shown = queryOf(hash);
       const rows = shown?.state.data && rowNumbers(shown.state.data);

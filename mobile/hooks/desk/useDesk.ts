@@ -24,9 +24,15 @@ export function useCreateInvoices(): ApiMutation<InvoiceScope, number> {
   }, RECEIPT_TOPICS);
 }
 
-export function useSelectionAction(action: SelectionAction): { run: ApiMutation<Invoice[], SelectionResult[]>; done: number } {
+export function useSelectionAction(action: SelectionAction): {
+  run: ApiMutation<Invoice[], SelectionResult[]>;
+  done: number;
+} {
   const [done, setDone] = useState(0);
-  return { run: useApiMutation((invoices: Invoice[]) => actOnSelection(invoices, action, setDone), RECEIPT_TOPICS), done };
+  return {
+    run: useApiMutation((invoices: Invoice[]) => actOnSelection(invoices, action, setDone), RECEIPT_TOPICS),
+    done,
+  };
 }
 
 export function useEmailInvoice(id: string): ApiMutation<{ resend: boolean }> {

@@ -20,8 +20,7 @@ export function useSoldItems(wholesalerId: string | null | undefined): string[] 
 }
 
 export function useLookalikes(receiptId: string, params: LookalikeQuery): Lookalike[] {
-  const path = `/receipts/${receiptId}/lookalikes`;
-  return useApiQuery('receipts', path, { params }).data?.lookalikes ?? NONE;
+  return useApiQuery('receipts', `/receipts/${receiptId}/lookalikes`, { params }).data?.lookalikes ?? NONE;
 }
 
 export function useReceiptHistory(receiptId: string): PagedResult<ReceiptChangeRecord> {

@@ -20,7 +20,7 @@ const showFailure = (error: unknown): void => showToast(errorMessage(error), 'ba
 interface PdfDownload {
   /** Shows its own failure. */
   start: (pdf: InvoicePdf) => void;
-  /** Leaves a failure to the caller, as suits a sheet, which would hide the toast. */
+  /** Leaves a failure to the caller. */
   run: (pdf: InvoicePdf) => Promise<unknown>;
   busy: boolean;
 }

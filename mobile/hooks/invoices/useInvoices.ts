@@ -47,7 +47,12 @@ export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): Ap
 
 export function useReviseInvoice(id: string): ApiMutation<RevisionInput, Invoice> {
   return useApiMutation(
-    (input) => moveInvoice(id, api.post(`/invoices/${id}/revise`, input), (now) => isOpen(now) && now.revisionReason === input.reason),
+    (input) =>
+      moveInvoice(
+        id,
+        api.post(`/invoices/${id}/revise`, input),
+        (now) => isOpen(now) && now.revisionReason === input.reason,
+      ),
     RECEIPT_TOPICS,
   );
 }

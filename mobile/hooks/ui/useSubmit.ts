@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { get } from 'react-hook-form';
 import { ApiError, errorMessage } from '@/utils/api/errors';
+import { isSameData } from '@/utils/api/isSameData';
 
 export interface Submission {
   submit: () => void;
@@ -12,13 +13,25 @@ export interface Submission {
   error: string | undefined;
 }
 
-/** Validates a form and saves it, once at a time. The server's `fields` appear beside their inputs. */
+/**
+ * Validates a form and saves it, once at a time. The server's `fields` appear beside their inputs. A form that edits a
+ * record sends `edited`, the values of just the fields that she changed, and so leaves a colleague's changes alone.
+ */
 export function useSubmit<Typed extends FieldValues, Valid>(
   form: UseFormReturn<Typed, unknown, Valid>,
-  save: (values: Valid) => Promise<unknown>,
+  save: (values: Valid, edited: Partial<Valid>) => Promise<unknown>,
 ): Submission {
   const [error, setError] = useState<string>();
   const running = useRef(false);
+  // A try whose reply was lost may have saved a field, so it is sent again even if she has since changed it back.
+  const unconfirmed = useRef(new Set<string>());
+
+  function editedPart(values: Valid): Partial<Valid> {
+    for (const [name, typed] of Object.entries(form.getValues()))
+      if (!isSameData(typed, get(form.formState.defaultValues, name))) unconfirmed.current.add(name);
+    const edited = Object.entries(values as object).filter(([name]) => unconfirmed.current.has(name));
+    return Object.fromEntries(edited) as Partial<Valid>;
+  }
 
   function show(thrown: unknown): void {
     const fields = Object.entries(thrown instanceof ApiError ? thrown.fields : {});
@@ -33,7 +46,7 @@ export function useSubmit<Typed extends FieldValues, Valid>(
     running.current = true;
     setError(undefined);
     await form
-      .handleSubmit((values) => save(values).catch(show))()
+      .handleSubmit((values) => save(values, editedPart(values)).then(() => unconfirmed.current.clear(), show))()
       .finally(() => (running.current = false));
   }
 

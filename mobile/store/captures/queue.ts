@@ -3,7 +3,13 @@ import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import { clearShelf, readShelf, rewriteShelved, shelve, shelvedPhotoUri, type Slot } from '@/utils/device/captureShelf';
 import { useSession } from '../session';
-import { readCapture, writeCapture, type Capture, type CaptureDetails, type QueuedCapture } from '@/utils/capture/record';
+import {
+  readCapture,
+  writeCapture,
+  type Capture,
+  type CaptureDetails,
+  type QueuedCapture,
+} from '@/utils/capture/record';
 
 /** What the signed-in account has on the shelf, and how sending it is going. The shelf is the truth. */
 export interface CaptureQueue {

@@ -51,8 +51,8 @@ async function uploadShelved({ localUri, sized }: QueuedCapture, sending: Sendin
   }
 }
 
-async function register(capture: Capture, { token }: Sending): Promise<Receipt> {
-  const { receiptId: id, photoUrl, purchaseDate, wholesalerId } = capture;
+async function register(capture: Capture, photoUrl: string, { token }: Sending): Promise<Receipt> {
+  const { receiptId: id, purchaseDate, wholesalerId } = capture;
   return capture.retake
     ? api.patch(`/receipts/${id}`, { photoUrl }, { token })
     : api.post('/receipts', { id, photoUrl, purchaseDate, wholesalerId }, { token });
@@ -78,7 +78,7 @@ async function advance(capture: QueuedCapture, sending: Sending): Promise<void> 
     await changeCapture(capture, ({ photoUrl }) => ({ photoUrl: photoUrl ?? url }));
   } else {
     sending.onProgress(1);
-    const receipt = await catchUp(await register(capture, sending), capture, sending);
+    const receipt = await catchUp(await register(capture, capture.photoUrl, sending), capture, sending);
     useCaptureQueueStore.setState(({ arrived, captures }) => ({
       // The queue is empty if she has signed out meanwhile.
       arrived: captures.some(({ id }) => id === capture.id) ? [{ receipt, at: Date.now() }, ...arrived] : arrived,

@@ -3,7 +3,10 @@ import type { ListItem, OptionsArgument, ServedList } from './calls';
 import { readPage } from './pages';
 
 /** Reads a `{ items, nextCursor }` list to its end. */
-export async function getAllPages<Path extends string>(path: ServedList<Path>, ...[options]: OptionsArgument<'get', Path, object>): Promise<ListItem<Path>[]> {
+export async function getAllPages<Path extends string>(
+  path: ServedList<Path>,
+  ...[options]: OptionsArgument<'get', Path, object>
+): Promise<ListItem<Path>[]> {
   const items: ListItem<Path>[] = [];
   let cursor: string | undefined;
   do {

@@ -24,7 +24,9 @@ export type Served<Verb extends Method, Path extends string> =
   Pattern<Path> extends keyof Operations[Verb] ? Path : keyof Operations[Verb] & string;
 
 type Json<Message> = Message extends { content: { 'application/json': infer Value } } ? Value : never;
-type Success<Call> = Call extends { responses: infer ByStatus } ? Json<ByStatus[keyof ByStatus & (200 | 201 | 202)]> : never;
+type Success<Call> = Call extends { responses: infer ByStatus }
+  ? Json<ByStatus[keyof ByStatus & (200 | 201 | 202)]>
+  : never;
 
 export type Reply<Verb extends Method, Path extends string> = Success<Operation<Verb, Path>>;
 
@@ -35,7 +37,7 @@ export type Body<Verb extends Method, Path extends string> =
 type WithFlags<Query> = { [Name in keyof Query]: string extends Query[Name] ? Query[Name] | boolean : Query[Name] };
 
 export type Params<Verb extends Method, Path extends string> =
-  Operation<Verb, Path> extends { parameters: { query?: infer Query extends object } } ? WithFlags<Query> : never;
+  Operation<Verb, Path> extends { parameters: { query?: infer Query } } ? WithFlags<NonNullable<Query>> : never;
 
 /** A call's last argument: `Options` and the query string's `params`, which is required if any of them is. */
 export type OptionsArgument<Verb extends Method, Path extends string, Options> = [Operation<Verb, Path>] extends [never]
@@ -47,5 +49,4 @@ export type OptionsArgument<Verb extends Method, Path extends string, Options> =
 export type ListItem<Path extends string> = Reply<'get', Path> extends Page<infer Item> ? Item : never;
 
 /** `Path` if the server answers it with a `{ items, nextCursor }` list. */
-export type ServedList<Path extends string> = Served<'get', Path> &
-  (Reply<'get', Path> extends Page<unknown> ? unknown : never);
+export type ServedList<Path extends string> = Reply<'get', Path> extends Page<unknown> ? Served<'get', Path> : never;

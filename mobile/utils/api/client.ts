@@ -52,8 +52,7 @@ async function send<Data>({
   } catch (thrown) {
     if (!isAxiosError(thrown)) throw thrown;
     const error = toApiError(thrown.response);
-    if (error.code === 'unauthorized' && token && token === bearer.token)
-      await bearer.onExpired?.();
+    if (error.code === 'unauthorized' && token && token === bearer.token) await bearer.onExpired?.();
     throw error;
   }
   if (String(response.headers['content-type']).startsWith('text/html')) throw toApiError(undefined);
@@ -66,12 +65,18 @@ type WriteArguments<Verb extends Method, Path extends string> =
 
 const withBody =
   <Verb extends Method>(method: Verb) =>
-  async <Path extends string>(url: Served<Verb, Path>, ...[data, options]: WriteArguments<Verb, Path>): Promise<Reply<Verb, Path>> =>
+  async <Path extends string>(
+    url: Served<Verb, Path>,
+    ...[data, options]: WriteArguments<Verb, Path>
+  ): Promise<Reply<Verb, Path>> =>
     (await send<Reply<Verb, Path>>({ method, url, data: data ?? {}, ...options })).data;
 
 const withoutBody =
   <Verb extends Method>(method: Verb) =>
-  async <Path extends string>(url: Served<Verb, Path>, ...[options]: OptionsArgument<Verb, Path, CallOptions>): Promise<Reply<Verb, Path>> =>
+  async <Path extends string>(
+    url: Served<Verb, Path>,
+    ...[options]: OptionsArgument<Verb, Path, CallOptions>
+  ): Promise<Reply<Verb, Path>> =>
     (await send<Reply<Verb, Path>>({ method, url, ...options })).data;
 
 /** Each call resolves with the reply's body, or rejects with an ApiError. Its path decides all its types. */
@@ -84,7 +89,10 @@ export const api = {
 };
 
 /** `api.get` for the hooks and list readers built on it, whose own signatures have checked `params`. */
-export async function read<Path extends string>(url: Served<'get', Path>, params: unknown): Promise<Reply<'get', Path>> {
+export async function read<Path extends string>(
+  url: Served<'get', Path>,
+  params: unknown,
+): Promise<Reply<'get', Path>> {
   return (await send<Reply<'get', Path>>({ url, params })).data;
 }
 
@@ -122,7 +130,10 @@ export async function uploadPhoto(photo: LocalFile, options?: UploadOptions): Pr
 }
 
 /** A file's path with its query string, for `download` or `saveLargeFile`. */
-export function filePath<Path extends string>(url: Served<'get', Path>, ...[options]: OptionsArgument<'get', Path, object>): string {
+export function filePath<Path extends string>(
+  url: Served<'get', Path>,
+  ...[options]: OptionsArgument<'get', Path, object>
+): string {
   return axios.getUri({ url, ...options });
 }
 
@@ -132,7 +143,12 @@ export async function download<Path extends string>(
   name: string,
   options?: CallOptions,
 ): Promise<FileContent> {
-  const { data, headers } = await send<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS, ...options });
+  const { data, headers } = await send<ArrayBuffer>({
+    url,
+    responseType: 'arraybuffer',
+    timeout: TRANSFER_TIMEOUT_MS,
+    ...options,
+  });
   return { name, mimeType: String(headers['content-type']).replace(/;.*/, ''), bytes: new Uint8Array(data) };
 }
 

@@ -17,7 +17,11 @@ export interface PageStart {
 const NEAR_ROWS = 60;
 
 /** One page, for the readers of lists, which have checked `params`. Every list takes a cursor and a limit. */
-export function readPage<Path extends string>(path: ServedList<Path>, params: object, cursor?: string): Promise<Page<ListItem<Path>>> {
+export function readPage<Path extends string>(
+  path: ServedList<Path>,
+  params: object,
+  cursor?: string,
+): Promise<Page<ListItem<Path>>> {
   const paging = cursor && { cursor, limit: MAX_PAGE_SIZE };
   return read<Path>(path, { ...params, ...paging }) as Promise<Page<ListItem<Path>>>;
 }

@@ -25,7 +25,11 @@ export function subjectsOf(selection: Invoice[], action: SelectionAction): Invoi
 }
 
 /** Makes one call for these results and notes what came of each. */
-async function step(results: SelectionResult[], done: 'issued' | 'queued', call: () => Promise<{ results: InvoiceOutcome[] }>): Promise<void> {
+async function step(
+  results: SelectionResult[],
+  done: 'issued' | 'queued',
+  call: () => Promise<{ results: InvoiceOutcome[] }>,
+): Promise<void> {
   if (results.length === 0) return;
   const reply = await call();
   reply.results.forEach(({ ok, error }, index) => {
