@@ -2,12 +2,17 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import { noFolderCycles } from './scripts/lint/noFolderCycles.js';
 
 const TESTS = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'faults/**'];
 const SERVER = '^(\\.\\./)+server/';
 const MOBILE = '^(\\.\\./)+mobile/|^@flower/mobile';
-/** App folders, reached through the alias or a relative path. */
-const appFolders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
+/** Folders, reached through the app's alias or a relative path. */
+const folders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
+
+const LEDGER_TABLES =
+  '/^(receipts|receipt(Lines|Changes|Sheets)|deletedReceipts|invoices|invoice(Revisions|Handouts|Events))$/';
+const LEDGER_WRITE = `CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name=${LEDGER_TABLES}]`;
 
 /** Keeps a layer from importing what lies above or beside it. */
 const layer = (files, ...forbidden) => ({
@@ -49,9 +54,30 @@ export default ts.config(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   layer(['domain/**'], SERVER, MOBILE, '^node:', '^(react|expo|drizzle|fastify|axios)'),
+  {
+    files: ['server/**'],
+    ignores: TESTS,
+    plugins: { floors: { rules: { 'no-folder-cycles': noFolderCycles } } },
+    rules: { 'floors/no-folder-cycles': 'error' },
+  },
+  {
+    files: ['server/**'],
+    ignores: [...TESTS, 'server/ledger/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: LEDGER_WRITE, message: 'Only the ledger writes receipts and invoices.' },
+      ],
+    },
+  },
   layer(['server/**'], MOBILE),
-  layer(['mobile/app/**'], SERVER, appFolders('hooks', 'store', 'utils'), '^axios$'),
-  layer(['mobile/components/**'], SERVER, appFolders('app', 'utils/api'), '^axios$'),
-  layer(['mobile/hooks/**'], SERVER, appFolders('app', 'components'), '^axios$'),
-  layer(['mobile/store/**', 'mobile/utils/**'], SERVER, appFolders('app', 'components', 'hooks')),
+  layer(['server/templates/**'], MOBILE, folders('features')),
+  layer(['server/ledger/**'], MOBILE, folders('features', 'templates')),
+  layer(['server/core/**'], MOBILE, folders('features', 'templates', 'ledger')),
+  layer(['server/{db,storage}/**'], MOBILE, folders('features', 'templates', 'ledger', 'core')),
+  layer(['mobile/app/**'], SERVER, folders('hooks', 'store', 'utils'), '^axios$'),
+  layer(['mobile/components/**'], SERVER, folders('app', 'utils/api(?!/errors)'), '^axios$'),
+  layer(['mobile/hooks/**'], SERVER, folders('app', 'components'), '^axios$'),
+  layer(['mobile/store/**'], SERVER, folders('app', 'components', 'hooks')),
+  layer(['mobile/utils/**'], SERVER, folders('app', 'components', 'hooks', 'store')),
 );

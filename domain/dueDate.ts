@@ -1,5 +1,5 @@
 import * as holidayTables from '@hyunbinseo/holidays-kr/all';
-import { shiftDate, shiftMonth } from './dates';
+import { monthOf, seoulDate, shiftDate, shiftMonth } from './dates';
 
 const HOLIDAYS = new Set(Object.values(holidayTables).flatMap((year) => Object.keys(year)));
 
@@ -13,4 +13,15 @@ export function invoiceDueDate(yearMonth: string): string {
   let date = `${shiftMonth(yearMonth, 1)}-10`;
   while (isWeekend(date) || HOLIDAYS.has(date)) date = shiftDate(date, 1);
   return date;
+}
+
+/** The due date itself is still in time. */
+export function isPastDue(dueDate: string, today = seoulDate()): boolean {
+  return today > dueDate;
+}
+
+/** The earliest month whose invoices can still be issued in time. */
+export function firstUndueMonth(today = seoulDate()): string {
+  const lastMonth = shiftMonth(monthOf(today), -1);
+  return isPastDue(invoiceDueDate(lastMonth), today) ? monthOf(today) : lastMonth;
 }

@@ -1,4 +1,5 @@
 import { seoulDate } from './dates';
+import { isPastDue } from './dueDate';
 import type { Invoice } from './invoices';
 import { Refusal, type ProblemCode } from './problems';
 
@@ -11,7 +12,7 @@ export function isOpen({ closedAt }: Pick<Invoice, 'closedAt'>): boolean {
 
 /** A later revision corrects an invoice that was issued already, so only the first can be overdue. */
 export function isOverdue(invoice: Pick<Invoice, 'closedAt' | 'dueDate' | 'revision'>, today = seoulDate()): boolean {
-  return isOpen(invoice) && invoice.revision === 1 && today > invoice.dueDate;
+  return isOpen(invoice) && invoice.revision === 1 && isPastDue(invoice.dueDate, today);
 }
 
 /** The totals other than today's that the wholesaler may have been given. If there are any, closing asks which it issued. */

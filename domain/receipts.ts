@@ -93,9 +93,12 @@ export function isCounted({ status }: Pick<Receipt, 'status'>): boolean {
   return COUNTED_STATUSES.some((counted) => counted === status);
 }
 
-export function ownerCanEdit({ status }: Pick<Receipt, 'status'>): boolean {
+/** In the operators' queue. The owner reads it as "Processing". */
+export function isWaiting({ status }: Pick<Receipt, 'status'>): boolean {
   return status === 'uploaded';
 }
+
+export const ownerCanEdit = isWaiting;
 
 export function ownerCanDelete({ status }: Pick<Receipt, 'status'>): boolean {
   return status !== 'invoiced';

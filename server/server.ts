@@ -1,18 +1,18 @@
 import { Refusal } from '@flower/domain/problems';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import { prepareFirstOperator } from './features/accounts/firstOperator';
 import type { Backing } from './backing';
-import { UPKEEP_INTERVAL_MS } from './db/embedded/upkeep';
-import { JOBS, ROUTES, SOCKET_EVENTS } from './features/index';
 import { mountApi } from './core/http/api';
 import { routeOf, sendError } from './core/http/errors';
 import { mountWebApp } from './core/http/web';
 import { createJobs } from './core/jobs';
 import { createLive } from './core/live/live';
+import type { Services } from './core/services';
+import { UPKEEP_INTERVAL_MS } from './db/embedded/upkeep';
+import { JOBS, REACTIONS, ROUTES, SOCKET_EVENTS } from './features';
+import { prepareFirstOperator } from './features/accounts/firstOperator';
 import { createLog } from './log';
 import { reasonOf } from './outage';
-import type { Services } from './core/services';
 import { StartError, type Settings } from './settings';
 
 /** To send a whole request: long enough for the largest photo on a poor mobile line. */
@@ -82,7 +82,7 @@ export async function startServer(
   const jobs = createJobs(() => services);
   const live = createLive(app.server, () => services, SOCKET_EVENTS);
   const { db, giveWay, store } = backing;
-  const services: Services = { settings, db, giveWay, store, live, jobs, log };
+  const services: Services = { settings, db, giveWay, store, live, jobs, reactions: REACTIONS, log };
 
   app.register((api) => mountApi(api, services, ROUTES));
   app.register(mountWebApp);

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { rawRows } from '../db/database';
 import { openInMemory } from '../db/embedded/embedded';
 import { applyMigrations, knownMigrations, migrate, withSchemaLock } from '../db/migrate';
-import { removeDiscardedFiles } from '../core/discard';
+import { removeFiles } from '../core/fileRemoval';
 import { fileForm } from './support/client';
 import { tradingPair } from './support/invoices';
 import { useServer } from './support/server';
@@ -18,7 +18,7 @@ const newPdf = () => Buffer.from(`%PDF-1.4\n% ${(made += 1)}\nstartxref\n0\n%%EO
 
 async function isStored(pdf) {
   const { jobs, store } = server.services;
-  await jobs.wake(removeDiscardedFiles);
+  await jobs.wake(removeFiles);
   for await (const key of store.keys())
     if (key.startsWith('invoices/') && pdf.equals(await store.get(key))) return true;
   return false;

@@ -8,12 +8,12 @@ import { openBacking } from '../backing';
 import { backUp } from '../backup/backup';
 import { restore } from '../backup/restore';
 import { openSource } from '../backup/source';
-import { answerCall } from '../commands/channel';
+import { answerCall } from '../commands/answerCall';
 import { isHeld } from '../db/holds';
 import { photoKeys } from '../core/photos';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
-import { removeDiscardedFiles } from '../core/discard';
+import { removeFiles } from '../core/fileRemoval';
 import { signIn, uploadedReceipt } from './support/client';
 import { launchCommand, runCommand, scratchFolder } from './support/command';
 import { contentsOf, withBacking } from './support/contents';
@@ -35,7 +35,7 @@ beforeAll(async () => {
   // Uploads that never finished, enough of them to fill more than one part.
   await backing.db.execute(sql`insert into photos select '/media/' || gen_random_uuid(), ${owner.shop.ownerId}, ''
     from generate_series(1, 2500)`);
-  await server.services.jobs.wake(removeDiscardedFiles);
+  await server.services.jobs.wake(removeFiles);
   original = await contentsOf(backing);
   await backUp(settings, BACKUP);
 });
@@ -85,13 +85,13 @@ test('a photo deleted during a backup stays in the store until the backup ends',
   const { photo } = photoKeys(receipt.photoUrl);
   const source = await openSource(settings, join(scratchFolder(), 'copy'));
   await owner.delete(`/receipts/${receipt.id}`);
-  await jobs.wake(removeDiscardedFiles);
+  await jobs.wake(removeFiles);
   expect((await source.db.execute(sql`select from receipts where id = ${receipt.id}`)).rows).toHaveLength(1);
   expect((await store.get(photo)).length).toBeGreaterThan(0);
 
   await source.close();
   await expect.poll(() => isHeld(db, 'fileRemoval')).toBe(false);
-  await jobs.wake(removeDiscardedFiles);
+  await jobs.wake(removeFiles);
   await expect(store.get(photo)).rejects.toThrow('No file');
 });
 

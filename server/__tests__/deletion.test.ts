@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import PDFDocument from 'pdfkit';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { scanRequests } from '../db/schema/scans';
-import { storePhoto } from '../core/photos';
-import { removeDiscardedFiles } from '../core/discard';
+import { storePhoto } from '../features/media/photos';
+import { removeFiles } from '../core/fileRemoval';
 import {
   addWholesaler,
   client,
@@ -27,7 +27,7 @@ afterAll(() => smtp.close());
 const server = useServer(() => ({ SMTP_URL: smtp.url }));
 
 async function storedFiles() {
-  await server.services.jobs.wake(removeDiscardedFiles);
+  await server.services.jobs.wake(removeFiles);
   const keys = [];
   for await (const key of server.services.store.keys()) keys.push(key);
   return keys.sort();

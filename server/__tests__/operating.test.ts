@@ -5,6 +5,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createUploadQueue, UPLOAD_BOUNDS } from '../core/http/uploadQueue';
 import { createLog } from '../log';
 import { photoKeys } from '../core/photos';
+import { removeFiles } from '../core/fileRemoval';
 import { dropStaleUploads } from '../features/media/staleUploads';
 import { Outage } from '../outage';
 import { fileForm, newEmail, newPhoto, PASSWORD, uploadedReceipt, verifiedOwner } from './support/client';
@@ -102,6 +103,7 @@ test('an upload unused for a week goes with its files, and its receipt gets thro
   await age(6, [recent]);
 
   await jobs.wake(dropStaleUploads);
+  await jobs.wake(removeFiles);
   expect(await stored([used, owner.shop.certPhotoUrl, stale, recent])).toEqual([true, true, false, true]);
   expect((await db.execute(sql`select from photos where sha256 = 'unfinished'`)).rows).toHaveLength(0);
 
@@ -111,6 +113,7 @@ test('an upload unused for a week goes with its files, and its receipt gets thro
 
   await age(7, [recent]);
   await jobs.wake(dropStaleUploads);
+  await jobs.wake(removeFiles);
   expect(await stored([used, recent])).toEqual([true, false]);
 });
 

@@ -1,8 +1,8 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { photoKeys } from '../core/photos';
 import { sha256 } from '../core/secrets';
 import { rawRows, type Db } from '../db/database';
-import { discardedFiles, photos } from '../db/schema/media';
-import { photoKeys } from '../core/photos';
+import { photos } from '../db/schema/media';
 import { MissingFile, type Store } from '../storage/store';
 import { FILES_PER_PART, forEachFile, partName, writePart } from './format';
 import { inBatches } from './records';
@@ -70,15 +70,10 @@ export async function copyFiles(
   }
 
   const others: string[] = [];
-  const copyOthers = async (): Promise<void> => {
-    const keys = others.splice(0);
-    const discarded = await snapshot.select().from(discardedFiles).where(inArray(discardedFiles.key, keys));
-    await copy(keys.filter((key) => !discarded.some((row) => row.key === key)));
-  };
   for await (const key of store.keys()) {
-    if (!key.startsWith(PHOTO_FOLDER) && others.push(key) === FILES_PER_PART) await copyOthers();
+    if (!key.startsWith(PHOTO_FOLDER) && others.push(key) === FILES_PER_PART) await copy(others.splice(0));
   }
-  await copyOthers();
+  await copy(others.splice(0));
   await writeChecksums(1);
   return { files, lostFiles };
 }

@@ -1,6 +1,6 @@
 import { getTableName, sql } from 'drizzle-orm';
-import { sha256 } from '../core/secrets';
 import { openStore, openUnmigrated } from '../backing';
+import { sha256 } from '../core/secrets';
 import { rawRows, type Db } from '../db/database';
 import { appliedStamps, applyMigrations, migrationsOf, unfinishedRestore, withSchemaLock } from '../db/migrate';
 import { setupCodes, throttles } from '../db/schema/accounts';

@@ -2,11 +2,11 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { databaseFolder, openUnmigrated } from '../backing';
-import { callServer } from '../commands/channel';
 import type { Database } from '../db/database';
 import { openEmbedded } from '../db/embedded/embedded';
 import { takeHold } from '../db/holds';
 import { StartError, type Settings } from '../settings';
+import { callServer } from '../storage/channel';
 
 const WAL = 'pg_wal';
 const CONTROL_FILE = 'global/pg_control';

@@ -5,7 +5,7 @@ import type { Manifest } from '../backup/format';
 import { restore } from '../backup/restore';
 import { requireData } from '../backup/source';
 import { StartError, type Settings } from '../settings';
-import { callServer } from './channel';
+import { callServer } from '../storage/channel';
 import { issueNewPassword } from './newPassword';
 import { serve } from './serve';
 

@@ -1,9 +1,9 @@
 import { emailSchema } from '@flower/domain/text';
 import { eq } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
-import { storePassword } from '../features/accounts/passwords';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/accounts';
+import { storePassword } from '../features/accounts/passwords';
 import { StartError } from '../settings';
 
 /** Gives an account a random password, and signs it out everywhere. */

@@ -2,7 +2,7 @@ import { openBacking, type Backing } from '../backing';
 import { createLog } from '../log';
 import { startServer } from '../server';
 import type { Settings } from '../settings';
-import { answerCall } from './channel';
+import { answerCall } from './answerCall';
 
 /** Stopping is safe at any moment, so a part that will not finish is not waited for past this. */
 const STOP_DEADLINE_MS = 25_000;

@@ -1,18 +1,28 @@
 import { Refusal } from '@flower/domain/problems';
 import { eq, type Column, type SQL } from 'drizzle-orm';
-import type { Caller } from './sessions';
+import type { Actor, Caller } from './actors';
 
 /** Who may call a route. `verified` is an operator or the owner of a verified shop. */
-export type Access = 'anyone' | 'signedIn' | 'owner' | 'verifiedOwner' | 'verified' | 'operator';
+export type Access = 'anyone' | 'signedIn' | 'owner' | 'verifiedOwner' | 'verified' | 'operator' | 'link';
+type Restricted = Exclude<Access, 'anyone'>;
 
-export function checkAccess(access: Exclude<Access, 'anyone'>, caller: Caller | undefined): Caller {
-  if (!caller) throw new Refusal('unauthorized');
-  const isOwner = caller.role === 'owner';
-  const wrongRole = isOwner ? access === 'operator' : access === 'owner' || access === 'verifiedOwner';
-  if (wrongRole) throw new Refusal('forbidden');
-  const needsVerifiedShop = isOwner && (access === 'verified' || access === 'verifiedOwner');
-  if (needsVerifiedShop && caller.shopStatus !== 'verified') throw new Refusal('shop_not_verified');
-  return caller;
+/** A role that is not listed is refused. */
+const ADMITTED: Record<Restricted, { roles: Actor['role'][]; needsVerifiedShop?: true }> = {
+  signedIn: { roles: ['owner', 'operator'] },
+  owner: { roles: ['owner'] },
+  verifiedOwner: { roles: ['owner'], needsVerifiedShop: true },
+  verified: { roles: ['owner', 'operator'], needsVerifiedShop: true },
+  operator: { roles: ['operator'] },
+  link: { roles: ['link'] },
+};
+
+export function checkAccess(access: Restricted, actor: Actor | undefined): void {
+  if (!actor) throw new Refusal('unauthorized');
+  const { roles, needsVerifiedShop } = ADMITTED[access];
+  if (!roles.includes(actor.role)) throw new Refusal('forbidden');
+  if (needsVerifiedShop && actor.role === 'owner' && actor.shopStatus !== 'verified') {
+    throw new Refusal('shop_not_verified');
+  }
 }
 
 export function ownShopId(caller: Caller): string {
@@ -20,15 +30,15 @@ export function ownShopId(caller: Caller): string {
   return caller.shopId;
 }
 
-/** The shop that a call is about: always an owner's own, and for an operator the one she names, if any. */
-export function scopedShopId(caller: Caller, requested?: string): string | undefined {
-  if (caller.role === 'operator') return requested;
-  if (requested && requested !== caller.shopId) throw new Refusal('not_found');
-  return ownShopId(caller);
+/** The shop that a call is about: always an owner's own, and for the team the one named, if any. A link has none. */
+export function scopedShopId(actor: Actor, requested?: string): string | undefined {
+  if (actor.role === 'operator' || actor.role === 'system') return requested;
+  if (actor.role !== 'owner' || (requested && requested !== actor.shopId)) throw new Refusal('not_found');
+  return ownShopId(actor);
 }
 
-/** The condition that keeps a query to the rows that the caller may see. */
-export function inScope(shopColumn: Column, caller: Caller, requested?: string): SQL | undefined {
-  const shopId = scopedShopId(caller, requested);
+/** The condition that keeps a query to the rows that the actor may see. */
+export function inScope(shopColumn: Column, actor: Actor, requested?: string): SQL | undefined {
+  const shopId = scopedShopId(actor, requested);
   return shopId ? eq(shopColumn, shopId) : undefined;
 }

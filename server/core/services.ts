@@ -1,9 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database, Db } from '../db/database';
-import type { Jobs } from './jobs';
-import type { Live } from './live/live';
 import type { Settings } from '../settings';
 import type { Store } from '../storage/store';
+import type { Reaction } from './events';
+import type { Jobs } from './jobs';
+import type { Live } from './live/live';
 
 /** What every operation is given. */
 export interface Services {
@@ -13,5 +14,6 @@ export interface Services {
   store: Store;
   live: Live;
   jobs: Jobs;
+  reactions: Reaction[];
   log: FastifyBaseLogger;
 }

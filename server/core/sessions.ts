@@ -1,26 +1,16 @@
 import type { Role, SignedIn } from '@flower/domain/accounts';
-import type { Shop } from '@flower/domain/shops';
 import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { fromNow, NOW } from '../db/columns';
 import { perDatabase, type Db } from '../db/database';
 import { sessions, users } from '../db/schema/accounts';
 import { shops } from '../db/schema/shops';
+import type { Caller } from './actors';
 import type { Job } from './jobs';
 import { newSecret, sha256 } from './secrets';
 
 const DAY_MS = 86_400_000;
 /** A token expires after this long without use. */
 const IDLE_LIFE_MS = 30 * DAY_MS;
-
-/** Who is making a request. */
-export interface Caller {
-  userId: string;
-  email: string;
-  role: Role;
-  shopId: string | null;
-  shopStatus: Shop['status'] | null;
-  tokenHash: string;
-}
 
 export function bearerToken(header: string | undefined): string | undefined {
   return /^Bearer +(\S+)$/i.exec(header ?? '')?.[1];

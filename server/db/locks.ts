@@ -1,11 +1,13 @@
 import { asc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { perDatabase, type Db } from './database';
-import { found } from './results';
 import { shops } from './schema/shops';
 
 const LEDGER_LOCK = 1;
 
-type LockedShop = { id: string; ownerId: string };
+export interface LockedShop {
+  id: string;
+  ownerId: string;
+}
 
 function locking(tx: Db, which: SQL) {
   return tx
@@ -16,18 +18,12 @@ function locking(tx: Db, which: SQL) {
     .for('no key update');
 }
 
-/**
- * Every transaction that changes a shop's receipts or invoices takes this first, which puts those changes in a row.
- * Returns the shops that still exist.
- */
-export async function lockShops(tx: Db, shopIds: string[]): Promise<LockedShop[]> {
-  return locking(tx, inArray(shops.id, shopIds));
-}
-
 const lockOne = perDatabase((tx) => locking(tx, eq(shops.id, sql.placeholder('shopId'))).prepare('lock_shop'));
 
-export async function lockShop(tx: Db, shopId: string): Promise<LockedShop> {
-  return found((await lockOne(tx).execute({ shopId }))[0]);
+/** Puts the changes to these shops in a row. Returns the shops that still exist. */
+export async function lockShops(tx: Db, shopIds: string[]): Promise<LockedShop[]> {
+  if (shopIds.length === 0) return [];
+  return shopIds.length === 1 ? lockOne(tx).execute({ shopId: shopIds[0] }) : locking(tx, inArray(shops.id, shopIds));
 }
 
 /** Waits for every holder of a shop's lock and keeps new ones out, for a change that crosses shops. */

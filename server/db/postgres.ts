@@ -1,21 +1,21 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { createRelay } from './relay';
 import { reasonOf } from '../outage';
 import { StartError } from '../settings';
 import { DRIZZLE_OPTIONS, type Database } from './database';
-import { ignore, openConnections, PLANNER_SETTINGS } from './pool';
+import { ignore, openConnections } from './pool';
+import { createRelay } from './relay';
 
 /** A stalled query or a frozen server gives up its locks after this long. */
 const PATIENCE_MS = 120_000;
 
-const SESSION_SETTINGS = ['timezone=UTC', 'datestyle=ISO', 'jit=off'];
+const SESSION_SETTINGS = ['timezone=UTC', 'datestyle=ISO', 'jit=off', 'random_page_cost=1.1'];
 
-function connectionConfig(connectionString: string, settings = SESSION_SETTINGS): pg.ClientConfig {
+function connectionConfig(connectionString: string): pg.ClientConfig {
   return {
     connectionString,
     application_name: 'flower-receipts',
-    options: settings.map((setting) => `-c ${setting}`).join(' '),
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
@@ -33,7 +33,7 @@ export async function openSession(url: string): Promise<Database> {
 
 export function openPool(url: string, connections: number): Database {
   const config = {
-    ...connectionConfig(url, [...SESSION_SETTINGS, ...PLANNER_SETTINGS]),
+    ...connectionConfig(url),
     statement_timeout: PATIENCE_MS,
     idle_in_transaction_session_timeout: PATIENCE_MS,
     query_timeout: PATIENCE_MS + 5000,

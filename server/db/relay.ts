@@ -3,61 +3,48 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
 
+/** A longer event goes through a table. */
+const MAX_NOTIFY_BYTES = 7999;
+
 export interface Relay {
   /** Resolves once this server hears the others. */
   attach: (io: Server, log: Logger) => Promise<void>;
   close: () => Promise<void>;
 }
 
+/** Calls back if the adapter takes this connection to listen on, once its LISTEN has returned. */
+function whenListening(client: pg.PoolClient, listening: () => void): void {
+  client.addListener('newListener', (event) => event === 'notification' && client.once('drain', listening));
+}
+
 /** Passes socket events between servers through PostgreSQL's LISTEN and NOTIFY. */
 export function createRelay(config: pg.ClientConfig): Relay {
-  // One connection keeps events in order, and keeps them from waiting behind requests.
-  const sender = new pg.Pool({ ...config, max: 1, options: `${config.options} -c synchronous_commit=off` });
-  let listener: pg.Client | undefined;
+  // One connection listens. The other keeps events in order, and keeps them from waiting behind requests.
+  const pool = new pg.Pool({ ...config, max: 2, options: `${config.options} -c synchronous_commit=off` });
   let detach: (() => unknown) | undefined;
-  let isClosed = false;
 
   const attach: Relay['attach'] = (io, log) =>
     new Promise((attached) => {
       const warn = (err: unknown): void => log.warn({ err }, 'lost touch with the other servers');
-      sender.on('error', warn).on('connect', (client) => client.on('error', warn));
-
-      /** The adapter calls this for the connection that it listens on, and again whenever that one ends. */
-      const connect = async (): Promise<unknown> => {
-        if (isClosed) return new Promise(() => undefined);
-        const client = (listener = new pg.Client(config).on('error', warn));
-        await client.connect();
-        return {
-          on: client.on.bind(client),
-          removeAllListeners: () => undefined,
-          release: () => undefined,
-          query: async (listen: string) => {
-            await client.query(listen);
-            // Events were missed meanwhile. A client that reconnects signs in again and refetches.
-            for (const socket of io.sockets.sockets.values()) socket.conn.close();
-            attached();
-          },
-        };
-      };
-
-      // The adapter tells this server's own sockets only after a NOTIFY returns. They need not wait for it.
-      const query = async (text: string, values?: unknown[]): Promise<unknown> =>
-        text.includes('pg_notify') ? void sender.query(text, values).catch(warn) : sender.query(text, values);
-
-      const pool = { connect, query } as unknown as pg.Pool;
-      io.adapter(createAdapter(pool, { tableName: 'housekeeping.socket_events', errorHandler: warn }));
+      pool.on('error', warn).on('connect', (client) =>
+        whenListening(client.on('error', warn), () => {
+          // Events were missed meanwhile. A client that reconnects signs in again and refetches.
+          for (const socket of io.sockets.sockets.values()) socket.conn.close();
+          attached();
+        }),
+      );
+      const tableName = 'housekeeping.socket_events';
+      io.adapter(createAdapter(pool, { tableName, payloadThreshold: MAX_NOTIFY_BYTES, errorHandler: warn }));
       detach = () => io.sockets.adapter.close();
     });
 
   return {
     attach,
     close: async () => {
-      isClosed = true;
-      await listener?.end();
       await detach?.();
       // The pool would drop what is still queued.
-      if (sender.totalCount > 0) await sender.query('').catch(() => undefined);
-      await sender.end();
+      if (pool.totalCount > 0) await pool.query('').catch(() => undefined);
+      await pool.end();
     },
   };
 }

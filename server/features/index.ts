@@ -1,60 +1,35 @@
-import { operatorRoutes } from './accounts/operatorRoutes';
-import { passwordRoutes } from './accounts/passwordRoutes';
-import { accountRoutes } from './accounts/routes';
-import { forgetExpiredSessions } from '../core/sessions';
-import { forgetOldAttempts } from '../core/throttle';
-import { chatEvents } from './chat/events';
-import { chatRoutes } from './chat/routes';
-import { documentRoutes } from './documents/routes';
-import { queueRoutes } from './entry/queueRoutes';
-import { entryRoutes } from './entry/routes';
-import { exportRoutes } from './export/routes';
-import type { Routes } from '../core/http/api';
-import { invoiceRoutes } from './invoices/routes';
-import type { Job } from '../core/jobs';
-import { closeExpiredSockets } from '../core/live/expiry';
-import type { SocketEvents } from '../core/live/live';
-import { readBounceMailbox } from './mail/mailbox';
-import { sendDeliveries } from './mail/outbox';
-import { mailRoutes } from './mail/routes';
-import { mediaRoutes } from './media/routes';
-import { dropStaleUploads } from './media/staleUploads';
-import { receiptRoutes } from './receipts/routes';
-import { reportRoutes } from './reports/routes';
-import { scanRoutes } from './scans/routes';
-import { shopRoutes } from './shops/routes';
-import { removeDiscardedFiles } from '../core/discard';
-import { wholesalerRoutes } from './wholesalers/routes';
+import type { Feature } from '../core/feature';
+import { accounts } from './accounts';
+import { chat } from './chat';
+import { documents } from './documents';
+import { entry } from './entry';
+import { exporting } from './export';
+import { invoices } from './invoices';
+import { mail } from './mail';
+import { media } from './media';
+import { receipts } from './receipts';
+import { reports } from './reports';
+import { scans } from './scans';
+import { shops } from './shops';
+import { wholesalers } from './wholesalers';
 
-export const ROUTES: Routes[] = [
-  // Sign-up to entry
-  accountRoutes,
-  passwordRoutes,
-  operatorRoutes,
-  mediaRoutes,
-  shopRoutes,
-  receiptRoutes,
-  queueRoutes,
-  entryRoutes,
-  wholesalerRoutes,
-  invoiceRoutes,
-  documentRoutes,
-  mailRoutes,
-  reportRoutes,
-  exportRoutes,
-  chatRoutes,
-  scanRoutes,
+const FEATURES: Feature[] = [
+  accounts,
+  media,
+  shops,
+  receipts,
+  entry,
+  wholesalers,
+  invoices,
+  documents,
+  mail,
+  reports,
+  exporting,
+  chat,
+  scans,
 ];
 
-export const JOBS: Job[] = [
-  sendDeliveries,
-  readBounceMailbox,
-  // Clean-ups
-  dropStaleUploads,
-  removeDiscardedFiles,
-  forgetExpiredSessions,
-  forgetOldAttempts,
-  closeExpiredSockets,
-];
-
-export const SOCKET_EVENTS: SocketEvents[] = [chatEvents];
+export const ROUTES = FEATURES.flatMap(({ routes = [] }) => routes);
+export const JOBS = FEATURES.flatMap(({ jobs = [] }) => jobs);
+export const REACTIONS = FEATURES.flatMap(({ reactions = [] }) => reactions);
+export const SOCKET_EVENTS = FEATURES.flatMap(({ socketEvents = [] }) => socketEvents);

@@ -1,6 +1,6 @@
 import { sum } from '@flower/domain/money';
-import PDFDocument from 'pdfkit';
 import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
 import { fitText, LINE_HEIGHT, widthOf } from './fitText';
 import type { Letter } from './fonts';
 

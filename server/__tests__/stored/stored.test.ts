@@ -1,6 +1,6 @@
 // A failure here means that a release's data no longer opens. Add a migration: never rewrite a released fixture.
 import { sql } from 'drizzle-orm';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { CLUSTER, newClusterEnv } from '../support/backing';
@@ -10,22 +10,22 @@ import { withBacking } from '../support/contents';
 import { readStory, tellStory } from '../support/story';
 import { ARCHIVES, unpackFolder } from './archive';
 
-describe.each(readdirSync(ARCHIVES))('what was stored in %s', (name) => {
-  function unpack() {
-    const folder = scratchFolder();
-    unpackFolder(readFileSync(join(ARCHIVES, name)), folder);
-    return { folder, ...JSON.parse(readFileSync(join(folder, 'story.json'), 'utf8')) };
-  }
+function unpack(name) {
+  const folder = scratchFolder();
+  unpackFolder(readFileSync(join(ARCHIVES, name)), folder);
+  return { folder, ...JSON.parse(readFileSync(join(folder, 'story.json'), 'utf8')) };
+}
 
+describe.each(readdirSync(ARCHIVES))('what was stored in %s', (name) => {
   test('its data folder reads the same, and takes new work', async () => {
-    const { folder, credentials, story } = unpack();
+    const { folder, credentials, story } = unpack(name);
     const { url } = await serverProcess({ DATA_DIR: join(folder, 'data'), ...(await mailServer()).env });
     expect(await readStory(url, credentials)).toMatchObject(story);
     await tellStory(await signIn(url));
   });
 
   test('its backup restores, and is refused once a newer version has had it', async () => {
-    const { folder, credentials, story } = unpack();
+    const { folder, credentials, story } = unpack(name);
     const env = CLUSTER ? await newClusterEnv() : { DATA_DIR: join(folder, 'restored') };
     expect(await runCommand(['restore', join(folder, 'backup')], env)).toMatchObject({ code: 0 });
     const server = await serverProcess(env);
@@ -37,5 +37,28 @@ describe.each(readdirSync(ARCHIVES))('what was stored in %s', (name) => {
       code: 1,
       output: expect.stringMatching(/^The database was written by a newer version/),
     });
+  });
+});
+
+describe('what was left unfinished in b38ff65', () => {
+  async function expectMailSent({ url }, smtp, { credentials, waitingInvoiceId }) {
+    const owner = await signIn(url, credentials);
+    await expect.poll(async () => (await owner.get(`/invoices/${waitingInvoiceId}`)).status).toBe('emailed');
+    expect(smtp.to(credentials.email)).toHaveLength(1);
+  }
+
+  test('its data folder sends the waiting mail and removes the discarded file', async () => {
+    const [{ folder, unfinished }, smtp] = [unpack('b38ff65.br'), await mailServer()];
+    const discarded = join(folder, 'data/files', unfinished.discardedKey);
+    expect(existsSync(discarded)).toBe(true);
+    await expectMailSent(await serverProcess({ DATA_DIR: join(folder, 'data'), ...smtp.env }), smtp, unfinished);
+    await expect.poll(() => existsSync(discarded)).toBe(false);
+  });
+
+  test('its backup keeps the waiting mail', async () => {
+    const [{ folder, unfinished }, smtp] = [unpack('b38ff65.br'), await mailServer()];
+    const env = CLUSTER ? await newClusterEnv() : { DATA_DIR: join(folder, 'restored') };
+    expect(await runCommand(['restore', join(folder, 'backup')], env)).toMatchObject({ code: 0 });
+    await expectMailSent(await serverProcess({ ...env, ...smtp.env }), smtp, unfinished);
   });
 });

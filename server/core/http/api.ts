@@ -13,9 +13,11 @@ import type {
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { bearerToken, findCaller, type Caller } from '../sessions';
-import type { Services } from '../services';
 import { checkAccess, type Access } from '../access';
+import type { Caller } from '../actors';
+import type { Services } from '../services';
+import { bearerToken, findCaller } from '../sessions';
+import { addressOf } from './address';
 import { queueUploads } from './uploadQueue';
 
 declare module 'fastify' {
@@ -80,10 +82,21 @@ export async function mountApi(api: Api, services: Services, routes: Routes[]): 
     if (!config?.access) throw new Error(`${method} ${url} must state its access`);
   });
   api.addHook('onRoute', queueUploads());
+  await api.register(rateLimit, {
+    global: false,
+    max: services.settings.REQUESTS_PER_MINUTE,
+    keyGenerator: (request) => request.caller?.userId ?? addressOf(request),
+    errorResponseBuilder: () => new Refusal('too_often'),
+  });
+  // In this order, so that a call is counted against its account, and counted even if it is then refused.
   api.addHook('onRequest', async (request) => {
-    const { access = 'operator' } = request.routeOptions.config;
-    if (access === 'anyone') return;
-    request.caller = checkAccess(access, await findCaller(services.db, bearerToken(request.headers.authorization)));
+    if (request.routeOptions.config.access === 'anyone') return;
+    request.caller = (await findCaller(services.db, bearerToken(request.headers.authorization)))!;
+  });
+  api.addHook('onRequest', api.rateLimit());
+  api.addHook('onRequest', async ({ routeOptions, caller }) => {
+    const { access = 'operator' } = routeOptions.config;
+    if (access !== 'anyone') checkAccess(access, caller);
   });
   // A call whose fields are all optional may come with no body, and a blank query parameter is one left out.
   api.addHook('preValidation', async (request) => {
@@ -91,11 +104,6 @@ export async function mountApi(api: Api, services: Services, routes: Routes[]): 
     request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
   });
 
-  await api.register(rateLimit, {
-    max: services.settings.REQUESTS_PER_MINUTE,
-    keyGenerator: (request) => request.caller?.userId ?? request.ip,
-    errorResponseBuilder: () => new Refusal('too_often'),
-  });
   await api.register(multipart);
   await publishOpenApi(api);
 

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@flower/domain/api';
 import { Refusal } from '@flower/domain/problems';
 import { freeText } from '@flower/domain/text';
-import { asc, desc, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import { asc, desc, sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 const KEY_SCHEMAS: Record<string, z.ZodType> = {
@@ -13,9 +13,9 @@ const KEY_SCHEMAS: Record<string, z.ZodType> = {
   text: freeText(300),
 };
 
-/** A page's rows and one more. It is written into the statement: PostgreSQL keeps no plan for a limit that it cannot see. */
-export function pageRows({ limit }: Pick<PageQuery, 'limit'>): Placeholder {
-  return sql.raw(String(limit + 1)) as unknown as Placeholder;
+/** A page's rows and one more, which shows whether another page follows. */
+export function pageRows({ limit }: Pick<PageQuery, 'limit'>): number {
+  return limit + 1;
 }
 
 export interface Keyset<Row> {

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_BYTES } from '@flower/domain/media';
 import { Refusal } from '@flower/domain/problems';
 import type { FastifyRequest, RouteOptions } from 'fastify';
+import { addressOf } from './address';
 
 /** An upload is held in memory whole. Those beyond these bounds wait unread, which costs next to nothing. */
 export const UPLOAD_BOUNDS = {
@@ -78,7 +79,7 @@ export function queueUploads(): (route: RouteOptions) => void {
     route.handler = async function (request, reply) {
       if (!request.isMultipart()) return handler.call(this, request, reply);
       if (request.raw.destroyed) throw new Refusal('bad_request');
-      const { turn, leave } = join(request.caller?.userId ?? request.ip, declaredBytes(request));
+      const { turn, leave } = join(request.caller?.userId ?? addressOf(request), declaredBytes(request));
       // Once the body is read its memory stays in use until the handler ends, whatever the client does.
       reply.raw.once('close', () => request.raw.readableEnded || leave());
       await turn;

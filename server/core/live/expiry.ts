@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
-import type { Caller } from '../sessions';
 import { NOW } from '../../db/columns';
 import { sessions, users } from '../../db/schema/accounts';
+import type { Caller } from '../actors';
 import type { Job } from '../jobs';
 
 /** Signing out closes a socket at once. This closes those of this server whose token ended in any other way. */

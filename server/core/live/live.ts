@@ -1,11 +1,16 @@
 import { DATA_CHANGED, type Topic } from '@flower/domain/live';
-import { Server, type Socket } from 'socket.io';
 import type { Server as HttpServer } from 'node:http';
-import { bearerToken, findCaller, type Caller } from '../sessions';
+import { Server, type Socket } from 'socket.io';
+import type { Caller } from '../actors';
 import type { Services } from '../services';
+import { bearerToken, findCaller } from '../sessions';
+import { paced } from './pacing';
 
 /** Adds a feature's listeners to a signed-in socket. */
 export type SocketEvents = (socket: Socket, caller: Caller, services: Services) => void;
+
+/** Operators hear of every shop's changes, and a month's close makes thousands. */
+const OPERATORS_PACE_MS = 500;
 
 export const OPERATORS_ROOM = 'operators';
 export const shopRoom = (shopId: string): string => `shop:${shopId}`;
@@ -18,8 +23,8 @@ export function socketToken({ handshake: { auth, headers } }: Socket): string | 
 
 export interface Live {
   io: Server;
-  /** Tells the operators and these shops to refetch. Call it after the commit. */
-  changed: (shopIds: string | string[] | 'everyone', topics: readonly Topic[]) => void;
+  /** Tells the operators and these shops to refetch. A change does so for its events. */
+  changed: (shopIds: string[] | 'everyone', topics: readonly Topic[]) => void;
   /** Lets an owner's open sockets hear of the shop that she has just made. */
   joinShop: (userId: string, shopId: string) => void;
   closeSession: (tokenHash: string) => void;
@@ -48,11 +53,15 @@ export function createLive(http: HttpServer, getServices: () => Services, events
     for (const listen of events) listen(socket, caller, getServices());
   });
 
+  const tellOperators = paced(OPERATORS_PACE_MS, (topics) => io.to(OPERATORS_ROOM).emit(DATA_CHANGED, { topics }));
+
   return {
     io,
     changed: (shopIds, topics) => {
-      const audience = shopIds === 'everyone' ? io : io.to([OPERATORS_ROOM, ...[shopIds].flat().map(shopRoom)]);
-      audience.emit(DATA_CHANGED, { topics });
+      if (topics.length === 0) return;
+      if (shopIds === 'everyone') return void io.emit(DATA_CHANGED, { topics });
+      tellOperators(topics);
+      if (shopIds.length > 0) io.to(shopIds.map(shopRoom)).emit(DATA_CHANGED, { topics });
     },
     joinShop: (userId, shopId) => io.in(userRoom(userId)).socketsJoin(shopRoom(shopId)),
     closeSession: (tokenHash) => io.in(sessionRoom(tokenHash)).disconnectSockets(true),

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { outageCode } from '../../outage';
 import type { Database } from '../database';
+import { openConnections } from '../pool';
 import { createDatabaseFolder, startEngine, type Engine } from './engine';
 import { engineSocket } from './engineSocket';
-import { openConnections } from '../pool';
 import { createUpkeep } from './upkeep';
 
 const RESTART_PAUSE_MS = 3000;

@@ -5,7 +5,6 @@ import { readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Outage } from '../../outage';
 import { syncPath } from '../../storage/disk';
-import { PLANNER_SETTINGS } from '../pool';
 
 interface Stream {
   nfd?: number;
@@ -27,7 +26,8 @@ const START_PARAMS = [
     'fsync=on',
     'wal_sync_method=fsync',
     'timezone=UTC',
-    ...PLANNER_SETTINGS,
+    // The default describes a spinning disk.
+    'random_page_cost=1.1',
     // ANALYZE blocks every request while it runs; this has it sample 6,000 rows rather than 30,000.
     'default_statistics_target=20',
   ].flatMap((setting) => ['-c', setting]),

@@ -22,18 +22,11 @@ export const deliveries = pgTable(
       .references(() => shops.id, { onDelete: 'cascade' }),
     recipient: text().notNull(),
     state: text({ enum: DELIVERY_STATES }).notNull().default('pending'),
-    tries: integer().notNull().default(0),
-    nextAttemptAt: instant().notNull().default(NOW),
-    /** A server is sending it, and is taken for dead once this passes. */
-    claimedUntil: instant(),
     requestedAt: instant().notNull().default(NOW),
   },
   (table) => [
     index('deliveries_invoice').on(table.invoiceId, table.position),
     index('deliveries_shop').on(table.shopId),
-    index('deliveries_due')
-      .on(table.nextAttemptAt, table.position)
-      .where(sql`${table.state} = 'pending'`),
     uniqueIndex('deliveries_one_pending')
       .on(table.invoiceId, table.revision)
       .where(sql`${table.state} = 'pending'`),

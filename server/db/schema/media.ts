@@ -28,6 +28,3 @@ export const uploadSweep = pgTable('upload_sweep', {
   createdAt: instant().notNull(),
   url: text().notNull(),
 });
-
-/** Files to remove from the store, noted in the transaction that drops their records. */
-export const discardedFiles = pgTable('discarded_files', { key: text().primaryKey() });

@@ -1,11 +1,11 @@
 import type { Credentials, SignedIn } from '@flower/domain/accounts';
 import { Refusal } from '@flower/domain/problems';
 import { eq, sql } from 'drizzle-orm';
+import { newSecret, sha256 } from '../../core/secrets';
+import type { Services } from '../../core/services';
+import { startSession } from '../../core/sessions';
 import type { Db } from '../../db/database';
 import { setupCodes, users } from '../../db/schema/accounts';
-import type { Services } from '../../core/services';
-import { newSecret, sha256 } from '../../core/secrets';
-import { startSession } from '../../core/sessions';
 import { createUser } from './users';
 
 /** Runs `work` only if there is no operator, and keeps other servers from making one meanwhile. */

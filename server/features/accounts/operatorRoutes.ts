@@ -20,8 +20,10 @@ export const operatorRoutes: Routes = (api, services) => {
     ({ query }) => listOperators(services.db, query),
   );
 
-  api.post('/operators', { config, schema: { summary: 'Add an operator', body: signUpSchema, response } }, ({ body }) =>
-    addOperator(services, body),
+  api.post(
+    '/operators',
+    { config, schema: { summary: 'Add an operator', body: signUpSchema, response } },
+    ({ caller, body }) => addOperator(services, caller, body),
   );
 
   api.patch(

@@ -2,15 +2,18 @@ import type { Credentials, Operator } from '@flower/domain/accounts';
 import type { Page, PageQuery } from '@flower/domain/api';
 import { Refusal } from '@flower/domain/problems';
 import { and, eq } from 'drizzle-orm';
+import type { Caller } from '../../core/actors';
+import { change } from '../../core/change';
+import { defineEvent } from '../../core/events';
+import { keyset, pageRows } from '../../core/http/paging';
+import type { Services } from '../../core/services';
 import { NOW } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { sessions, users } from '../../db/schema/accounts';
-import { keyset, pageRows } from '../../core/http/paging';
-import type { Services } from '../../core/services';
-import type { Caller } from '../../core/sessions';
 import { createUser } from './users';
 
+const operatorsChanged = defineEvent(['operators']);
 const isOperator = eq(users.role, 'operator');
 const oldestFirst = keyset('asc', { createdAt: users.createdAt, id: users.id });
 
@@ -28,21 +31,22 @@ export async function listOperators(db: Db, query: PageQuery): Promise<Page<Oper
   return oldestFirst.page(rows.map(asOperator), query);
 }
 
-export async function addOperator({ db, live }: Services, credentials: Credentials): Promise<Operator> {
-  const user = await createUser(db, credentials, 'operator');
-  live.changed([], ['operators']);
-  return asOperator(user);
+export async function addOperator(services: Services, caller: Caller, credentials: Credentials): Promise<Operator> {
+  return change(services, caller, [], async (tx) => {
+    await tx.emit(operatorsChanged);
+    return asOperator(await createUser(tx, credentials, 'operator'));
+  });
 }
 
 /** No one disables herself, and two cannot disable each other at once, so one enabled operator always remains. */
 export async function setOperatorDisabled(
-  { db, live }: Services,
+  services: Services,
   caller: Caller,
   id: string,
   disabled: boolean,
 ): Promise<Operator> {
   if (disabled && id === caller.userId) throw new Refusal('cannot_disable_self');
-  const user = await db.transaction(async (tx) => {
+  return change(services, caller, [], async (tx) => {
     const team = await tx.select().from(users).where(isOperator).orderBy(users.id).for('no key update');
     if (team.find((member) => member.id === caller.userId)?.disabledAt) throw new Refusal('unauthorized');
     found(team.find((member) => member.id === id));
@@ -52,9 +56,8 @@ export async function setOperatorDisabled(
       .set({ disabledAt: disabled ? NOW : null })
       .where(eq(users.id, id))
       .returning();
-    return changed!;
+    if (disabled) tx.afterCommit(({ live }) => live.closeUser(id));
+    await tx.emit(operatorsChanged);
+    return asOperator(changed!);
   });
-  if (disabled) live.closeUser(id);
-  live.changed([], ['operators']);
-  return asOperator(user);
 }

@@ -1,4 +1,5 @@
 import { passwordChangeSchema, passwordResetSchema, resetRequestSchema, signedInSchema } from '@flower/domain/accounts';
+import { addressOf } from '../../core/http/address';
 import { DONE, doneSchema, type Routes } from '../../core/http/api';
 import { languageOf } from '../../core/http/errors';
 import { changePassword, requestResetCode, resetPassword } from './passwords';
@@ -40,6 +41,6 @@ export const passwordRoutes: Routes = (api, services) => {
         response: { 200: signedInSchema },
       },
     },
-    ({ body, ip }) => resetPassword(services, body, ip),
+    ({ body, ip }) => resetPassword(services, body, addressOf({ ip })),
   );
 };

@@ -1,8 +1,9 @@
 import { firstOperatorSchema, meSchema, signedInSchema, signInSchema, signUpSchema } from '@flower/domain/accounts';
+import { addressOf } from '../../core/http/address';
 import { DONE, doneSchema, type Routes } from '../../core/http/api';
+import { endSession, startSession } from '../../core/sessions';
 import { deleteAccount } from './deletion';
 import { createFirstOperator } from './firstOperator';
-import { endSession, startSession } from '../../core/sessions';
 import { createUser, readMe, signIn } from './users';
 
 /** Has a browser drop the photos in its cache, which the app cannot reach. */
@@ -26,7 +27,7 @@ export const accountRoutes: Routes = (api, services) => {
       config: { access: 'anyone' },
       schema: { summary: 'Sign in', body: signInSchema, response: { 200: signedInSchema } },
     },
-    ({ body, ip }) => signIn(db, body, ip),
+    ({ body, ip }) => signIn(db, body, addressOf({ ip })),
   );
 
   api.post(

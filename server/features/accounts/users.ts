@@ -2,12 +2,12 @@ import type { Credentials, Me, Role, SignedIn } from '@flower/domain/accounts';
 import { Refusal } from '@flower/domain/problems';
 import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
+import { startSession } from '../../core/sessions';
+import { clearAttempts, countAttempt } from '../../core/throttle';
 import type { Db } from '../../db/database';
 import { found, onViolation } from '../../db/results';
 import { users } from '../../db/schema/accounts';
 import { shops } from '../../db/schema/shops';
-import { startSession } from '../../core/sessions';
-import { clearAttempts, countAttempt } from '../../core/throttle';
 
 // The tighter limit is per address, so that a stranger's guesses do not lock the owner out.
 const FAILURES_PER_ADDRESS = 10;

@@ -8,10 +8,11 @@ import {
 } from '@flower/domain/chat';
 import { Refusal } from '@flower/domain/problems';
 import { z } from 'zod';
-import { findCaller, type Caller } from '../../core/sessions';
-import { countAttempt } from '../../core/throttle';
+import type { Caller } from '../../core/actors';
 import { invalidBody, languageOf, refusalBody } from '../../core/http/errors';
 import { socketToken, type SocketEvents } from '../../core/live/live';
+import { findCaller } from '../../core/sessions';
+import { countAttempt } from '../../core/throttle';
 import { outageCode } from '../../outage';
 import { sendMessage } from './messages';
 import { markRead } from './threads';

@@ -12,16 +12,16 @@ import {
 } from '@flower/domain/chat';
 import { Refusal } from '@flower/domain/problems';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
-import { NOW, sumOf } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { lockShop } from '../../db/locks';
-import { messages, threads } from '../../db/schema/chat';
-import { shops } from '../../db/schema/shops';
 import { inScope, scopedShopId } from '../../core/access';
+import type { Caller } from '../../core/actors';
+import { change, lockedShop, type Tx } from '../../core/change';
 import { keyset, pageRows } from '../../core/http/paging';
 import { OPERATORS_ROOM, shopRoom, type Live } from '../../core/live/live';
 import type { Services } from '../../core/services';
+import { NOW, sumOf } from '../../db/columns';
+import type { Db } from '../../db/database';
+import { messages, threads } from '../../db/schema/chat';
+import { shops } from '../../db/schema/shops';
 
 const UNREAD_BY = { owner: 'unreadByOwner', operator: 'unreadByTeam' } as const;
 const latestFirst = keyset('desc', { lastSeq: threads.lastSeq });
@@ -38,7 +38,7 @@ export function announceUnread(live: Live, reader: Role, unread: ThreadUnread): 
 }
 
 /** Notes a new message in its thread, and returns how many its reader now has unread. */
-export async function extendThread(tx: Db, { shopId, seq }: ChatMessage, reader: Role): Promise<number> {
+export async function extendThread(tx: Tx, { shopId, seq }: ChatMessage, reader: Role): Promise<number> {
   const unread = UNREAD_BY[reader];
   const [thread] = await tx
     .insert(threads)
@@ -49,11 +49,12 @@ export async function extendThread(tx: Db, { shopId, seq }: ChatMessage, reader:
 }
 
 /** Marks the other side's messages as read. The care team reads as one. */
-export async function markRead({ db, live }: Services, caller: Caller, mark: ReadMark): Promise<void> {
+export async function markRead(services: Services, caller: Caller, mark: ReadMark): Promise<void> {
+  const { live } = services;
   const shopId = threadOf(caller, mark.shopId);
   const unread = UNREAD_BY[caller.role];
-  const { marked, count } = await db.transaction(async (tx) => {
-    await lockShop(tx, shopId);
+  const { marked, count } = await change(services, caller, [shopId], async (tx) => {
+    lockedShop(tx, shopId);
     const marked = await tx
       .update(messages)
       .set({ readAt: NOW })

@@ -10,15 +10,15 @@ import type { Party } from '@flower/domain/invoices';
 import { sum, TAX_TYPES, type TaxType } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
 import { and, eq } from 'drizzle-orm';
+import { XLSX_TYPE } from '../../core/http/files';
+import type { Services } from '../../core/services';
 import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoices } from '../../db/schema/invoices';
-import { XLSX_TYPE } from '../../core/http/files';
 import { loadInvoiceContents, type InvoiceContent } from '../../ledger/invoices/content';
 import { noteHandedOut } from '../../ledger/invoices/handouts';
-import type { Services } from '../../core/services';
-import { hometaxSheet } from '../../templates/hometaxSheet';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
+import { hometaxSheet } from '../../templates/hometaxSheet';
 
 interface Batch {
   name: string;

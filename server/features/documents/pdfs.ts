@@ -5,15 +5,14 @@ import { Refusal } from '@flower/domain/problems';
 import { randomUUID } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
-import type { Caller } from '../../core/sessions';
+import type { Caller } from '../../core/actors';
+import type { Services } from '../../core/services';
 import { found } from '../../db/results';
 import { setAttachedPdf, withInvoice } from '../../ledger/invoices/change';
 import { loadInvoiceContent, type InvoiceContent } from '../../ledger/invoices/content';
 import { noteHandedOut } from '../../ledger/invoices/handouts';
 import { readInvoice } from '../../ledger/invoices/read';
 import { packagePath } from '../../paths';
-import type { Services } from '../../core/services';
-import { removeDiscardedFiles } from '../../core/discard';
 import type { Store } from '../../storage/store';
 import type { InvoicePdfJob } from '../../templates/invoicePdf';
 
@@ -64,7 +63,7 @@ function isWholePdf(bytes: Buffer): boolean {
 
 /** Attaches or replaces the current revision's PDF. Without a file, the invoice goes back to the generated one. */
 export async function attachPdf(services: Services, caller: Caller, id: string, bytes?: Buffer): Promise<Invoice> {
-  const { db, store, jobs } = services;
+  const { db, store } = services;
   const key = bytes ? `invoices/${randomUUID()}.pdf` : null;
   if (bytes && key) {
     if (!isWholePdf(bytes)) throw new Refusal(bytes.length ? 'not_a_pdf' : 'file_required', { field: 'file' });
@@ -72,12 +71,10 @@ export async function attachPdf(services: Services, caller: Caller, id: string, 
     await store.put(key, bytes);
   }
   try {
-    return await withInvoice(services, caller, id, (tx, invoice) => setAttachedPdf(tx, caller, invoice, key));
+    return await withInvoice(services, caller, id, (tx, invoice) => setAttachedPdf(tx, invoice, key));
   } catch (error) {
     // After any other error the commit may have gone through.
     if (key && error instanceof Refusal) await store.delete(key);
     throw error;
-  } finally {
-    void jobs.wake(removeDiscardedFiles);
   }
 }

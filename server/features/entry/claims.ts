@@ -1,18 +1,19 @@
 import { LEASE_MS, type EntryTask } from '@flower/domain/queue';
+import { isWaiting } from '@flower/domain/receipts';
 import { and, eq, gt, isNull, lte, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
+import { isCaller, type Caller } from '../../core/actors';
+import { on } from '../../core/events';
+import type { Services } from '../../core/services';
 import { fromNow, NOW } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { receiptClaims, receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
+import { receiptChanged, receiptSplit } from '../../ledger/events';
 import { readReceipt } from '../../ledger/receipts/read';
-import type { Services } from '../../core/services';
+import { isWaitingReceipt } from '../../ledger/receipts/states';
 
 // A claim keeps a receipt from being handed to anyone else. It does not guard the save: the version does.
-
-/** Spelled out, not a parameter, so that the planner can use the partial index of waiting receipts. */
-export const isWaiting = sql`${receipts.status} = 'uploaded'`;
 
 /** Joins a receipt to another operator's running claim on it. */
 export function othersClaim(caller: Caller): SQL | undefined {
@@ -24,13 +25,13 @@ export function othersClaim(caller: Caller): SQL | undefined {
 }
 
 /** Takes or renews the claim on a waiting receipt. False if someone else has it or it waits no longer. */
-export async function claim(db: Db, caller: Caller, id: string): Promise<boolean> {
+async function claim(db: Db, caller: Caller, id: string): Promise<boolean> {
   const lease = { tokenHash: caller.tokenHash, operatorEmail: caller.email, expiresAt: fromNow(LEASE_MS) };
   const taken = await db
     .insert(receiptClaims)
     .select(
       sql`select ${receipts.id}, ${lease.tokenHash}, ${lease.operatorEmail}, ${lease.expiresAt}
-          from ${receipts} where ${receipts.id} = ${id} and ${isWaiting} for key share`,
+          from ${receipts} where ${receipts.id} = ${id} and ${isWaitingReceipt} for key share`,
     )
     .onConflictDoUpdate({
       target: receiptClaims.receiptId,
@@ -41,16 +42,21 @@ export async function claim(db: Db, caller: Caller, id: string): Promise<boolean
   return taken.length > 0;
 }
 
-export async function endClaim(tx: Db, id: string): Promise<void> {
-  await tx.delete(receiptClaims).where(eq(receiptClaims.receiptId, id));
-}
+/** A claim ends with the wait. The rest of a split stays with whoever split it. */
+export const claimReactions = [
+  on(receiptChanged, async (tx, { before, after }) => {
+    if (isWaiting(before) && !isWaiting(after))
+      await tx.delete(receiptClaims).where(eq(receiptClaims.receiptId, after.id));
+  }),
+  on(receiptSplit, async (tx, { rest }) => isCaller(tx.actor) && claim(tx, tx.actor, rest.id)),
+];
 
 async function readTask(db: Db, caller: Caller, id: string): Promise<EntryTask> {
   const [context] = await db
     .select({ shopName: shops.name, heldBy: receiptClaims.operatorEmail })
     .from(receipts)
     .innerJoin(shops, eq(shops.id, receipts.shopId))
-    .leftJoin(receiptClaims, and(isWaiting, othersClaim(caller)))
+    .leftJoin(receiptClaims, and(isWaitingReceipt, othersClaim(caller)))
     .where(eq(receipts.id, id));
   return { ...found(context), receipt: await readReceipt(db, caller, id) };
 }
@@ -70,7 +76,7 @@ export async function nextTask(services: Services, caller: Caller, except: strin
       .select({ id: receipts.id })
       .from(receipts)
       .leftJoin(receiptClaims, othersClaim(caller))
-      .where(and(isWaiting, isNull(receiptClaims.receiptId), notInArray(receipts.id, except)))
+      .where(and(isWaitingReceipt, isNull(receiptClaims.receiptId), notInArray(receipts.id, except)))
       .orderBy(receipts.queuedAt, receipts.id)
       .limit(1);
     if (!oldest) return null;

@@ -2,14 +2,15 @@ import type { Page, PageQuery } from '@flower/domain/api';
 import type { QueuedBatch, QueuedReceipt, QueuedShop, QueueKind, QueueSummary } from '@flower/domain/queue';
 import { and, count, eq, min, notInArray, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Caller } from '../../core/sessions';
+import type { Caller } from '../../core/actors';
+import { keyset, pageRows, type Keyset } from '../../core/http/paging';
 import type { Db } from '../../db/database';
 import { receiptClaims, receipts } from '../../db/schema/receipts';
 import { scanRequests } from '../../db/schema/scans';
 import { shops } from '../../db/schema/shops';
-import { keyset, pageRows, type Keyset } from '../../core/http/paging';
 import { receiptFields } from '../../ledger/receipts/read';
-import { isWaiting, othersClaim } from './claims';
+import { isWaitingReceipt } from '../../ledger/receipts/states';
+import { othersClaim } from './claims';
 
 interface Lane {
   waiting: SQL;
@@ -26,7 +27,7 @@ const lane = (waiting: SQL, since: PgColumn, id: PgColumn): Lane => ({
 const LANES: Record<QueueKind, Lane> = {
   shops: lane(eq(shops.status, 'pending'), shops.submittedAt, shops.id),
   batches: lane(notInArray(scanRequests.status, ['done', 'cancelled']), scanRequests.createdAt, scanRequests.id),
-  receipts: lane(isWaiting, receipts.queuedAt, receipts.id),
+  receipts: lane(isWaitingReceipt, receipts.queuedAt, receipts.id),
 };
 
 export async function summarizeQueue(db: Db): Promise<QueueSummary> {

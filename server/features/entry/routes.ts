@@ -4,15 +4,15 @@ import { entrySchema, rejectionSchema } from '@flower/domain/entry';
 import { receiptChangeSchema } from '@flower/domain/history';
 import { receiptDetailSchema } from '@flower/domain/receipts';
 import { z } from 'zod';
-import { found } from '../../db/results';
 import type { Routes } from '../../core/http/api';
-import { listChanges } from '../../ledger/receipts/history';
-import { findReceipt } from '../../ledger/receipts/read';
-import { oneReceipt } from '../receipts/routes';
+import { found } from '../../db/results';
 import { enterReceipt, rejectReceipt } from '../../ledger/receipts/entry';
+import { listChanges } from '../../ledger/receipts/history';
 import { findLookalikes } from '../../ledger/receipts/lookalikes';
-import { listSoldItems } from './soldItems';
+import { findReceipt } from '../../ledger/receipts/read';
 import { splitReceipt } from '../../ledger/receipts/split';
+import { oneReceipt } from '../receipts/routes';
+import { listSoldItems } from './soldItems';
 
 export const entryRoutes: Routes = (api, services) => {
   api.put(

@@ -2,7 +2,7 @@ import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import { and, count, desc, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { receiptLines, receipts } from '../../db/schema/receipts';
-import { isCountedReceipt } from '../../ledger/receipts/read';
+import { isCountedReceipt } from '../../ledger/receipts/states';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
 
 /** Enough to know a wholesaler's range, few enough to follow the season and to cost the same for any wholesaler. */

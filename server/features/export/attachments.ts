@@ -1,11 +1,11 @@
 import { monthOf } from '@flower/domain/dates';
 import { distinctFileNames, fileNamePart, invoiceFileName } from '@flower/domain/documents';
 import { isCounted } from '@flower/domain/receipts';
-import { found } from '../../db/results';
-import { invoicePdf } from '../documents/pdfs';
-import { loadInvoiceContent } from '../../ledger/invoices/content';
 import { photoKeys } from '../../core/photos';
 import type { Services } from '../../core/services';
+import { found } from '../../db/results';
+import { loadInvoiceContent } from '../../ledger/invoices/content';
+import { invoicePdf } from '../documents/pdfs';
 import type { ExportRecords } from './records';
 import { receiptNumber, type ExportWording } from './wording';
 import type { ZipEntry } from './zip';

@@ -2,7 +2,7 @@ import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { PLAIN_RECEIPT_LIMIT } from '@flower/domain/coverage';
 import { seoulDate, type Period } from '@flower/domain/dates';
 import { sum, type Amounts } from '@flower/domain/money';
-import { isCounted } from '@flower/domain/receipts';
+import { isCounted, isWaiting } from '@flower/domain/receipts';
 import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/node';
 import type { ExportedReceipt, ExportRecords } from './records';
 import { groupBySupplier, type SupplierTotal } from './suppliers';
@@ -103,7 +103,7 @@ function aboutRows(
     [columns.bizRegNo, regNo(shop.bizRegNo)],
     ...dates,
     [about.madeOn, day(seoulDate())],
-    [about.processing, { value: receipts.filter(({ status }) => status === 'uploaded').length, align: 'left' }],
+    [about.processing, { value: receipts.filter(isWaiting).length, align: 'left' }],
     [],
     ...notes.map((note) => [note]),
   ];

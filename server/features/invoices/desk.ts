@@ -8,9 +8,10 @@ import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
-import { ofWholesaler } from '../../ledger/wholesalers/directory';
 import { awaitsInvoice, isInvoiceOf } from '../../ledger/invoices/filing';
 import { matchesFilter, stage } from '../../ledger/invoices/stages';
+import { isWaitingReceipt } from '../../ledger/receipts/states';
+import { ofWholesaler } from '../../ledger/wholesalers/directory';
 
 const byName = new Intl.Collator('ko', { numeric: true });
 
@@ -48,7 +49,7 @@ async function countReceipts(db: Db, query: DeskQuery) {
   const unprocessed = await db
     .select({ id, unprocessed: countOf() })
     .from(receipts)
-    .where(and(inMonth, sql`${receipts.status} = 'uploaded'`))
+    .where(and(inMonth, isWaitingReceipt))
     .groupBy(id);
   // Counts first and joins after, so that each invoice is looked up once and not once for each of its receipts.
   const { shopId, wholesalerId, taxType, source } = receipts;

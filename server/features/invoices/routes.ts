@@ -18,9 +18,9 @@ import type { Routes } from '../../core/http/api';
 import { languageOf, refusalBody } from '../../core/http/errors';
 import { closeInvoice, issueSelection } from '../../ledger/invoices/close';
 import { createInvoices } from '../../ledger/invoices/create';
-import { readDesk } from './desk';
 import { listInvoices, readInvoiceDetail } from '../../ledger/invoices/read';
 import { reassignInvoice, recordApprovalNo, reviseInvoice } from '../../ledger/invoices/revise';
+import { readDesk } from './desk';
 
 export const oneInvoice = { params: idParamsSchema, response: { 200: invoiceSchema } };
 
@@ -46,7 +46,7 @@ export const invoiceRoutes: Routes = (api, services) => {
         response: { 200: z.object({ items: z.array(invoiceSchema) }) },
       },
     },
-    async ({ body }) => ({ items: await createInvoices(services, body) }),
+    async ({ caller, body }) => ({ items: await createInvoices(services, caller, body) }),
   );
 
   api.get(

@@ -1,6 +1,4 @@
-import { eq } from 'drizzle-orm';
 import PostalMime, { type Email } from 'postal-mime';
-import { deliveries } from '../../db/schema/mail';
 import type { Services } from '../../core/services';
 import { recordOutcome } from './outcomes';
 
@@ -58,8 +56,5 @@ async function readBounce(raw: Buffer): Promise<{ deliveryId: string; reason: st
 export async function receiveBounce(services: Services, raw: Buffer): Promise<boolean> {
   const bounce = await readBounce(raw);
   if (!bounce) return false;
-  const [delivery] = await services.db.select().from(deliveries).where(eq(deliveries.id, bounce.deliveryId));
-  if (!delivery || !(await recordOutcome(services, delivery, 'returned', bounce.reason))) return false;
-  services.live.changed(delivery.shopId, ['invoices']);
-  return true;
+  return recordOutcome(services, bounce.deliveryId, { outcome: 'returned', detail: bounce.reason });
 }

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { ImapFlow } from 'imapflow';
-import { mailboxCursors } from '../../db/schema/mail';
 import type { Job } from '../../core/jobs';
 import type { Services } from '../../core/services';
+import { mailboxCursors } from '../../db/schema/mail';
 import { BOUNCE_HEAD_BYTES, receiveBounce } from './bounces';
 
 /** Older mail is left unread when a mailbox is first connected. */

@@ -26,7 +26,7 @@ export const mailRoutes: Routes = (api, services) => {
       },
     },
     async ({ caller, params, body }, reply) => {
-      const refusal = (await requestEmails(services, [params.id], body.resend)).get(params.id);
+      const refusal = (await requestEmails(services, caller, [params.id], body.resend)).get(params.id);
       if (refusal) throw refusal;
       return reply.code(202).send(await readInvoice(services.db, caller, params.id));
     },
@@ -43,7 +43,7 @@ export const mailRoutes: Routes = (api, services) => {
       },
     },
     async (request, reply) => {
-      const refusals = await requestEmails(services, request.body.ids, request.body.resend);
+      const refusals = await requestEmails(services, request.caller, request.body.ids, request.body.resend);
       return reply.code(202).send({ results: outcomesOf(request, request.body.ids, refusals) });
     },
   );

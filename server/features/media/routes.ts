@@ -3,7 +3,8 @@ import { MAX_PHOTO_BYTES } from '@flower/domain/media';
 import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
 import { MULTIPART, readUpload } from '../../core/http/files';
-import { photoUrlOf, readPhoto, storePhoto } from '../../core/photos';
+import { photoUrlOf } from '../../core/photos';
+import { readPhoto, storePhoto } from './photos';
 
 export const mediaRoutes: Routes = (api, services) => {
   api.post(

@@ -8,8 +8,9 @@ import {
 } from '@flower/domain/receipts';
 import { DONE, doneSchema, type Routes } from '../../core/http/api';
 import { amendReceipt, deleteReceipt, rescanReceipt } from '../../ledger/receipts/amend';
-import { listReceipts, readReceipt } from '../../ledger/receipts/read';
+import { readReceipt } from '../../ledger/receipts/read';
 import { registerReceipt } from '../../ledger/receipts/register';
+import { listReceipts } from './list';
 
 export const oneReceipt = { params: idParamsSchema, response: { 200: receiptDetailSchema } };
 

@@ -1,14 +1,13 @@
 import { PLAIN_RECEIPT_LIMIT, type Coverage, type CoverageFilter } from '@flower/domain/coverage';
-import { monthOf, seoulDate, shiftMonth } from '@flower/domain/dates';
-import { invoiceDueDate } from '@flower/domain/dueDate';
+import { seoulDate } from '@flower/domain/dates';
+import { firstUndueMonth } from '@flower/domain/dueDate';
 import { and, gt, sql, type Column, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 
 /** The first purchase date whose invoice is not overdue today. */
 export function firstUndueDate(today = seoulDate()): string {
-  const lastMonth = shiftMonth(monthOf(today), -1);
-  return `${today <= invoiceDueDate(lastMonth) ? lastMonth : monthOf(today)}-01`;
+  return `${firstUndueMonth(today)}-01`;
 }
 
 /** The coverage of counted receipts, where `invoices` is left-joined to them. */

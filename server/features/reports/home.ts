@@ -7,8 +7,8 @@ import { countOf, sumOf } from '../../db/columns';
 import { perDatabase, type Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
-import { isCountedReceipt } from '../../ledger/receipts/read';
-import { FROM, inShop, isProcessing, SHOP_ID, TO } from './scope';
+import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
+import { FROM, inShop, SHOP_ID, TO } from './scope';
 
 const awaitsRetake = and(eq(receipts.status, 'rejected'), not(receipts.duplicate), eq(receipts.source, 'camera'));
 
@@ -26,7 +26,7 @@ const homeQuery = perDatabase((db) => {
     .as('spent');
   const uncounted = db
     .select({
-      processingCount: countOf(isProcessing).as('processing_count'),
+      processingCount: countOf(isWaitingReceipt).as('processing_count'),
       retakeCount: countOf(awaitsRetake).as('retake_count'),
     })
     .from(receipts)

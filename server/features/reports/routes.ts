@@ -13,8 +13,8 @@ import {
   taxReportSchema,
   wholesalerReportSchema,
 } from '@flower/domain/reports';
-import type { Caller } from '../../core/sessions';
 import { ownShopId } from '../../core/access';
+import type { Caller } from '../../core/actors';
 import type { Routes } from '../../core/http/api';
 import { homeReport } from './home';
 import { listItems, mainItems } from './items';

@@ -22,5 +22,3 @@ export const inShopPeriod = and(inShop, between(receipts.purchaseDate, FROM, TO)
 export function inShopSince(from: Placeholder): SQL {
   return and(inShop, gte(receipts.purchaseDate, from), sql`(${receipts.purchaseDate}, true) <= (${TO}::date, true)`)!;
 }
-
-export const isProcessing = eq(receipts.status, 'uploaded');

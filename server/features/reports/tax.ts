@@ -5,7 +5,7 @@ import { sumOf } from '../../db/columns';
 import { perDatabase, type Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
-import { isCountedReceipt } from '../../ledger/receipts/read';
+import { isCountedReceipt } from '../../ledger/receipts/states';
 import { coverageOf, firstUndueDate, isOverPlainLimit, isUndueReceipt } from './coverage';
 import { FROM, inShopSince, SHOP_ID, type ShopPeriod } from './scope';
 

@@ -7,8 +7,8 @@ import { countOf, sumOf } from '../../db/columns';
 import { perDatabase, type Db } from '../../db/database';
 import { receipts } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
-import { isCountedReceipt } from '../../ledger/receipts/read';
-import { FROM, inShopSince, isProcessing, type ShopPeriod } from './scope';
+import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
+import { FROM, inShopSince, type ShopPeriod } from './scope';
 
 /** Reads the period and the one before it in a single pass. */
 const wholesalerTotals = perDatabase((db) => {
@@ -21,7 +21,7 @@ const wholesalerTotals = perDatabase((db) => {
       wholesalerId: receipts.wholesalerId,
       totalAmount: sumOf(totalAmount, counted).as('total_amount'),
       receiptCount: countOf(counted).as('receipt_count'),
-      processingCount: countOf(and(current, isProcessing)).as('processing_count'),
+      processingCount: countOf(and(current, isWaitingReceipt)).as('processing_count'),
       previousAmount: sumOf(totalAmount, countedBefore).as('previous_amount'),
     })
     .from(receipts)

@@ -1,5 +1,4 @@
 import type { Page, PageQuery } from '@flower/domain/api';
-import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import type { Receipt } from '@flower/domain/receipts';
 import {
@@ -10,23 +9,26 @@ import {
   type ScanPatch,
   type ScanRequest,
 } from '@flower/domain/scans';
-import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { inScope, ownShopId } from '../../core/access';
+import type { Caller } from '../../core/actors';
+import { change, lockedShop, type Tx } from '../../core/change';
+import { defineEvent } from '../../core/events';
+import { keyset, pageRows } from '../../core/http/paging';
+import type { Services } from '../../core/services';
 import type { Db } from '../../db/database';
-import { lockShop } from '../../db/locks';
 import { found } from '../../db/results';
 import { receipts } from '../../db/schema/receipts';
 import { scanRequests } from '../../db/schema/scans';
 import { shops } from '../../db/schema/shops';
-import { inScope, ownShopId } from '../../core/access';
-import { keyset, pageRows } from '../../core/http/paging';
-import { isCountedReceipt } from '../../ledger/receipts/read';
 import { addReceipt } from '../../ledger/receipts/register';
-import type { Services } from '../../core/services';
+import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 
 const newestFirst = keyset('desc', { createdAt: scanRequests.createdAt, id: scanRequests.id });
 
-const anyWaiting = sql`bool_or(${receipts.status} = 'uploaded')`;
+const scanRequestChanged = defineEvent(['scans', 'queue']);
+
+const anyWaiting = sql`bool_or(${isWaitingReceipt})`;
 const anyCounted = sql`bool_or(${isCountedReceipt})`;
 
 /** How many of a batch's papers meet a condition on their one or two receipts. */
@@ -34,7 +36,7 @@ const papers = (which: SQL): SQL<number> =>
   sql`(select count(*) from (select from ${receipts} where ${receipts.scanRequestId} = ${scanRequests.id}
     group by coalesce(${receipts.paperId}, ${receipts.id}) having ${which}) papers)`.mapWith(Number);
 
-function selectRequests(db: Db, which: SQL | undefined, limit: number | Placeholder): Promise<ScanRequest[]> {
+function selectRequests(db: Db, which: SQL | undefined, limit: number): Promise<ScanRequest[]> {
   return db
     .select({
       ...getTableColumns(scanRequests),
@@ -66,13 +68,9 @@ export async function readScanRequest(db: Db, caller: Caller, id: string): Promi
   return found((await selectRequests(db, visible(caller, id), 1))[0]);
 }
 
-export async function applyForScan(
-  { db, live }: Services,
-  caller: Caller,
-  input: ScanApplication,
-): Promise<ScanRequest> {
-  const request = await db.transaction(async (tx) => {
-    const shop = await lockShop(tx, ownShopId(caller));
+export async function applyForScan(services: Services, caller: Caller, input: ScanApplication): Promise<ScanRequest> {
+  return change(services, caller, [ownShopId(caller)], async (tx) => {
+    const shop = lockedShop(tx, ownShopId(caller));
     const returnAddress = (input.returnOption === 'return' && input.returnAddress) || null;
     const terms = { ...input, returnAddress };
     // She may have changed the form after a try whose reply was lost.
@@ -82,26 +80,32 @@ export async function applyForScan(
       .values({ ...terms, shopId: shop.id })
       .onConflictDoUpdate({ target: scanRequests.id, set: terms, setWhere: isUnanswered })
       .returning({ id: scanRequests.id });
+    await tx.emit(scanRequestChanged);
     return readScanRequest(tx, caller, created?.id ?? input.id!);
   });
-  live.changed(request.shopId, ['scans', 'queue']);
-  return request;
 }
 
-/** Takes the lock of the request's shop, which puts a cancellation and the team's moves in a row. */
-async function lockShopOf(tx: Db, caller: Caller, id: string): ReturnType<typeof lockShop> {
-  const [request] = await tx.select({ shopId: scanRequests.shopId }).from(scanRequests).where(visible(caller, id));
-  return lockShop(tx, found(request).shopId);
+/** The lock of the request's shop puts a cancellation and the team's moves in a row. */
+async function withScanRequest<Result>(
+  services: Services,
+  caller: Caller,
+  id: string,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  const [request] = await services.db
+    .select({ shopId: scanRequests.shopId })
+    .from(scanRequests)
+    .where(visible(caller, id));
+  return change(services, caller, [found(request).shopId], work);
 }
 
 export async function changeScanRequest(
-  { db, live }: Services,
+  services: Services,
   caller: Caller,
   id: string,
   patch: ScanPatch,
 ): Promise<ScanRequest> {
-  const request = await db.transaction(async (tx) => {
-    await lockShopOf(tx, caller, id);
+  return withScanRequest(services, caller, id, async (tx) => {
     const before = await readScanRequest(tx, caller, id);
     const { status = before.status } = patch;
     const problem = scanMoveProblem(before, status);
@@ -111,29 +115,25 @@ export async function changeScanRequest(
       .set({ ...patch, status })
       .where(eq(scanRequests.id, id))
       .returning();
+    await tx.emit(scanRequestChanged);
     return { ...before, ...after };
   });
-  live.changed(request.shopId, ['scans', 'queue']);
-  return request;
 }
 
 /** A scanned photo becomes a receipt that waits for ordinary entry, dated the batch's start until then. */
 export async function addScannedPhoto(
-  { db, live }: Services,
+  services: Services,
   caller: Caller,
   id: string,
   photo: ScannedPhoto,
 ): Promise<Receipt> {
-  const receipt = await db.transaction(async (tx) => {
-    const shop = await lockShopOf(tx, caller, id);
+  return withScanRequest(services, caller, id, async (tx) => {
     const request = found((await tx.select().from(scanRequests).where(eq(scanRequests.id, id)))[0]);
     if (!takesScannedPhotos(request)) throw new Refusal('scan_not_taking_photos');
     if (request.status === 'received') {
       await tx.update(scanRequests).set({ status: 'registering' }).where(eq(scanRequests.id, id));
     }
     const origin = { source: 'scan_proxy', scanRequestId: id, purchaseDate: request.fromDate } as const;
-    return addReceipt(tx, caller, shop, { ...photo, ...origin });
+    return addReceipt(tx, request.shopId, { ...photo, ...origin });
   });
-  live.changed(receipt.shopId, RECEIPT_TOPICS);
-  return receipt;
 }

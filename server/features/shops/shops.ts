@@ -1,21 +1,20 @@
 import type { Page } from '@flower/domain/api';
-import type { Topic } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import type { Shop, ShopInput, ShopPatch, ShopQuery, ShopReview } from '@flower/domain/shops';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import type { Caller } from '../../core/sessions';
-import { NOW } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { lockShop } from '../../db/locks';
-import { checkVersion, found, onViolation } from '../../db/results';
-import { shops } from '../../db/schema/shops';
+import type { Caller } from '../../core/actors';
+import { change, type Tx } from '../../core/change';
+import { defineEvent } from '../../core/events';
 import { keyset, pageRows } from '../../core/http/paging';
 import { attachPhoto, releasePhoto } from '../../core/photos';
 import type { Services } from '../../core/services';
-import { removeDiscardedFiles } from '../../core/discard';
+import { NOW } from '../../db/columns';
+import type { Db } from '../../db/database';
+import { checkVersion, found, onViolation } from '../../db/results';
+import { shops } from '../../db/schema/shops';
 
-const TOPICS: Topic[] = ['me', 'shops', 'queue', 'invoices'];
+export const shopChanged = defineEvent<{ before?: Shop; after: Shop }>(['me', 'shops', 'queue', 'invoices']);
 const oldestFirst = keyset('asc', { submittedAt: shops.submittedAt, id: shops.id });
 
 export async function readShop(db: Db, caller: Caller, id: string): Promise<Shop> {
@@ -44,29 +43,32 @@ export async function listShops(db: Db, query: ShopQuery): Promise<Page<Shop>> {
   return oldestFirst.page(rows, query);
 }
 
-export async function createShop({ db, live }: Services, caller: Caller, input: ShopInput): Promise<Shop> {
-  const shop = await db.transaction(async (tx) => {
-    await attachPhoto(tx, caller, input.certPhotoUrl, caller.userId, 'certPhotoUrl');
+export function createShop(services: Services, caller: Caller, input: ShopInput): Promise<Shop> {
+  return change(services, caller, [], async (tx) => {
+    await attachPhoto(tx, input.certPhotoUrl, caller.userId, 'certPhotoUrl');
     const [created] = await tx
       .insert(shops)
       .values({ ...input, ownerId: caller.userId })
       .returning()
       .catch(onViolation('shops_owner', 'shop_exists'));
-    return created!;
+    const shop = created!;
+    await tx.emit(shopChanged, { after: shop });
+    // The change began with no shop, so her own open screens are not yet among those that hear of it.
+    tx.afterCommit(({ live }) => {
+      live.joinShop(caller.userId, shop.id);
+      live.changed([shop.id], shopChanged.topics);
+    });
+    return shop;
   });
-  live.joinShop(caller.userId, shop.id);
-  live.changed(shop.id, TOPICS);
-  return shop;
 }
 
-async function changeShop(
-  { db, live, jobs }: Services,
+function changeShop(
+  services: Services,
   caller: Caller,
   id: string,
-  decide: (shop: Shop, tx: Db) => Promise<PgUpdateSetSource<typeof shops>>,
+  decide: (shop: Shop, tx: Tx) => Promise<PgUpdateSetSource<typeof shops>>,
 ): Promise<Shop> {
-  const shop = await db.transaction(async (tx) => {
-    await lockShop(tx, id);
+  return change(services, caller, [id], async (tx) => {
     const before = await readShop(tx, caller, id);
     const [after] = await tx
       .update(shops)
@@ -75,11 +77,9 @@ async function changeShop(
       .returning()
       .catch(onViolation('shops_verified_biz_reg_no', 'biz_reg_no_taken', 'bizRegNo'));
     await releasePhoto(tx, before.certPhotoUrl);
+    await tx.emit(shopChanged, { before, after: after! });
     return after!;
   });
-  void jobs.wake(removeDiscardedFiles);
-  live.changed(id, TOPICS);
-  return shop;
 }
 
 export function updateShop(services: Services, caller: Caller, id: string, patch: ShopPatch): Promise<Shop> {
@@ -88,7 +88,7 @@ export function updateShop(services: Services, caller: Caller, id: string, patch
     if (byOwner && shop.status === 'verified' && (patch.bizRegNo ?? shop.bizRegNo) !== shop.bizRegNo) {
       throw new Refusal('biz_reg_no_locked', { field: 'bizRegNo' });
     }
-    if (patch.certPhotoUrl) await attachPhoto(tx, caller, patch.certPhotoUrl, shop.ownerId, 'certPhotoUrl');
+    if (patch.certPhotoUrl) await attachPhoto(tx, patch.certPhotoUrl, shop.ownerId, 'certPhotoUrl');
     return byOwner && shop.status === 'rejected'
       ? { ...patch, status: 'pending', rejectNote: null, submittedAt: NOW }
       : patch;

@@ -11,9 +11,9 @@ import {
 import type { Routes } from '../../core/http/api';
 import { languageOf } from '../../core/http/errors';
 import { MULTIPART, readUpload } from '../../core/http/files';
+import { mergeWholesalers } from '../../ledger/merge';
 import { BadRows, badRowsBody } from './import/faults';
 import { importWholesalers } from './import/import';
-import { mergeWholesalers } from '../../ledger/wholesalers/merge';
 import { createWholesaler, listWholesalers, readWholesaler, updateWholesaler } from './wholesalers';
 
 export const wholesalerRoutes: Routes = (api, services) => {
@@ -36,7 +36,7 @@ export const wholesalerRoutes: Routes = (api, services) => {
       config: { access: 'operator' },
       schema: { summary: 'Add a wholesaler', body: wholesalerInputSchema, response: { 200: wholesalerSchema } },
     },
-    ({ body }) => createWholesaler(services, body),
+    ({ caller, body }) => createWholesaler(services, caller, body),
   );
 
   api.get(
@@ -63,7 +63,7 @@ export const wholesalerRoutes: Routes = (api, services) => {
         response: { 200: wholesalerSchema },
       },
     },
-    ({ params, body }) => updateWholesaler(services, params.id, body),
+    ({ caller, params, body }) => updateWholesaler(services, caller, params.id, body),
   );
 
   api.post(
@@ -92,7 +92,7 @@ export const wholesalerRoutes: Routes = (api, services) => {
     },
     async (request, reply) => {
       try {
-        return await importWholesalers(services, await readUpload(request, MAX_IMPORT_BYTES));
+        return await importWholesalers(services, request.caller, await readUpload(request, MAX_IMPORT_BYTES));
       } catch (error) {
         if (!(error instanceof BadRows)) throw error;
         return reply.code(400).send(badRowsBody(error, languageOf(request)));

@@ -8,20 +8,29 @@ import {
   lacksPartnerNumber,
   numbersDiffer,
   placeKey,
-  type WholesalerIdentity,
   type Wholesaler,
+  type WholesalerIdentity,
   type WholesalerInput,
   type WholesalerPatch,
   type WholesalerQuery,
 } from '@flower/domain/wholesalers';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { perDatabase, type Db } from '../../db/database';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+import type { Caller } from '../../core/actors';
+import { change } from '../../core/change';
+import { keyset, pageRows } from '../../core/http/paging';
+import type { Services } from '../../core/services';
+import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { wholesalers } from '../../db/schema/wholesalers';
-import { keyset, pageRows } from '../../core/http/paging';
+import { directoryChanged } from '../../ledger/events';
 import { followPartnership } from '../../ledger/invoices/wholesalerChanges';
-import type { Services } from '../../core/services';
-import { changeWholesalers, lockDirectory, type WholesalerRow } from '../../ledger/wholesalers/directory';
+import {
+  changeWholesalers,
+  findWholesaler,
+  lockDirectory,
+  resolveWholesaler,
+  type WholesalerRow,
+} from '../../ledger/wholesalers/directory';
 
 const byName = keyset('asc', { name: wholesalers.name, id: wholesalers.id });
 const unmerged = isNull(wholesalers.mergedInto);
@@ -31,25 +40,6 @@ const identity = {
   marketName: wholesalers.marketName,
   bizRegNo: wholesalers.bizRegNo,
 };
-
-const wholesalerById = perDatabase((db) =>
-  db
-    .select()
-    .from(wholesalers)
-    .where(eq(wholesalers.id, sql.placeholder('id')))
-    .prepare('wholesaler'),
-);
-
-export async function findWholesaler(db: Db, id: string): Promise<WholesalerRow | undefined> {
-  return (await wholesalerById(db).execute({ id }))[0];
-}
-
-/** The wholesaler that an id stands for today: a merged wholesaler's id leads to the one that took its place. */
-export async function resolveWholesaler(db: Db, id: string, field = 'wholesalerId'): Promise<Wholesaler> {
-  const row = await findWholesaler(db, id);
-  if (!row) throw new Refusal('unknown_wholesaler', { field });
-  return row.mergedInto ? resolveWholesaler(db, row.mergedInto) : row;
-}
 
 export async function readWholesaler(db: Db, id: string): Promise<Wholesaler> {
   const row = found(await findWholesaler(db, id));
@@ -104,20 +94,26 @@ const alreadyListed = (twin: Wholesaler): Refusal =>
   new Refusal(twin.active ? 'wholesaler_exists' : 'wholesaler_exists_inactive', { field: 'name' });
 
 /** Sending the same wholesaler again returns the one that was made. */
-export async function createWholesaler({ db, live }: Services, input: WholesalerInput): Promise<Wholesaler> {
-  const wholesaler = await db.transaction(async (tx) => {
+export function createWholesaler(services: Services, caller: Caller, input: WholesalerInput): Promise<Wholesaler> {
+  return change(services, caller, [], async (tx) => {
     await lockDirectory(tx);
     const twin = await findTwin(tx, input);
-    if (!twin) return (await tx.insert(wholesalers).values(input).returning())[0]!;
+    if (!twin) {
+      await tx.emit(directoryChanged);
+      return (await tx.insert(wholesalers).values(input).returning())[0]!;
+    }
     if (Object.keys(changedFields(twin, { active: true, ...input })).length > 0) throw alreadyListed(twin);
     return twin;
   });
-  live.changed('everyone', ['wholesalers']);
-  return wholesaler;
 }
 
-export function updateWholesaler(services: Services, id: string, patch: WholesalerPatch): Promise<Wholesaler> {
-  return changeWholesalers(services, async (tx) => {
+export function updateWholesaler(
+  services: Services,
+  caller: Caller,
+  id: string,
+  patch: WholesalerPatch,
+): Promise<Wholesaler> {
+  return changeWholesalers(services, caller, async (tx) => {
     const before = found(await findWholesaler(tx, id));
     if (before.mergedInto) throw new Refusal('wholesaler_merged');
     const changes = changedFields(before, patch);

@@ -1,16 +1,16 @@
 import { checkMove, earlierAmounts } from '@flower/domain/invoiceRules';
 import type { Closing, Invoice } from '@flower/domain/invoices';
-import { RECEIPT_TOPICS } from '@flower/domain/live';
+import { chunks } from '@flower/domain/lists';
 import { groupDigits } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
 import { eq, inArray, sql } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
+import type { Caller } from '../../core/actors';
+import type { Tx } from '../../core/change';
+import type { Services } from '../../core/services';
 import { NOW } from '../../db/columns';
-import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoiceHandouts, invoices } from '../../db/schema/invoices';
-import type { Services } from '../../core/services';
-import { lockInvoices, recordInvoiceEvents, withInvoice } from './change';
+import { changeInvoices, recordInvoiceEvents, withInvoice } from './change';
 import { liveContent } from './content';
 import { dropHandouts, pdfForTotal } from './handouts';
 import { selectInvoices } from './read';
@@ -41,7 +41,7 @@ function checkClosing({ invoice, closing }: ClosingItem, move: ClosingMove): voi
  * The wholesaler issued a figure that it was given earlier, so the invoice closes on that one's receipts and PDF. If that
  * figure has no PDF, one attached since is taken to be what the wholesaler issued. Returns the PDF left for the correction.
  */
-async function takeEarlierAmount(tx: Db, invoice: Invoice, issuedAmount: number): Promise<string[]> {
+async function takeEarlierAmount(tx: Tx, invoice: Invoice, issuedAmount: number): Promise<string[]> {
   const handouts = await tx.select().from(invoiceHandouts).where(eq(invoiceHandouts.invoiceId, invoice.id));
   const handoutAt = (total: number) => handouts.find((handout) => handout.totalAmount === total);
   const { supplyAmount, vatAmount, totalAmount, receiptList, pdfKey } = found(handoutAt(issuedAmount));
@@ -61,7 +61,7 @@ async function takeEarlierAmount(tx: Db, invoice: Invoice, issuedAmount: number)
 }
 
 /** Closes invoices that passed `checkClosing`, each with its own copy of both parties and its receipts. */
-async function closeAll(tx: Db, caller: Caller, move: ClosingMove, items: ClosingItem[]): Promise<void> {
+async function closeAll(tx: Tx, move: ClosingMove, items: ClosingItem[]): Promise<void> {
   if (items.length === 0) return;
   const ids = items.map(({ invoice }) => invoice.id);
   const approvalNos = JSON.stringify(
@@ -78,7 +78,7 @@ async function closeAll(tx: Db, caller: Caller, move: ClosingMove, items: Closin
     })
     .where(inArray(invoices.id, ids));
   const subjects = items.map(({ invoice }) => invoice);
-  await recordInvoiceEvents(tx, caller, move === 'issue' ? 'issued' : 'received', subjects);
+  await recordInvoiceEvents(tx, move === 'issue' ? 'issued' : 'received', subjects);
   const outdated = items.filter(
     ({ invoice, closing }) => (closing.issuedAmount ?? invoice.totalAmount) !== invoice.totalAmount,
   );
@@ -87,7 +87,7 @@ async function closeAll(tx: Db, caller: Caller, move: ClosingMove, items: Closin
     laterPdfs.push(...(await takeEarlierAmount(tx, invoice, closing.issuedAmount!)));
   await dropHandouts(tx, ids, laterPdfs);
   // The issued figure goes into the history, and today's stays open after it.
-  for (const { invoice } of outdated) await openNextRevision(tx, caller, invoice, { reason: CHANGED_AFTER_ISSUE });
+  for (const { invoice } of outdated) await openNextRevision(tx, invoice, { reason: CHANGED_AFTER_ISSUE });
 }
 
 export function closeInvoice(
@@ -99,25 +99,21 @@ export function closeInvoice(
 ): Promise<Invoice> {
   return withInvoice(services, caller, id, (tx, invoice) => {
     checkClosing({ invoice, closing }, move);
-    return closeAll(tx, caller, move, [{ invoice, closing }]);
+    return closeAll(tx, move, [{ invoice, closing }]);
   });
 }
 
 /** Issues each invoice that can be. Returns the refusal of each of the others, by id. */
 export async function issueSelection(
-  { db, giveWay, live }: Services,
+  services: Services,
   caller: Caller,
   selection: (Closing & { id: string })[],
 ): Promise<Map<string, Refusal>> {
   const closings = new Map(selection.map((closing) => [closing.id, closing]));
-  const allIds = [...closings.keys()];
   const refusals = new Map<string, Refusal>();
-  const shopIds: string[] = [];
 
-  for (let start = 0; start < allIds.length; start += INVOICES_AT_ONCE) {
-    const ids = allIds.slice(start, start + INVOICES_AT_ONCE);
-    await db.transaction(async (tx) => {
-      shopIds.push(...(await lockInvoices(tx, ids)));
+  for (const ids of chunks([...closings.keys()], INVOICES_AT_ONCE)) {
+    await changeInvoices(services, caller, ids, async (tx) => {
       const current = await selectInvoices(tx, inArray(invoices.id, ids));
       const allowed = ids.flatMap((id) => {
         try {
@@ -130,10 +126,9 @@ export async function issueSelection(
           return [];
         }
       });
-      await closeAll(tx, caller, 'issue', allowed);
+      await closeAll(tx, 'issue', allowed);
     });
-    await giveWay();
+    await services.giveWay();
   }
-  live.changed(shopIds, RECEIPT_TOPICS);
   return refusals;
 }

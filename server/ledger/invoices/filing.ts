@@ -1,12 +1,12 @@
 import { Refusal } from '@flower/domain/problems';
 import { and, eq, inArray, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Tx } from '../../core/change';
 import { NOW } from '../../db/columns';
-import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { dropHandouts, pdfForTotal } from './handouts';
 
-// Keeps each open invoice equal to the sum of its receipts. Callers hold the shop's lock.
+// Keeps each open invoice equal to the sum of its receipts.
 
 /** A receipt that needs an invoice and is on none. */
 export const awaitsInvoice = sql`${receipts.status} = 'entered' and ${receipts.evidence} = 'none'`;
@@ -25,7 +25,7 @@ export function fromSources(includeScanProxy: boolean | undefined): SQL | undefi
   return includeScanProxy ? undefined : eq(receipts.source, 'camera');
 }
 
-export async function checkInvoiceOpen(tx: Db, invoiceId: string): Promise<void> {
+export async function checkInvoiceOpen(tx: Tx, invoiceId: string): Promise<void> {
   const open = await tx.$count(invoices, and(eq(invoices.id, invoiceId), isNull(invoices.closedAt)));
   if (!open) throw new Refusal('receipt_on_closed_invoice');
 }
@@ -34,9 +34,8 @@ export async function checkInvoiceOpen(tx: Db, invoiceId: string): Promise<void>
  * Sums the open invoices among these again, and removes any left empty that was never closed.
  * A PDF that was attached for another total is set aside until that total is issued or comes back.
  */
-export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void> {
+export async function resumInvoices(tx: Tx, invoiceIds: string[]): Promise<void> {
   if (invoiceIds.length === 0) return;
-  // The lateral join keeps this to one index look-up an invoice, whatever the planner believes of the tables.
   const sums = sql`(
     select i.id, r.* from ${invoices} i, lateral (
       select count(*) as receipts, coalesce(sum(supply_amount), 0) as supply, coalesce(sum(vat_amount), 0) as vat
@@ -62,7 +61,7 @@ export async function resumInvoices(tx: Db, invoiceIds: string[]): Promise<void>
 }
 
 /** Puts the waiting receipts among these on their open invoices. Returns those invoices, which then need summing. */
-export async function fileReceipts(tx: Db, which: SQL | undefined): Promise<string[]> {
+export async function fileReceipts(tx: Tx, which: SQL | undefined): Promise<string[]> {
   const filed = tx.$with('filed').as(
     tx
       .update(receipts)
@@ -76,6 +75,6 @@ export async function fileReceipts(tx: Db, which: SQL | undefined): Promise<stri
 }
 
 /** After a correction took a receipt off an open invoice: puts it on the open invoice that now matches, if any. */
-export async function refileReceipt(tx: Db, receiptId: string, formerInvoiceId: string): Promise<void> {
+export async function refileReceipt(tx: Tx, receiptId: string, formerInvoiceId: string): Promise<void> {
   await resumInvoices(tx, [formerInvoiceId, ...(await fileReceipts(tx, eq(receipts.id, receiptId)))]);
 }

@@ -1,15 +1,16 @@
 import { isOpen } from '@flower/domain/invoiceRules';
 import { and, inArray, isNull, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { NOW } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { lockShops } from '../../db/locks';
-import { invoiceHandouts, invoices } from '../../db/schema/invoices';
+import { SYSTEM } from '../../core/actors';
+import { change, type Tx } from '../../core/change';
+import { discardFiles } from '../../core/fileRemoval';
 import type { Services } from '../../core/services';
-import { discardFiles } from '../../core/discard';
+import { NOW } from '../../db/columns';
+import { invoiceHandouts, invoices } from '../../db/schema/invoices';
+import { invoicesNoted } from '../events';
 import type { InvoiceContent } from './content';
 
-/** Under the shops' locks. Skips any invoice that has closed, gone or been revised since its content was read. */
-export async function recordHandouts(tx: Db, contents: InvoiceContent[]): Promise<void> {
+/** Skips any invoice that has closed, gone or been revised since its content was read. */
+export async function recordHandouts(tx: Tx, contents: InvoiceContent[]): Promise<void> {
   const ids = contents.map(({ id }) => id);
   const open = await tx
     .select({ id: invoices.id, revision: invoices.revision })
@@ -38,6 +39,7 @@ export async function recordHandouts(tx: Db, contents: InvoiceContent[]): Promis
         at: NOW,
       },
     });
+  await tx.emit(invoicesNoted);
 }
 
 /** For a statement on `invoices`: the PDF that was attached while the open invoice had this total. */
@@ -47,7 +49,7 @@ export function pdfForTotal(total: SQLWrapper): SQL<string | null> {
 
 /** Forgets what went out for these invoices, and their PDFs. The one that each shows now stays, as do the spared. */
 export async function dropHandouts(
-  tx: Db,
+  tx: Tx,
   invoiceIds: string[] | SQLWrapper,
   sparedPdfs: string[] = [],
 ): Promise<void> {
@@ -68,13 +70,9 @@ export async function dropHandouts(
 }
 
 /** Notes that these very figures went out on a form or a Hometax row, so the wholesaler may issue them. */
-export async function noteHandedOut({ db, live }: Services, contents: InvoiceContent[]): Promise<void> {
+export async function noteHandedOut(services: Services, contents: InvoiceContent[]): Promise<void> {
   const open = contents.filter(isOpen);
   if (open.length === 0) return;
   const shopIds = [...new Set(open.flatMap(({ shopId }) => shopId ?? []))];
-  await db.transaction(async (tx) => {
-    await lockShops(tx, shopIds);
-    await recordHandouts(tx, open);
-  });
-  live.changed(shopIds, ['invoices']);
+  await change(services, SYSTEM, shopIds, (tx) => recordHandouts(tx, open));
 }

@@ -1,15 +1,15 @@
 import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import type { Tx } from '../../core/change';
 import { invoiceEvents, invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { revisionOf } from './content';
 import { dropHandouts } from './handouts';
 
 /**
- * For account deletion, under the shop's lock and before its row goes. Closed invoices stay, with their history and
+ * For account deletion, before the shop's row goes. Its receipts go. Closed invoices stay, with their history and
  * PDFs, and belong to no shop. An open revision falls back to the last closed one; an invoice never closed is removed.
  */
-export async function orphanInvoices(tx: Db, shopId: string): Promise<void> {
+export async function orphanInvoices(tx: Tx, shopId: string): Promise<void> {
   const ofShop = eq(invoices.shopId, shopId);
   const open = and(ofShop, isNull(invoices.closedAt));
   const shopsInvoices = tx.select({ id: invoices.id }).from(invoices).where(ofShop);
@@ -49,4 +49,5 @@ export async function orphanInvoices(tx: Db, shopId: string): Promise<void> {
   );
 
   await tx.update(invoices).set({ shopId: null }).where(ofShop);
+  await tx.delete(receipts).where(eq(receipts.shopId, shopId));
 }

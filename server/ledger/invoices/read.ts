@@ -1,15 +1,15 @@
 import type { Page } from '@flower/domain/api';
 import { invoiceDueDate } from '@flower/domain/dueDate';
 import { invoicePdfUrl, type Invoice, type InvoiceDetail, type InvoiceQuery } from '@flower/domain/invoices';
-import { and, desc, eq, gte, isNotNull, isNull, lte, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
+import { and, desc, eq, gte, isNotNull, isNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
+import { inScope, scopedShopId } from '../../core/access';
+import type { Actor, Caller } from '../../core/actors';
+import { keyset, pageRows } from '../../core/http/paging';
 import { perDatabase, type Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoiceEvents, invoiceHandouts, invoices } from '../../db/schema/invoices';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
-import { inScope, scopedShopId } from '../../core/access';
-import { keyset, pageRows } from '../../core/http/paging';
 import { ofWholesaler } from '../wholesalers/directory';
 import { loadInvoiceContent, loadPastContents, revisionOf } from './content';
 import { countWaiting, matchesFilter, stage } from './stages';
@@ -54,7 +54,7 @@ function toInvoice(row: Omit<Invoice, 'pdfUrl' | 'dueDate'>): Invoice {
 }
 
 /** The invoices that match a condition on `invoices`, as the API returns them, newest month first. */
-export async function selectInvoices(db: Db, which: SQL | undefined, limit?: Placeholder): Promise<Invoice[]> {
+export async function selectInvoices(db: Db, which: SQL | undefined, limit?: number): Promise<Invoice[]> {
   const query = invoicesQuery(db, which);
   return (await (limit ? query.limit(limit) : query)).map(toInvoice);
 }
@@ -82,8 +82,8 @@ export async function listInvoices(db: Db, caller: Caller, query: InvoiceQuery):
 const invoiceById = perDatabase((db) => invoicesQuery(db, eq(invoices.id, sql.placeholder('id'))).prepare('invoice'));
 
 /** The invoice, or a 404 if it is missing or another shop's. */
-export async function readInvoice(db: Db, caller: Caller, id: string): Promise<Invoice> {
-  const shopId = scopedShopId(caller);
+export async function readInvoice(db: Db, actor: Actor, id: string): Promise<Invoice> {
+  const shopId = scopedShopId(actor);
   const [row] = await invoiceById(db).execute({ id });
   return toInvoice(found(!shopId || row?.shopId === shopId ? row : undefined));
 }

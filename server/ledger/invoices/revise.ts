@@ -2,19 +2,19 @@ import { formatApprovalNo } from '@flower/domain/approvalNo';
 import { checkMove } from '@flower/domain/invoiceRules';
 import type { Invoice, RevisionInput } from '@flower/domain/invoices';
 import { and, eq } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
-import type { Db } from '../../db/database';
-import { invoiceRevisions, invoices } from '../../db/schema/invoices';
-import { cancelDeliveries } from '../../features/mail/deliveries';
+import type { Caller } from '../../core/actors';
+import type { Tx } from '../../core/change';
 import type { Services } from '../../core/services';
+import { invoiceRevisions, invoices } from '../../db/schema/invoices';
+import { invoiceRevised } from '../events';
 import { recordInvoiceEvents, withInvoice } from './change';
 import { revisionOf } from './content';
-import { pdfForTotal } from './handouts';
 import { fileReceipts, fromSources, resumInvoices } from './filing';
+import { pdfForTotal } from './handouts';
 import { makeSelfIssue } from './wholesalerChanges';
 
 /** Keeps a closed invoice as history and opens it as its next revision, with the receipts that came late. */
-export async function openNextRevision(tx: Db, caller: Caller, invoice: Invoice, input: RevisionInput): Promise<void> {
+export async function openNextRevision(tx: Tx, invoice: Invoice, input: RevisionInput): Promise<void> {
   const { id } = invoice;
   const itself = eq(invoices.id, id);
   const revision = invoice.revision + 1;
@@ -40,16 +40,16 @@ export async function openNextRevision(tx: Db, caller: Caller, invoice: Invoice,
       emailedAt: null,
     })
     .where(itself);
-  await cancelDeliveries(tx, id);
   await fileReceipts(tx, and(itself, fromSources(input.includeScanProxy)));
   await resumInvoices(tx, [id]);
-  await recordInvoiceEvents(tx, caller, 'revised', [{ id, revision, note: input.reason }]);
+  await recordInvoiceEvents(tx, 'revised', [{ id, revision, note: input.reason }]);
+  await tx.emit(invoiceRevised, { invoiceId: id });
 }
 
 export function reviseInvoice(services: Services, caller: Caller, id: string, input: RevisionInput): Promise<Invoice> {
   return withInvoice(services, caller, id, (tx, invoice) => {
     checkMove(invoice, 'revise');
-    return openNextRevision(tx, caller, invoice, input);
+    return openNextRevision(tx, invoice, input);
   });
 }
 
@@ -69,7 +69,7 @@ export function reassignInvoice(
           .set({ status: 'requested', pdfKey: pdfForTotal(invoices.totalAmount) })
           .where(itself)
       : makeSelfIssue(tx, itself));
-    await recordInvoiceEvents(tx, caller, move === 'request' ? 'made_requested' : 'made_self_issue', [invoice]);
+    await recordInvoiceEvents(tx, move === 'request' ? 'made_requested' : 'made_self_issue', [invoice]);
   });
 }
 
@@ -85,6 +85,6 @@ export function recordApprovalNo(
     if (approvalNo === invoice.approvalNo) return;
     await tx.update(invoices).set({ approvalNo }).where(eq(invoices.id, id));
     const note = approvalNo && formatApprovalNo(approvalNo);
-    await recordInvoiceEvents(tx, caller, 'approval_recorded', [{ ...invoice, note }]);
+    await recordInvoiceEvents(tx, 'approval_recorded', [{ ...invoice, note }]);
   });
 }

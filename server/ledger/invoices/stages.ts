@@ -1,13 +1,20 @@
-import { monthOf, seoulDate, shiftMonth } from '@flower/domain/dates';
-import { invoiceDueDate } from '@flower/domain/dueDate';
+import { firstUndueMonth } from '@flower/domain/dueDate';
 import type { InvoiceFilter, InvoiceStage } from '@flower/domain/invoices';
+import type { DeliveryState } from '@flower/domain/mail';
 import { sql, type SQL } from 'drizzle-orm';
 import { invoiceHandouts, invoices } from '../../db/schema/invoices';
+import { deliveries } from '../../db/schema/mail';
 import { receipts } from '../../db/schema/receipts';
-import { latestDeliveryState } from '../../features/mail/deliveries';
 import { belongsOnInvoice, fromSources } from './filing';
 
 // Fragments for a query on `invoices`. The list and the desk's counts share them, so the two always agree.
+
+/** The state of the current revision's latest delivery, or null. */
+export const latestDeliveryState = sql<DeliveryState | null>`(
+  select d.state from ${deliveries} d
+  where d.invoice_id = ${invoices}.id and d.revision = ${invoices}.revision
+  order by d.position desc limit 1
+)`;
 
 export const stage = sql<InvoiceStage>`case
   when ${invoices.shopId} is null then 'orphaned'
@@ -28,16 +35,11 @@ export function countWaiting(condition: SQL): SQL<number> {
   return sql`case when ${condition} then (select count(*) ${itsWaitingReceipts}) else 0 end`.mapWith(Number);
 }
 
-function lastMonthPastDue(today: string): string {
-  const previous = shiftMonth(monthOf(today), -1);
-  return today > invoiceDueDate(previous) ? previous : shiftMonth(previous, -1);
-}
-
 export function matchesFilter(filter: InvoiceFilter): SQL<boolean> {
   switch (filter) {
     case 'overdue':
       return sql`(${invoices.closedAt} is null and ${invoices.revision} = 1
-        and ${invoices.yearMonth} <= ${lastMonthPastDue(seoulDate())})`;
+        and ${invoices.yearMonth} < ${firstUndueMonth()})`;
     case 'late':
       return sql`(${invoices.closedAt} is not null and exists (select ${itsWaitingReceipts}))`;
     case 'changed':

@@ -1,35 +1,29 @@
-import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { PricedEntry } from '@flower/domain/entry';
 import type { ReceiptAction } from '@flower/domain/history';
 import type { ReceiptDetail } from '@flower/domain/receipts';
 import { matchKey } from '@flower/domain/text';
 import { eq } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import type { Caller } from '../../core/sessions';
+import type { Caller } from '../../core/actors';
+import { change, type Tx } from '../../core/change';
+import type { Services } from '../../core/services';
 import { NOW } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { lockShop } from '../../db/locks';
 import { found } from '../../db/results';
 import { receiptLines, receipts } from '../../db/schema/receipts';
+import { receiptChanged } from '../events';
 import { checkInvoiceOpen, refileReceipt } from '../invoices/filing';
-import type { Services } from '../../core/services';
 import { recordChange } from './history';
 import { findReceipt, readReceipt } from './read';
 
-/** Runs `work` on a receipt in a transaction that holds its shop's lock, then tells open screens. */
+/** Runs `work` as a change to a receipt, which is read once its shop is locked. */
 export async function withReceipt<Result>(
-  { db, live }: Services,
+  services: Services,
   caller: Caller,
   id: string,
-  work: (tx: Db, receipt: ReceiptDetail) => Promise<Result>,
+  work: (tx: Tx, receipt: ReceiptDetail) => Promise<Result>,
 ): Promise<Result> {
-  const shopId = caller.shopId ?? found(await findReceipt(db, caller, id)).shopId;
-  const result = await db.transaction(async (tx) => {
-    await lockShop(tx, shopId);
-    return work(tx, await readReceipt(tx, caller, id));
-  });
-  live.changed(shopId, RECEIPT_TOPICS);
-  return result;
+  const shopId = caller.shopId ?? found(await findReceipt(services.db, caller, id)).shopId;
+  return change(services, caller, [shopId], async (tx) => work(tx, await readReceipt(tx, tx.actor, id)));
 }
 
 export interface ReceiptChange {
@@ -40,7 +34,7 @@ export interface ReceiptChange {
   lines?: PricedEntry['lines'];
 }
 
-async function replaceLines(tx: Db, { id, shopId }: ReceiptDetail, lines: PricedEntry['lines']): Promise<void> {
+async function replaceLines(tx: Tx, { id, shopId }: ReceiptDetail, lines: PricedEntry['lines']): Promise<void> {
   await tx.delete(receiptLines).where(eq(receiptLines.receiptId, id));
   if (lines.length === 0) return;
   await tx
@@ -52,20 +46,20 @@ async function replaceLines(tx: Db, { id, shopId }: ReceiptDetail, lines: Priced
 
 /** The one way that a receipt changes: its version, its invoice's sums and its history all follow. */
 export async function applyChange(
-  tx: Db,
-  caller: Caller,
+  tx: Tx,
   before: ReceiptDetail,
-  change: ReceiptChange,
+  { action, fields, lines }: ReceiptChange,
 ): Promise<ReceiptDetail> {
   const { id, invoiceId } = before;
   if (invoiceId) await checkInvoiceOpen(tx, invoiceId);
   await tx
     .update(receipts)
-    .set({ ...change.fields, invoiceId: null, version: before.version + 1, updatedAt: NOW })
+    .set({ ...fields, invoiceId: null, version: before.version + 1, updatedAt: NOW })
     .where(eq(receipts.id, id));
-  if (change.lines) await replaceLines(tx, before, change.lines);
+  if (lines) await replaceLines(tx, before, lines);
   if (invoiceId) await refileReceipt(tx, id, invoiceId);
-  const after = await readReceipt(tx, caller, id);
-  await recordChange(tx, caller, change.action, before, after);
+  const after = await readReceipt(tx, tx.actor, id);
+  await recordChange(tx, action, before, after);
+  await tx.emit(receiptChanged, { action, before, after });
   return after;
 }

@@ -2,17 +2,16 @@ import { probableDuplicates, unconfirmedDuplicates } from '@flower/domain/duplic
 import { priceEntry, type Entry, type Rejection } from '@flower/domain/entry';
 import { Refusal } from '@flower/domain/problems';
 import { isCounted, type ReceiptDetail } from '@flower/domain/receipts';
-import type { Caller } from '../../core/sessions';
-import type { Db } from '../../db/database';
-import { checkVersion } from '../../db/results';
-import { applyChange, withReceipt } from './change';
+import type { Caller } from '../../core/actors';
+import type { Tx } from '../../core/change';
 import type { Services } from '../../core/services';
-import { resolveWholesaler } from '../../features/wholesalers/wholesalers';
-import { endClaim } from '../../features/entry/claims';
+import { checkVersion } from '../../db/results';
+import { resolveWholesaler } from '../wholesalers/directory';
+import { applyChange, withReceipt } from './change';
 import { findLookalikes } from './lookalikes';
 
 /** Saves an entry on a receipt whose shop is locked. */
-export async function saveEntry(tx: Db, caller: Caller, receipt: ReceiptDetail, entry: Entry): Promise<ReceiptDetail> {
+export async function saveEntry(tx: Tx, receipt: ReceiptDetail, entry: Entry): Promise<ReceiptDetail> {
   const { lines, ...amounts } = priceEntry(entry);
   const { purchaseDate, taxType, evidence, vatIncluded = false, distinctFrom } = entry;
   checkVersion(receipt, entry.version);
@@ -22,8 +21,7 @@ export async function saveEntry(tx: Db, caller: Caller, receipt: ReceiptDetail, 
     const duplicates = probableDuplicates(lookalikes, amounts.totalAmount);
     if (unconfirmedDuplicates(duplicates, distinctFrom).length > 0) throw new Refusal('probable_duplicate');
   }
-  await endClaim(tx, receipt.id);
-  return applyChange(tx, caller, receipt, {
+  return applyChange(tx, receipt, {
     action: isCounted(receipt) ? 'corrected' : 'entered',
     fields: {
       ...amounts,
@@ -41,7 +39,7 @@ export async function saveEntry(tx: Db, caller: Caller, receipt: ReceiptDetail, 
 }
 
 export function enterReceipt(services: Services, caller: Caller, id: string, entry: Entry): Promise<ReceiptDetail> {
-  return withReceipt(services, caller, id, (tx, receipt) => saveEntry(tx, caller, receipt, entry));
+  return withReceipt(services, caller, id, (tx, receipt) => saveEntry(tx, receipt, entry));
 }
 
 export function rejectReceipt(
@@ -53,8 +51,7 @@ export function rejectReceipt(
   const { rejectReason, duplicate = false, version } = rejection;
   return withReceipt(services, caller, id, async (tx, receipt) => {
     checkVersion(receipt, version);
-    await endClaim(tx, id);
-    return applyChange(tx, caller, receipt, {
+    return applyChange(tx, receipt, {
       action: 'rejected',
       fields: {
         status: 'rejected',

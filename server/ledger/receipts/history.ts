@@ -3,16 +3,21 @@ import { recordedSchema, type ReceiptAction, type ReceiptChangeRecord } from '@f
 import type { ReceiptDetail } from '@flower/domain/receipts';
 import { and, eq } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
-import type { Caller } from '../../core/sessions';
+import { isCaller, type Actor } from '../../core/actors';
+import type { Tx } from '../../core/change';
+import { keyset, pageRows } from '../../core/http/paging';
 import type { Db } from '../../db/database';
 import { receiptChanges } from '../../db/schema/receipts';
-import { keyset, pageRows } from '../../core/http/paging';
 
 const newestFirst = keyset('desc', { id: receiptChanges.id });
 
+/** Who made a change, as the history shows it. */
+export function actorName(actor: Actor): string {
+  return isCaller(actor) ? actor.email : actor.role;
+}
+
 export async function recordChange(
-  tx: Db,
-  caller: Caller,
+  tx: Tx,
   action: ReceiptAction,
   before: ReceiptDetail,
   after: ReceiptDetail,
@@ -23,7 +28,7 @@ export async function recordChange(
     .map(([field, value]): [string, [unknown, unknown]] => [field, [old[field], value]]);
   await tx
     .insert(receiptChanges)
-    .values({ receiptId: after.id, actorEmail: caller.email, action, changes: Object.fromEntries(changed) });
+    .values({ receiptId: after.id, actorEmail: actorName(tx.actor), action, changes: Object.fromEntries(changed) });
 }
 
 export async function listChanges(db: Db, receiptId: string, query: PageQuery): Promise<Page<ReceiptChangeRecord>> {

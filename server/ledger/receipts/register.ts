@@ -1,22 +1,22 @@
-import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import type { NewReceipt, Receipt } from '@flower/domain/receipts';
 import { eq, sql } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
-import { placeholders } from '../../db/columns';
-import { perDatabase, type Db } from '../../db/database';
-import { lockShop } from '../../db/locks';
-import { onViolation } from '../../db/results';
-import { deletedReceipts, receipts } from '../../db/schema/receipts';
 import { ownShopId } from '../../core/access';
+import type { Caller } from '../../core/actors';
+import { change, lockedShop, type Tx } from '../../core/change';
 import { attachPhoto } from '../../core/photos';
 import type { Services } from '../../core/services';
-import { resolveWholesaler } from '../../features/wholesalers/wholesalers';
+import { placeholders } from '../../db/columns';
+import { perDatabase } from '../../db/database';
+import { onViolation } from '../../db/results';
+import { deletedReceipts, receipts } from '../../db/schema/receipts';
+import { receiptAdded } from '../events';
+import { resolveWholesaler } from '../wholesalers/directory';
 import { findReceipt, receiptFields } from './read';
 
 /** A receipt's wholesaler, with the tax type that the wholesaler presets. */
 export async function wholesalerFields(
-  tx: Db,
+  tx: Tx,
   wholesalerId: string | null | undefined,
 ): Promise<Pick<Receipt, 'wholesalerId' | 'taxType'>> {
   const wholesaler = wholesalerId ? await resolveWholesaler(tx, wholesalerId) : undefined;
@@ -43,28 +43,26 @@ const insertReceipt = perDatabase((tx) =>
 
 /** Adds a photographed receipt to a locked shop. The sender makes the id, so sending it again returns the same one. */
 export async function addReceipt(
-  tx: Db,
-  caller: Caller,
-  shop: { id: string; ownerId: string },
+  tx: Tx,
+  shopId: string,
   input: NewReceipt & Partial<Pick<Receipt, 'source' | 'scanRequestId'>>,
 ): Promise<Receipt> {
-  const existing = await findReceipt(tx, caller, input.id);
-  if (existing?.shopId === shop.id) return existing;
+  const { ownerId } = lockedShop(tx, shopId);
+  const existing = await findReceipt(tx, tx.actor, input.id);
+  if (existing?.shopId === shopId) return existing;
   const [deleted] = await deletedById(tx).execute({ id: input.id });
-  if (deleted) throw new Refusal(deleted.shopId === shop.id ? 'receipt_deleted' : 'receipt_id_taken');
+  if (deleted) throw new Refusal(deleted.shopId === shopId ? 'receipt_deleted' : 'receipt_id_taken');
 
-  await attachPhoto(tx, caller, input.photoUrl, shop.ownerId);
+  await attachPhoto(tx, input.photoUrl, ownerId);
   const { source = 'camera', scanRequestId = null } = input;
   const [created] = await insertReceipt(tx)
-    .execute({ ...input, ...(await wholesalerFields(tx, input.wholesalerId)), shopId: shop.id, source, scanRequestId })
+    .execute({ ...input, ...(await wholesalerFields(tx, input.wholesalerId)), shopId, source, scanRequestId })
     .catch(onViolation('receipts_pkey', 'receipt_id_taken'));
+  await tx.emit(receiptAdded, created!);
   return created!;
 }
 
-export async function registerReceipt({ db, live }: Services, caller: Caller, input: NewReceipt): Promise<Receipt> {
-  const receipt = await db.transaction(async (tx) =>
-    addReceipt(tx, caller, await lockShop(tx, ownShopId(caller)), input),
-  );
-  live.changed(receipt.shopId, RECEIPT_TOPICS);
-  return receipt;
+export function registerReceipt(services: Services, caller: Caller, input: NewReceipt): Promise<Receipt> {
+  const shopId = ownShopId(caller);
+  return change(services, caller, [shopId], (tx) => addReceipt(tx, shopId, input));
 }

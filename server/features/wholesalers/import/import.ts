@@ -1,10 +1,12 @@
+import { chunks } from '@flower/domain/lists';
 import { changedFields, lacksPartnerNumber, type ImportResult } from '@flower/domain/wholesalers';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Caller } from '../../../core/actors';
+import type { Services } from '../../../core/services';
 import type { Db } from '../../../db/database';
 import { wholesalers } from '../../../db/schema/wholesalers';
 import { followPartnership } from '../../../ledger/invoices/wholesalerChanges';
-import type { Services } from '../../../core/services';
 import { changeWholesalers } from '../../../ledger/wholesalers/directory';
 import { readEntries } from './entries';
 import { BadRows, type Fault } from './faults';
@@ -19,18 +21,15 @@ const AS_GIVEN = Object.fromEntries(
 );
 
 async function saveWholesalers(tx: Db, rows: (typeof wholesalers.$inferInsert)[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await tx
-      .insert(wholesalers)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflictDoUpdate({ target: wholesalers.id, set: AS_GIVEN });
+  for (const some of chunks(rows, ROWS_PER_STATEMENT)) {
+    await tx.insert(wholesalers).values(some).onConflictDoUpdate({ target: wholesalers.id, set: AS_GIVEN });
   }
 }
 
 /** Adds the file's new wholesalers and updates the listed ones, or throws `BadRows` and changes nothing. */
-export async function importWholesalers(services: Services, bytes: Buffer): Promise<ImportResult> {
+export async function importWholesalers(services: Services, caller: Caller, bytes: Buffer): Promise<ImportResult> {
   const { entries, faults: badCells, ignoredColumns } = readEntries(await readSheets(bytes));
-  return changeWholesalers(services, async (tx) => {
+  return changeWholesalers(services, caller, async (tx) => {
     const matches = matchEntries(entries, await tx.select().from(wholesalers));
     const current = [...matches.wholesalers].filter(([, wholesaler]) => !wholesaler.mergedInto);
     const created = matches.fresh.map(({ source, fields }) => ({

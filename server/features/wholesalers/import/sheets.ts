@@ -1,5 +1,5 @@
-import { Refusal } from '@flower/domain/problems';
 import { groupDigits } from '@flower/domain/money';
+import { Refusal } from '@flower/domain/problems';
 import { MAX_IMPORT_ROWS } from '@flower/domain/wholesalers';
 
 export interface Row {

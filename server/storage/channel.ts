@@ -1,21 +1,16 @@
 // A command cannot open an embedded database that a server holds, so it asks that server, over the socket in the
 // data folder: one line of JSON each way.
-import { once } from 'node:events';
 import type { Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
-import type { Database, Db } from '../db/database';
-import { takeHold } from '../db/holds';
-import { reasonOf } from '../outage';
 import { StartError, type Settings } from '../settings';
-import { dialHolder } from '../storage/folderSocket';
-import { issueNewPassword } from './newPassword';
+import { dialHolder } from './folderSocket';
 
-const requestSchema = z.union([
+export const requestSchema = z.union([
   z.object({ hold: z.enum(['fileRemoval', 'checkpoints']) }),
   z.object({ newPasswordFor: z.string() }),
 ]);
-type Request = z.infer<typeof requestSchema>;
+export type Request = z.infer<typeof requestSchema>;
 
 export interface Call {
   answer?: string;
@@ -25,32 +20,13 @@ export interface Call {
 }
 
 /** Resolves to undefined if the other side hangs up first. */
-function firstLine(socket: Socket): Promise<string | undefined> {
+export function firstLine(socket: Socket): Promise<string | undefined> {
   return new Promise((resolve) => {
     socket.once('close', () => resolve(undefined));
     createInterface(socket)
       .once('line', resolve)
       .on('error', () => undefined);
   });
-}
-
-async function perform(db: Db, request: Request, hungUp: Promise<unknown>): Promise<string | undefined> {
-  if ('newPasswordFor' in request) return issueNewPassword(db, request.newPasswordFor);
-  const endHold = await takeHold(db, request.hold);
-  // It fails only if the database has closed or restarted, which ends the hold too.
-  hungUp.then(endHold).catch(() => undefined);
-}
-
-export async function answerCall(peer: Socket, database: () => Promise<Database>): Promise<void> {
-  const hungUp = once(peer, 'close').catch(() => undefined);
-  const line = await firstLine(peer);
-  if (line === undefined) return;
-  try {
-    const answer = await perform((await database()).db, requestSchema.parse(JSON.parse(line)), hungUp);
-    peer.write(`${JSON.stringify({ answer })}\n`);
-  } catch (error) {
-    peer.end(`${JSON.stringify({ error: reasonOf(error) })}\n`);
-  }
 }
 
 /** Resolves to undefined if no server holds the data folder. */

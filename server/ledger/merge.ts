@@ -2,15 +2,14 @@ import type { ReceiptAction } from '@flower/domain/history';
 import { Refusal } from '@flower/domain/problems';
 import { mergedWholesaler, type Wholesaler } from '@flower/domain/wholesalers';
 import { eq, or, sql } from 'drizzle-orm';
-import type { Caller } from '../../core/sessions';
-import { NOW } from '../../db/columns';
-import { found } from '../../db/results';
-import { receiptChanges, receipts } from '../../db/schema/receipts';
-import { wholesalers } from '../../db/schema/wholesalers';
-import { mergeInvoices } from '../invoices/wholesalerChanges';
-import type { Services } from '../../core/services';
-import { changeWholesalers } from './directory';
-import { findWholesaler, resolveWholesaler } from '../../features/wholesalers/wholesalers';
+import type { Caller } from '../core/actors';
+import type { Services } from '../core/services';
+import { NOW } from '../db/columns';
+import { found } from '../db/results';
+import { receiptChanges, receipts } from '../db/schema/receipts';
+import { wholesalers } from '../db/schema/wholesalers';
+import { mergeInvoices } from './invoices/wholesalerChanges';
+import { changeWholesalers, findWholesaler, resolveWholesaler } from './wholesalers/directory';
 
 const RECORDED_AS: ReceiptAction = 'edited';
 
@@ -21,7 +20,7 @@ export function mergeWholesalers(
   fromId: string,
   intoId: string,
 ): Promise<Wholesaler> {
-  return changeWholesalers(services, async (tx) => {
+  return changeWholesalers(services, caller, async (tx) => {
     const from = found(await findWholesaler(tx, fromId));
     const into = await resolveWholesaler(tx, intoId, 'intoId');
     if (from.mergedInto === into.id) return into;

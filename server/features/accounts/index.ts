@@ -1,0 +1,12 @@
+import type { Feature } from '../../core/feature';
+import { closeExpiredSockets } from '../../core/live/expiry';
+import { forgetExpiredSessions } from '../../core/sessions';
+import { forgetOldAttempts } from '../../core/throttle';
+import { operatorRoutes } from './operatorRoutes';
+import { passwordRoutes } from './passwordRoutes';
+import { accountRoutes } from './routes';
+
+export const accounts: Feature = {
+  routes: [accountRoutes, passwordRoutes, operatorRoutes],
+  jobs: [forgetExpiredSessions, forgetOldAttempts, closeExpiredSockets],
+};
