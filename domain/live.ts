@@ -6,6 +6,7 @@ export const TOPICS = [
   'receipts',
   'reports',
   'queue',
+  'readings',
   'invoices',
   'scans',
   'messages',
