@@ -1,5 +1,6 @@
 import { TAX_TYPES } from '@flower/domain/money';
-import { boolean, index, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { shops } from './shops';
 
 export const wholesalers = pgTable(
   'wholesalers',
@@ -19,6 +20,33 @@ export const wholesalers = pgTable(
     email: text(),
     /** The wholesaler that took this one's place; never itself a merged one. */
     mergedInto: uuid().references((): AnyPgColumn => wholesalers.id),
+    /** The directory's version at which phones last had to hear of it. */
+    listedIn: integer().notNull().default(0),
   },
-  (table) => [index('wholesalers_name').on(table.name, table.id)],
+  (table) => [
+    index('wholesalers_name').on(table.name, table.id),
+    index('wholesalers_merged_into').on(table.mergedInto),
+    index('wholesalers_listed_in').on(table.listedIn),
+  ],
+);
+
+/** Phones hold a version's id and not its number, which a restored backup would give out again. */
+export const directoryVersions = pgTable('directory_versions', {
+  number: integer().primaryKey().generatedByDefaultAsIdentity(),
+  id: uuid().notNull().unique().defaultRandom(),
+});
+
+/** The shops whose records a merge has yet to move. */
+export const pendingMerges = pgTable(
+  'pending_merges',
+  {
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id, { onDelete: 'cascade' }),
+    fromId: uuid()
+      .notNull()
+      .references(() => wholesalers.id),
+    actorEmail: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.shopId, table.fromId] })],
 );
