@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { ROLES, type Role } from './accounts';
-import { idSchema, type ErrorBody } from './api';
+import { idSchema, shopPageQuerySchema, type ErrorBody } from './api';
 import { photoUrlSchema } from './media';
+import { aboutReceiptSchema } from './receiptMessages';
 import { SHOP_STATUSES } from './shops';
 import { freeText } from './text';
 
@@ -24,6 +25,9 @@ export const messageSchema = z.object({
   senderRole: z.enum(ROLES),
   body: z.string(),
   attachmentUrl: z.string().nullable(),
+  /** The receipt that it is about, which may have been deleted since. */
+  receiptId: z.string().nullable(),
+  about: aboutReceiptSchema.nullable(),
   sentAt: z.string(),
   readAt: z.string().nullable(),
 });
@@ -36,9 +40,13 @@ export const newMessageSchema = z
     body: freeText(MAX_MESSAGE_LENGTH).default(''),
     attachmentUrl: photoUrlSchema.nullish(),
     shopId: idSchema.nullish(),
+    receiptId: idSchema.nullish(),
   })
   .refine(({ body, attachmentUrl }) => body || attachmentUrl, { error: 'required', path: ['body'] });
 export type NewMessage = z.infer<typeof newMessageSchema>;
+
+export const messageQuerySchema = shopPageQuerySchema.extend({ receiptId: idSchema.optional() });
+export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 export const readMarkSchema = z.object({
   shopId: idSchema.nullish(),

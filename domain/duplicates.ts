@@ -10,12 +10,22 @@ export const lookalikeQuerySchema = z.object({
 });
 export type LookalikeQuery = z.infer<typeof lookalikeQuerySchema>;
 
-/** Another receipt with the same photo bytes, or a saved one of the same shop, wholesaler and date. */
-export const lookalikeSchema = receiptSchema.extend({ shopName: z.string(), samePhoto: z.boolean() });
+/** Another receipt with a sheet of the same bytes, or a saved one of the same shop, wholesaler and date. */
+export const lookalikeSchema = receiptSchema.extend({
+  shopName: z.string(),
+  samePhoto: z.boolean(),
+  /** An operator has said that the two are different papers. */
+  toldApart: z.boolean(),
+});
 export type Lookalike = z.infer<typeof lookalikeSchema>;
 
+export const toldApartSchema = z.object({ distinctFrom: z.array(idSchema).max(200) });
+
 export function probableDuplicates(lookalikes: Lookalike[], totalAmount: number | undefined): Lookalike[] {
-  return lookalikes.filter((other) => other.samePhoto || other.totalAmount === totalAmount);
+  return lookalikes.filter((other) => {
+    const paperTotal = other.totalAmount + (other.otherHalf?.totalAmount ?? 0);
+    return !other.toldApart && (other.samePhoto || totalAmount === other.totalAmount || totalAmount === paperTotal);
+  });
 }
 
 /** The duplicates that would count the purchase twice and that the operator has not told apart from it. */

@@ -1,7 +1,20 @@
 import { z } from 'zod';
 import { receiptLineSchema, receiptSchema } from './receipts';
 
-export const RECEIPT_ACTIONS = ['edited', 'retaken', 'entered', 'corrected', 'rejected', 'split'] as const;
+export const RECEIPT_ACTIONS = [
+  'edited',
+  'retaken',
+  'entered',
+  'corrected',
+  'rejected',
+  'split',
+  'merged',
+  'joined',
+  'parted',
+  'requeued',
+  'complained',
+  'checked',
+] as const;
 export type ReceiptAction = (typeof RECEIPT_ACTIONS)[number];
 
 /** What a receipt's history follows. */
@@ -18,7 +31,9 @@ export const recordedSchema = receiptSchema
     rejectReason: true,
   })
   .extend({
-    lines: z.array(receiptLineSchema.pick({ itemName: true, quantity: true, unitPrice: true, amount: true })),
+    lines: z.array(
+      receiptLineSchema.pick({ itemName: true, quantity: true, unit: true, unitPrice: true, amount: true }),
+    ),
   });
 export type Recorded = z.infer<typeof recordedSchema>;
 

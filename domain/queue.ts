@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './api';
-import { receiptDetailSchema, RECEIPT_SOURCES } from './receipts';
+import { receiptDetailSchema, receiptSchema, RECEIPT_SOURCES } from './receipts';
 import { SCAN_STATUSES } from './scans';
 
 export const QUEUE_KINDS = ['shops', 'batches', 'receipts'] as const;
@@ -26,6 +26,7 @@ export const queuedReceiptSchema = waitingSchema.extend({
   wholesalerName: z.string().nullable(),
   purchaseDate: z.string(),
   source: z.enum(RECEIPT_SOURCES),
+  ...receiptSchema.pick({ unlistedWholesaler: true, complaint: true, recheck: true }).shape,
   /** The e-mail address of another operator who is working on it. */
   heldBy: z.string().nullable(),
 });
@@ -34,6 +35,11 @@ export type QueuedReceipt = z.infer<typeof queuedReceiptSchema>;
 /** How long a claim lasts unless it is renewed. */
 export const LEASE_MS = 5 * 60_000;
 export const MAX_PASSED_OVER = 500;
+
+export const tabQuerySchema = z.object({
+  /** Made by each window of the app, so that two windows of one sign-in hold their claims apart. */
+  tab: idSchema.optional(),
+});
 
 export const nextTaskSchema = z.object({
   /** Receipts not to hand out: those that she has open, is saving or has skipped. */
@@ -47,3 +53,10 @@ export const entryTaskSchema = z.object({
   heldBy: queuedReceiptSchema.shape.heldBy,
 });
 export type EntryTask = z.infer<typeof entryTaskSchema>;
+
+export const nextTaskReplySchema = z.object({
+  task: entryTaskSchema.nullable(),
+  /** With no task: when the first of her colleagues' claims lapses, which no event announces. */
+  retryAfterMs: z.number().optional(),
+});
+export type NextTaskReply = z.infer<typeof nextTaskReplySchema>;

@@ -63,7 +63,13 @@ export const scanPatchSchema = z.object({
 });
 export type ScanPatch = z.infer<typeof scanPatchSchema>;
 
-export const scannedPhotoSchema = newReceiptSchema.pick({ id: true, photoUrl: true });
+export const scannedPhotoSchema = newReceiptSchema.pick({
+  id: true,
+  photoUrl: true,
+  pageUrls: true,
+  note: true,
+  unlistedWholesaler: true,
+});
 export type ScannedPhoto = z.infer<typeof scannedPhotoSchema>;
 
 type Staged = Pick<ScanRequest, 'status'>;

@@ -4,7 +4,7 @@ import { placeholders } from '../db/columns';
 import { perDatabase } from '../db/database';
 import { messages } from '../db/schema/chat';
 import { photos } from '../db/schema/media';
-import { receipts } from '../db/schema/receipts';
+import { receipts, receiptSheets } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
 import { isCaller } from './actors';
 import type { Tx } from './change';
@@ -39,7 +39,7 @@ export async function attachPhoto(tx: Tx, url: string, shopOwnerId: string, fiel
 
 /** Removes those of the matching photos that no record uses. */
 export async function dropUnusedPhotos(tx: Tx, which: SQL): Promise<void> {
-  const unused = [receipts.photoUrl, shops.certPhotoUrl, messages.attachmentUrl].map((column) =>
+  const unused = [receipts.photoUrl, receiptSheets.photoUrl, shops.certPhotoUrl, messages.attachmentUrl].map((column) =>
     notExists(sql`(select from ${column.table} where ${column} = ${photos.url})`),
   );
   const dropped = await tx

@@ -2,15 +2,14 @@ import type { Page, PageQuery } from '@flower/domain/api';
 import type { QueuedBatch, QueuedReceipt, QueuedShop, QueueKind, QueueSummary } from '@flower/domain/queue';
 import { and, count, eq, min, notInArray, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Caller } from '../../core/actors';
 import { keyset, pageRows, type Keyset } from '../../core/http/paging';
 import type { Db } from '../../db/database';
 import { receiptClaims, receipts } from '../../db/schema/receipts';
 import { scanRequests } from '../../db/schema/scans';
 import { shops } from '../../db/schema/shops';
 import { receiptFields } from '../../ledger/receipts/read';
-import { isWaitingReceipt } from '../../ledger/receipts/states';
-import { othersClaim } from './claims';
+import { isQueuedReceipt } from '../../ledger/receipts/states';
+import { othersClaim, type Claimant } from './claims';
 
 interface Lane {
   waiting: SQL;
@@ -27,7 +26,7 @@ const lane = (waiting: SQL, since: PgColumn, id: PgColumn): Lane => ({
 const LANES: Record<QueueKind, Lane> = {
   shops: lane(eq(shops.status, 'pending'), shops.submittedAt, shops.id),
   batches: lane(notInArray(scanRequests.status, ['done', 'cancelled']), scanRequests.createdAt, scanRequests.id),
-  receipts: lane(isWaitingReceipt, receipts.queuedAt, receipts.id),
+  receipts: lane(isQueuedReceipt, receipts.queuedAt, receipts.id),
 };
 
 export async function summarizeQueue(db: Db): Promise<QueueSummary> {
@@ -70,15 +69,19 @@ export async function listQueuedBatches(db: Db, query: PageQuery): Promise<Page<
   return order.page(rows, query);
 }
 
-export async function listQueuedReceipts(db: Db, caller: Caller, query: PageQuery): Promise<Page<QueuedReceipt>> {
+export async function listQueuedReceipts(db: Db, claimant: Claimant, query: PageQuery): Promise<Page<QueuedReceipt>> {
   const { waiting, order } = LANES.receipts;
   const { id, queuedAt: since, photoUrl, wholesalerName, purchaseDate, source } = receiptFields;
-  const heldBy = receiptClaims.operatorEmail;
+  const { unlistedWholesaler, complaint, recheck } = receipts;
   const rows = await db
-    .select({ id, shopName: shops.name, since, photoUrl, wholesalerName, purchaseDate, source, heldBy })
+    .select({
+      ...{ id, since, photoUrl, wholesalerName, unlistedWholesaler, purchaseDate, source, complaint, recheck },
+      shopName: shops.name,
+      heldBy: receiptClaims.operatorEmail,
+    })
     .from(receipts)
     .innerJoin(shops, eq(shops.id, receipts.shopId))
-    .leftJoin(receiptClaims, othersClaim(caller))
+    .leftJoin(receiptClaims, othersClaim(claimant))
     .where(and(waiting, order.after(query.cursor)))
     .orderBy(...order.orderBy)
     .limit(pageRows(query));

@@ -1,13 +1,15 @@
 import { idParamsSchema, pageQuerySchema, pageSchema } from '@flower/domain/api';
 import {
   entryTaskSchema,
+  nextTaskReplySchema,
   nextTaskSchema,
   queuedBatchSchema,
   queuedReceiptSchema,
   queuedShopSchema,
   queueSummarySchema,
+  tabQuerySchema,
 } from '@flower/domain/queue';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { DONE, doneSchema, type Routes } from '../../core/http/api';
 import { nextTask, openTask, releaseTask } from './claims';
 import { listQueuedBatches, listQueuedReceipts, listQueuedShops, summarizeQueue } from './queue';
@@ -15,7 +17,7 @@ import { listQueuedBatches, listQueuedReceipts, listQueuedShops, summarizeQueue 
 const config = { access: 'operator' } as const;
 const lane = <Item>(summary: string, item: z.ZodType<Item>) => ({
   config,
-  schema: { summary, querystring: pageQuerySchema, response: { 200: pageSchema(item) } },
+  schema: { summary, querystring: pageQuerySchema.extend(tabQuerySchema.shape), response: { 200: pageSchema(item) } },
 });
 
 export const queueRoutes: Routes = (api, services) => {
@@ -32,8 +34,10 @@ export const queueRoutes: Routes = (api, services) => {
   api.get('/queue/batches', lane('Open scan batches, oldest first', queuedBatchSchema), ({ query }) =>
     listQueuedBatches(db, query),
   );
-  api.get('/queue/receipts', lane('Uploaded receipts, oldest first', queuedReceiptSchema), ({ caller, query }) =>
-    listQueuedReceipts(db, caller, query),
+  api.get(
+    '/queue/receipts',
+    lane('Receipts to enter or to look at again, oldest first', queuedReceiptSchema),
+    ({ caller, query }) => listQueuedReceipts(db, { ...caller, tab: query.tab }, query),
   );
 
   api.post(
@@ -42,11 +46,12 @@ export const queueRoutes: Routes = (api, services) => {
       config,
       schema: {
         summary: 'Claim the oldest receipt that no other operator has',
+        querystring: tabQuerySchema,
         body: nextTaskSchema,
-        response: { 200: z.object({ task: entryTaskSchema.nullable() }) },
+        response: { 200: nextTaskReplySchema },
       },
     },
-    async ({ caller, body }) => ({ task: await nextTask(services, caller, body.except) }),
+    ({ caller, query, body }) => nextTask(services, { ...caller, ...query }, body.except),
   );
 
   api.post(
@@ -54,20 +59,26 @@ export const queueRoutes: Routes = (api, services) => {
     {
       config,
       schema: {
-        summary: 'Open a receipt, taking or renewing the claim on it if it is waiting and free',
+        summary: 'Open a receipt, taking or renewing the claim on it if it is queued and free',
         params: idParamsSchema,
+        querystring: tabQuerySchema,
         response: { 200: entryTaskSchema },
       },
     },
-    ({ caller, params }) => openTask(services, caller, params.id),
+    ({ caller, params, query }) => openTask(services, { ...caller, ...query }, params.id),
   );
 
   api.delete(
     '/receipts/:id/claim',
     {
       config,
-      schema: { summary: 'Give a claimed receipt back', params: idParamsSchema, response: { 200: doneSchema } },
+      schema: {
+        summary: 'Give a claimed receipt back',
+        params: idParamsSchema,
+        querystring: tabQuerySchema,
+        response: { 200: doneSchema },
+      },
     },
-    ({ caller, params }) => releaseTask(services, caller, params.id).then(() => DONE),
+    ({ caller, params, query }) => releaseTask(services, { ...caller, ...query }, params.id).then(() => DONE),
   );
 };

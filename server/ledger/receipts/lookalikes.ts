@@ -1,21 +1,33 @@
-import type { Lookalike, LookalikeQuery } from '@flower/domain/duplicates';
-import type { Receipt } from '@flower/domain/receipts';
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  probableDuplicates,
+  unconfirmedDuplicates,
+  type Lookalike,
+  type LookalikeQuery,
+} from '@flower/domain/duplicates';
+import { Refusal } from '@flower/domain/problems';
+import { sheetsOf, type Receipt } from '@flower/domain/receipts';
+import { and, eq, inArray, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import type { Tx } from '../../core/change';
 import type { Db } from '../../db/database';
 import { photos } from '../../db/schema/media';
-import { receipts } from '../../db/schema/receipts';
+import { distinctReceipts, receipts, receiptSheets } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { ofWholesaler } from '../wholesalers/directory';
-import { receiptFields } from './read';
+import { paperIds, receiptFields } from './read';
 import { isCountedReceipt } from './states';
+
+type Visit = LookalikeQuery | Pick<Receipt, 'wholesalerId' | 'purchaseDate'>;
 
 const MAX_OF_A_KIND = 100;
 
 /** Rejected receipts count nowhere, and the other half of a split is no copy. */
 function othersAlike(db: Db, receipt: Receipt, alike: SQL | undefined) {
   const isAnotherPaper = sql`coalesce(${receipts.paperId}, ${receipts.id}) <> ${receipt.paperId ?? receipt.id}`;
+  const toldApart = sql<boolean>`coalesce(${receipts.paperId}, ${receipts.id}) in (
+    select coalesce(told.paper_id, told.id) from ${distinctReceipts} join ${receipts} told on told.id = ${distinctReceipts.otherId}
+    where ${inArray(distinctReceipts.receiptId, paperIds(receipt))})`;
   return db
-    .select({ ...receiptFields, shopName: shops.name })
+    .select({ ...receiptFields, shopName: shops.name, toldApart })
     .from(receipts)
     .innerJoin(shops, eq(shops.id, receipts.shopId))
     .where(and(alike, ne(receipts.status, 'rejected'), isAnotherPaper))
@@ -23,9 +35,18 @@ function othersAlike(db: Db, receipt: Receipt, alike: SQL | undefined) {
     .limit(MAX_OF_A_KIND);
 }
 
-function hasSamePhoto(db: Db, { photoUrl }: Receipt): SQL {
-  const itsHash = db.select({ sha256: photos.sha256 }).from(photos).where(eq(photos.url, photoUrl));
-  return inArray(receipts.photoUrl, db.select({ url: photos.url }).from(photos).where(eq(photos.sha256, itsHash)));
+function hasSamePhoto(db: Db, receipt: Receipt): SQL {
+  const hashes = db
+    .select({ sha256: photos.sha256 })
+    .from(photos)
+    .where(inArray(photos.url, sheetsOf(receipt)));
+  const urls = db.select({ url: photos.url }).from(photos).where(inArray(photos.sha256, hashes));
+  const asFirstSheet = db.select({ id: receipts.id }).from(receipts).where(inArray(receipts.photoUrl, urls));
+  const asLaterSheet = db
+    .select({ id: receiptSheets.receiptId })
+    .from(receiptSheets)
+    .where(inArray(receiptSheets.photoUrl, urls));
+  return inArray(receipts.id, asFirstSheet.unionAll(asLaterSheet));
 }
 
 function isOfVisit(shopId: string, wholesalerId: string, purchaseDate: string): SQL | undefined {
@@ -38,8 +59,8 @@ function isOfVisit(shopId: string, wholesalerId: string, purchaseDate: string): 
 }
 
 /** The receipts that this one may duplicate. */
-export async function findLookalikes(db: Db, receipt: Receipt, query: LookalikeQuery): Promise<Lookalike[]> {
-  const { wholesalerId, purchaseDate } = query;
+export async function findLookalikes(db: Db, receipt: Receipt, visit: Visit): Promise<Lookalike[]> {
+  const { wholesalerId, purchaseDate } = visit;
   const byPhoto = await othersAlike(db, receipt, hasSamePhoto(db, receipt));
   const byVisit =
     wholesalerId && purchaseDate
@@ -51,4 +72,40 @@ export async function findLookalikes(db: Db, receipt: Receipt, query: LookalikeQ
       .filter(({ id }) => !byPhoto.some((other) => other.id === id))
       .map((row) => ({ ...row, samePhoto: false })),
   ];
+}
+
+/** Remembers that these are other papers than this receipt's. An id that is no receipt's is passed over. */
+export async function tellApart(tx: Tx, receipt: Receipt, otherIds: string[]): Promise<void> {
+  if (otherIds.length === 0) return;
+  // One may be another shop's, which is not locked.
+  const others = await tx
+    .select({ id: receipts.id })
+    .from(receipts)
+    .where(and(inArray(receipts.id, otherIds), notInArray(receipts.id, paperIds(receipt))))
+    .for('key share');
+  const pairs = others.flatMap(({ id }) => {
+    const [low, high] = id < receipt.id ? [id, receipt.id] : [receipt.id, id];
+    return [
+      { receiptId: low, otherId: high },
+      { receiptId: high, otherId: low },
+    ];
+  });
+  if (pairs.length > 0) await tx.insert(distinctReceipts).values(pairs).onConflictDoNothing();
+}
+
+/** What was said of a receipt's old photo does not hold for a new one. */
+export async function forgetToldApart(tx: Tx, { id }: Receipt): Promise<void> {
+  await tx.delete(distinctReceipts).where(or(eq(distinctReceipts.receiptId, id), eq(distinctReceipts.otherId, id)));
+}
+
+/** Refuses figures that probably count a purchase twice, unless an operator has told the papers apart. */
+export async function checkDistinct(
+  tx: Tx,
+  receipt: Receipt,
+  figures: Visit & Pick<Receipt, 'totalAmount'>,
+  distinctFrom: string[],
+): Promise<void> {
+  await tellApart(tx, receipt, distinctFrom);
+  const duplicates = probableDuplicates(await findLookalikes(tx, receipt, figures), figures.totalAmount);
+  if (unconfirmedDuplicates(duplicates, distinctFrom).length > 0) throw new Refusal('probable_duplicate');
 }

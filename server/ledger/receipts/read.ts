@@ -4,8 +4,12 @@ import { scopedShopId } from '../../core/access';
 import type { Actor } from '../../core/actors';
 import { perDatabase, type Db } from '../../db/database';
 import { found } from '../../db/results';
-import { receiptLines, receipts } from '../../db/schema/receipts';
+import { messages } from '../../db/schema/chat';
+import { photoTurns, receiptLines, receipts, receiptSheets } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
+
+const laterSheets = sql`array(select sheet.photo_url from ${receiptSheets} sheet
+  where sheet.receipt_id = ${receipts}.id order by sheet.position)`;
 
 /** A receipt as the API returns it, for `select` or `returning`. */
 export const receiptFields = {
@@ -13,11 +17,33 @@ export const receiptFields = {
   wholesalerName: sql<
     string | null
   >`(select wholesaler.name from ${wholesalers} wholesaler where wholesaler.id = ${receipts}.wholesaler_id)`,
+  pageUrls: sql<string[]>`to_json(${laterSheets})`,
+  otherHalf: sql<Receipt['otherHalf']>`case when ${receipts}.paper_id is not null then (
+    select json_build_object('id', half.id, 'status', half.status, 'taxType', half.tax_type, 'totalAmount', half.total_amount)
+    from ${receipts} half where half.paper_id = ${receipts}.paper_id and half.id <> ${receipts}.id) end`,
 };
+
+const detailFields = {
+  ...receiptFields,
+  turns: sql<ReceiptDetail['turns']>`(select coalesce(json_object_agg(turn.photo_url, turn.degrees), '{}')
+    from ${photoTurns} turn where turn.photo_url = any(${receipts}.photo_url || ${laterSheets}))`,
+  copyCount: sql`(select count(distinct coalesce(copy.paper_id, copy.id)) from ${receipts} copy
+    where copy.duplicate_of = any(${receipts}.id
+      || array(select half.id from ${receipts} half where half.paper_id = ${receipts}.paper_id)))`.mapWith(Number),
+  messageCount: sql`(select count(*) from ${messages} message where message.receipt_id = ${receipts}.id)`.mapWith(
+    Number,
+  ),
+};
+
+/** A receipt with the columns that no reply shows. */
+export type StoredReceipt = ReceiptDetail & typeof receipts.$inferSelect;
 
 const ID = sql.placeholder('id');
 const receiptById = perDatabase((db) =>
   db.select(receiptFields).from(receipts).where(eq(receipts.id, ID)).prepare('receipt'),
+);
+const detailById = perDatabase((db) =>
+  db.select(detailFields).from(receipts).where(eq(receipts.id, ID)).prepare('receipt_detail'),
 );
 const linesOfReceipt = perDatabase((db) =>
   db
@@ -28,13 +54,25 @@ const linesOfReceipt = perDatabase((db) =>
     .prepare('receipt_lines'),
 );
 
-export async function findReceipt(db: Db, actor: Actor, id: string): Promise<Receipt | undefined> {
+function ifVisible<Row extends Receipt>(actor: Actor, [receipt]: Row[]): Row | undefined {
   const shopId = scopedShopId(actor);
-  const [receipt] = await receiptById(db).execute({ id });
   return !shopId || receipt?.shopId === shopId ? receipt : undefined;
 }
 
-export async function readReceipt(db: Db, actor: Actor, id: string): Promise<ReceiptDetail> {
-  const receipt = found(await findReceipt(db, actor, id));
+export async function findReceipt(db: Db, actor: Actor, id: string): Promise<Receipt | undefined> {
+  return ifVisible(actor, await receiptById(db).execute({ id }));
+}
+
+export async function readReceipt(db: Db, actor: Actor, id: string): Promise<StoredReceipt> {
+  const receipt = found(ifVisible(actor, await detailById(db).execute({ id })));
   return { ...receipt, lines: await linesOfReceipt(db).execute({ id }) };
+}
+
+export async function readOtherHalf(db: Db, actor: Actor, { otherHalf }: Receipt): Promise<StoredReceipt | undefined> {
+  return otherHalf ? readReceipt(db, actor, otherHalf.id) : undefined;
+}
+
+/** The ids of a paper's one or two receipts. */
+export function paperIds({ id, otherHalf }: Receipt): string[] {
+  return otherHalf ? [id, otherHalf.id] : [id];
 }

@@ -1,10 +1,9 @@
 import { Refusal } from '@flower/domain/problems';
-import type { NewReceipt, Receipt } from '@flower/domain/receipts';
+import { sheetsOf, type NewReceipt, type Receipt } from '@flower/domain/receipts';
 import { eq, sql } from 'drizzle-orm';
 import { ownShopId } from '../../core/access';
 import type { Caller } from '../../core/actors';
 import { change, lockedShop, type Tx } from '../../core/change';
-import { attachPhoto } from '../../core/photos';
 import type { Services } from '../../core/services';
 import { placeholders } from '../../db/columns';
 import { perDatabase } from '../../db/database';
@@ -13,6 +12,7 @@ import { deletedReceipts, receipts } from '../../db/schema/receipts';
 import { receiptAdded } from '../events';
 import { resolveWholesaler } from '../wholesalers/directory';
 import { findReceipt, receiptFields } from './read';
+import { addLaterSheets, attachSheets } from './sheets';
 
 /** A receipt's wholesaler, with the tax type that the wholesaler presets. */
 export async function wholesalerFields(
@@ -35,7 +35,18 @@ const insertReceipt = perDatabase((tx) =>
   tx
     .insert(receipts)
     .values(
-      placeholders('id', 'shopId', 'wholesalerId', 'photoUrl', 'purchaseDate', 'taxType', 'source', 'scanRequestId'),
+      placeholders(
+        'id',
+        'shopId',
+        'wholesalerId',
+        'photoUrl',
+        'purchaseDate',
+        'taxType',
+        'source',
+        'scanRequestId',
+        'note',
+        'unlistedWholesaler',
+      ),
     )
     .returning(receiptFields)
     .prepare('add_receipt'),
@@ -47,19 +58,23 @@ export async function addReceipt(
   shopId: string,
   input: NewReceipt & Partial<Pick<Receipt, 'source' | 'scanRequestId'>>,
 ): Promise<Receipt> {
-  const { ownerId } = lockedShop(tx, shopId);
+  lockedShop(tx, shopId);
   const existing = await findReceipt(tx, tx.actor, input.id);
   if (existing?.shopId === shopId) return existing;
   const [deleted] = await deletedById(tx).execute({ id: input.id });
   if (deleted) throw new Refusal(deleted.shopId === shopId ? 'receipt_deleted' : 'receipt_id_taken');
 
-  await attachPhoto(tx, input.photoUrl, ownerId);
-  const { source = 'camera', scanRequestId = null } = input;
-  const [created] = await insertReceipt(tx)
-    .execute({ ...input, ...(await wholesalerFields(tx, input.wholesalerId)), shopId, source, scanRequestId })
+  const sheets = sheetsOf(input);
+  await attachSheets(tx, shopId, sheets);
+  const { source = 'camera', scanRequestId = null, note = null, unlistedWholesaler = null } = input;
+  const wholesaler = await wholesalerFields(tx, input.wholesalerId);
+  const [row] = await insertReceipt(tx)
+    .execute({ ...input, ...wholesaler, shopId, source, scanRequestId, note, unlistedWholesaler })
     .catch(onViolation('receipts_pkey', 'receipt_id_taken'));
-  await tx.emit(receiptAdded, created!);
-  return created!;
+  await addLaterSheets(tx, input.id, sheets);
+  const created = { ...row!, pageUrls: sheets.slice(1) };
+  await tx.emit(receiptAdded, created);
+  return created;
 }
 
 export function registerReceipt(services: Services, caller: Caller, input: NewReceipt): Promise<Receipt> {
