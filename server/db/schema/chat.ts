@@ -1,6 +1,7 @@
 import { ROLES } from '@flower/domain/accounts';
+import type { AboutReceipt } from '@flower/domain/receiptMessages';
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { photos } from './media';
 import { shops } from './shops';
@@ -18,6 +19,9 @@ export const messages = pgTable(
     senderRole: text({ enum: ROLES }).notNull(),
     body: text().notNull(),
     attachmentUrl: text().references(() => photos.url),
+    /** No foreign key: the message outlives the receipt. */
+    receiptId: uuid(),
+    about: jsonb().$type<AboutReceipt>(),
     sentAt: instant()
       .notNull()
       .default(sql`clock_timestamp()`),
@@ -29,6 +33,9 @@ export const messages = pgTable(
     index('messages_unread')
       .on(table.shopId)
       .where(sql`${table.readAt} is null`),
+    index('messages_receipt')
+      .on(table.receiptId)
+      .where(sql`${table.receiptId} is not null`),
     index('messages_attachment').on(table.attachmentUrl),
   ],
 );

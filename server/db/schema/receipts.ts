@@ -1,8 +1,22 @@
 import { RECEIPT_ACTIONS } from '@flower/domain/history';
 import { TAX_TYPES } from '@flower/domain/money';
-import { EVIDENCE_KINDS, RECEIPT_SOURCES, RECEIPT_STATUSES } from '@flower/domain/receipts';
+import type { PaperFacts } from '@flower/domain/receiptMessages';
+import { EVIDENCE_KINDS, RECEIPT_SOURCES, RECEIPT_STATUSES, RECHECK_REASONS } from '@flower/domain/receipts';
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns';
 import { sessions } from './accounts';
 import { invoices } from './invoices';
@@ -19,6 +33,9 @@ export const receipts = pgTable(
       .notNull()
       .references(() => shops.id, { onDelete: 'cascade' }),
     wholesalerId: uuid().references(() => wholesalers.id),
+    unlistedWholesaler: text(),
+    note: text(),
+    /** The first sheet. */
     photoUrl: text()
       .notNull()
       .references(() => photos.url),
@@ -37,6 +54,13 @@ export const receipts = pgTable(
     paperId: uuid(),
     rejectReason: text(),
     duplicate: boolean().notNull().default(false),
+    duplicateOf: uuid().references((): AnyPgColumn => receipts.id),
+    complaint: text(),
+    /** The paper as it stood when she complained. */
+    complainedOf: jsonb().$type<PaperFacts>(),
+    recheck: text({ enum: RECHECK_REASONS }),
+    /** Of the latest change, if its sender gave one. */
+    saveId: uuid(),
     version: integer().notNull().default(1),
     /** When it last entered the operators' queue. */
     queuedAt: instant().notNull().default(NOW),
@@ -64,7 +88,16 @@ export const receipts = pgTable(
     index('receipts_date').on(table.purchaseDate),
     index('receipts_queue')
       .on(table.queuedAt, table.id)
-      .where(sql`${table.status} = 'uploaded'`),
+      .where(sql`${table.status} = 'uploaded' or ${table.complaint} is not null or ${table.recheck} is not null`),
+    index('receipts_paper')
+      .on(table.paperId)
+      .where(sql`${table.paperId} is not null`),
+    index('receipts_original')
+      .on(table.duplicateOf)
+      .where(sql`${table.duplicateOf} is not null`),
+    index('receipts_noted')
+      .on(table.shopId)
+      .where(sql`${table.note} is not null or ${table.unlistedWholesaler} is not null`),
     index('receipts_awaiting_invoice')
       .on(table.shopId, table.wholesalerId, table.purchaseDate)
       .where(sql`${table.status} = 'entered' and ${table.evidence} = 'none'`),
@@ -95,6 +128,7 @@ export const receiptLines = pgTable(
     /** `matchKey` of the name. */
     itemKey: text().notNull(),
     quantity: doublePrecision(),
+    unit: text(),
     unitPrice: integer(),
     amount: integer().notNull(),
     printedUnitPrice: integer(),
@@ -116,9 +150,53 @@ export const receiptLines = pgTable(
       table.itemName,
       table.receiptId,
       table.quantity,
+      table.unit,
       table.amount,
       table.printedAmount,
     ),
+  ],
+);
+
+/** A receipt's photos after the first. */
+export const receiptSheets = pgTable(
+  'receipt_sheets',
+  {
+    receiptId: uuid()
+      .notNull()
+      .references(() => receipts.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    photoUrl: text()
+      .notNull()
+      .references(() => photos.url),
+  },
+  (table) => [
+    primaryKey({ columns: [table.receiptId, table.position] }),
+    index('receipt_sheets_photo').on(table.photoUrl),
+  ],
+);
+
+/** How an operator turned a photo. It stays with the photo through a split, a join or a parting. */
+export const photoTurns = pgTable('photo_turns', {
+  photoUrl: text()
+    .primaryKey()
+    .references(() => photos.url, { onDelete: 'cascade' }),
+  degrees: integer().notNull(),
+});
+
+/** Lookalikes that an operator told apart. Each pair is held both ways round. */
+export const distinctReceipts = pgTable(
+  'distinct_receipts',
+  {
+    receiptId: uuid()
+      .notNull()
+      .references(() => receipts.id, { onDelete: 'cascade' }),
+    otherId: uuid()
+      .notNull()
+      .references(() => receipts.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.receiptId, table.otherId] }),
+    index('distinct_receipts_other').on(table.otherId),
   ],
 );
 
@@ -132,6 +210,7 @@ export const receiptClaims = pgTable('receipt_claims', {
     .references(() => sessions.tokenHash, { onDelete: 'cascade' }),
   operatorEmail: text().notNull(),
   expiresAt: instant().notNull(),
+  tab: uuid(),
 });
 
 /** Who changed what. */
