@@ -7,8 +7,8 @@ import { Field } from '@/components/ui/Field';
 import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { EntryInput } from './EntryInput';
-import { FieldFocusContext } from './fieldFocus';
-import { SHORTCUTS } from './shortcuts';
+import { FieldFocusContext } from '@/utils/entry/fieldFocus';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 export function DateInput({ className }: { className?: string }): ReactElement {
   const { t } = useTranslation('entry');

@@ -12,7 +12,7 @@ import { forgetEntry } from '@/store/unsavedEntries';
 import { EntryQuestion } from './EntryQuestion';
 import { HistorySheet } from './HistorySheet';
 import { RejectSheet, type QuickReason } from './RejectSheet';
-import { SHORTCUTS } from './shortcuts';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 interface Props {
   receiptId: string;

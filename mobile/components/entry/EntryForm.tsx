@@ -12,7 +12,7 @@ import type { EntryRun } from '@/store/entryRun';
 import { EntryActions } from './EntryActions';
 import { EntryFields } from './EntryFields';
 import { EntryNotices } from './EntryNotices';
-import { FieldFocus, FieldFocusContext, type FieldName } from './fieldFocus';
+import { FieldFocus, FieldFocusContext, type FieldName } from '@/utils/entry/fieldFocus';
 import { COLUMNS } from './LineRow';
 import { TotalsSection } from './TotalsSection';
 import { UnsavedEntries } from './UnsavedEntries';

@@ -3,7 +3,7 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { inputBox } from '@/components/ui/Field';
 import { useKeys, type KeyBindings } from '@/hooks/ui/useKeys';
 import { usePalette } from '@/hooks/ui/usePalette';
-import { FieldFocusContext, type FieldName } from './fieldFocus';
+import { FieldFocusContext, type FieldName } from '@/utils/entry/fieldFocus';
 
 export interface EntryInputProps extends TextInputProps {
   name: FieldName;

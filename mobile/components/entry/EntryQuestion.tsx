@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { EntryEditor } from '@/hooks/entry/useEntryForm';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { formatDay, formatWon } from '@/utils/format/format';
-import { SHORTCUTS } from './shortcuts';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 interface Props {
   editor: EntryEditor;

@@ -19,9 +19,9 @@ import { Text } from '@/components/ui/Text';
 import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { CompletingInput } from './CompletingInput';
-import { FieldFocusContext } from './fieldFocus';
+import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { FigureInput } from './FigureInput';
-import { SHORTCUTS } from './shortcuts';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 export const COLUMNS = ['itemName', 'quantity', 'unitPrice', 'amount'] as const;
 export const COLUMN_WIDTHS = { itemName: 'flex-[5]', quantity: 'flex-[2]', unitPrice: 'flex-[3]', amount: 'flex-[3]' };

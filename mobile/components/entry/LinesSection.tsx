@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSoldItems } from '@/hooks/entry/useReceiptEntry';
-import { FieldFocusContext } from './fieldFocus';
+import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { COLUMN_WIDTHS, COLUMNS, LineRow } from './LineRow';
 
 const isFull = (lines: DraftLine[]): boolean => lines.length < MAX_LINES && !lines.slice(-1).some(isBlankLine);

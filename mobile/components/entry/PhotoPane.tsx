@@ -8,7 +8,7 @@ import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { ShortcutLegend } from './ShortcutLegend';
-import { SHORTCUTS } from './shortcuts';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 const Slide = memo(function Slide({ url, waiting }: { url: string; waiting: boolean }) {
   const { t } = useTranslation('entry');

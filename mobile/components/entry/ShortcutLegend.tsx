@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { SHORTCUTS } from './shortcuts';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 const LEGEND = { next: 'Enter', ...SHORTCUTS, zoom: 'Alt+ + −', pan: 'Alt+←↑↓→' };
 

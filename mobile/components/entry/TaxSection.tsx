@@ -8,7 +8,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
 import { useKeys } from '@/hooks/ui/useKeys';
-import { SHORTCUTS } from './shortcuts';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 const MODES = ['exempt', 'taxable', 'vatIncluded'] as const;
 const EDIT = { shouldDirty: true };

@@ -13,7 +13,7 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
 import { errorMessage } from '@/utils/api/errors';
 import { formatWon } from '@/utils/format/format';
-import { FieldFocusContext } from './fieldFocus';
+import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { FigureInput } from './FigureInput';
 
 /** The paper's own sum, and how the lines stand against it. Enter here saves. */

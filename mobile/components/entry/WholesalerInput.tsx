@@ -12,8 +12,8 @@ import { WholesalerFormSheet } from '@/components/wholesalers/WholesalerFormShee
 import { useKeys } from '@/hooks/ui/useKeys';
 import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { CompletingInput } from './CompletingInput';
-import { FieldFocusContext } from './fieldFocus';
-import { SHORTCUTS } from './shortcuts';
+import { FieldFocusContext } from '@/utils/entry/fieldFocus';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 export function WholesalerInput({ receipt, className }: { receipt: Receipt; className?: string }): ReactElement {
   const { t } = useTranslation('entry');
