@@ -1,7 +1,7 @@
 import { PLAIN_RECEIPT_LIMIT, type Coverage, type CoverageFilter } from '@flower/domain/coverage';
 import { seoulDate } from '@flower/domain/dates';
 import { firstUndueMonth } from '@flower/domain/dueDate';
-import { and, gt, sql, type Column, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, gt, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 
@@ -19,11 +19,11 @@ export function coverageOf(evidence: Column, isUndue: SQLWrapper): SQL<Coverage>
     else 'none' end`;
 }
 
-export function isUndueReceipt(undueFrom: string | Placeholder = firstUndueDate()): SQL<boolean> {
-  return sql`${receipts.purchaseDate} >= ${undueFrom}`;
+export function isUndueReceipt(): SQL<boolean> {
+  return sql`${receipts.purchaseDate} >= ${firstUndueDate()}`;
 }
 
-export const isOverPlainLimit = gt(receipts.totalAmount, sql.raw(String(PLAIN_RECEIPT_LIMIT)));
+export const isOverPlainLimit = gt(receipts.totalAmount, PLAIN_RECEIPT_LIMIT);
 
 /** For a query on `receipts` alone, kept to counted ones. */
 export function hasCoverage(filter: CoverageFilter): SQL {

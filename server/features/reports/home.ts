@@ -1,28 +1,28 @@
-import { monthOf, monthPeriod, seoulDate, shiftMonth } from '@flower/domain/dates';
+import { monthOf, monthPeriod, seoulDate, shiftMonth, type Period } from '@flower/domain/dates';
 import { invoiceDueDate } from '@flower/domain/dueDate';
 import { periodBefore } from '@flower/domain/periods';
 import type { HomeReport } from '@flower/domain/reports';
-import { and, between, eq, gte, isNull, lt, lte, not, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, lte, not, or, sql } from 'drizzle-orm';
 import { countOf, sumOf } from '../../db/columns';
-import { perDatabase, type Db } from '../../db/database';
+import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
-import { FROM, inShop, SHOP_ID, TO } from './scope';
+import { inShopPeriod, type ShopPeriod } from './scope';
 
 const awaitsRetake = and(eq(receipts.status, 'rejected'), not(receipts.duplicate), eq(receipts.source, 'camera'));
 
-const homeQuery = perDatabase((db) => {
+function homeFigures(db: Db, { shopId, from, to }: ShopPeriod, sameDays: Period) {
   const { purchaseDate, totalAmount } = receipts;
   const spent = db
     .select({
-      totalAmount: sumOf(totalAmount, gte(purchaseDate, FROM)).as('total_amount'),
-      receiptCount: countOf(gte(purchaseDate, FROM)).as('receipt_count'),
-      lastMonth: sumOf(totalAmount, lt(purchaseDate, FROM)).as('last_month'),
-      sameDays: sumOf(totalAmount, lte(purchaseDate, sql.placeholder('sameDay'))).as('same_days'),
+      totalAmount: sumOf(totalAmount, gte(purchaseDate, from)).as('total_amount'),
+      receiptCount: countOf(gte(purchaseDate, from)).as('receipt_count'),
+      lastMonth: sumOf(totalAmount, lt(purchaseDate, from)).as('last_month'),
+      sameDays: sumOf(totalAmount, lte(purchaseDate, sameDays.to)).as('same_days'),
     })
     .from(receipts)
-    .where(and(inShop, isCountedReceipt, between(purchaseDate, sql.placeholder('since'), TO)))
+    .where(and(inShopPeriod({ shopId, from: sameDays.from, to }), isCountedReceipt))
     .as('spent');
   const uncounted = db
     .select({
@@ -30,7 +30,7 @@ const homeQuery = perDatabase((db) => {
       retakeCount: countOf(awaitsRetake).as('retake_count'),
     })
     .from(receipts)
-    .where(and(inShop, sql`${receipts.status} in ('uploaded', 'rejected')`))
+    .where(and(eq(receipts.shopId, shopId), or(isWaitingReceipt, awaitsRetake)))
     .as('uncounted');
   const forms = db
     .select({
@@ -41,17 +41,17 @@ const homeQuery = perDatabase((db) => {
       ),
     })
     .from(invoices)
-    .where(and(eq(invoices.shopId, SHOP_ID), eq(invoices.status, 'self_issue'), isNull(invoices.closedAt)))
+    .where(and(eq(invoices.shopId, shopId), eq(invoices.status, 'self_issue'), isNull(invoices.closedAt)))
     .as('forms');
-  return db.select().from(spent).crossJoin(uncounted).crossJoin(forms).prepare('home_report');
-});
+  return db.select().from(spent).crossJoin(uncounted).crossJoin(forms);
+}
 
 export async function homeReport(db: Db, shopId: string, today = seoulDate()): Promise<HomeReport> {
   const yearMonth = monthOf(today);
   const period = monthPeriod(yearMonth);
   const lastMonth = monthPeriod(shiftMonth(yearMonth, -1));
   const sameDays = periodBefore(period, today);
-  const [row] = await homeQuery(db).execute({ shopId, ...period, since: lastMonth.from, sameDay: sameDays.to });
+  const [row] = await homeFigures(db, { shopId, ...period }, sameDays);
   const { spent, uncounted, forms } = row!;
   return {
     yearMonth,

@@ -1,11 +1,11 @@
 import type { ItemList, MainItems } from '@flower/domain/reports';
 import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { sumOf } from '../../db/columns';
-import { perDatabase, type Db } from '../../db/database';
+import type { Db } from '../../db/database';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
 import { isPricedLine, isReadableLine, paidTenths } from './lines';
-import { inShopPeriod, SHOP_ID, type ShopPeriod } from './scope';
+import { inShopPeriod, type ShopPeriod } from './scope';
 
 const MAIN_ITEM_COUNT = 8;
 const { itemKey, itemName } = receiptLines;
@@ -21,11 +21,11 @@ function itemOf(spellings: Record<keyof typeof SPELLING, SQLWrapper>) {
   };
 }
 
-const pricedItems = perDatabase((db) => {
+function pricedItems(db: Db, shopId: string) {
   const spellings = db
     .select(SPELLING)
     .from(receiptLines)
-    .where(and(eq(receiptLines.shopId, SHOP_ID), isPricedLine, isReadableLine))
+    .where(and(eq(receiptLines.shopId, shopId), isPricedLine, isReadableLine))
     .groupBy(itemKey, itemName)
     .as('spellings');
   const item = itemOf(spellings);
@@ -33,20 +33,19 @@ const pricedItems = perDatabase((db) => {
     .select(item)
     .from(spellings)
     .groupBy(spellings.itemKey)
-    .orderBy(desc(item.purchaseCount), spellings.itemKey)
-    .prepare('priced_items');
-});
-
-export async function listItems(db: Db, shopId: string): Promise<ItemList> {
-  return { items: await pricedItems(db).execute({ shopId }) };
+    .orderBy(desc(item.purchaseCount), spellings.itemKey);
 }
 
-const wholesalerItems = perDatabase((db) => {
+export async function listItems(db: Db, shopId: string): Promise<ItemList> {
+  return { items: await pricedItems(db, shopId) };
+}
+
+function wholesalerItems(db: Db, scope: ShopPeriod, wholesalerId: string) {
   const spellings = db
     .select({ ...SPELLING, paid: sql`sum(${paidTenths})`.as('paid') })
     .from(receipts)
     .innerJoin(receiptLines, eq(receiptLines.receiptId, receipts.id))
-    .where(and(inShopPeriod, ofWholesaler(receipts.wholesalerId, sql.placeholder('wholesalerId')), isReadableLine))
+    .where(and(inShopPeriod(scope), ofWholesaler(receipts.wholesalerId, wholesalerId), isReadableLine))
     .groupBy(itemKey, itemName)
     .as('spellings');
   const totalAmount = sql`round(sum(${spellings.paid})::numeric / 10)`.mapWith(Number);
@@ -55,11 +54,10 @@ const wholesalerItems = perDatabase((db) => {
     .from(spellings)
     .groupBy(spellings.itemKey)
     .orderBy(desc(totalAmount), spellings.itemKey)
-    .limit(MAIN_ITEM_COUNT)
-    .prepare('wholesaler_items');
-});
+    .limit(MAIN_ITEM_COUNT);
+}
 
 /** What she spent most on at one wholesaler. */
 export async function mainItems(db: Db, scope: ShopPeriod, wholesalerId: string): Promise<MainItems> {
-  return { items: await wholesalerItems(db).execute({ ...scope, wholesalerId }) };
+  return { items: await wholesalerItems(db, scope, wholesalerId) };
 }

@@ -4,18 +4,18 @@ import type { PriceReport, WholesalerPrice } from '@flower/domain/reports';
 import { matchKey } from '@flower/domain/text';
 import { and, eq, sql } from 'drizzle-orm';
 import { countOf, sumOf } from '../../db/columns';
-import { perDatabase, type Db } from '../../db/database';
+import type { Db } from '../../db/database';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { isPricedLine, isReadableLine, paidTenths } from './lines';
-import { inShopPeriod, SHOP_ID, type ShopPeriod } from './scope';
+import { inShopPeriod, type ShopPeriod } from './scope';
 
 /** Up to a quarter, a trend has a point for each day. */
 const MAX_DAILY_TREND_DAYS = 92;
 
 type Day = [date: string, paidTenths: number, quantity: number];
 
-const daysByWholesaler = perDatabase((db) => {
+function daysByWholesaler(db: Db, scope: ShopPeriod, itemKey: string) {
   const days = db
     .select({
       wholesalerId: receipts.wholesalerId,
@@ -29,10 +29,10 @@ const daysByWholesaler = perDatabase((db) => {
     .innerJoin(receipts, eq(receipts.id, receiptLines.receiptId))
     .where(
       and(
-        eq(receiptLines.shopId, SHOP_ID),
-        eq(receiptLines.itemKey, sql.placeholder('itemKey')),
+        eq(receiptLines.shopId, scope.shopId),
+        eq(receiptLines.itemKey, itemKey),
         isReadableLine,
-        inShopPeriod,
+        inShopPeriod(scope),
       ),
     )
     .groupBy(receipts.wholesalerId, receipts.purchaseDate)
@@ -49,9 +49,8 @@ const daysByWholesaler = perDatabase((db) => {
     .from(days)
     .innerJoin(wholesalers, eq(wholesalers.id, days.wholesalerId))
     .groupBy(wholesalers.id)
-    .orderBy(wholesalers.name, wholesalers.id)
-    .prepare('item_days');
-});
+    .orderBy(wholesalers.name, wholesalers.id);
+}
 
 /** Weighted: everything paid over everything bought. */
 function priceOfOne(days: Day[]): number {
@@ -68,7 +67,7 @@ function trendOf(days: Day[], step: PriceReport['trendStep']): WholesalerPrice['
 }
 
 export async function priceReport(db: Db, scope: ShopPeriod, item: string): Promise<PriceReport> {
-  const sellers = await daysByWholesaler(db).execute({ ...scope, itemKey: matchKey(item) });
+  const sellers = await daysByWholesaler(db, scope, matchKey(item));
   const trendStep = dayCount(scope) > MAX_DAILY_TREND_DAYS ? 'month' : 'day';
   const purchaseCount = sum(sellers.map((wholesaler) => wholesaler.purchaseCount));
   return {

@@ -2,30 +2,29 @@ import { sum, type TaxType } from '@flower/domain/money';
 import type { Spend, TaxReport } from '@flower/domain/reports';
 import { and, eq, sql } from 'drizzle-orm';
 import { sumOf } from '../../db/columns';
-import { perDatabase, type Db } from '../../db/database';
+import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { isCountedReceipt } from '../../ledger/receipts/states';
-import { coverageOf, firstUndueDate, isOverPlainLimit, isUndueReceipt } from './coverage';
-import { FROM, inShopSince, SHOP_ID, type ShopPeriod } from './scope';
+import { coverageOf, isOverPlainLimit, isUndueReceipt } from './coverage';
+import { inShopPeriod, type ShopPeriod } from './scope';
 
 /** Sums first and joins after, so that each invoice is looked up once and not once for each of its receipts. */
-const taxGroups = perDatabase((db) => {
+function taxGroups(db: Db, scope: ShopPeriod) {
   const { invoiceId, taxType, evidence } = receipts;
   const alike = db
     .select({
       invoiceId,
       taxType,
       evidence,
-      undue: isUndueReceipt(sql.placeholder('undueFrom')).as('undue'),
+      undue: isUndueReceipt().as('undue'),
       overLimit: sql<boolean>`${isOverPlainLimit}`.as('over_limit'),
       total: sql`sum(${receipts.totalAmount})`.as('total'),
       vat: sql`sum(${receipts.vatAmount})`.as('vat'),
       receipts: sql`count(*)`.as('receipts'),
     })
     .from(receipts)
-    // As a condition on the index, the status would make the covering index look dearer than the table.
-    .where(and(inShopSince(FROM), sql`(${isCountedReceipt}) is true`))
+    .where(and(inShopPeriod(scope), isCountedReceipt))
     .groupBy(sql`1, 2, 3, 4, 5`)
     .as('alike');
   return db
@@ -38,10 +37,9 @@ const taxGroups = perDatabase((db) => {
       receiptCount: sumOf(alike.receipts),
     })
     .from(alike)
-    .leftJoin(invoices, and(eq(invoices.id, alike.invoiceId), eq(invoices.shopId, SHOP_ID)))
-    .groupBy(sql`1, 2, 3`)
-    .prepare('tax_groups');
-});
+    .leftJoin(invoices, and(eq(invoices.id, alike.invoiceId), eq(invoices.shopId, scope.shopId)))
+    .groupBy(sql`1, 2, 3`);
+}
 
 const spendOf = (groups: Spend[]): Spend => ({
   totalAmount: sum(groups.map((group) => group.totalAmount)),
@@ -50,7 +48,7 @@ const spendOf = (groups: Spend[]): Spend => ({
 
 /** A period's spending by tax type, and by the evidence behind it. */
 export async function taxReport(db: Db, scope: ShopPeriod): Promise<TaxReport> {
-  const groups = await taxGroups(db).execute({ ...scope, undueFrom: firstUndueDate() });
+  const groups = await taxGroups(db, scope);
   const covered = (coverage: string): typeof groups => groups.filter((group) => group.coverage === coverage);
   const amountsOf = (taxType: TaxType): TaxReport['taxTypes'][TaxType] => {
     const ofType = groups.filter((group) => group.taxType === taxType);

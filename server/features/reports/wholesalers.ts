@@ -1,21 +1,22 @@
 import { sharesOf } from '@flower/domain/comparisons';
+import type { Period } from '@flower/domain/dates';
 import { roundWon, sum } from '@flower/domain/money';
 import { periodBefore } from '@flower/domain/periods';
 import type { WholesalerReport } from '@flower/domain/reports';
-import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lte } from 'drizzle-orm';
 import { countOf, sumOf } from '../../db/columns';
-import { perDatabase, type Db } from '../../db/database';
+import type { Db } from '../../db/database';
 import { receipts } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
-import { FROM, inShopSince, type ShopPeriod } from './scope';
+import { inShopPeriod, type ShopPeriod } from './scope';
 
 /** Reads the period and the one before it in a single pass. */
-const wholesalerTotals = perDatabase((db) => {
+function wholesalerTotals(db: Db, scope: ShopPeriod, previous: Period) {
   const { purchaseDate, totalAmount } = receipts;
-  const current = gte(purchaseDate, FROM);
+  const current = gte(purchaseDate, scope.from);
   const counted = and(current, isCountedReceipt);
-  const countedBefore = and(lte(purchaseDate, sql.placeholder('previousTo')), isCountedReceipt);
+  const countedBefore = and(lte(purchaseDate, previous.to), isCountedReceipt);
   const totals = db
     .select({
       wholesalerId: receipts.wholesalerId,
@@ -25,7 +26,7 @@ const wholesalerTotals = perDatabase((db) => {
       previousAmount: sumOf(totalAmount, countedBefore).as('previous_amount'),
     })
     .from(receipts)
-    .where(inShopSince(sql.placeholder('previousFrom')))
+    .where(inShopPeriod({ ...scope, from: previous.from }))
     .groupBy(receipts.wholesalerId)
     .as('totals');
   return db
@@ -38,13 +39,12 @@ const wholesalerTotals = perDatabase((db) => {
     })
     .from(totals)
     .leftJoin(wholesalers, eq(wholesalers.id, totals.wholesalerId))
-    .orderBy(desc(totals.totalAmount), wholesalers.name, wholesalers.id)
-    .prepare('wholesaler_totals');
-});
+    .orderBy(desc(totals.totalAmount), wholesalers.name, wholesalers.id);
+}
 
 export async function wholesalerReport(db: Db, scope: ShopPeriod): Promise<WholesalerReport> {
   const previous = periodBefore(scope);
-  const rows = await wholesalerTotals(db).execute({ ...scope, previousFrom: previous.from, previousTo: previous.to });
+  const rows = await wholesalerTotals(db, scope, previous);
   const total = (key: Exclude<keyof (typeof rows)[number], 'wholesaler'>): number => sum(rows.map((row) => row[key]));
   // Only a receipt that is not entered yet can lack a wholesaler.
   const ranked = rows.filter((row) => row.receiptCount > 0);
