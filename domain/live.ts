@@ -8,6 +8,7 @@ export const TOPICS = [
   'queue',
   'readings',
   'invoices',
+  'mail',
   'scans',
   'messages',
   'operators',

@@ -17,9 +17,12 @@ const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(
 const SENDER = /^\s*([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)\s*$/;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
+export const isLoopback = (url: string): boolean => LOOPBACK.test(new URL(url).hostname);
+
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: address(/^https?$/, 'https://flowers.example.com'),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((item) => item.trim()))
@@ -44,6 +47,7 @@ const settingsSchema = z.object({
     .string()
     .regex(SENDER, 'must be an address such as care@example.com or "Care team <care@example.com>"')
     .optional(),
+  MAIL_PER_MINUTE: wholeNumber(1, 1_000_000).optional(),
   IMAP_URL: address(/^imaps?$/, 'imaps://user:password@mail.example.com'),
   OPERATOR_EMAIL: emailSchema.optional(),
   OPERATOR_PASSWORD: newPasswordSchema.optional(),
@@ -80,7 +84,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   }
   // Only a listener on this machine, such as a test's, can be expected to take mail from a made-up sender.
   const { SMTP_URL = '', MAIL_FROM } = env;
-  if (!MAIL_FROM && URL.canParse(SMTP_URL) && !LOOPBACK.test(new URL(SMTP_URL).hostname)) {
+  if (!MAIL_FROM && URL.canParse(SMTP_URL) && !isLoopback(SMTP_URL)) {
     faults.add('MAIL_FROM must be set, because SMTP_URL names another machine.');
   }
   if (!result.success || faults.size > 0) throw new StartError([...faults].join('\n'));
