@@ -1,6 +1,6 @@
-import { ATTEMPT_OUTCOMES, DELIVERY_STATES } from '@flower/domain/mail';
+import { ATTEMPT_OUTCOMES, DELIVERY_STATES, type MailFault } from '@flower/domain/mail';
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns';
 import { invoices } from './invoices';
 import { shops } from './shops';
@@ -23,6 +23,11 @@ export const deliveries = pgTable(
     recipient: text().notNull(),
     state: text({ enum: DELIVERY_STATES }).notNull().default('pending'),
     requestedAt: instant().notNull().default(NOW),
+    /** Set for a resend: the PDF that was attached when it was asked for, or empty for the generated one. */
+    resentFile: text(),
+    /** The accountant's copy, if there is one. */
+    copyRecipient: text(),
+    copyState: text({ enum: DELIVERY_STATES }),
   },
   (table) => [
     index('deliveries_invoice').on(table.invoiceId, table.position),
@@ -53,4 +58,34 @@ export const mailboxCursors = pgTable('mailbox_cursors', {
   /** The account and the mailbox's UIDVALIDITY. */
   mailbox: text().primaryKey(),
   lastUid: bigint({ mode: 'number' }).notNull(),
+  /** Earlier messages that could not be fetched. */
+  skippedUids: jsonb().$type<number[]>().notNull().default([]),
 });
+
+/** One row, once there is anything to say: how the mail server and the bounce mailbox are doing. */
+export const mailState = pgTable('mail_state', {
+  only: boolean().primaryKey().default(true),
+  sendingFault: jsonb().$type<MailFault>(),
+  failures: integer().notNull().default(0),
+  /** No server sends before this. */
+  retryAt: instant(),
+  /** The latest place given out under the rate limit. */
+  nextSendAt: instant(),
+  mailboxFault: jsonb().$type<MailFault>(),
+  mailboxReadAt: instant(),
+});
+
+/** Recent letters whose bounces matter, with the task that sent each. */
+export const letterTraces = pgTable(
+  'letter_traces',
+  {
+    /** What stands before the @ in our Message-ID. */
+    id: text().primaryKey(),
+    /** The id in the mail server's acceptance. */
+    serverId: text(),
+    kind: text().notNull(),
+    payload: jsonb().notNull(),
+    at: instant().notNull().default(NOW),
+  },
+  (table) => [index('letter_traces_server_id').on(table.serverId), index('letter_traces_at').on(table.at)],
+);

@@ -17,6 +17,7 @@ export const shops = pgTable(
     representative: text().notNull(),
     bizRegNo: text().notNull(),
     invoiceEmail: text().notNull(),
+    accountantEmail: text(),
     certPhotoUrl: text()
       .notNull()
       .references(() => photos.url),
