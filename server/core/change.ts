@@ -3,7 +3,7 @@ import type { Db } from '../db/database';
 import { lockAllShops, lockShops, type LockedShop } from '../db/locks';
 import { found } from '../db/results';
 import type { Actor } from './actors';
-import type { ChangeEvent } from './events';
+import { defineEvent, type ChangeEvent } from './events';
 import type { Services } from './services';
 
 /** The transaction of a change. Whatever writes a shop's records asks for this type, which the pool does not have. */
@@ -20,6 +20,9 @@ export type Tx = Db & {
   afterCommit: (effect: (services: Services) => void) => void;
 };
 
+/** Opens each change that names shops, so that what is owed to their records is done before it reads them. */
+export const shopsLocked = defineEvent([]);
+
 /** Runs `work` in one transaction that holds these shops' locks, or with `all` keeps every other change out. */
 export async function change<Result>(
   services: Services,
@@ -28,7 +31,7 @@ export async function change<Result>(
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   const effects: ((services: Services) => void)[] = [];
-  const topics = { shops: new Set<Topic>(), everyone: new Set<Topic>() };
+  const topics = { shops: new Set<Topic>(), operators: new Set<Topic>(), everyone: new Set<Topic>() };
 
   const result = await services.db.transaction(async (handle) => {
     const tx: Tx = Object.assign(handle, {
@@ -40,11 +43,13 @@ export async function change<Result>(
         for (const reaction of services.reactions) if (reaction.event === event) await reaction.react(tx, payload);
       },
     } satisfies Omit<Tx, keyof Db>);
+    if (tx.shops.length > 0) await tx.emit(shopsLocked);
     return work(tx);
   });
 
   for (const effect of effects) effect(services);
   services.live.changed(shopIds === 'all' ? 'everyone' : shopIds, [...topics.shops]);
+  services.live.changed([], [...topics.operators]);
   services.live.changed('everyone', [...topics.everyone]);
   return result;
 }

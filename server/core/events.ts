@@ -5,8 +5,8 @@ import type { Tx } from './change';
 export interface ChangeEvent<Payload = void> {
   /** What open screens fetch again. */
   topics: readonly Topic[];
-  /** Whose screens: the operators' and the locked shops', or everyone's. */
-  audience: 'shops' | 'everyone';
+  /** Whose screens: the operators' and the locked shops', the operators' alone, or everyone's. */
+  audience: 'shops' | 'operators' | 'everyone';
   /** Never set: it only carries the type. */
   payload?: Payload;
 }
