@@ -93,16 +93,11 @@ export function mergedWholesaler(from: Wholesaler, into: Wholesaler): Wholesaler
   };
 }
 
-export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
-export const MAX_IMPORT_ROWS = 5000;
-
-export const importResultSchema = z.object({
-  created: z.number(),
-  updated: z.number(),
-  unchanged: z.number(),
-  /** Rows left out because they name a wholesaler that was merged into another. */
-  merged: z.number(),
-  /** Headers that name no field. */
-  ignoredColumns: z.array(z.string()),
+/** A merge that is still moving records. */
+export const runningMergeSchema = z.object({
+  fromId: z.string(),
+  fromName: z.string(),
+  intoName: z.string(),
+  shopsLeft: z.number(),
 });
-export type ImportResult = z.infer<typeof importResultSchema>;
+export type RunningMerge = z.infer<typeof runningMergeSchema>;

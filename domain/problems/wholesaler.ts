@@ -32,15 +32,25 @@ export const wholesalerProblems = {
     en: 'Their registration numbers differ, so they are two businesses and cannot be merged.',
     ko: '사업자등록번호가 서로 달라 합칠 수 없어요.',
   },
+  merge_running: {
+    status: 409,
+    en: 'An earlier merge of one of them is still moving records. Try again when it has finished.',
+    ko: '앞서 합친 도매상의 기록을 아직 옮기고 있어요. 끝난 뒤에 다시 해 주세요.',
+  },
+  import_outdated: {
+    status: 409,
+    en: 'The wholesalers changed after the preview, so nothing was imported. Check the preview again.',
+    ko: '미리 본 뒤에 도매상 정보가 바뀌어서 가져오지 않았어요. 바뀔 내용을 다시 확인해 주세요.',
+  },
   import_unreadable: {
     status: 415,
-    en: 'The file cannot be read. Save it as xlsx or CSV, with no password.',
-    ko: '파일을 읽을 수 없어요. 암호 없이 xlsx나 CSV로 저장해 주세요.',
+    en: '{file}The file is damaged, has a password or is no spreadsheet. Download it again, or save it as xlsx or CSV.',
+    ko: '{file}파일이 손상됐거나, 암호가 있거나, 엑셀 파일이 아니에요. 다시 내려받거나 xlsx 또는 CSV로 저장해 주세요.',
   },
   import_too_large: {
     status: 413,
-    en: 'One file takes at most {rows} wholesalers. Remove other sheets and stray cells, or split it.',
-    ko: '한 파일에 도매상 {rows}곳까지 가져올 수 있어요. 다른 시트와 필요 없는 칸을 지우거나 파일을 나눠 주세요.',
+    en: '{file}One import takes at most {rows} rows. Remove other sheets and stray cells, or split it.',
+    ko: '{file}한 번에 {rows}줄까지 가져올 수 있어요. 다른 시트와 필요 없는 칸을 지우거나 나눠서 올려 주세요.',
   },
   import_no_header: {
     status: 400,
@@ -59,8 +69,8 @@ export const wholesalerProblems = {
   },
   import_open_quote: {
     status: 400,
-    en: 'A quotation mark in row {row} is out of place or never closed.',
-    ko: '{row}행의 따옴표가 닫히지 않았거나 위치가 맞지 않아요.',
+    en: '{file}A quotation mark in row {row} is out of place or never closed.',
+    ko: '{file}{row}행의 따옴표가 닫히지 않았거나 위치가 맞지 않아요.',
   },
   import_bad_rows: {
     status: 400,
@@ -87,11 +97,6 @@ export const wholesalerProblems = {
     status: 400,
     en: 'The text is garbled. Save the file as xlsx or as CSV UTF-8.',
     ko: '글자가 깨져 있어요. xlsx나 CSV UTF-8로 저장해 주세요.',
-  },
-  import_name_alone: {
-    status: 400,
-    en: 'The row has only a name. Add its market, or remove the row if it is a note.',
-    ko: '상호만 있는 줄이에요. 시장을 적거나, 메모라면 줄을 지워 주세요.',
   },
   import_extra_cells: {
     status: 400,

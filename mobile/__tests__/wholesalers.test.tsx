@@ -17,6 +17,7 @@ test('after a merge the two sheets close one after the other, which is the only 
   answer({
     'GET /me': OPERATOR,
     'GET /wholesalers': { items: [ROSE, PEONY], nextCursor: null },
+    'GET /wholesalers/directory': { version: '1', whole: true, items: [ROSE, PEONY], removedIds: [] },
     'GET /wholesalers/peony': PEONY,
     'POST /wholesalers/rose/merge': PEONY,
   });

@@ -21,6 +21,7 @@ const BEFORE_VERIFICATION = [
   'POST /media',
   'POST /shops',
   'GET /wholesalers',
+  'GET /wholesalers/directory',
   'GET /messages',
   'GET /messages/unread',
   'GET /wholesalers/{id}',

@@ -14,6 +14,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { useSubmit } from '@/hooks/ui/useSubmit';
 import { useSaveWholesaler } from '@/hooks/wholesalers/useWholesalers';
+import { showToast } from '@/store/toast';
 import { LookalikeNotice } from './LookalikeNotice';
 import { MergeButton } from './MergeButton';
 
@@ -71,6 +72,7 @@ export function WholesalerFormSheet({
   const submission = useSubmit(form, async (values) => {
     const saved = await save.mutateAsync(values);
     onSaved?.(saved);
+    if (!opened && saved.name !== values.name) showToast(t('merge.ledTo', { typed: values.name, name: saved.name }));
     onClose();
   });
 

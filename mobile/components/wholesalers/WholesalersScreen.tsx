@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useWholesalers } from '@/hooks/wholesalers/useWholesalers';
 import { showToast } from '@/store/toast';
 import { ImportSheet } from './ImportSheet';
+import { RunningMerges } from './RunningMerges';
 import { WholesalerCard } from './WholesalerCard';
 import { WholesalerFormSheet } from './WholesalerFormSheet';
 
@@ -47,6 +48,7 @@ export function WholesalersScreen(): ReactElement {
           />
         </View>
       </View>
+      <RunningMerges />
       <PagedList
         // A new search starts at the top, wherever the last one was scrolled to.
         key={q}

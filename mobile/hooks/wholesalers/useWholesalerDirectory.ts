@@ -1,27 +1,33 @@
-import type { Wholesaler } from '@flower/domain/wholesalers';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getAllPages } from '@/utils/api/allPages';
+import {
+  DIRECTORY_SPREAD_MS,
+  updatedDirectory,
+  type Directory,
+  type ListedWholesaler,
+} from '@flower/domain/wholesalerDirectory';
+import { useQuery, type QueryFunctionContext, type UseQueryResult } from '@tanstack/react-query';
+import { useSession } from '@/store/session';
+import { api } from '@/utils/api/client';
 
-/** What choosing a wholesaler takes. The rest is left out, so that a whole market fits on the device. */
-export type ListedWholesaler = Pick<
-  Wholesaler,
-  'id' | 'name' | 'marketName' | 'isPartner' | 'active' | 'defaultTaxType'
->;
+export type { ListedWholesaler };
 
-async function fetchDirectory(): Promise<ListedWholesaler[]> {
-  const wholesalers = await getAllPages('/wholesalers', { params: { includeInactive: true } });
-  return wholesalers.map(({ id, name, marketName, isPartner, active, defaultTaxType }) => ({
-    id,
-    name,
-    marketName,
-    isPartner,
-    active,
-    defaultTaxType,
-  }));
+async function fetchDirectory({ client, queryKey }: QueryFunctionContext): Promise<Directory> {
+  const held = client.getQueryData<Directory>(queryKey);
+  // Every owner's phone hears of a change, or reconnects, at the same moment. Her copy serves her meanwhile.
+  if (held && useSession.getState().me?.user.role === 'owner') {
+    await new Promise((resume) => setTimeout(resume, Math.random() * DIRECTORY_SPREAD_MS));
+  }
+  return updatedDirectory(held, await api.get('/wholesalers/directory', { params: { since: held?.version } }));
 }
+
+const itemsOf = ({ items }: Directory): ListedWholesaler[] => items;
 
 /** Every wholesaler by name, inactive ones included. An owner's device keeps it for use with no signal. */
 export function useWholesalerDirectory(): UseQueryResult<ListedWholesaler[]> {
-  // The socket announces changes, so the directory need not be fetched again for each screen.
-  return useQuery({ queryKey: ['wholesalers', 'directory'], queryFn: fetchDirectory, staleTime: 3_600_000 });
+  return useQuery({
+    queryKey: ['wholesalers', '/wholesalers/directory'],
+    queryFn: fetchDirectory,
+    select: itemsOf,
+    // The socket announces changes, so the directory need not be fetched again for each screen.
+    staleTime: 3_600_000,
+  });
 }

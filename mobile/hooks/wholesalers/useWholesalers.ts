@@ -1,15 +1,16 @@
 import { isBizRegNo, normalizeBizRegNo } from '@flower/domain/bizRegNo';
 import { RECEIPT_TOPICS, type Topic } from '@flower/domain/live';
-import { matchKey } from '@flower/domain/text';
+import { similarlyNamed } from '@flower/domain/search';
+import type { ImportResult } from '@flower/domain/wholesalerImport';
 import {
   changedFields,
-  type ImportResult,
+  type RunningMerge,
   type Wholesaler,
   type WholesalerInput,
   type WholesalerQuery,
 } from '@flower/domain/wholesalers';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { api, upload } from '@/utils/api/client';
 import type { LocalFile } from '@/utils/device/fileTypes';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
@@ -43,26 +44,36 @@ export function useMergeWholesaler(id: string): ApiMutation<string, Wholesaler> 
   return useApiMutation((intoId: string) => api.post(`/wholesalers/${id}/merge`, { intoId }), TOPICS);
 }
 
-export function useImportWholesalers(): ApiMutation<LocalFile, ImportResult> {
-  return useApiMutation((file: LocalFile) => upload('/wholesalers/import', file), TOPICS);
+export function useRunningMerges(): RunningMerge[] {
+  return useApiQuery('wholesalers', '/wholesalers/merges').data?.items ?? [];
+}
+
+interface ImportStep {
+  file: LocalFile;
+  /** Imports what that preview showed. Left out, the file is only previewed. */
+  previewKey?: string;
+}
+
+export function useImportWholesalers(): ApiMutation<ImportStep, ImportResult> {
+  return useApiMutation(
+    ({ file, previewKey }: ImportStep) =>
+      upload('/wholesalers/import', file, { params: { preview: !previewKey, previewKey } }),
+    TOPICS,
+  );
 }
 
 /** Listed wholesalers that the one being typed may already be: those with its number, then those with a name like it. */
 export function useLookalikeWholesalers(name: string, typedNumber: string): ListedWholesaler[] {
   const number = normalizeBizRegNo(typedNumber);
   const { data: directory } = useWholesalerDirectory();
-  const { items: numbered } = usePagedList('wholesalers', '/wholesalers', {
+  const { items } = usePagedList('wholesalers', '/wholesalers', {
     params: { q: number, includeInactive: true },
     enabled: isBizRegNo(number),
   });
-  const keyed = useMemo(
-    () => directory?.map((wholesaler) => [matchKey(wholesaler.name), wholesaler] as const) ?? [],
-    [directory],
-  );
-  const typed = matchKey(name);
-  const named = keyed
-    .filter(([key]) => Math.min(key.length, typed.length) > 1 && (key.includes(typed) || typed.includes(key)))
-    .map(([, wholesaler]) => wholesaler);
+  // A query that is switched off still shows what the list's own search has cached under the same key.
+  const numbered = items.filter(({ bizRegNo }) => bizRegNo === number);
+  const typed = useDeferredValue(name);
+  const named = useMemo(() => similarlyNamed(directory ?? [], typed), [directory, typed]);
   return [...new Map([...numbered, ...named].map((wholesaler) => [wholesaler.id, wholesaler])).values()].slice(
     0,
     MAX_LOOKALIKES,

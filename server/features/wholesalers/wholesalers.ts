@@ -1,7 +1,6 @@
 import type { Page } from '@flower/domain/api';
-import { normalizeBizRegNo } from '@flower/domain/bizRegNo';
 import { Refusal } from '@flower/domain/problems';
-import { searchIndex } from '@flower/domain/search';
+import { matchesSearch } from '@flower/domain/search';
 import { matchKey } from '@flower/domain/text';
 import {
   changedFields,
@@ -14,7 +13,7 @@ import {
   type WholesalerPatch,
   type WholesalerQuery,
 } from '@flower/domain/wholesalers';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { Caller } from '../../core/actors';
 import { change } from '../../core/change';
 import { keyset, pageRows } from '../../core/http/paging';
@@ -22,15 +21,16 @@ import type { Services } from '../../core/services';
 import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { wholesalers } from '../../db/schema/wholesalers';
-import { directoryChanged } from '../../ledger/events';
-import { followPartnership } from '../../ledger/invoices/wholesalerChanges';
 import {
   changeWholesalers,
   findWholesaler,
   lockDirectory,
+  nextDirectoryVersion,
   resolveWholesaler,
   type WholesalerRow,
 } from '../../ledger/wholesalers/directory';
+import { withFormerNames } from './formerNames';
+import { saveWholesalers } from './save';
 
 const byName = keyset('asc', { name: wholesalers.name, id: wholesalers.id });
 const unmerged = isNull(wholesalers.mergedInto);
@@ -46,16 +46,6 @@ export async function readWholesaler(db: Db, id: string): Promise<Wholesaler> {
   return row.mergedInto ? resolveWholesaler(db, row.mergedInto) : row;
 }
 
-/** Finds a name as every search does, and a market or three or more digits of a number as written. */
-function matcher(query: string): (wholesaler: WholesalerIdentity) => boolean {
-  const market = matchKey(query);
-  const digits = normalizeBizRegNo(query);
-  return ({ name = '', marketName = '', bizRegNo }) =>
-    searchIndex(name, query) >= 0 ||
-    matchKey(marketName).includes(market) ||
-    (digits.length >= 3 && Boolean(bizRegNo?.includes(digits)));
-}
-
 export async function listWholesalers(db: Db, query: WholesalerQuery): Promise<Page<Wholesaler>> {
   const { q, includeInactive, cursor, limit } = query;
   let which = and(unmerged, includeInactive ? undefined : eq(wholesalers.active, true), byName.after(cursor));
@@ -65,7 +55,7 @@ export async function listWholesalers(db: Db, query: WholesalerQuery): Promise<P
       .from(wholesalers)
       .where(which)
       .orderBy(...byName.orderBy);
-    const matches = listed.filter(matcher(q)).slice(0, limit + 1);
+    const matches = (await withFormerNames(db, listed)).filter(matchesSearch(q)).slice(0, limit + 1);
     which = inArray(
       wholesalers.id,
       matches.map(({ id }) => id),
@@ -90,17 +80,30 @@ async function findTwin(tx: Db, wholesaler: WholesalerIdentity & { id?: string }
   return twin && findWholesaler(tx, twin.id);
 }
 
+/** The wholesaler that one of this name was merged into, unless the market or the number says that this is another. */
+async function findSuccessor(tx: Db, wholesaler: WholesalerInput): Promise<Wholesaler | undefined> {
+  const merged = await tx.select(identity).from(wholesalers).where(isNotNull(wholesalers.mergedInto));
+  for (const former of merged.filter(({ name }) => matchKey(name) === matchKey(wholesaler.name))) {
+    const kept = await resolveWholesaler(tx, former.id);
+    const markets = ['', former.marketName, kept.marketName].map(matchKey);
+    if (markets.includes(matchKey(wholesaler.marketName)) && !numbersDiffer(kept, wholesaler)) return kept;
+  }
+  return undefined;
+}
+
 const alreadyListed = (twin: Wholesaler): Refusal =>
   new Refusal(twin.active ? 'wholesaler_exists' : 'wholesaler_exists_inactive', { field: 'name' });
 
-/** Sending the same wholesaler again returns the one that was made. */
+/** Sending the same wholesaler again returns the one that was made, and a merged one returns the one that was kept. */
 export function createWholesaler(services: Services, caller: Caller, input: WholesalerInput): Promise<Wholesaler> {
   return change(services, caller, [], async (tx) => {
     await lockDirectory(tx);
     const twin = await findTwin(tx, input);
     if (!twin) {
-      await tx.emit(directoryChanged);
-      return (await tx.insert(wholesalers).values(input).returning())[0]!;
+      const kept = await findSuccessor(tx, input);
+      if (kept) return kept;
+      const row = { ...input, listedIn: await nextDirectoryVersion(tx) };
+      return (await tx.insert(wholesalers).values(row).returning())[0]!;
     }
     if (Object.keys(changedFields(twin, { active: true, ...input })).length > 0) throw alreadyListed(twin);
     return twin;
@@ -121,11 +124,7 @@ export function updateWholesaler(
     if (lacksPartnerNumber(after)) throw new Refusal('partner_needs_biz_reg_no', { field: 'bizRegNo' });
     const twin = (placeKey(after) !== placeKey(before) || 'bizRegNo' in changes) && (await findTwin(tx, after));
     if (twin) throw alreadyListed(twin);
-    await tx
-      .update(wholesalers)
-      .set({ name: after.name, ...changes })
-      .where(eq(wholesalers.id, id));
-    if (changes.isPartner === false) await followPartnership(tx, id);
+    await saveWholesalers(tx, [{ before, after }]);
     return after;
   });
 }

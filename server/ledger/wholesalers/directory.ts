@@ -1,23 +1,29 @@
+import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import type { Wholesaler } from '@flower/domain/wholesalers';
 import { eq, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Actor } from '../../core/actors';
 import { change, type Tx } from '../../core/change';
+import { defineEvent } from '../../core/events';
 import type { Services } from '../../core/services';
 import { perDatabase, type Db } from '../../db/database';
-import { wholesalers } from '../../db/schema/wholesalers';
-import { directoryChanged, invoicesChanged } from '../events';
+import { directoryVersions, wholesalers } from '../../db/schema/wholesalers';
+import { directoryChanged } from '../events';
 
 export type WholesalerRow = typeof wholesalers.$inferSelect;
 
-/** A list's optional wholesaler filter. A merged wholesaler's id finds the rows of the one that took its place. */
+/** Operators' screens follow at once. An owner's receipts and reports show a new name when they are next read. */
+const wholesalersEdited = defineEvent(['wholesalers', ...RECEIPT_TOPICS], 'operators');
+
+/**
+ * A list's optional wholesaler filter. A merged wholesaler's id and the kept one's find the same rows, including those
+ * that a merge has yet to move.
+ */
 export function ofWholesaler(column: Column, id: string | Placeholder | undefined): SQL | undefined {
-  return id
-    ? eq(
-        column,
-        sql`(select coalesce(wholesaler.merged_into, wholesaler.id) from ${wholesalers} wholesaler where wholesaler.id = ${id})`,
-      )
-    : undefined;
+  if (!id) return undefined;
+  const keptId = sql`(select coalesce(named.merged_into, named.id) from ${wholesalers} named where named.id = ${id})`;
+  return sql`${column} = any(array(
+    select same.id from ${wholesalers} same where same.id = ${keptId} or same.merged_into = ${keptId}))`;
 }
 
 const wholesalerById = perDatabase((db) =>
@@ -44,6 +50,12 @@ export async function lockDirectory(tx: Tx): Promise<void> {
   await tx.execute(sql`lock table ${wholesalers} in share row exclusive mode`);
 }
 
+/** Under `lockDirectory`: the `listedIn` for the rows that phones are now told to fetch. */
+export async function nextDirectoryVersion(tx: Tx): Promise<number> {
+  await tx.emit(directoryChanged);
+  return (await tx.insert(directoryVersions).values({}).returning())[0]!.number;
+}
+
 /** Runs a change to wholesalers that shops' receipts and invoices may refer to. */
 export function changeWholesalers<Result>(
   services: Services,
@@ -52,8 +64,7 @@ export function changeWholesalers<Result>(
 ): Promise<Result> {
   return change(services, actor, 'all', async (tx) => {
     await lockDirectory(tx);
-    await tx.emit(directoryChanged);
-    await tx.emit(invoicesChanged);
+    await tx.emit(wholesalersEdited);
     return work(tx);
   });
 }

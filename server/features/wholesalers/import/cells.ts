@@ -1,6 +1,7 @@
 import { matchKey } from '@flower/domain/text';
 import { wholesalerPatchSchema } from '@flower/domain/wholesalers';
 import { z } from 'zod';
+import { digitsAsTyped } from '../../../core/spreadsheets/cells';
 import type { Field } from './columns';
 
 const { shape } = wholesalerPatchSchema;
@@ -18,15 +19,6 @@ function oneOf<Value>(problem: string, ...choices: [Value, string][]): z.ZodType
 const YES = 'y yes o ○ ◯ ✓ ✔ true 1 1.0 예 네 참';
 const NO = 'n no x × ✕ false 0 0.0 아니오 아니요 거짓';
 
-/** Undoes what spreadsheets put around digits to keep them text, and what they do to those they take as numbers. */
-const digitsAsTyped = z
-  .string()
-  .normalize('NFKC')
-  .overwrite((cell) => cell.replace(/^'|^="(.*)"$/, '$1'))
-  .refine((cell) => !/^\d([.,]\d{0,8})?e\+?\d+$/i.test(cell), 'import_digits_lost')
-  .overwrite((cell) => (/^\d\.\d+e\+?\d+$/i.test(cell) ? String(Number(cell)) : cell))
-  .overwrite((cell) => cell.replace(/^(\d+|\d{1,3}(?:,\d{3})+)(\.0+)?$/, (_, whole) => whole.replaceAll(',', '')));
-
 /** Every Korean phone number begins with 0, which a numeric cell drops, except eight-digit ones such as 1588-0000. */
 const withLeadingZero = (cell: string): string => (/^([1-9]\d{8,9}|2\d{7})$/.test(cell) ? `0${cell}` : cell);
 
@@ -39,11 +31,6 @@ const CELLS: Record<Field, z.ZodType> = {
   bizRegNo: digitsAsTyped.transform((cell): string | null | undefined => cell).pipe(shape.bizRegNo),
   phone: digitsAsTyped.transform((cell): string | null | undefined => withLeadingZero(cell)).pipe(shape.phone),
 };
-
-/** Blank, or what people write for "none". */
-export function isEmptyCell(cell: string): boolean {
-  return /^([-–—]?|없음|#?n\/a|null)$/i.test(cell);
-}
 
 export function readCell(
   field: Field,

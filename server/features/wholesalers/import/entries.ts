@@ -1,26 +1,35 @@
+import { groupBy } from '@flower/domain/lists';
 import { Refusal } from '@flower/domain/problems';
-import { MAX_IMPORT_ROWS, placeKey, type WholesalerPatch } from '@flower/domain/wholesalers';
-import { isEmptyCell, readCell } from './cells';
-import { findHeader, type Field } from './columns';
+import { MAX_IMPORT_ROWS, type ImportedRow } from '@flower/domain/wholesalerImport';
+import { placeKey, type WholesalerPatch } from '@flower/domain/wholesalers';
+import { excerpt } from '../../../core/spreadsheets/cells';
+import { tooManyRows } from '../../../core/spreadsheets/read';
+import type { Sheet } from '../../../core/spreadsheets/sheets';
+import { readCell } from './cells';
+import { filledColumn, findHeader, type Field } from './columns';
 import type { Fault, Source } from './faults';
-import { groupBy } from './groupBy';
-import { tooManyRows, type Sheet } from './sheets';
+import { furnitureKind } from './furniture';
 
 /** One wholesaler as the file gives it. A blank cell is a field left out. */
 export interface Entry {
   source: Source;
   fields: WholesalerPatch & { name: string };
+  leftOut?: string[];
 }
 
-const TOTAL_OR_NOTE = /^((합 ?계|소 ?계|총 ?계|계|(sub|grand )?total|sum)\s*:?\s*\d*$|총 ?\d+ ?(곳|개|건)|※|# )/i;
+export interface FileContents {
+  entries: Entry[];
+  faults: Fault[];
+  skipped: ImportedRow[];
+  ignoredColumns: string[];
+}
+
 const MAX_IGNORED_COLUMNS = 20;
 
-/** The header again, as at the top of a printed page; or a total or a footnote, which has no registration number. */
-function isFurniture({ header, row }: Source): boolean {
-  const name = header.columns.get('name')!;
-  if (row.cells[name] === header.row.cells[name]) return true;
-  const filled = row.cells.filter(Boolean);
-  return TOTAL_OR_NOTE.test(filled[0]!) && !filled.some((cell) => /^\d{3}-?\d\d-?\d{5}$/.test(cell));
+/** The addresses in a cell that lists several, or else the cell as it is. */
+function addressesIn(cell: string): string[] {
+  const parts = cell.split(/[\s;,/]+/).filter(Boolean);
+  return parts.length > 0 && parts.every((part) => part.includes('@')) ? parts : [cell];
 }
 
 function readRow(source: Source): Entry | Fault[] {
@@ -28,18 +37,20 @@ function readRow(source: Source): Entry | Fault[] {
   if (row.cells.slice(header.row.cells.length).some(Boolean)) return [{ source, cause: 'import_extra_cells' }];
   const fields: Partial<Record<Field, unknown>> = {};
   const faults: Fault[] = [];
-  for (const [field, index] of header.columns) {
-    const cell = row.cells[index] ?? '';
-    if (isEmptyCell(cell) && field !== 'name') continue;
-    const read = readCell(field, cell);
+  let leftOut: string[] | undefined;
+  for (const field of header.columns.keys()) {
+    const index = filledColumn(header, row, field);
+    if (index === undefined) {
+      if (field === 'name') faults.push({ source, field, cause: 'required' });
+      continue;
+    }
+    const [cell, ...more] = field === 'email' ? addressesIn(row.cells[index]!) : [row.cells[index]!];
+    if (more.length > 0) leftOut = more;
+    const read = readCell(field, cell!);
     if ('issue' in read) faults.push({ source, field, cause: read.issue });
     else if (read.value || read.value === false) fields[field] = read.value;
   }
-  if (faults.length > 0) return faults;
-  const alone = header.columns.has('marketName') && row.cells.filter(Boolean).length === 1;
-  return alone
-    ? [{ source, field: 'name', cause: 'import_name_alone' }]
-    : { source, fields: fields as Entry['fields'] };
+  return faults.length > 0 ? faults : { source, fields: fields as Entry['fields'], leftOut };
 }
 
 /** Folds rows about one wholesaler into the first of them. They may add to each other, but not disagree. */
@@ -66,29 +77,37 @@ function withoutRepeats(entries: Entry[], faults: Fault[]): Entry[] {
 }
 
 /** The wholesalers on every sheet that has a header row. */
-export function readEntries(sheets: Sheet[]): { entries: Entry[]; faults: Fault[]; ignoredColumns: string[] } {
+export function readEntries(sheets: Sheet[]): FileContents {
   const tables = sheets.flatMap(({ name, rows }) => {
     const header = findHeader(rows);
     if (header?.repeated) throw new Refusal('import_column_repeated', { params: { column: header.repeated } });
     return header ? [{ sheet: name, header, rows: rows.filter(({ number }) => number > header.row.number) }] : [];
   });
   if (tables.length === 0) throw new Refusal('import_no_header');
-  const sources = tables
-    .flatMap(({ sheet, header, rows }) => rows.map((row) => ({ sheet, header, row })))
-    .filter((source) => !isFurniture(source));
+  const sources: Source[] = [];
+  const skipped: ImportedRow[] = [];
+  for (const source of tables.flatMap(({ sheet, header, rows }) => rows.map((row) => ({ sheet, header, row })))) {
+    const { sheet, row } = source;
+    const reason = furnitureKind(source);
+    if (reason) {
+      const name = excerpt(row.cells.filter(Boolean).join(' '));
+      skipped.push({ sheet, row: row.number, name, outcome: 'skipped', reason });
+    } else sources.push(source);
+  }
   if (sources.length === 0) throw new Refusal('import_no_rows');
-  if (sources.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  if (sources.length > MAX_IMPORT_ROWS) throw tooManyRows(MAX_IMPORT_ROWS);
 
   const read = sources.map(readRow);
   const faults = read.filter((outcome) => Array.isArray(outcome)).flat();
   const entries = read.filter((outcome): outcome is Entry => !Array.isArray(outcome));
   const ignored = tables.flatMap(({ header: { row, columns } }) => {
-    const used = new Set(columns.values());
+    const used = new Set([...columns.values()].flat());
     return row.cells.filter((heading, index) => heading && !used.has(index));
   });
   return {
     entries: withoutRepeats(entries, faults),
     faults,
+    skipped,
     ignoredColumns: [...new Set(ignored)].slice(0, MAX_IGNORED_COLUMNS),
   };
 }

@@ -1,9 +1,8 @@
 import type { ErrorBody } from '@flower/domain/api';
 import { describeFieldError, describeProblem, type Language, type ProblemCode } from '@flower/domain/problems';
-import type { Field, Header } from './columns';
-import type { Row } from './sheets';
-
-const SHOWN_CHARACTERS = 40;
+import { excerpt } from '../../../core/spreadsheets/cells';
+import type { Row } from '../../../core/spreadsheets/sheets';
+import { filledColumn, type Field, type Header } from './columns';
 
 /** Where a row stands in the file. */
 export interface Source {
@@ -30,10 +29,9 @@ export class BadRows extends Error {
 const sheetLabel = ({ sheet }: Source): string => sheet && `[${sheet}] `;
 
 function cellLabel({ source: { header, row }, field }: Fault): string {
-  const index = field && header.columns.get(field);
+  const index = field && (filledColumn(header, row, field) ?? header.columns.get(field)?.[0]);
   if (index === undefined) return '';
-  const cell = row.cells[index] ?? '';
-  const shown = cell.length > SHOWN_CHARACTERS ? `${cell.slice(0, SHOWN_CHARACTERS)}…` : cell;
+  const shown = excerpt(row.cells[index] ?? '');
   return `, ${header.row.cells[index]}${shown && ` “${shown}”`}`;
 }
 

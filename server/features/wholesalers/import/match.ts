@@ -1,9 +1,9 @@
+import { groupBy } from '@flower/domain/lists';
 import { matchKey } from '@flower/domain/text';
 import { numbersDiffer, placeKey, type WholesalerIdentity } from '@flower/domain/wholesalers';
 import type { WholesalerRow } from '../../../ledger/wholesalers/directory';
 import type { Entry } from './entries';
 import type { Fault } from './faults';
-import { groupBy } from './groupBy';
 
 interface Clue {
   /** What a row and its wholesaler share. Empty where this clue says nothing. */
