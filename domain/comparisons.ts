@@ -27,12 +27,14 @@ export function percentChange(now: number, before: number): number | null {
 interface WholesalerTotal {
   wholesalerId: string;
   name: string;
+  marketName: string;
   totalAmount: number;
 }
 
 export interface WholesalerPair {
   wholesalerId: string;
   name: string;
+  marketName: string;
   first: number;
   second: number;
 }
@@ -44,8 +46,8 @@ export function pairWholesalers(
 ): WholesalerPair[] {
   const pairs = new Map<string, WholesalerPair>();
   for (const side of ['first', 'second'] as const) {
-    for (const { wholesalerId, name, totalAmount } of { first, second }[side]) {
-      const pair = pairs.get(wholesalerId) ?? { wholesalerId, name, first: 0, second: 0 };
+    for (const { wholesalerId, name, marketName, totalAmount } of { first, second }[side]) {
+      const pair = pairs.get(wholesalerId) ?? { wholesalerId, name, marketName, first: 0, second: 0 };
       pairs.set(wholesalerId, { ...pair, [side]: totalAmount });
     }
   }

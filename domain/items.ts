@@ -10,7 +10,21 @@ export function isFarOff(price: number, usualPrice: number): boolean {
   return price >= usualPrice * TIMES_OFF || price * TIMES_OFF <= usualPrice;
 }
 
-export const usualQuerySchema = z.object({ shopId: idSchema, item: requiredText(100) });
+/** Longer than a line's name may be, since the catalogue spells short names out. */
+export const itemNameSchema = requiredText(120);
+
+/** The filters of a receipt list that find the receipts behind an item's figures. */
+export const itemFilterSchema = z.object({
+  /** Receipts with a line of this item; for `pricedItem`, a line that tells a price. */
+  item: itemNameSchema.optional(),
+  pricedItem: itemNameSchema.optional(),
+  /** With `pricedItem`, within one shop: a line that the price report counts under this unit. */
+  unit: oneLine(100).optional(),
+  varieties: z.stringbool().optional(),
+});
+export type ItemFilter = z.infer<typeof itemFilterSchema>;
+
+export const usualQuerySchema = z.object({ shopId: idSchema, item: itemNameSchema });
 
 export const usualItemSchema = z.object({
   itemName: z.string(),
@@ -51,8 +65,8 @@ export const itemPairsSchema = z.object({ items: z.array(itemPairSchema) });
 
 /** `same` merges the first into the second. Otherwise the two are no longer offered as a pair. */
 export const newItemDecisionSchema = z.object({
-  itemName: requiredText(120),
-  intoName: requiredText(120),
+  itemName: itemNameSchema,
+  intoName: itemNameSchema,
   same: z.boolean(),
 });
 export type NewItemDecision = z.infer<typeof newItemDecisionSchema>;

@@ -6,8 +6,8 @@ export function chunks<Item>(items: readonly Item[], size: number): Item[][] {
 }
 
 /** `Map.groupBy`, which Node 20 lacks. */
-export function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = keyOf(item);
     (groups.get(key) ?? groups.set(key, []).get(key)!).push(item);

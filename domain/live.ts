@@ -5,6 +5,8 @@ export const TOPICS = [
   'wholesalers',
   'receipts',
   'reports',
+  'prices',
+  'items',
   'queue',
   'readings',
   'invoices',

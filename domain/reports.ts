@@ -5,12 +5,10 @@ import { dateSchema, monthOf, monthPeriod, monthSchema, seoulDate, thisMonth, ty
 import { amountsSchema, taxTypeSchema } from './money';
 import { FIRST_YEAR, monthsPeriod } from './periods';
 import { Refusal } from './problems';
-import { requiredText } from './text';
 
 const spendSchema = z.object({ totalAmount: z.number(), receiptCount: z.number() });
 export type Spend = z.infer<typeof spendSchema>;
 const periodTotalSchema = z.object({ from: z.string(), to: z.string(), totalAmount: z.number() });
-const wholesalerFields = { wholesalerId: z.string(), name: z.string() };
 
 export const periodSchema = z.object({ from: dateSchema, to: dateSchema });
 export const periodQuerySchema = periodSchema.partial();
@@ -50,7 +48,8 @@ export const monthlyReportSchema = z.object({ months: z.array(monthTotalSchema) 
 export type MonthlyReport = z.infer<typeof monthlyReportSchema>;
 
 const wholesalerSpendSchema = z.object({
-  ...wholesalerFields,
+  wholesalerId: z.string(),
+  name: z.string(),
   marketName: z.string(),
   ...spendSchema.shape,
   share: z.number(),
@@ -72,39 +71,6 @@ export const taxReportSchema = spendSchema.extend({
   coverage: z.record(z.enum(COVERAGE_FILTERS), spendSchema),
 });
 export type TaxReport = z.infer<typeof taxReportSchema>;
-
-const itemFields = { itemKey: z.string(), itemName: z.string(), purchaseCount: z.number() };
-
-/** Every item that has a price to compare, the most often bought first. */
-export const itemListSchema = z.object({ items: z.array(z.object(itemFields)) });
-export type ItemList = z.infer<typeof itemListSchema>;
-
-export const mainItemsSchema = z.object({ items: z.array(z.object({ ...itemFields, totalAmount: z.number() })) });
-export type MainItems = z.infer<typeof mainItemsSchema>;
-
-export const priceQuerySchema = periodQuerySchema.extend({ item: requiredText(100) });
-
-/** Prices are for one unit and include any VAT. */
-const wholesalerPriceSchema = z.object({
-  ...wholesalerFields,
-  unitPrice: z.number(),
-  purchaseCount: z.number(),
-  latestPrice: z.number(),
-  latestDate: z.string(),
-  /** Oldest first. Each date is the first of its step. */
-  trend: z.array(z.object({ date: z.string(), unitPrice: z.number() })),
-});
-export type WholesalerPrice = z.infer<typeof wholesalerPriceSchema>;
-
-export const priceReportSchema = z.object({
-  purchaseCount: z.number(),
-  /** Lines of the item with no quantity or no charge, and returns. */
-  leftOutCount: z.number(),
-  trendStep: z.enum(['day', 'month']),
-  /** Cheapest first. */
-  wholesalers: z.array(wholesalerPriceSchema),
-});
-export type PriceReport = z.infer<typeof priceReportSchema>;
 
 export const exportQuerySchema = z
   .object({

@@ -33,6 +33,8 @@ const FOR_OWNERS = [
   'GET /invoices',
   'GET /scan-requests',
   'POST /scan-requests',
+  'GET /reports/price-book',
+  'GET /reports/change',
   ...['home', 'monthly', 'wholesalers', 'wholesalers/{id}/items', 'tax', 'items', 'prices', 'export'].map(
     (report) => `GET /reports/${report}`,
   ),

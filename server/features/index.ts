@@ -5,6 +5,7 @@ import { documents } from './documents';
 import { entry } from './entry';
 import { exporting } from './export';
 import { invoices } from './invoices';
+import { items } from './items';
 import { mail } from './mail';
 import { media } from './media';
 import { receipts } from './receipts';
@@ -23,6 +24,7 @@ const FEATURES: Feature[] = [
   invoices,
   documents,
   mail,
+  items,
   reports,
   exporting,
   chat,

@@ -1,88 +1,67 @@
-import { roundWon, sum } from '@flower/domain/money';
+import { groupBy } from '@flower/domain/lists';
+import { findCheapest } from '@flower/domain/cheapest';
 import { dayCount } from '@flower/domain/periods';
-import type { PriceReport, WholesalerPrice } from '@flower/domain/reports';
-import { matchKey } from '@flower/domain/text';
-import { and, eq, sql } from 'drizzle-orm';
-import { countOf, sumOf } from '../../db/columns';
+import { NO_UNIT, type PriceQuery, type PriceReport, type Seller, type WholesalerPrice } from '@flower/domain/prices';
+import { averagePrice, countPurchases, type BoughtLine } from '@flower/domain/purchases';
+import { standardUnit } from '@flower/domain/units';
 import type { Db } from '../../db/database';
-import { receiptLines, receipts } from '../../db/schema/receipts';
-import { wholesalers } from '../../db/schema/wholesalers';
-import { isPricedLine, isReadableLine, paidTenths } from './lines';
-import { inShopPeriod, type ShopPeriod } from './scope';
+import { linesWithin, loadSettler } from '../items/lines';
+import { loadShopItems, narrowTo } from '../items/shopItems';
+import type { ShopPeriod } from './scope';
+import { sellersOf } from './sellers';
 
 /** Up to a quarter, a trend has a point for each day. */
 const MAX_DAILY_TREND_DAYS = 92;
 
-type Day = [date: string, paidTenths: number, quantity: number];
+const figuresOf = (lines: BoughtLine[]): { unitPrice: number; purchaseCount: number } => ({
+  unitPrice: averagePrice(lines),
+  purchaseCount: countPurchases(lines),
+});
 
-function daysByWholesaler(db: Db, scope: ShopPeriod, itemKey: string) {
-  const days = db
-    .select({
-      wholesalerId: receipts.wholesalerId,
-      date: receipts.purchaseDate,
-      paid: sumOf(paidTenths, isPricedLine).as('paid'),
-      quantity: sumOf(receiptLines.quantity, isPricedLine).as('bought'),
-      priced: countOf(isPricedLine).as('priced'),
-      lines: countOf().as('lines'),
-    })
-    .from(receiptLines)
-    .innerJoin(receipts, eq(receipts.id, receiptLines.receiptId))
-    .where(
-      and(
-        eq(receiptLines.shopId, scope.shopId),
-        eq(receiptLines.itemKey, itemKey),
-        isReadableLine,
-        inShopPeriod(scope),
-      ),
-    )
-    .groupBy(receipts.wholesalerId, receipts.purchaseDate)
-    .as('days');
-  return db
-    .select({
-      wholesalerId: wholesalers.id,
-      name: wholesalers.name,
-      purchaseCount: sumOf(days.priced),
-      lineCount: sumOf(days.lines),
-      days: sql<Day[]>`json_agg(json_build_array(${days.date}, ${days.paid}, ${days.quantity}) order by ${days.date})
-        filter (where ${days.priced} > 0)`,
-    })
-    .from(days)
-    .innerJoin(wholesalers, eq(wholesalers.id, days.wholesalerId))
-    .groupBy(wholesalers.id)
-    .orderBy(wholesalers.name, wholesalers.id);
-}
-
-/** Weighted: everything paid over everything bought. */
-function priceOfOne(days: Day[]): number {
-  return roundWon(sum(days.map(([, paid]) => paid)) / (10 * sum(days.map(([, , quantity]) => quantity))));
-}
-
-function trendOf(days: Day[], step: PriceReport['trendStep']): WholesalerPrice['trend'] {
-  const steps = new Map<string, Day[]>();
-  for (const day of days) {
-    const date = step === 'day' ? day[0] : `${day[0].slice(0, 8)}01`;
-    steps.set(date, [...(steps.get(date) ?? []), day]);
-  }
-  return [...steps].map(([date, within]) => ({ date, unitPrice: priceOfOne(within) }));
-}
-
-export async function priceReport(db: Db, scope: ShopPeriod, item: string): Promise<PriceReport> {
-  const sellers = await daysByWholesaler(db, scope, matchKey(item));
-  const trendStep = dayCount(scope) > MAX_DAILY_TREND_DAYS ? 'month' : 'day';
-  const purchaseCount = sum(sellers.map((wholesaler) => wholesaler.purchaseCount));
+function pricesAt(seller: Seller, lines: BoughtLine[], step: PriceReport['trendStep']): WholesalerPrice {
+  const latestDate = lines.reduce((latest, { date }) => (date > latest ? date : latest), '');
+  const steps = groupBy(lines, ({ date }) => (step === 'day' ? date : `${date.slice(0, 8)}01`));
   return {
-    purchaseCount,
-    leftOutCount: sum(sellers.map((wholesaler) => wholesaler.lineCount)) - purchaseCount,
+    ...seller,
+    ...figuresOf(lines),
+    latestDate,
+    latestPrice: averagePrice(lines.filter(({ date }) => date === latestDate)),
+    trend: [...steps.keys()].sort().map((date) => ({ date, unitPrice: averagePrice(steps.get(date)!) })),
+  };
+}
+
+export async function priceReport(db: Db, scope: ShopPeriod, query: PriceQuery): Promise<PriceReport> {
+  const shop = narrowTo(await loadShopItems(db, scope.shopId), query.item, query.varieties);
+  const bought = await linesWithin(db, shop, scope);
+  const priced = (await loadSettler(db, shop))(bought);
+
+  const byUnit = groupBy(priced, (line) => line.unit);
+  const listedUnit = shop.find(query.item).listed?.unit ?? null;
+  const units = [...byUnit]
+    .map(([unit, lines]) => ({ unit, purchaseCount: countPurchases(lines) }))
+    .sort((a, b) => b.purchaseCount - a.purchaseCount || Number(b.unit === listedUnit) - Number(a.unit === listedUnit));
+  const frequent = units[0] ? units[0].unit : listedUnit;
+  const unit = query.unit === NO_UNIT ? null : query.unit ? standardUnit(query.unit) : frequent;
+
+  const sellers = await sellersOf(db, priced);
+  const lines = (byUnit.get(unit) ?? []).map((line) => ({
+    ...line,
+    wholesalerId: sellers.get(line.wholesalerId)!.wholesalerId,
+  }));
+  const trendStep = dayCount(scope) > MAX_DAILY_TREND_DAYS ? 'month' : 'day';
+  return {
+    unit,
+    units,
+    purchaseCount: countPurchases(lines),
+    leftOutCount: bought.length - priced.length,
+    unusualCount: bought.filter((line) => line.quantity > 0).length - priced.length,
     trendStep,
-    wholesalers: sellers
-      .filter((wholesaler) => wholesaler.purchaseCount > 0)
-      .map(({ days, lineCount, ...wholesaler }) => ({
-        ...wholesaler,
-        unitPrice: priceOfOne(days),
-        latestPrice: priceOfOne(days.slice(-1)),
-        latestDate: days.at(-1)![0],
-        trend: trendOf(days, trendStep),
-      }))
+    wholesalers: [...groupBy(lines, (line) => line.wholesalerId)]
+      .map(([id, own]) => pricesAt(sellers.get(id)!, own, trendStep))
+      .sort((a, b) => a.unitPrice - b.unitPrice || a.name.localeCompare(b.name)),
+    cheapest: findCheapest(lines),
+    varieties: [...groupBy(lines, (line) => line.item)]
+      .map(([item, own]) => ({ ...item, ...figuresOf(own) }))
       .sort((a, b) => a.unitPrice - b.unitPrice),
   };
 }

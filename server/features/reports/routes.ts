@@ -1,14 +1,19 @@
 import { idParamsSchema } from '@flower/domain/api';
 import type { Period } from '@flower/domain/dates';
 import {
-  homeReportSchema,
+  changeQuerySchema,
   itemListSchema,
   mainItemsSchema,
+  monthChangeSchema,
+  priceBookSchema,
+  priceQuerySchema,
+  priceReportSchema,
+} from '@flower/domain/prices';
+import {
+  homeReportSchema,
   monthlyQuerySchema,
   monthlyReportSchema,
   periodQuerySchema,
-  priceQuerySchema,
-  priceReportSchema,
   requestedPeriod,
   taxReportSchema,
   wholesalerReportSchema,
@@ -18,7 +23,9 @@ import type { Caller } from '../../core/actors';
 import type { Routes } from '../../core/http/api';
 import { homeReport } from './home';
 import { listItems, mainItems } from './items';
+import { monthChange } from './monthChange';
 import { monthlyReport } from './monthly';
+import { priceBook } from './priceBook';
 import { priceReport } from './prices';
 import type { ShopPeriod } from './scope';
 import { taxReport } from './tax';
@@ -104,11 +111,36 @@ export const reportRoutes: Routes = (api, { db }) => {
     {
       config,
       schema: {
-        summary: 'What each wholesaler charged for one of an item, VAT included',
+        summary: 'What each wholesaler charged for one unit of an item, VAT included',
         querystring: priceQuerySchema,
         response: { 200: priceReportSchema },
       },
     },
-    ({ caller, query }) => priceReport(db, scopeOf(caller, query), query.item),
+    ({ caller, query }) => priceReport(db, scopeOf(caller, query), query),
+  );
+
+  api.get(
+    '/reports/price-book',
+    {
+      config,
+      schema: {
+        summary: 'For each item: the last price, the range of the last 30 days, and the same month last year',
+        response: { 200: priceBookSchema },
+      },
+    },
+    ({ caller }) => priceBook(db, ownShopId(caller)),
+  );
+
+  api.get(
+    '/reports/change',
+    {
+      config,
+      schema: {
+        summary: 'Why two months differ: quantities, prices, and items added or dropped',
+        querystring: changeQuerySchema,
+        response: { 200: monthChangeSchema },
+      },
+    },
+    ({ caller, query }) => monthChange(db, ownShopId(caller), query),
   );
 };
