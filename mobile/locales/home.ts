@@ -4,6 +4,7 @@ export const home = wording({
   en: {
     sameDays: 'vs. same days',
     lastMonth: 'vs. last month',
+    wholeLastMonth: 'All of last month',
     capture: 'Capture receipts',
     captureHint: 'You shoot, we type it in',
     retake_one: '{{count}} photo to retake',
@@ -20,6 +21,7 @@ export const home = wording({
   ko: {
     sameDays: '지난달 같은 기간 대비',
     lastMonth: '지난달 전체 대비',
+    wholeLastMonth: '지난달 전체',
     capture: '영수증 촬영',
     captureHint: '찍기만 하면 입력해 드려요',
     retake_one: '다시 찍을 사진 {{count}}장',

@@ -7,6 +7,8 @@ import { entry } from './entry';
 import { home } from './home';
 import { invoiceState } from './invoiceState';
 import { invoices } from './invoices';
+import { items } from './items';
+import { prices } from './prices';
 import { queue } from './queue';
 import { receipts } from './receipts';
 import { reports } from './reports';
@@ -25,6 +27,8 @@ export const WORDING = {
   home,
   invoiceState,
   invoices,
+  items,
+  prices,
   queue,
   receipts,
   reports,

@@ -1,6 +1,6 @@
 import { monthOf } from '@flower/domain/dates';
 import { groupDigits } from '@flower/domain/money';
-import type { PriceReport, WholesalerPrice } from '@flower/domain/reports';
+import type { PriceReport, WholesalerPrice } from '@flower/domain/prices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import { axisFor } from '@/utils/reports/chartScale';
 import { formatDate, formatMonth, formatWon } from '@/utils/format/format';
 import { formatBriefDay, formatBriefMonth } from '@/utils/format/formatPeriod';
+import { wholesalerLabel } from '../wholesalers/wholesalerLabel';
 import { ChartFrame, type Plot } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
 import { Legend } from './Legend';
@@ -25,7 +26,7 @@ export function PriceLines({
   wholesalers: WholesalerPrice[];
   step: PriceReport['trendStep'];
 }): ReactElement {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation('prices');
   const { card } = usePalette();
   const colorAt = useSeriesColors();
   const points = wholesalers.flatMap((wholesaler) => wholesaler.trend);
@@ -38,7 +39,8 @@ export function PriceLines({
   const short = step === 'month' ? formatBriefMonth : formatBriefDay;
   const long = (date: string): string => (step === 'month' ? formatMonth(monthOf(date)) : formatDate(date));
   const spoken = wholesalers.map(
-    ({ name, trend }) => `${name}: ${trend.map((at) => `${long(at.date)} ${formatWon(at.unitPrice)}`).join(', ')}`,
+    ({ trend, ...seller }) =>
+      `${wholesalerLabel(seller)}: ${trend.map((at) => `${long(at.date)} ${formatWon(at.unitPrice)}`).join(', ')}`,
   );
 
   function draw({ left, width, bottom, y }: Plot): ReactElement {
@@ -69,12 +71,14 @@ export function PriceLines({
 
   return (
     <View className="gap-2">
-      <View accessible role="img" aria-label={[t('prices.trend'), ...spoken].join('. ')} className="-mt-4">
+      <View accessible role="img" aria-label={[t('trend'), ...spoken].join('. ')} className="-mt-4">
         <ChartFrame axis={axis} formatTick={groupDigits}>
           {draw}
         </ChartFrame>
       </View>
-      <Legend entries={wholesalers.map(({ name }, index) => ({ label: name, color: colorAt(index) }))} />
+      <Legend
+        entries={wholesalers.map((seller, index) => ({ label: wholesalerLabel(seller), color: colorAt(index) }))}
+      />
     </View>
   );
 }

@@ -12,13 +12,19 @@ import { MonthSoFar } from './MonthSoFar';
 import { ToDo } from './ToDo';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation(['home', 'common', 'prices']);
   const shop = useMe()?.shop;
   const query = useHomeReport();
   return (
     <Screen tab title={shop?.name ?? t('common:tabs.home')}>
       <QueryState query={query}>{(report) => <MonthSoFar report={report} />}</QueryState>
       <CaptureButton />
+      <Card
+        icon="pricetags-outline"
+        title={t('prices:book.title')}
+        subtitle={t('prices:book.hint')}
+        onPress={() => router.push('/price-book')}
+      />
       {query.data && <ToDo report={query.data} />}
       <RecentReceipts />
       <Card icon="mail-open-outline" title={t('scan')} subtitle={t('scanHint')} onPress={() => router.push('/scan')} />

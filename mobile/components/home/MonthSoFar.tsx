@@ -9,6 +9,7 @@ import { TotalCard } from '../reports/TotalCard';
 export function MonthSoFar({ report }: { report: HomeReport }): ReactElement {
   const { t } = useTranslation(['home', 'reports']);
   const { yearMonth, totalAmount, sameDays, lastMonth } = report;
+  const isShorter = sameDays.to < lastMonth.to;
   return (
     <TotalCard
       title={t('reports:spentIn', { period: formatMonth(yearMonth) })}
@@ -17,10 +18,16 @@ export function MonthSoFar({ report }: { report: HomeReport }): ReactElement {
       testID="home-total"
     >
       <ProcessingRow count={report.processingCount} />
-      {sameDays.totalAmount !== 0 && sameDays.to !== lastMonth.to && (
+      {sameDays.totalAmount !== 0 && isShorter && (
         <EarlierRow label={t('sameDays')} earlier={sameDays} now={totalAmount} />
       )}
-      {lastMonth.totalAmount !== 0 && <EarlierRow label={t('lastMonth')} earlier={lastMonth} now={totalAmount} />}
+      {lastMonth.totalAmount !== 0 && (
+        <EarlierRow
+          label={t(isShorter ? 'wholeLastMonth' : 'lastMonth')}
+          earlier={lastMonth}
+          now={isShorter ? undefined : totalAmount}
+        />
+      )}
     </TotalCard>
   );
 }

@@ -1,5 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { CaptureWork } from '@/components/capture/CaptureWork';
+import { PriceBookWork } from '@/components/priceBook/PriceBookWork';
 import { useChatUpdates } from '@/hooks/chat/useChatUpdates';
 import { useLiveSession } from '@/hooks/api/useLiveSession';
 import { useStanding } from '@/hooks/account/useMe';
@@ -19,6 +20,7 @@ export function SignedInWork(): ReactElement {
     <>
       {drawn && <LiveSession />}
       {standing === 'owner' && <CaptureWork />}
+      {drawn && standing === 'owner' && <PriceBookWork />}
     </>
   );
 }

@@ -18,7 +18,9 @@ export function Change({ now, before, large }: { now: number; before: number; la
     <View className="flex-row items-center gap-0.5">
       <Icon name={ICONS[direction]} size={14} />
       <Text variant={large ? 'body' : 'caption'} bold tabular>
-        {t(`change.${direction}`, { percent: groupDigits(Math.abs(percent)) })}
+        {percent === 0 && direction !== 'same'
+          ? t(`slightChange.${direction}`)
+          : t(`change.${direction}`, { percent: groupDigits(Math.abs(percent)) })}
       </Text>
     </View>
   );

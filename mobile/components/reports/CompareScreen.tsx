@@ -1,57 +1,25 @@
-import { pairWholesalers } from '@flower/domain/comparisons';
 import { monthPeriod, monthSchema, shiftMonth, thisMonth } from '@flower/domain/dates';
-import type { WholesalerReport } from '@flower/domain/reports';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWholesalerReport } from '@/hooks/reports/useReports';
-import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { useMonthChange, useWholesalerReport } from '@/hooks/reports/useReports';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { Comparison } from './Comparison';
 import { MonthField } from './MonthField';
-import { MonthPair, type Months } from './MonthPair';
-import { RowsCard } from './RowsCard';
+import type { Months } from './MonthPair';
 
-function Comparison({
-  months,
-  first,
-  second,
-}: {
-  months: Months;
-  first: WholesalerReport;
-  second: WholesalerReport;
-}): ReactElement {
-  const { t } = useTranslation('reports');
-  const pairs = pairWholesalers(first.wholesalers, second.wholesalers);
-  if (pairs.length === 0) return <EmptyState icon="swap-horizontal" message={t('compare.empty')} />;
-  const totals = { name: t('compare.total'), first: first.totalAmount, second: second.totalAmount };
-  const largest = Math.max(...pairs.flatMap((pair) => [pair.first, pair.second]));
-  return (
-    <>
-      <Card className="py-1">
-        <MonthPair months={months} pair={totals} largest={Math.max(totals.first, totals.second)} />
-      </Card>
-      <RowsCard icon="storefront-outline" title={t('wholesalers.ranking')} subtitle={t('compare.order')}>
-        {pairs.map((pair) => (
-          <View key={pair.wholesalerId} className="border-t border-ink/10">
-            <MonthPair months={months} pair={pair} largest={largest} />
-          </View>
-        ))}
-      </RowsCard>
-    </>
-  );
-}
-
-/** Any two months, wholesaler by wholesaler. */
+/** Any two months: why they differ, and each wholesaler's part. */
 export function CompareScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const opened = monthSchema.safeParse(useLocalSearchParams().month).data ?? thisMonth();
   const [months, setMonths] = useState<Months>({ first: opened, second: shiftMonth(opened, -1) });
   const first = useWholesalerReport(monthPeriod(months.first));
   const second = useWholesalerReport(monthPeriod(months.second));
+  const change = useMonthChange({ month: months.first, against: months.second });
+  const older = first.dataUpdatedAt <= second.dataUpdatedAt ? first : second;
   return (
     <Screen title={t('compare.title')}>
       <View className="flex-row flex-wrap gap-3">
@@ -65,10 +33,10 @@ export function CompareScreen(): ReactElement {
         ))}
       </View>
       {Object.values(months).includes(thisMonth()) && <Text variant="caption">{t('compare.running')}</Text>}
-      <QueryState query={first}>
+      <QueryState query={first} offlineTag={older === first}>
         {(firstReport) => (
-          <QueryState query={second} offlineTag={!first.error}>
-            {(secondReport) => <Comparison months={months} first={firstReport} second={secondReport} />}
+          <QueryState query={second} offlineTag={older === second}>
+            {(secondReport) => <Comparison months={months} first={firstReport} second={secondReport} change={change} />}
           </QueryState>
         )}
       </QueryState>

@@ -10,8 +10,8 @@ import { showReceipts } from './showReceipts';
 interface Props {
   label: string;
   earlier: Period & { totalAmount: number };
-  /** The total that is compared with it. */
-  now: number;
+  /** The total that is compared with it. Left out where that would set a few days against a whole month. */
+  now?: number;
   wholesalerId?: string;
 }
 
@@ -22,11 +22,13 @@ export function EarlierRow({ label, earlier, now, wholesalerId }: Props): ReactE
     <FigureRow
       label={label}
       hint={formatPeriod(earlier)}
-      value={<Change large now={now} before={totalAmount} />}
+      value={now === undefined ? formatWon(totalAmount) : <Change large now={now} before={totalAmount} />}
       aside={
-        <Text variant="caption" tabular>
-          {formatWon(totalAmount)}
-        </Text>
+        now !== undefined && (
+          <Text variant="caption" tabular>
+            {formatWon(totalAmount)}
+          </Text>
+        )
       }
       onPress={() => showReceipts(formatPeriod(earlier), { from, to, wholesalerId })}
     />

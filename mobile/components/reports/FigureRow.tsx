@@ -6,6 +6,8 @@ import { Tappable } from '../ui/Tappable';
 
 interface Props {
   label: string;
+  /** Small print after the label, such as the market that tells namesakes apart. */
+  detail?: string;
   value: string | ReactElement;
   /** Small print under the label. */
   hint?: string;
@@ -22,7 +24,7 @@ interface Props {
 const SPREAD = 'flex-row flex-wrap items-center justify-between gap-x-3';
 
 /** A line of a summary card that opens what is behind its figure. A figure too wide for its line moves down whole. */
-export function FigureRow({ label, value, hint, aside, lead, children, testID, onPress }: Props): ReactElement {
+export function FigureRow({ label, detail, value, hint, aside, lead, children, testID, onPress }: Props): ReactElement {
   return (
     <Tappable
       role="button"
@@ -33,9 +35,16 @@ export function FigureRow({ label, value, hint, aside, lead, children, testID, o
       {lead}
       <View className="flex-1 gap-1">
         <View className={SPREAD}>
-          <Text numberOfLines={2} className="max-w-full">
-            {label}
-          </Text>
+          <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1.5">
+            <Text numberOfLines={2} className="max-w-full">
+              {label}
+            </Text>
+            {detail ? (
+              <Text variant="caption" numberOfLines={1} className="max-w-full">
+                {detail}
+              </Text>
+            ) : null}
+          </View>
           <View className="ml-auto">
             {typeof value === 'string' ? (
               <Text bold tabular>

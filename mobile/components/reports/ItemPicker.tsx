@@ -1,8 +1,8 @@
-import type { ItemList } from '@flower/domain/reports';
-import { searchIndex } from '@flower/domain/search';
+import type { ItemList } from '@flower/domain/prices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { searchItems } from '@/utils/reports/items';
 import { EmptyState } from '../ui/EmptyState';
 import { OptionRow } from '../ui/OptionRow';
 import { PickerField } from '../ui/PickerField';
@@ -15,27 +15,21 @@ interface Props extends ItemList {
 }
 
 function ItemSearch({ items, itemName, onItem }: Props): ReactElement {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['prices', 'reports']);
   const [typed, setTyped] = useState('');
   return (
     <View className="flex-1 gap-2 px-5">
-      <TextField
-        hideLabel
-        label={t('prices.search')}
-        placeholder={t('prices.search')}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <TextField hideLabel label={t('search')} placeholder={t('search')} value={typed} onChangeText={setTyped} />
       <FlatList
-        data={items.filter((item) => searchIndex(item.itemName, typed) >= 0)}
+        data={searchItems(items, typed)}
         keyExtractor={(item) => item.itemKey}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<EmptyState icon="search" message={t('prices.noMatch')} />}
+        ListEmptyComponent={<EmptyState icon="search" message={t('noMatch')} />}
         renderItem={({ item }) => (
           <OptionRow
             icon={item.itemName === itemName ? 'radio-button-on' : 'radio-button-off'}
             label={item.itemName}
-            hint={t('purchases', { count: item.purchaseCount })}
+            hint={t('reports:purchases', { count: item.purchaseCount })}
             onPress={() => onItem(item.itemKey)}
           />
         )}
@@ -45,12 +39,12 @@ function ItemSearch({ items, itemName, onItem }: Props): ReactElement {
 }
 
 export function ItemPicker({ items, itemName, onItem }: Props): ReactElement {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['prices', 'reports']);
   const [open, setOpen] = useState(false);
   return (
     <>
-      <PickerField label={t('prices.item')} text={itemName} icon="search" onPress={() => setOpen(true)} />
-      <Sheet visible={open} scroll={false} title={t('prices.item')} onClose={() => setOpen(false)}>
+      <PickerField hideLabel label={t('item')} text={itemName} icon="search" onPress={() => setOpen(true)} />
+      <Sheet visible={open} scroll={false} title={t('item')} onClose={() => setOpen(false)}>
         <ItemSearch
           items={items}
           itemName={itemName}

@@ -3,6 +3,7 @@ import type { MonthTotal } from '@flower/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShowsOldData } from '@/hooks/api/useShowsOldData';
 import { useTaxReport, useWholesalerReport } from '@/hooks/reports/useReports';
 import { formatMonth } from '@/utils/format/format';
 import { formatPeriod } from '@/utils/format/formatPeriod';
@@ -10,6 +11,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { EarlierRow } from './EarlierRow';
+import { OtherAge } from './OtherAge';
 import { ProcessingRow } from './ProcessingRow';
 import { WholesalerRanking } from './WholesalerRanking';
 import { TaxRows } from './TaxRows';
@@ -18,8 +20,10 @@ import { TotalCard } from './TotalCard';
 export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEarlier: MonthTotal }): ReactElement {
   const { t } = useTranslation('reports');
   const period = monthPeriod(month.yearMonth);
+  const isRunning = month.yearMonth === thisMonth();
   const ranking = useWholesalerReport(period);
   const tax = useTaxReport(period);
+  const isTaxOld = useShowsOldData(tax) || tax.isError;
   return (
     <>
       <TotalCard
@@ -31,23 +35,28 @@ export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEar
         <ProcessingRow count={month.processingCount} period={period} />
         {yearEarlier.receiptCount > 0 && (
           <EarlierRow
-            label={t(month.yearMonth === thisMonth() ? 'monthly.againstWholeMonth' : 'monthly.againstYear')}
+            label={t(isRunning ? 'monthly.againstWholeMonth' : 'monthly.againstYear')}
             earlier={{ ...monthPeriod(yearEarlier.yearMonth), totalAmount: yearEarlier.totalAmount }}
-            now={month.totalAmount}
+            now={isRunning ? undefined : month.totalAmount}
           />
         )}
-        {tax.data && <TaxRows report={tax.data} period={period} />}
+        {tax.data && (tax.data.totalAmount === month.totalAmount || !isTaxOld) && (
+          <TaxRows report={tax.data} period={period} />
+        )}
       </TotalCard>
       {month.receiptCount === 0 ? (
         <Notice message={t('monthly.empty')} />
       ) : (
         <QueryState query={ranking} offlineTag={false}>
-          {({ wholesalers, previous }) => (
-            <WholesalerRanking
-              wholesalers={wholesalers}
-              period={period}
-              subtitle={t('wholesalers.against', { period: formatPeriod(previous) })}
-            />
+          {({ wholesalers, previous, totalAmount }) => (
+            <>
+              {totalAmount !== month.totalAmount && <OtherAge query={ranking} total={totalAmount} />}
+              <WholesalerRanking
+                wholesalers={wholesalers}
+                period={period}
+                subtitle={t('wholesalers.against', { period: formatPeriod(previous) })}
+              />
+            </>
           )}
         </QueryState>
       )}

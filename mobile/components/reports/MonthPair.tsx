@@ -1,3 +1,4 @@
+import { thisMonth } from '@flower/domain/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,7 @@ export interface Months {
 interface Props {
   months: Months;
   /** With no `wholesalerId`, it is the whole of each month. */
-  pair: { name: string; wholesalerId?: string; first: number; second: number };
+  pair: { name: string; marketName?: string; wholesalerId?: string; first: number; second: number };
   /** The amount that fills a bar. */
   largest: number;
 }
@@ -25,24 +26,25 @@ interface Props {
 export function MonthPair({ months, pair, largest }: Props): ReactElement {
   const { t } = useTranslation('reports');
   const colorAt = useSeriesColors();
-  const { name, wholesalerId, first, second } = pair;
+  const { name, marketName, wholesalerId, first, second } = pair;
   return (
     <View className="pb-1 pt-3" testID="month-pair">
       <Text bold numberOfLines={2}>
         {name}
       </Text>
+      {marketName ? <Text variant="caption">{marketName}</Text> : null}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="caption" tabular>
           {first !== second &&
             t(first > second ? 'compare.more' : 'compare.less', { amount: formatWon(Math.abs(first - second)) })}
         </Text>
-        <Change now={first} before={second} />
+        {!Object.values(months).includes(thisMonth()) && <Change now={first} before={second} />}
       </View>
       {(['first', 'second'] as const).map((side) => (
         <Tappable
           key={side}
           role="button"
-          aria-label={`${name}, ${formatMonth(months[side])}, ${formatWon(pair[side])}`}
+          aria-label={[name, marketName, formatMonth(months[side]), formatWon(pair[side])].filter(Boolean).join(', ')}
           onPress={() => showReceipts(`${name} · ${formatMonth(months[side])}`, { month: months[side], wholesalerId })}
           className="min-h-12 justify-center gap-1 active:opacity-60"
         >

@@ -14,18 +14,23 @@ interface Props extends PeriodProps {
 }
 
 export function PricesView({ period, onPeriod, itemKey, onItem }: Props): ReactElement {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation('prices');
   const query = usePricedItems();
   return (
     <QueryState query={query} offlineTag={query.data?.items.length === 0}>
       {({ items }) => {
         const chosen = items.find((item) => item.itemKey === itemKey) ?? items[0];
-        if (!chosen) return <EmptyState icon="pricetags-outline" message={t('prices.noItems')} />;
+        if (!chosen) return <EmptyState icon="pricetags-outline" message={t('noItems')} />;
         return (
           <>
             <PeriodPicker period={period} onPeriod={onPeriod} />
             <ItemPicker items={items} itemName={chosen.itemName} onItem={onItem} />
-            <ItemPrices itemName={chosen.itemName} period={period} />
+            <ItemPrices
+              key={chosen.itemKey}
+              itemName={chosen.itemName}
+              hasVarieties={items.some((item) => item !== chosen && item.familyKey === chosen.familyKey)}
+              period={period}
+            />
           </>
         );
       }}

@@ -7,8 +7,15 @@ import { Text } from '../ui/Text';
 import { showReceipts } from './showReceipts';
 import { Tappable } from '../ui/Tappable';
 
+interface Props {
+  count: number;
+  period?: Period;
+  /** Says which total, where there are two. */
+  note?: string;
+}
+
 /** The receipts that a total leaves out because the team has yet to enter them. */
-export function ProcessingRow({ count, period }: { count: number; period?: Period }): ReactElement | null {
+export function ProcessingRow({ count, period, note }: Props): ReactElement | null {
   const { t } = useTranslation('reports');
   if (count === 0) return null;
   return (
@@ -19,7 +26,7 @@ export function ProcessingRow({ count, period }: { count: number; period?: Perio
     >
       <StatusTag tone="waiting" label={t('processing', { number: count })} />
       <Text variant="caption" className="flex-1 text-right">
-        {t('notCounted')}
+        {note ?? t('notCounted')}
       </Text>
       <Icon name="chevron-forward" size={16} />
     </Tappable>

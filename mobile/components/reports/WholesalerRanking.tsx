@@ -31,6 +31,7 @@ export function WholesalerRanking({ wholesalers, period, subtitle }: Props): Rea
           testID="wholesaler-row"
           lead={<Rank index={index} />}
           label={wholesaler.name}
+          detail={wholesaler.marketName}
           value={formatWon(wholesaler.totalAmount)}
           hint={t('wholesalers.countAndAverage', {
             count: wholesaler.receiptCount,

@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { Text } from '../ui/Text';
+import { wholesalerLabel } from '../wholesalers/wholesalerLabel';
 import { EarlierRow } from './EarlierRow';
 import { PeriodPicker, type PeriodProps } from './PeriodPicker';
 import { ProcessingRow } from './ProcessingRow';
@@ -20,7 +21,7 @@ import { TotalCard } from './TotalCard';
 function ShareChart({ wholesalers }: { wholesalers: WholesalerSpend[] }): ReactElement {
   const { t } = useTranslation('reports');
   const colorAt = useSeriesColors();
-  const named = wholesalers.slice(0, NAMED_SERIES).map(({ name, share }) => ({ label: name, value: share }));
+  const named = wholesalers.slice(0, NAMED_SERIES).map((each) => ({ label: wholesalerLabel(each), value: each.share }));
   const others = {
     label: t('wholesalers.others'),
     value: sum(wholesalers.slice(NAMED_SERIES).map(({ share }) => share)),
@@ -50,11 +51,7 @@ export function WholesalersView({ period, onPeriod }: PeriodProps): ReactElement
       <QueryState query={query}>
         {(report) => (
           <>
-            {report.receiptCount > 0 ? (
-              <ShareChart wholesalers={report.wholesalers} />
-            ) : (
-              <Notice message={t('emptyPeriod')} />
-            )}
+            {report.receiptCount === 0 && <Notice message={t('emptyPeriod')} />}
             <WholesalerRanking
               wholesalers={report.wholesalers}
               period={period}
@@ -71,6 +68,7 @@ export function WholesalersView({ period, onPeriod }: PeriodProps): ReactElement
                 <EarlierRow label={t('periodBefore')} earlier={report.previous} now={report.totalAmount} />
               )}
             </TotalCard>
+            {report.receiptCount > 0 && <ShareChart wholesalers={report.wholesalers} />}
           </>
         )}
       </QueryState>

@@ -1,14 +1,14 @@
 import type { Period } from '@flower/domain/dates';
 import type {
-  HomeReport,
+  ChangeQuery,
   ItemList,
   MainItems,
-  MonthlyQuery,
-  MonthlyReport,
+  MonthChange,
+  PriceBook,
+  PriceQuery,
   PriceReport,
-  TaxReport,
-  WholesalerReport,
-} from '@flower/domain/reports';
+} from '@flower/domain/prices';
+import type { HomeReport, MonthlyQuery, MonthlyReport, TaxReport, WholesalerReport } from '@flower/domain/reports';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '@/store/live/queryClient';
 import { apiQuery, useApiQuery } from '@/hooks/api/useApiQuery';
@@ -42,6 +42,14 @@ export function usePricedItems(): UseQueryResult<ItemList> {
   return useApiQuery('reports', '/reports/items');
 }
 
-export function usePriceReport(item: string, period: Period): UseQueryResult<PriceReport> {
-  return useApiQuery('reports', '/reports/prices', { params: { item, ...period } });
+export function usePriceReport(params: PriceQuery): UseQueryResult<PriceReport> {
+  return useApiQuery('reports', '/reports/prices', { params });
+}
+
+export function usePriceBook(): UseQueryResult<PriceBook> {
+  return useApiQuery('prices', '/reports/price-book');
+}
+
+export function useMonthChange(params: ChangeQuery): UseQueryResult<MonthChange> {
+  return useApiQuery('reports', '/reports/change', { params });
 }

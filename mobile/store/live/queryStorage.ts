@@ -17,11 +17,13 @@ export async function clearStoredQueries(): Promise<void> {
   await AsyncStorage.multiRemove(await cacheKeys());
 }
 
-/** Drops the replies that were fetched longest ago until the rest fit the budget. */
+/** Drops the replies that were fetched longest ago until the rest fit the budget. The price book always stays. */
 async function trim(): Promise<void> {
-  const entries = (await AsyncStorage.multiGet(await cacheKeys())).flatMap(([key, text]) =>
-    text ? [{ key, size: text.length, fetchedAt: (JSON.parse(text) as PersistedQuery).state.dataUpdatedAt }] : [],
-  );
+  const entries = (await AsyncStorage.multiGet(await cacheKeys())).flatMap(([key, text]) => {
+    if (!text) return [];
+    const { queryKey, state } = JSON.parse(text) as PersistedQuery;
+    return { key, size: text.length, fetchedAt: queryKey[0] === 'prices' ? Date.now() : state.dataUpdatedAt };
+  });
   let used = 0;
   const excess = entries
     .sort((a, b) => b.fetchedAt - a.fetchedAt)

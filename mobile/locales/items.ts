@@ -1,0 +1,46 @@
+import { wording } from './wording';
+
+export const items = wording({
+  en: {
+    title: 'Item catalogue',
+    views: { pairs: 'Likely pairs', all: 'All items', decisions: 'History' },
+    hints: {
+      pairs: 'Merging joins two names in every shop’s prices. Receipts keep their own words, and you can undo it.',
+      all: 'New spellings join as receipts are entered. Choose an item to merge it with another.',
+      decisions: 'Undoing a merge parts the two again, in old prices too.',
+    },
+    shops_one: '{{count}} shop',
+    shops_other: '{{count}} shops',
+    listed: 'Standard',
+    sameAs: 'Which is the same as {{name}}?',
+    question: 'Merge {{itemName}} into {{intoName}}?',
+    merge: 'Merge',
+    keepApart: 'Keep apart',
+    merged: 'Merged',
+    keptApart: 'Kept apart',
+    undo: 'Undo',
+    noPairs: 'No names look alike just now. You can merge any two under All items.',
+    noDecisions: 'Nothing has been merged or kept apart yet. Start with Likely pairs.',
+  },
+  ko: {
+    title: '품목 관리',
+    views: { pairs: '비슷한 이름', all: '전체 품목', decisions: '처리 내역' },
+    hints: {
+      pairs: '합치면 모든 꽃집의 단가에서 한 품목으로 계산해요. 영수증에 적힌 이름은 그대로이고, 되돌릴 수 있어요.',
+      all: '새 표기는 영수증을 입력하면 저절로 추가돼요. 다른 품목과 합치려면 품목을 누르세요.',
+      decisions: '되돌리면 지난 단가까지 다시 따로 계산해요.',
+    },
+    shops_one: '꽃집 {{count}}곳',
+    shops_other: '꽃집 {{count}}곳',
+    listed: '기본 품목',
+    sameAs: '{{name}}: 같은 품목 고르기',
+    question: '{{itemName}} → {{intoName}} 품목으로 합칠까요?',
+    merge: '합치기',
+    keepApart: '따로 두기',
+    merged: '합쳤어요',
+    keptApart: '따로 뒀어요',
+    undo: '되돌리기',
+    noPairs: '지금은 비슷한 이름이 없어요. 전체 품목에서 직접 합칠 수도 있어요.',
+    noDecisions: '아직 처리한 품목이 없어요. 비슷한 이름부터 살펴보세요.',
+  },
+});
