@@ -1,6 +1,7 @@
 import { accountProblems } from './problems/account';
 import { chatProblems } from './problems/chat';
 import { commonProblems } from './problems/common';
+import { hometaxListProblems } from './problems/hometaxList';
 import { invoiceProblems } from './problems/invoice';
 import { mailProblems } from './problems/mail';
 import { mediaProblems } from './problems/media';
@@ -22,6 +23,7 @@ export const PROBLEMS = {
   ...receiptProblems,
   ...wholesalerProblems,
   ...invoiceProblems,
+  ...hometaxListProblems,
   ...mailProblems,
   ...reportProblems,
   ...chatProblems,

@@ -5,6 +5,7 @@ import { common } from './common';
 import { desk } from './desk';
 import { entry } from './entry';
 import { home } from './home';
+import { hometaxList } from './hometaxList';
 import { invoiceState } from './invoiceState';
 import { invoices } from './invoices';
 import { items } from './items';
@@ -25,6 +26,7 @@ export const WORDING = {
   desk,
   entry,
   home,
+  hometaxList,
   invoiceState,
   invoices,
   items,

@@ -101,16 +101,16 @@ export interface UploadOptions extends CallOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Posts one file as the multipart field `file`. */
+/** Posts a file, or several, as the multipart field `file`. */
 export async function upload<Path extends string>(
   url: Served<'post', Path>,
-  file: LocalFile,
+  files: LocalFile | LocalFile[],
   ...[given]: OptionsArgument<'post', Path, UploadOptions>
 ): Promise<Reply<'post', Path>> {
   const { onProgress, ...options }: UploadOptions = given ?? {};
   const { token } = bearer;
   const data = new FormData();
-  await appendFile(data, file);
+  for (const file of [files].flat()) await appendFile(data, file);
   const response = await send<Reply<'post', Path>>({
     method: 'post',
     url,
