@@ -1,4 +1,5 @@
 import type { Wholesaler } from '@flower/domain/wholesalers';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ import { WholesalerCard } from './WholesalerCard';
 import { WholesalerFormSheet } from './WholesalerFormSheet';
 
 export function WholesalersScreen(): ReactElement {
-  const { t } = useTranslation(['wholesalers', 'common']);
+  const { t } = useTranslation(['wholesalers', 'common', 'items']);
   const [typed, setTyped] = useState('');
   const [sheet, setSheet] = useState<'add' | 'import' | Wholesaler>();
   const q = typed.trim();
@@ -37,13 +38,20 @@ export function WholesalersScreen(): ReactElement {
           returnKeyType="search"
           className="grow-[20] basis-72"
         />
-        <View className="grow flex-row gap-2">
+        <View className="max-w-full grow flex-row flex-wrap gap-2">
           <Button label={t('common:add')} icon="add" onPress={() => setSheet('add')} className="grow" />
           <Button
             label={t('import.open')}
             variant="secondary"
             icon="cloud-upload-outline"
             onPress={() => setSheet('import')}
+            className="grow"
+          />
+          <Button
+            label={t('items:title')}
+            variant="secondary"
+            icon="flower-outline"
+            onPress={() => router.push('/items')}
             className="grow"
           />
         </View>
