@@ -1,8 +1,9 @@
 import hoodiecrow from 'hoodiecrow-imap';
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { readBounceMailbox } from '../features/mail/mailbox';
 import { deliveryReport, handIn, replyTo } from './support/bounces';
+import { newEmail } from './support/client';
 import { issuedInvoice, useMailServer } from './support/mail';
 
 const imap = hoodiecrow({ users: { 'care@flowers.example': { password: 'p/ss word' } } });
@@ -13,6 +14,23 @@ const server = useMailServer(async () => {
   return { IMAP_URL: `imap://care%40flowers.example:p%2Fss%20word@127.0.0.1:${imap.server.address().port}` };
 });
 const bounced = async (raw) => (await handIn(server.operator, raw)).body.bounced;
+const arrive = (raw, flags = []) => imap.appendMessage('INBOX', flags, new Date(), raw.toString());
+
+async function check() {
+  await server.services.jobs.wake(readBounceMailbox);
+  return (await server.operator.get('/mail/status')).bounceReader;
+}
+
+/** Has the IMAP server say NO to a command, until the returned function is called. */
+function refuseCommand(name, applies = (_command) => true) {
+  const usual = imap.getCommandHandler(name);
+  imap.setCommandHandler(name, (connection, command, data, done) => {
+    if (!applies(command)) return usual(connection, command, data, done);
+    connection.send({ tag: command.tag, command: 'NO', attributes: [{ type: 'TEXT', value: 'Not now' }] });
+    done();
+  });
+  return () => imap.setCommandHandler(name, usual);
+}
 
 test.each(['RCPT', 'DATA'])(
   'a refusal at %s leaves it issued with one notice, and it can be sent again',
@@ -94,8 +112,6 @@ test('the bounce of an earlier delivery, or of an earlier revision, leaves the i
 
 test('the mailbox is read over IMAP, opened messages too, and is left as it was', async () => {
   const [early, late] = [await issuedInvoice(server), await issuedInvoice(server)];
-  const arrive = (raw, flags = []) => imap.appendMessage('INBOX', flags, new Date(), raw.toString());
-  const check = () => readBounceMailbox.run(server.services, new AbortController().signal);
 
   const lateMail = await late.email();
   arrive(deliveryReport(await early.email()));
@@ -109,4 +125,59 @@ test('the mailbox is read over IMAP, opened messages too, and is left as it was'
   expect((await late.read()).status).toBe('issued');
   expect([...(await early.notices()), ...(await late.notices())]).toHaveLength(2);
   expect(imap.getMailbox('INBOX').messages.map(({ flags }) => flags)).toEqual([[], [], ['\\Seen']]);
+});
+
+test.each([
+  ['sign_in', { password: 'wrong' }],
+  ['no_folder', { pathname: '/Returned' }],
+  ['tls', { search: 'requireTLS=true' }],
+])('a mailbox that cannot be read says why: %s', async (cause, mistake) => {
+  const { settings } = server.services;
+  const { IMAP_URL } = settings;
+  onTestFinished(() => void Object.assign(settings, { IMAP_URL }));
+  settings.IMAP_URL = Object.assign(new URL(IMAP_URL), mistake).href;
+  expect(await check()).toMatchObject({
+    state: 'failing',
+    fault: { cause, detail: expect.not.stringMatching('Command failed') },
+  });
+});
+
+test('a refused search is reported, and a message that cannot be fetched holds up no other and is read later', async () => {
+  const [stuck, next] = [await issuedInvoice(server), await issuedInvoice(server)];
+  const statuses = async () => [(await stuck.read()).status, (await next.read()).status];
+  const allowSearch = refuseCommand('UID SEARCH');
+  for (const invoice of [stuck, next]) arrive(deliveryReport(await invoice.email()));
+  expect((await check()).fault).toMatchObject({ cause: 'refused', detail: expect.stringContaining('SEARCH') });
+
+  const { uid } = imap.getMailbox('INBOX').messages.at(-2);
+  const allowFetch = refuseCommand('UID FETCH', ({ attributes }) => attributes[0].value === `${uid}`);
+  allowSearch();
+  expect((await check()).fault).toMatchObject({ cause: 'unreadable', detail: `INBOX, UID ${uid}` });
+  expect(await statuses()).toEqual(['emailed', 'issued']);
+
+  allowFetch();
+  expect(await check()).toEqual({ state: 'working', fault: null, readAt: expect.any(String) });
+  expect(await statuses()).toEqual(['issued', 'issued']);
+});
+
+test("correcting a shop's address sends all of its bounced invoices again, and no other", async () => {
+  const { operator, smtp } = server;
+  const delivered = await issuedInvoice(server);
+  await delivered.email();
+  smtp.refuse(delivered.address, '550 5.1.1 No such user');
+  for (const yearMonth of ['2025-06', '2025-07', '2025-08']) {
+    await delivered.buy(1_000, { purchaseDate: `${yearMonth}-10` });
+    const [{ id }] = await delivered.create({ yearMonth });
+    await operator.post(`/invoices/${id}/issue`);
+    await operator.post(`/invoices/${id}/email`);
+  }
+  await expect.poll(delivered.notices).toHaveLength(3);
+
+  const { owner } = delivered;
+  const invoiceEmail = newEmail();
+  await owner.patch(`/shops/${owner.shop.id}`, { invoiceEmail });
+  await expect
+    .poll(async () => (await owner.get('/invoices')).items.map(({ stage }) => stage))
+    .toEqual(Array(4).fill('emailed'));
+  expect(smtp.to(invoiceEmail)).toHaveLength(3);
 });

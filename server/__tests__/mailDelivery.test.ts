@@ -28,7 +28,7 @@ function useSmtpUrl(url) {
 }
 
 /** An invoice whose first attempt failed for the moment, and which waits until the test says otherwise. */
-async function deferredInvoice(reply = '451 4.3.0 Try later') {
+async function deferredInvoice(reply = '452 4.2.2 Mailbox full') {
   const invoice = await issuedInvoice(server);
   server.smtp.refuse(invoice.address, reply);
   await server.operator.post(`${invoice.path}/email`);
@@ -68,6 +68,33 @@ test('a double click sends one, a repeat sends none, and a resend carries the re
   const again = await invoice.email({ resend: true });
   expect(Buffer.from(again.attachments[0].content)).toEqual(pdf);
   expect(again.text).not.toContain('사본');
+});
+
+test('Resend, clicked again just after the first has gone, sends one, unless the PDF was replaced between', async () => {
+  const invoice = await issuedInvoice(server);
+  await invoice.email();
+  const resendAfter = async (ms) => {
+    await server.services.db
+      .update(deliveries)
+      .set({ requestedAt: fromNow(-ms) })
+      .where(eq(deliveries.invoiceId, invoice.id));
+    await invoice.email({ resend: true });
+    return server.smtp.to(invoice.address).length;
+  };
+  expect([await resendAfter(0), await resendAfter(300), await resendAfter(60_000)]).toEqual([2, 2, 3]);
+  await server.operator.post(`${invoice.path}/pdf`, fileForm(await newPdf(), 'issued.pdf'));
+  expect(await resendAfter(0)).toBe(4);
+});
+
+test('an issued revision can be sent while the next one is open, and changes no status', async () => {
+  const invoice = await issuedInvoice(server, { amounts: [60_000] });
+  await invoice.buy(5_000);
+  await server.operator.post(`${invoice.path}/revise`, { reason: '금액 정정' });
+  expect((await invoice.email({ revision: 1 })).subject).toContain('60,000원');
+  expect(await invoice.read()).toMatchObject({ status: 'requested', totalAmount: 65_000 });
+  const statusOf = async (revision) =>
+    (await server.operator.send('POST', `${invoice.path}/email`, { revision })).status;
+  expect([await statusOf(2), await statusOf(3)]).toEqual([409, 404]);
 });
 
 test('a selection has a result for each, and only issued invoices go', async () => {

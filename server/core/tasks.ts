@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { fromNow, NOW } from '../db/columns';
 import type { Db } from '../db/database';
@@ -23,14 +23,17 @@ export interface Attempt {
   /** From 1. */
   tries: number;
   isLastTry: boolean;
+  /** Random, and the same on every try of one task. */
+  token: string;
   stopping: AbortSignal;
 }
 
 /**
  * Nothing means done. `retry` is a failure that the handler has dealt with, and spends a try as a throw does.
- * `continue` is a step of long work: the task goes to the back of its queue, and spends none.
+ * `continue` is a step of long work: the task goes to the back of its queue, and spends none. `paused` keeps
+ * its place and its tries, and rests the whole kind until its next poll.
  */
-export type TaskResult = void | 'retry' | 'continue';
+export type TaskResult = void | 'retry' | 'continue' | 'paused';
 
 export interface TaskDefinition<Payload> {
   /** Stored with each task, so it never changes once released. */
@@ -41,6 +44,8 @@ export interface TaskDefinition<Payload> {
   maxTries?: number;
   /** Asked once a task is claimed. While it holds, tasks of this kind keep their places and their tries. */
   isPaused?: (services: Services) => Promise<boolean> | boolean;
+  /** For work that others would see done twice: a restored task waits until its `isRestored` is cleared. */
+  isHeldAfterRestore?: boolean;
   /** Runs at least once for each task, so it must be safe to repeat. */
   handle: (services: Services, payload: Payload, attempt: Attempt) => Promise<TaskResult>;
   /** Frees what the handlers shared, once none is due. */
@@ -53,12 +58,12 @@ export type Task<Payload> = Job & Pick<TaskDefinition<Payload>, 'payload'>;
 type TaskRow = typeof tasks.$inferSelect;
 
 /** No two servers get the same one. */
-async function claimNext(db: Db, kind: string): Promise<TaskRow | undefined> {
+async function claimNext(db: Db, which: SQL | undefined): Promise<TaskRow | undefined> {
   const unclaimed = or(isNull(tasks.claimedUntil), lte(tasks.claimedUntil, NOW));
   const next = db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(and(eq(tasks.kind, kind), lte(tasks.runAt, sql`now()::timestamptz(3)`), unclaimed))
+    .where(and(which, lte(tasks.runAt, sql`now()::timestamptz(3)`), unclaimed))
     .orderBy(tasks.runAt, tasks.id)
     .limit(1)
     .for('update', { skipLocked: true });
@@ -74,7 +79,7 @@ async function claimNext(db: Db, kind: string): Promise<TaskRow | undefined> {
 async function runClaimed<Payload>(
   services: Services,
   { name, payload, maxTries = MAX_TRIES, isPaused, handle }: TaskDefinition<Payload>,
-  { id, tries, payload: stored }: TaskRow,
+  { id, token, tries, payload: stored }: TaskRow,
   stopping: AbortSignal,
 ): Promise<boolean> {
   const { db, log } = services;
@@ -84,7 +89,8 @@ async function runClaimed<Payload>(
       .update(tasks)
       .set({ ...fields, claimedUntil: null })
       .where(ours);
-  if (await isPaused?.(services)) return release({ tries: tries - 1 }).then(() => false);
+  const putBack = (): Promise<boolean> => release({ tries: tries - 1 }).then(() => false);
+  if (await isPaused?.(services)) return putBack();
 
   // Keeps other servers from taking over a task that is merely slow.
   const renew = db
@@ -98,7 +104,7 @@ async function runClaimed<Payload>(
   const isLastTry = tries >= maxTries;
   let result: TaskResult;
   try {
-    result = await handle(services, payload.parse(stored), { tries, isLastTry, stopping });
+    result = await handle(services, payload.parse(stored), { tries, isLastTry, token, stopping });
   } catch (err) {
     log.error({ err, tries, isLastTry }, `${name} failed`);
     result = 'retry';
@@ -106,6 +112,7 @@ async function runClaimed<Payload>(
     clearInterval(holding);
   }
 
+  if (result === 'paused') return putBack();
   if (result === 'continue') await release({ tries: 0, runAt: NOW });
   else if (result === 'retry' && !isLastTry) await release({ runAt: fromNow(retryDelay(tries)) });
   else await db.delete(tasks).where(eq(tasks.id, id));
@@ -113,15 +120,19 @@ async function runClaimed<Payload>(
 }
 
 export function defineTask<Payload extends object>(definition: TaskDefinition<Payload>): Task<Payload> {
-  const { name, payload, lanes = 1, onIdle } = definition;
+  const { name, payload, lanes = 1, isHeldAfterRestore, onIdle } = definition;
+  const which = and(eq(tasks.kind, name), isHeldAfterRestore ? not(tasks.isRestored) : undefined);
   const run: Job['run'] = async (services, stopping) => {
-    const first = await claimNext(services.db, name);
+    const claim = (): Promise<TaskRow | undefined> => claimNext(services.db, which);
+    const first = await claim();
     if (!first) return;
+    // A pause ends every lane, or the one that outlasted it would work through the queue alone.
+    let metPause = false;
     const lane = async (claimed?: TaskRow): Promise<void> => {
-      for (let row = claimed ?? (await claimNext(services.db, name)); row; row = await claimNext(services.db, name)) {
-        if (!(await runClaimed(services, definition, row, stopping))) return;
-        await services.giveWay();
-        if (stopping.aborted) return;
+      for (let row = claimed ?? (await claim()); row; row = await claim()) {
+        if (!(await runClaimed(services, definition, row, stopping))) metPause = true;
+        else await services.giveWay();
+        if (metPause || stopping.aborted) return;
       }
     };
     const ends = await Promise.allSettled(Array.from({ length: lanes }, (_, index) => lane(index ? undefined : first)));

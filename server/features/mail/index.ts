@@ -3,17 +3,26 @@ import type { Feature } from '../../core/feature';
 import { invoiceRevised } from '../../ledger/events';
 import { bounceNotice } from '../../templates/invoiceEmail';
 import { postNotice } from '../chat/messages';
+import { shopChanged } from '../shops/shops';
+import { sendAccountantCopies } from './accountantCopies';
+import { checkMailAccount } from './accountCheck';
 import { cancelDeliveries } from './deliveries';
 import { readBounceMailbox } from './mailbox';
 import { sendDeliveries } from './outbox';
 import { invoiceBounced } from './outcomes';
+import { mailQueueRoutes } from './queueRoutes';
+import { resendBounced } from './requests';
 import { mailRoutes } from './routes';
+import { forgetOldTraces } from './traces';
 
 export const mail: Feature = {
-  routes: [mailRoutes],
-  jobs: [sendDeliveries, readBounceMailbox],
+  routes: [mailRoutes, mailQueueRoutes],
+  jobs: [checkMailAccount, sendDeliveries, sendAccountantCopies, readBounceMailbox, forgetOldTraces],
   reactions: [
     on(invoiceRevised, (tx, { invoiceId }) => cancelDeliveries(tx, invoiceId)),
+    on(shopChanged, async (tx, { before, after }) => {
+      if (before && after.invoiceEmail !== before.invoiceEmail) await resendBounced(tx, after.id);
+    }),
     on(invoiceBounced, (tx, { shopId, invoice, recipient }) =>
       postNotice(tx, shopId, bounceNotice(invoice, recipient)),
     ),

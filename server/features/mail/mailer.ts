@@ -1,14 +1,19 @@
 import { Refusal } from '@flower/domain/problems';
 import { createTransport, type SendMailOptions } from 'nodemailer';
-import type { Settings } from '../../settings';
+import { isLoopback, type Settings } from '../../settings';
 
 export type Letter = Pick<SendMailOptions, 'subject' | 'text' | 'html' | 'attachments' | 'messageId'> & { to: string };
+
+/** Repeats the Message-ID, which some providers replace with their own. */
+export const LETTER_HEADER = 'X-Flower-Letter';
 
 export interface Mailer {
   /** The sender's domain, for Message-IDs. */
   domain: string;
   /** Resolves to the mail server's reply once it has accepted the message. */
-  send: (letter: Letter) => Promise<string>;
+  send: (letter: Letter & { messageId: string }) => Promise<string>;
+  /** Connects and signs in, and sends nothing. */
+  verify: () => Promise<unknown>;
   close: () => void;
 }
 
@@ -18,11 +23,19 @@ export function checkMailServer({ SMTP_URL }: Settings): string {
   return SMTP_URL;
 }
 
+/** Passwords and mail leave this machine only over TLS, unless the address itself says otherwise. */
+export function insistsOnTls(url: string): boolean {
+  const stated = new URL(url).searchParams.get('requireTLS');
+  return stated ? stated !== 'false' : !isLoopback(url);
+}
+
 /** Connections are made when needed and kept until `close`. Nothing is retried here. */
 export function openMailer(settings: Settings, maxConnections = 1): Mailer {
   const from = settings.MAIL_FROM ?? 'no-reply@localhost';
+  const url = checkMailServer(settings);
   const transport = createTransport({
-    url: checkMailServer(settings),
+    url,
+    requireTLS: insistsOnTls(url),
     pool: true,
     maxConnections,
     maxRequeues: 0,
@@ -32,17 +45,14 @@ export function openMailer(settings: Settings, maxConnections = 1): Mailer {
     disableFileAccess: true,
     disableUrlAccess: true,
   });
-  // The header keeps out-of-office replies away.
-  const headers = { 'Auto-Submitted': 'auto-generated' };
   return {
     domain: /@([\w.-]+)>?\s*$/.exec(from)?.[1] ?? 'localhost',
-    send: async (letter) => (await transport.sendMail({ ...letter, from, headers })).response ?? '',
+    send: async (letter) => {
+      // Auto-Submitted keeps out-of-office replies away.
+      const headers = { 'Auto-Submitted': 'auto-generated', [LETTER_HEADER]: letter.messageId };
+      return (await transport.sendMail({ ...letter, from, headers, references: letter.messageId })).response ?? '';
+    },
+    verify: () => transport.verify(),
     close: () => transport.close(),
   };
-}
-
-/** Sends one message now. Mail that must outlive an outage goes through the deliveries instead. */
-export async function sendMail(settings: Settings, letter: Letter): Promise<void> {
-  const mailer = openMailer(settings);
-  await mailer.send(letter).finally(mailer.close);
 }

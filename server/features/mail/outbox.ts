@@ -3,10 +3,7 @@ import { z } from 'zod';
 import { deliveries } from '../../db/schema/mail';
 import { shops } from '../../db/schema/shops';
 import { tasks } from '../../db/schema/tasks';
-import { loadInvoiceContent } from '../../ledger/invoices/content';
-import { invoiceEmail } from '../../templates/invoiceEmail';
-import { invoicePdf } from '../documents/pdfs';
-import { messageIdOf } from './bounces';
+import { invoiceLetter } from './invoiceLetter';
 import { defineLetter } from './letters';
 import { recordOutcome } from './outcomes';
 
@@ -14,23 +11,18 @@ import { recordOutcome } from './outcomes';
 export const sendDeliveries = defineLetter({
   name: 'e-mail an invoice',
   payload: z.object({ deliveryId: z.string() }),
-  compose: async ({ db, store }, { deliveryId }, senderDomain) => {
-    const [delivery] = await db
+  compose: async (services, { deliveryId }, senderDomain) => {
+    const [delivery] = await services.db
       .select({ invoiceId: deliveries.invoiceId, revision: deliveries.revision, to: shops.invoiceEmail })
       .from(deliveries)
       .innerJoin(shops, eq(shops.id, deliveries.shopId))
       .where(and(eq(deliveries.id, deliveryId), eq(deliveries.state, 'pending')));
-    const invoice = delivery && (await loadInvoiceContent(db, delivery.invoiceId));
-    if (!invoice || invoice.revision !== delivery.revision) return undefined;
-    const pdf = await invoicePdf(store, invoice);
-    return {
-      ...invoiceEmail(invoice),
-      to: delivery.to,
-      messageId: messageIdOf(deliveryId, senderDomain),
-      attachments: [{ filename: pdf.name, contentType: pdf.type, content: pdf.body }],
-    };
+    const letter = delivery && (await invoiceLetter(services, delivery));
+    return letter && { ...letter, to: delivery.to, messageId: `<invoice.${deliveryId}@${senderDomain}>` };
   },
   record: (services, { deliveryId }, sending) => recordOutcome(services, deliveryId, sending),
+  returned: (services, { deliveryId }, { detail }) =>
+    recordOutcome(services, deliveryId, { outcome: 'returned', detail }),
 });
 
 /** Joins a delivery to the task that sends it. */

@@ -1,34 +1,23 @@
-import type { AttemptOutcome, DeliveryState } from '@flower/domain/mail';
-import { and, eq, gt, inArray, notInArray } from 'drizzle-orm';
-import { SYSTEM } from '../../core/actors';
-import { change, type Tx } from '../../core/change';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Tx } from '../../core/change';
 import { defineEvent } from '../../core/events';
 import type { Services } from '../../core/services';
-import { deliveries, deliveryAttempts } from '../../db/schema/mail';
-import { invoicesNoted } from '../../ledger/events';
+import { deliveries } from '../../db/schema/mail';
 import { loadInvoiceContent, type InvoiceContent } from '../../ledger/invoices/content';
 import { setEmailed } from '../../ledger/invoices/emailed';
-
-const MAX_DETAIL = 500;
+import { copyToAccountant } from './accountantCopies';
+import { addAttempt, changeDelivery, mayMove, stateAfter, type AttemptEnd, type DeliveryRow } from './attempts';
 
 export const invoiceBounced = defineEvent<{ shopId: string; invoice: InvoiceContent; recipient: string }>(['invoices']);
 
-interface AttemptEnd {
-  outcome: AttemptOutcome;
-  detail: string;
-  recipient?: string;
-  isLastTry?: boolean;
-}
-
-function stateAfter({ outcome, isLastTry }: AttemptEnd): DeliveryState {
-  if (outcome === 'deferred') return isLastTry ? 'failed' : 'pending';
-  return outcome === 'accepted' ? 'sent' : 'bounced';
-}
-
 /** Returns the invoice to `issued`, unless a revision or a later delivery has overtaken this one. */
-async function bounceInvoice(tx: Tx, delivery: typeof deliveries.$inferSelect): Promise<void> {
+async function bounceInvoice(tx: Tx, delivery: DeliveryRow): Promise<void> {
   const { invoiceId, shopId, recipient } = delivery;
-  const later = and(eq(deliveries.invoiceId, invoiceId), gt(deliveries.position, delivery.position));
+  const later = and(
+    eq(deliveries.invoiceId, invoiceId),
+    eq(deliveries.revision, delivery.revision),
+    gt(deliveries.position, delivery.position),
+  );
   if (await tx.$count(deliveries, and(later, inArray(deliveries.state, ['sent', 'bounced'])))) return;
   const invoice = await loadInvoiceContent(tx, invoiceId);
   if (invoice?.revision !== delivery.revision) return;
@@ -36,30 +25,22 @@ async function bounceInvoice(tx: Tx, delivery: typeof deliveries.$inferSelect): 
   await tx.emit(invoiceBounced, { shopId, invoice, recipient });
 }
 
-/**
- * Records how an attempt ended and moves the delivery and its invoice. A bounce is final: it may overtake the note that
- * the message was accepted, and may arrive twice. Returns whether anything was recorded.
- */
-export async function recordOutcome(services: Services, deliveryId: string, end: AttemptEnd): Promise<boolean> {
-  const itself = eq(deliveries.id, deliveryId);
-  const [known] = await services.db.select({ shopId: deliveries.shopId }).from(deliveries).where(itself);
-  if (!known) return false;
-  return change(services, SYSTEM, [known.shopId], async (tx) => {
-    const { outcome, recipient } = end;
+/** Records how an attempt ended, and moves the delivery and its invoice. Returns whether anything was recorded. */
+export function recordOutcome(services: Services, deliveryId: string, end: AttemptEnd): Promise<boolean> {
+  return changeDelivery(services, deliveryId, async (tx) => {
     const state = stateAfter(end);
-    const mayMove =
-      outcome === 'deferred' ? eq(deliveries.state, 'pending') : notInArray(deliveries.state, ['bounced', state]);
-    const [delivery] = await tx.update(deliveries).set({ state, recipient }).where(and(itself, mayMove)).returning();
+    const [delivery] = await tx
+      .update(deliveries)
+      .set({ state, recipient: end.recipient })
+      .where(and(eq(deliveries.id, deliveryId), mayMove(deliveries.state, end)))
+      .returning();
     if (!delivery) return false;
-    if (state === 'sent') await setEmailed(tx, delivery, true);
+    if (state === 'sent') {
+      await setEmailed(tx, delivery, true);
+      await copyToAccountant(tx, delivery);
+    }
     if (state === 'bounced') await bounceInvoice(tx, delivery);
-
-    const detail = end.detail
-      .slice(0, MAX_DETAIL)
-      .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-      .trim();
-    await tx.insert(deliveryAttempts).values({ deliveryId, recipient: delivery.recipient, outcome, detail });
-    await tx.emit(invoicesNoted);
+    await addAttempt(tx, deliveryId, delivery.recipient, end);
     return true;
   });
 }

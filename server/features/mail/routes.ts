@@ -21,12 +21,12 @@ export const mailRoutes: Routes = (api, services) => {
       schema: {
         summary: 'Queue an issued invoice for e-mail; a repeat sends nothing unless `resend` is set',
         params: idParamsSchema,
-        body: emailRequestSchema,
+        body: emailRequestSchema.extend({ revision: z.int32().min(1).optional() }),
         response: { 202: invoiceSchema },
       },
     },
     async ({ caller, params, body }, reply) => {
-      const refusal = (await requestEmails(services, caller, [params.id], body.resend)).get(params.id);
+      const refusal = (await requestEmails(services, caller, [params.id], body.resend, body.revision)).get(params.id);
       if (refusal) throw refusal;
       return reply.code(202).send(await readInvoice(services.db, caller, params.id));
     },

@@ -1,0 +1,65 @@
+import type { MailCause } from '@flower/domain/mail';
+import type { NodemailerError } from 'nodemailer';
+
+/**
+ * Whose fault a failed try is. `recipient` is a bounce, `recipient_for_now` a busy or full mailbox, and `letter` one
+ * that can never go as it is. All else is put down to our own `account`, since providers refuse for a spent quota or a
+ * blocked sender with the same 5xx, at the same steps.
+ */
+export type Blame = 'recipient' | 'recipient_for_now' | 'letter' | 'account';
+
+const MAX_DETAIL = 500;
+
+/** Enhanced status codes (RFC 3463), without their class. */
+const RECIPIENT_STATUSES = ['1.1', '1.2', '1.3', '1.6', '1.10', '2.0', '2.1', '2.2'];
+const STATUS = /(?<![\d.])[45]\.(\d\.\d{1,3})(?!\.?\d)/;
+
+const TOO_LARGE = /message (file )?(size|length)|too (large|big)/i;
+const ABOUT_SENDER = /sender|sending|sendas|submission/i;
+const ABOUT_US =
+  /relay|client|auth|spam|block|banned|policy|limit|too many|\b(ip|rate|quota|spf|helo|from|verif\w+)\b/i;
+const NO_MAILBOX =
+  /(no such|unknown|invalid) (user|mailbox|recipient)|(user|mailbox) (unknown|not found|(is )?full)|5\.4\.1 recipient/i;
+export const ABOUT_TLS = /certificate|\b(ssl|tls|starttls)\b/i;
+const QUOTA = /quota|limit|throttl|too many|\brate\b/i;
+
+export function withoutAddresses(text: string): string {
+  return text.replace(/[^\s<>@]{1,64}@[^\s<>@]+/g, '…');
+}
+
+/** A mail system's words, as one line that the database can hold. */
+export function tidyDetail(text: string): string {
+  return text
+    .slice(0, MAX_DETAIL)
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+}
+
+export function blameFor({ code, command, message, response, responseCode = 0 }: NodemailerError): Blame {
+  const words = withoutAddresses(response ?? message);
+  const status = STATUS.exec(words)?.[1] ?? '';
+  const isTemporary = responseCode >= 400 && responseCode < 500;
+  if (!isTemporary && (/^(2\.3|3\.4|6\.\d+)$/.test(status) || TOO_LARGE.test(words))) return 'letter';
+  // Nodemailer turns down a malformed address itself.
+  if (code === 'EENVELOPE' && command === 'API' && /recipient/i.test(message)) return 'recipient';
+  if ((command !== 'RCPT TO' && command !== 'DATA') || ABOUT_SENDER.test(words)) return 'account';
+
+  const isBare =
+    command === 'RCPT TO' &&
+    [450, 451, 452, 550, 551, 553].includes(responseCode) &&
+    /^([015]\.0)?$/.test(status) &&
+    !ABOUT_US.test(words);
+  const isTheirs =
+    isBare || RECIPIENT_STATUSES.includes(status) || NO_MAILBOX.test(words) || /gr[ae]ylist/i.test(words);
+  if (!isTheirs) return 'account';
+  return isTemporary ? 'recipient_for_now' : 'recipient';
+}
+
+/** What is wrong with our account. */
+export function causeOf({ code, message, response, responseCode }: NodemailerError): MailCause {
+  const words = withoutAddresses(response ?? message);
+  if (code === 'ETLS' || ABOUT_TLS.test(words)) return 'tls';
+  if (code === 'EAUTH' || responseCode === 530) return 'sign_in';
+  if (!responseCode) return 'unreachable';
+  return QUOTA.test(words) ? 'quota' : 'refused';
+}
