@@ -90,6 +90,16 @@ describe('a forgotten password', () => {
     expect(await logIn(email, PASSWORD)).toBe(200);
   });
 
+  test('gets its code although the mail server turns the first try away', async () => {
+    const { email } = await pendingOwner(server.url);
+    smtp.refuse(email, '451 4.3.0 Try later');
+    await ask(email);
+    await expect.poll(async () => (await server.operator.get('/mail/status')).sending.state).toBe('paused');
+    smtp.accept(email);
+    await expect.poll(() => server.operator.post('/mail/retry').then(() => smtp.to(email))).toHaveLength(1);
+    expect((await confirm(email, /\d{8}/.exec(smtp.to(email)[0].text)[0])).status).toBe(200);
+  });
+
   test('stops guesses after ten', async () => {
     const { email } = await pendingOwner(server.url);
     const code = await mailedCode(email);

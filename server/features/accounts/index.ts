@@ -4,9 +4,10 @@ import { forgetExpiredSessions } from '../../core/sessions';
 import { forgetOldAttempts } from '../../core/throttle';
 import { operatorRoutes } from './operatorRoutes';
 import { passwordRoutes } from './passwordRoutes';
+import { sendResetCodes } from './resetCodes';
 import { accountRoutes } from './routes';
 
 export const accounts: Feature = {
   routes: [accountRoutes, passwordRoutes, operatorRoutes],
-  jobs: [forgetExpiredSessions, forgetOldAttempts, closeExpiredSockets],
+  jobs: [sendResetCodes, forgetExpiredSessions, forgetOldAttempts, closeExpiredSockets],
 };

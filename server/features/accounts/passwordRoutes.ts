@@ -2,7 +2,8 @@ import { passwordChangeSchema, passwordResetSchema, resetRequestSchema, signedIn
 import { addressOf } from '../../core/http/address';
 import { DONE, doneSchema, type Routes } from '../../core/http/api';
 import { languageOf } from '../../core/http/errors';
-import { changePassword, requestResetCode, resetPassword } from './passwords';
+import { changePassword, resetPassword } from './passwords';
+import { requestResetCode } from './resetCodes';
 
 export const passwordRoutes: Routes = (api, services) => {
   api.post(

@@ -1,31 +1,21 @@
-import {
-  RESET_CODE_DIGITS,
-  RESET_CODE_MINUTES,
-  type PasswordChange,
-  type PasswordReset,
-  type SignedIn,
-} from '@flower/domain/accounts';
-import { Refusal, type Language } from '@flower/domain/problems';
+import { type PasswordChange, type PasswordReset, type SignedIn } from '@flower/domain/accounts';
+import { Refusal } from '@flower/domain/problems';
 import { hash, verify } from '@node-rs/argon2';
-import { and, eq, gt, isNull, lt, ne, type SQL } from 'drizzle-orm';
-import { randomInt } from 'node:crypto';
+import { and, eq, gt, isNull, ne, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../core/actors';
 import { sha256 } from '../../core/secrets';
 import type { Services } from '../../core/services';
 import { startSession } from '../../core/sessions';
 import { clearAttempts, countAttempt } from '../../core/throttle';
-import { fromNow, NOW } from '../../db/columns';
+import { NOW } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { resetCodes, sessions, users } from '../../db/schema/accounts';
-import { resetLetter } from '../../templates/resetLetter';
-import { sendMail } from '../mail/mailer';
 import { signInKeys } from './users';
 
-const CODES_PER_ACCOUNT = 5;
 const GUESSES_PER_ACCOUNT = 10;
 
-const enabledWith = (email: string): SQL | undefined => and(eq(users.email, email), isNull(users.disabledAt));
+export const enabledWith = (email: string): SQL | undefined => and(eq(users.email, email), isNull(users.disabledAt));
 
 /** Ends and returns every session but `keptTokenHash`, and voids any code that was asked for under the old password. */
 export async function storePassword(
@@ -63,29 +53,6 @@ export async function changePassword(services: Services, caller: Caller, change:
     throw new Refusal('wrong_password', { field: 'currentPassword' });
   await setPassword(services, user, change.password, caller.tokenHash);
   await clearAttempts(db, attempts);
-}
-
-/** Does the same work whether or not the address has an account. The mail goes out after the reply. */
-export async function requestResetCode(
-  { db, settings, log }: Services,
-  email: string,
-  language: Language,
-): Promise<void> {
-  if (!settings.SMTP_URL) throw new Refusal('reset_needs_mail');
-  await countAttempt(db, `reset code ${email}`, CODES_PER_ACCOUNT);
-  const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
-  const latest = { codeHash: sha256(code), expiresAt: fromNow(RESET_CODE_MINUTES * 60_000) };
-  await db.delete(resetCodes).where(lt(resetCodes.expiresAt, NOW));
-  await db
-    .insert(resetCodes)
-    .values({ emailHash: sha256(email), ...latest })
-    .onConflictDoUpdate({ target: resetCodes.emailHash, set: latest });
-  if ((await db.$count(users, enabledWith(email))) === 0) return;
-  setImmediate(() => {
-    sendMail(settings, { to: email, ...resetLetter(code, language) }).catch((err: unknown) =>
-      log.error({ err }, 'a password reset code could not be sent'),
-    );
-  });
 }
 
 export async function resetPassword(
