@@ -10,6 +10,7 @@ import { invoiceState } from './invoiceState';
 import { invoices } from './invoices';
 import { items } from './items';
 import { prices } from './prices';
+import { mail } from './mail';
 import { queue } from './queue';
 import { receipts } from './receipts';
 import { reports } from './reports';
@@ -31,6 +32,7 @@ export const WORDING = {
   invoices,
   items,
   prices,
+  mail,
   queue,
   receipts,
   reports,

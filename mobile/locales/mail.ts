@@ -1,0 +1,46 @@
+import { wording } from './wording';
+
+export const mail = wording({
+  en: {
+    sending: 'E-mail is paused. Waiting mail goes out once it works again.',
+    bounceReader: 'Returned mail is not being read, so an invoice may show as e-mailed after it bounced.',
+    cause: {
+      unreachable: 'The mail server cannot be reached.',
+      tls: 'A secure connection (TLS) to the mail server could not be made.',
+      sign_in: 'The mail server refused our user name or password.',
+      quota: 'Our sending limit is used up.',
+      refused: 'The mail server refused our request.',
+      no_folder: 'The mail folder could not be opened.',
+      unreadable: 'Some messages could not be fetched. The rest are read.',
+    },
+    since: 'Since {{time}}',
+    nextTry: 'Next try {{time}}',
+    retry: 'Retry now',
+    retrying: 'Trying again. The notice goes if it works.',
+    held: 'E-mails held since the restore: {{number}}. The old server may have sent them already.',
+    release: 'Release',
+    releaseQuestion: 'Send the held e-mails?',
+    releaseWarning: 'Anyone who got one from the old server will get it again.',
+  },
+  ko: {
+    sending: '이메일 발송이 멈췄어요. 문제가 풀리면 기다리던 메일을 자동으로 보내요.',
+    bounceReader: '반송 메일을 읽지 못하고 있어요. 반송된 계산서도 보낸 것으로 보일 수 있어요.',
+    cause: {
+      unreachable: '메일 서버에 연결할 수 없어요.',
+      tls: '메일 서버와 보안 연결(TLS)을 맺지 못했어요.',
+      sign_in: '메일 서버가 아이디나 비밀번호를 거부했어요.',
+      quota: '발송 한도를 다 썼어요.',
+      refused: '메일 서버가 요청을 거부했어요.',
+      no_folder: '메일함을 열지 못했어요.',
+      unreadable: '일부 메일을 가져오지 못했어요. 나머지는 읽고 있어요.',
+    },
+    since: '{{time}}부터',
+    nextTry: '다음 시도 {{time}}',
+    retry: '지금 다시 시도',
+    retrying: '다시 시도하고 있어요. 성공하면 알림이 사라져요.',
+    held: '백업을 복원한 뒤 이메일 {{number}}통을 보류하고 있어요. 이전 서버가 이미 보냈을 수 있어요.',
+    release: '보류 풀기',
+    releaseQuestion: '보류한 이메일을 보낼까요?',
+    releaseWarning: '이전 서버에서 이미 받은 분은 같은 메일을 한 번 더 받아요.',
+  },
+});
