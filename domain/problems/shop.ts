@@ -17,5 +17,14 @@ export const shopProblems = {
     en: 'Ask the care team to change a verified registration number.',
     ko: '확인된 사업자등록번호는 고객센터에서만 바꿀 수 있어요.',
   },
-  shop_already_verified: { status: 409, en: 'This shop is already verified.', ko: '이미 확인이 끝난 가게예요.' },
+  certificate_locked: {
+    status: 409,
+    en: 'Ask the care team to replace a verified certificate.',
+    ko: '확인된 사업자등록증은 고객센터에서만 바꿀 수 있어요.',
+  },
+  certificate_too_large: {
+    status: 413,
+    en: 'The certificate photo is larger than {megabytes} MB.',
+    ko: '사업자등록증 사진이 {megabytes}MB보다 커요.',
+  },
 } satisfies ProblemTable;

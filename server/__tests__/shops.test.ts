@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { photoKeys } from '../core/photos';
 import { client, newBizRegNo, newEmail, PASSWORD, pendingOwner, verifiedOwner } from './support/client';
 import { connectSocket, useServer } from './support/server';
 
@@ -65,4 +66,36 @@ test("only an operator changes a verified shop's number, and a patch leaves othe
     status: 'verified',
     address: '서울',
   });
+});
+
+test('a checked certificate stays until an operator replaces it or takes the verification back', async () => {
+  const owner = await verifiedOwner(server.operator);
+  const [path, patch] = [`/shops/${owner.shop.id}`, { certPhotoUrl: await owner.upload() }];
+  expect((await owner.send('PATCH', path, patch)).body.code).toBe('certificate_locked');
+  expect((await owner.send('GET', owner.shop.certPhotoUrl)).status).toBe(200);
+  expect((await review(owner.shop, { status: 'rejected' })).body.status).toBe('rejected');
+  expect((await owner.send('GET', '/receipts')).status).toBe(403);
+  expect(await owner.patch(path, patch)).toMatchObject({ ...patch, status: 'pending' });
+});
+
+test('a certificate that is stored larger than 5 MB is refused', async () => {
+  const owner = await pendingOwner(server.url);
+  const certPhotoUrl = await owner.upload();
+  await server.services.store.put(photoKeys(certPhotoUrl).photo, Buffer.alloc(5_000_001));
+  const reply = await owner.send('PATCH', `/shops/${owner.shop.id}`, { certPhotoUrl });
+  expect(reply).toMatchObject({ status: 413, body: { code: 'certificate_too_large' } });
+});
+
+test('a pending owner learns that another shop is verified with her number', async () => {
+  const first = await verifiedOwner(server.operator);
+  const second = await pendingOwner(server.url, { bizRegNo: first.shop.bizRegNo });
+  expect(await first.get(`/shops/${first.shop.id}/number-check`)).toEqual({ taken: false });
+  expect(await second.get(`/shops/${second.shop.id}/number-check`)).toEqual({ taken: true });
+});
+
+test('a shop is found whatever its spacing, by initials, and by part of its number', async () => {
+  const { shop } = await pendingOwner(server.url, { name: '봄날 꽃집' });
+  for (const q of ['봄날꽃집', 'ㅂㄴ', shop.bizRegNo.slice(1)]) {
+    expect((await server.operator.get(`/shops?q=${q}`)).items).toMatchObject([{ id: shop.id }]);
+  }
 });

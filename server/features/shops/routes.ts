@@ -1,7 +1,8 @@
 import { idParamsSchema, pageSchema } from '@flower/domain/api';
 import { shopInputSchema, shopPatchSchema, shopQuerySchema, shopReviewSchema, shopSchema } from '@flower/domain/shops';
+import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
-import { createShop, listShops, readShop, reviewShop, updateShop } from './shops';
+import { createShop, isNumberTaken, listShops, readShop, reviewShop, updateShop } from './shops';
 
 const oneShop = { params: idParamsSchema, response: { 200: shopSchema } };
 
@@ -32,6 +33,21 @@ export const shopRoutes: Routes = (api, services) => {
     '/shops/:id',
     { config: { access: 'signedIn' }, schema: { summary: 'One shop', ...oneShop } },
     ({ caller, params }) => readShop(services.db, caller, params.id),
+  );
+
+  api.get(
+    '/shops/:id/number-check',
+    {
+      config: { access: 'signedIn' },
+      schema: {
+        summary: "Whether another verified shop has this shop's registration number",
+        params: idParamsSchema,
+        response: { 200: z.object({ taken: z.boolean() }) },
+      },
+    },
+    async ({ caller, params }) => ({
+      taken: await isNumberTaken(services.db, await readShop(services.db, caller, params.id)),
+    }),
   );
 
   api.patch(
