@@ -1,6 +1,6 @@
 import { monthOf } from '@flower/domain/dates';
 import { distinctFileNames, fileNamePart, invoiceFileName } from '@flower/domain/documents';
-import { isCounted } from '@flower/domain/receipts';
+import { isCounted, sheetsOf } from '@flower/domain/receipts';
 import { photoKeys } from '../../core/photos';
 import type { Services } from '../../core/services';
 import { found } from '../../db/results';
@@ -10,7 +10,7 @@ import type { ExportRecords } from './records';
 import { receiptNumber, type ExportWording } from './wording';
 import type { ZipEntry } from './zip';
 
-/** Every issued revision's PDF, and every photo. Photos that no total counts yet go in a folder of their own. */
+/** Every issued revision's PDF, and every sheet. Photos that no total counts yet go in a folder of their own. */
 export function attachmentsOf({ db, store }: Services, { folders }: ExportWording, records: ExportRecords): ZipEntry[] {
   const latest = new Map(records.issued.map(({ id, revision }) => [id, revision]));
   const pdfs = records.issued.map((invoice) => ({
@@ -20,17 +20,18 @@ export function attachmentsOf({ db, store }: Services, { folders }: ExportWordin
       return (await invoicePdf(store, content, invoice.revision < latest.get(invoice.id)!)).body;
     },
   }));
-  const photos = records.receipts.map((receipt) => {
+  const photos = records.receipts.flatMap((receipt) => {
     const folder = isCounted(receipt) ? folders.photos : folders.uncounted;
     const name = [
       receipt.purchaseDate,
       receipt.wholesalerName && fileNamePart(receipt.wholesalerName),
       receiptNumber(receipt),
     ];
-    return {
-      path: `${folder}/${monthOf(receipt.purchaseDate)}/${name.filter(Boolean).join('_')}.jpg`,
-      read: () => store.get(photoKeys(receipt.photoUrl).photo),
-    };
+    const stem = `${folder}/${monthOf(receipt.purchaseDate)}/${name.filter(Boolean).join('_')}`;
+    return sheetsOf(receipt).map((url, index, sheets) => ({
+      path: `${stem}${sheets.length > 1 ? `_${index + 1}` : ''}.jpg`,
+      read: () => store.get(photoKeys(url).photo),
+    }));
   });
   const entries = [...pdfs, ...photos];
   return distinctFileNames(entries.map(({ path }) => path)).map((path, index) => ({ ...entries[index]!, path }));

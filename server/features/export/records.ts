@@ -10,6 +10,7 @@ import { invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
+import { receiptFields } from '../../ledger/receipts/read';
 import { coverageOf, isUndueReceipt } from '../reports/coverage';
 import type { ShopPeriod } from '../reports/scope';
 
@@ -20,7 +21,15 @@ export interface ExportedReceipt
     Amounts,
     Pick<
       Receipt,
-      'id' | 'purchaseDate' | 'status' | 'taxType' | 'evidence' | 'wholesalerId' | 'wholesalerName' | 'photoUrl'
+      | 'id'
+      | 'purchaseDate'
+      | 'status'
+      | 'taxType'
+      | 'evidence'
+      | 'wholesalerId'
+      | 'wholesalerName'
+      | 'photoUrl'
+      | 'pageUrls'
     > {
   bizRegNo: string | null;
   coverage: Coverage;
@@ -54,6 +63,7 @@ function readReceipts(tx: Db, { shopId, from, to }: ShopPeriod): Promise<Exporte
   return tx
     .select({
       ...{ id, purchaseDate, status, taxType, evidence, wholesalerId, photoUrl, supplyAmount, vatAmount, totalAmount },
+      pageUrls: receiptFields.pageUrls,
       wholesalerName: wholesalers.name,
       bizRegNo: wholesalers.bizRegNo,
       coverage: coverageOf(evidence, isUndueReceipt()),

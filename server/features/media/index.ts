@@ -1,7 +1,10 @@
+import { sheetsOf } from '@flower/domain/receipts';
+import { inArray } from 'drizzle-orm';
 import { on } from '../../core/events';
 import type { Feature } from '../../core/feature';
 import { removeFiles } from '../../core/fileRemoval';
-import { releasePhoto } from '../../core/photos';
+import { dropUnusedPhotos } from '../../core/photos';
+import { photos } from '../../db/schema/media';
 import { receiptChanged, receiptDeleted } from '../../ledger/events';
 import { mediaRoutes } from './routes';
 import { dropStaleUploads } from './staleUploads';
@@ -10,9 +13,10 @@ export const media: Feature = {
   routes: [mediaRoutes],
   jobs: [dropStaleUploads, removeFiles],
   reactions: [
-    on(receiptDeleted, (tx, { photoUrl }) => releasePhoto(tx, photoUrl)),
+    on(receiptDeleted, (tx, receipt) => dropUnusedPhotos(tx, inArray(photos.url, sheetsOf(receipt)))),
     on(receiptChanged, async (tx, { before, after }) => {
-      if (before.photoUrl !== after.photoUrl) await releasePhoto(tx, before.photoUrl);
+      const replaced = sheetsOf(before).filter((url) => !sheetsOf(after).includes(url));
+      if (replaced.length > 0) await dropUnusedPhotos(tx, inArray(photos.url, replaced));
     }),
   ],
 };
