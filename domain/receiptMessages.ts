@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './api';
-import { groupDigits, taxTypeSchema } from './money';
+import { groupDigits, TAX_TYPES } from './money';
 import type { Language } from './problems';
 import { EVIDENCE_KINDS } from './receipts';
 import { rejectReasonIn } from './rejections';
@@ -22,7 +22,7 @@ const paperFactsSchema = z.object({
   vatAmount: z.number(),
   purchaseDate: z.string(),
   wholesalerName: z.string().nullable(),
-  taxType: taxTypeSchema,
+  taxType: z.enum([...TAX_TYPES, 'mixed']),
   evidence: z.enum(EVIDENCE_KINDS),
   /** Each line as it reads: `장미 2단 30,000`. */
   lines: z.array(z.string()),
@@ -76,6 +76,7 @@ const EN = {
   lines: 'Items',
   exempt: 'Exempt',
   taxable: 'Taxable',
+  mixed: 'Exempt and taxable',
   none: 'None',
   card: 'Card',
   cash_receipt: 'Cash receipt',
@@ -98,6 +99,7 @@ const WORDS: Record<Language, typeof EN> = {
     lines: '품목',
     exempt: '면세',
     taxable: '과세',
+    mixed: '면세·과세',
     none: '없음',
     card: '카드',
     cash_receipt: '현금영수증',

@@ -6,6 +6,7 @@ import { MAX_SHEETS } from './receipts';
 export const joinSchema = z.object({
   /** The receipt whose sheets follow this one's. It is removed, with whatever was entered on it. */
   otherId: idSchema,
+  saveId: idSchema.optional(),
   version: z.int32().optional(),
   otherVersion: z.int32().optional(),
 });
@@ -16,8 +17,8 @@ export const partingSchema = z.object({
   photoUrls: z.array(photoUrlSchema).min(1, 'required').max(MAX_SHEETS, 'too_many_sheets'),
   /** They show both papers, and so stay on this receipt too. */
   shared: z.boolean().optional(),
-  /** The new receipt's id. Made by the sender, so that a repeat returns the same two. */
-  id: idSchema,
+  /** As on an entry. It also becomes the new receipt's id. */
+  saveId: idSchema.optional(),
   version: z.int32().optional(),
 });
 export type Parting = z.infer<typeof partingSchema>;

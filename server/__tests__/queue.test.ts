@@ -1,4 +1,6 @@
+import { LEASE_MS } from '@flower/domain/queue';
 import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { afterEach, beforeAll, expect, test } from 'vitest';
 import { fromNow } from '../db/columns';
 import { receiptClaims, receipts } from '../db/schema/receipts';
@@ -109,6 +111,17 @@ test('the rest of a split keeps its place in the queue and stays with who split 
   const [id, later] = await waiting(2);
   const { rest } = await first.post(`/receipts/${id}/split`, entryBody({ wholesalerId: wholesaler.id }));
   expect([await next(second), await next(first)]).toEqual([later, rest.id]);
+});
+
+test('two tabs of one sign-in hold their claims apart, and the idle one is told when to ask again', async () => {
+  const [id] = await waiting(1);
+  const [left, right] = [randomUUID(), randomUUID()].map((tab) => () => first.post(`/queue/next?tab=${tab}`));
+  expect((await left()).task.receipt.id).toBe(id);
+  const { rest } = await first.post(`/receipts/${id}/split`, entryBody({ wholesalerId: wholesaler.id }));
+  const idle = await right();
+  expect(idle.task).toBeNull();
+  expect(idle.retryAfterMs).toBeGreaterThan(LEASE_MS / 2);
+  expect((await left()).task.receipt.id).toBe(rest.id);
 });
 
 test('the queue reads none of the receipts that are done', async () => {

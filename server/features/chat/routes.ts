@@ -1,5 +1,5 @@
-import { pageQuerySchema, pageSchema, shopPageQuerySchema } from '@flower/domain/api';
-import { messageSchema, threadSchema, unreadSchema } from '@flower/domain/chat';
+import { pageQuerySchema, pageSchema } from '@flower/domain/api';
+import { messageQuerySchema, messageSchema, threadSchema, unreadSchema } from '@flower/domain/chat';
 import type { Routes } from '../../core/http/api';
 import { listMessages } from './messages';
 import { countUnread, listThreads } from './threads';
@@ -11,7 +11,7 @@ export const chatRoutes: Routes = (api, { db }) => {
       config: { access: 'signedIn' },
       schema: {
         summary: 'Chat history, newest first',
-        querystring: shopPageQuerySchema,
+        querystring: messageQuerySchema,
         response: { 200: pageSchema(messageSchema) },
       },
     },

@@ -1,15 +1,17 @@
 import { idParamsSchema, pageQuerySchema, pageSchema } from '@flower/domain/api';
-import { lookalikeQuerySchema, lookalikeSchema } from '@flower/domain/duplicates';
-import { entrySchema, rejectionSchema } from '@flower/domain/entry';
+import { lookalikeQuerySchema, lookalikeSchema, toldApartSchema } from '@flower/domain/duplicates';
+import { entrySchema, rejectionSchema, settlementSchema, splitSchema } from '@flower/domain/entry';
 import { receiptChangeSchema } from '@flower/domain/history';
 import { receiptDetailSchema } from '@flower/domain/receipts';
 import { z } from 'zod';
-import type { Routes } from '../../core/http/api';
+import { DONE, doneSchema, type Routes } from '../../core/http/api';
 import { found } from '../../db/results';
-import { enterReceipt, rejectReceipt } from '../../ledger/receipts/entry';
+import { withReceipt } from '../../ledger/receipts/change';
+import { enterReceipt, settleReview } from '../../ledger/receipts/entry';
 import { listChanges } from '../../ledger/receipts/history';
-import { findLookalikes } from '../../ledger/receipts/lookalikes';
+import { findLookalikes, tellApart } from '../../ledger/receipts/lookalikes';
 import { findReceipt } from '../../ledger/receipts/read';
+import { rejectReceipt } from '../../ledger/receipts/reject';
 import { splitReceipt } from '../../ledger/receipts/split';
 import { oneReceipt } from '../receipts/routes';
 import { listSoldItems } from './soldItems';
@@ -40,11 +42,37 @@ export const entryRoutes: Routes = (api, services) => {
       schema: {
         summary: 'Enter the goods of one tax type, and make a second receipt with the same photo for the rest',
         params: idParamsSchema,
-        body: entrySchema,
+        body: splitSchema,
         response: { 200: z.object({ entered: receiptDetailSchema, rest: receiptDetailSchema }) },
       },
     },
     ({ caller, params, body }) => splitReceipt(services, caller, params.id, body),
+  );
+
+  api.post(
+    '/receipts/:id/settle',
+    {
+      config: { access: 'operator' },
+      schema: { summary: 'End a review and leave the entry as it is', body: settlementSchema, ...oneReceipt },
+    },
+    ({ caller, params, body }) => settleReview(services, caller, params.id, body),
+  );
+
+  api.post(
+    '/receipts/:id/distinct',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: 'Remember that these lookalikes are other papers',
+        params: idParamsSchema,
+        body: toldApartSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    ({ caller, params, body }) =>
+      withReceipt(services, caller, params.id, (tx, receipt) => tellApart(tx, receipt, body.distinctFrom)).then(
+        () => DONE,
+      ),
   );
 
   api.get(

@@ -1,17 +1,19 @@
-import type { Page } from '@flower/domain/api';
 import { monthPeriod } from '@flower/domain/dates';
-import type { Receipt, ReceiptQuery } from '@flower/domain/receipts';
-import { and, between, eq, gte, lte, type SQL } from 'drizzle-orm';
-import { inScope } from '../../core/access';
+import { Refusal } from '@flower/domain/problems';
+import type { ReceiptPage, ReceiptQuery } from '@flower/domain/receipts';
+import { and, between, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { inScope, scopedShopId } from '../../core/access';
 import type { Caller } from '../../core/actors';
 import { keyset, pageRows } from '../../core/http/paging';
+import { countOf, sumOf } from '../../db/columns';
 import type { Db } from '../../db/database';
-import { receipts } from '../../db/schema/receipts';
+import { receiptLines, receipts } from '../../db/schema/receipts';
 import { receiptFields } from '../../ledger/receipts/read';
-import { isCountedReceipt } from '../../ledger/receipts/states';
+import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
 import { hasCoverage } from '../reports/coverage';
 import { isPricedLine, listsItem } from '../reports/lines';
+import { foundBy } from './search';
 
 const newestFirst = keyset('desc', {
   purchaseDate: receipts.purchaseDate,
@@ -39,12 +41,49 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
   ];
 }
 
-export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery): Promise<Page<Receipt>> {
+const linesOfRow = sql`${receiptLines} line where line.receipt_id = ${receipts}.id`;
+const rowFields = {
+  ...receiptFields,
+  firstItem: sql<string | null>`(select line.item_name from ${linesOfRow} and line.position = 0)`,
+  lineCount: sql`(select count(*) from ${linesOfRow})`.mapWith(Number),
+};
+
+const totalFields = {
+  count: countOf(),
+  totalAmount: sumOf(receipts.totalAmount, isCountedReceipt),
+  receiptCount: countOf(isCountedReceipt),
+  processingCount: countOf(isWaitingReceipt),
+};
+
+async function searched(db: Db, caller: Caller, { q, shopId: requested }: ReceiptQuery): Promise<SQL | undefined> {
+  if (!q) return undefined;
+  const shopId = scopedShopId(caller, requested);
+  if (!shopId) throw new Refusal('required', { field: 'shopId' });
+  return foundBy(db, shopId, q);
+}
+
+export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery): Promise<ReceiptPage> {
+  const listed = and(
+    inScope(receipts.shopId, caller, query.shopId),
+    ...filters(query),
+    await searched(db, caller, query),
+  );
   const rows = await db
-    .select(receiptFields)
+    .select(rowFields)
     .from(receipts)
-    .where(and(inScope(receipts.shopId, caller, query.shopId), ...filters(query), newestFirst.after(query.cursor)))
+    .where(and(listed, newestFirst.after(query.cursor)))
     .orderBy(...newestFirst.orderBy)
     .limit(pageRows(query));
-  return newestFirst.page(rows, query);
+  const page = newestFirst.page(rows, query);
+  if (!query.totals) return page;
+
+  const dates = [...new Set(page.items.map(({ purchaseDate }) => purchaseDate))];
+  const days = await db
+    .select({ purchaseDate: receipts.purchaseDate, ...totalFields })
+    .from(receipts)
+    .where(and(listed, inArray(receipts.purchaseDate, dates)))
+    .groupBy(receipts.purchaseDate)
+    .orderBy(desc(receipts.purchaseDate));
+  const [totals] = query.cursor ? [] : await db.select(totalFields).from(receipts).where(listed);
+  return { ...page, days, totals };
 }

@@ -1,16 +1,21 @@
-import { idParamsSchema, pageSchema } from '@flower/domain/api';
+import { idParamsSchema } from '@flower/domain/api';
+import { remarkSchema } from '@flower/domain/receiptMessages';
 import {
+  deletionSchema,
   newReceiptSchema,
   receiptDetailSchema,
+  receiptPageSchema,
   receiptPatchSchema,
   receiptQuerySchema,
   receiptSchema,
 } from '@flower/domain/receipts';
 import { DONE, doneSchema, type Routes } from '../../core/http/api';
-import { amendReceipt, deleteReceipt, rescanReceipt } from '../../ledger/receipts/amend';
+import { amendReceipt, rescanReceipt } from '../../ledger/receipts/amend';
 import { readReceipt } from '../../ledger/receipts/read';
 import { registerReceipt } from '../../ledger/receipts/register';
+import { deleteReceipt } from '../../ledger/receipts/remove';
 import { listReceipts } from './list';
+import { remarkOnReceipt } from './remarks';
 
 export const oneReceipt = { params: idParamsSchema, response: { 200: receiptDetailSchema } };
 
@@ -35,7 +40,7 @@ export const receiptRoutes: Routes = (api, services) => {
       schema: {
         summary: 'Receipts, newest purchase first',
         querystring: receiptQuerySchema,
-        response: { 200: pageSchema(receiptSchema) },
+        response: { 200: receiptPageSchema },
       },
     },
     ({ caller, query }) => listReceipts(services.db, caller, query),
@@ -52,7 +57,7 @@ export const receiptRoutes: Routes = (api, services) => {
     {
       config: { access: 'verifiedOwner' },
       schema: {
-        summary: 'Change the date or wholesaler, or retake a rejected photo',
+        summary: 'Change the date, wholesaler, note or sheets, or retake a rejected photo',
         body: receiptPatchSchema,
         ...oneReceipt,
       },
@@ -66,11 +71,11 @@ export const receiptRoutes: Routes = (api, services) => {
       config: { access: 'operator' },
       schema: {
         summary: 'Replace the rejected scan of a mailed-in receipt',
-        body: newReceiptSchema.pick({ photoUrl: true }),
+        body: newReceiptSchema.pick({ photoUrl: true, pageUrls: true }),
         ...oneReceipt,
       },
     },
-    ({ caller, params, body }) => rescanReceipt(services, caller, params.id, body.photoUrl),
+    ({ caller, params, body }) => rescanReceipt(services, caller, params.id, body),
   );
 
   api.delete(
@@ -78,11 +83,34 @@ export const receiptRoutes: Routes = (api, services) => {
     {
       config: { access: 'verifiedOwner' },
       schema: {
-        summary: 'Delete a receipt that is on no invoice, with its photo',
+        summary: 'Delete a receipt that is on no invoice, with its sheets and its other half',
         params: idParamsSchema,
+        querystring: deletionSchema,
         response: { 200: doneSchema },
       },
     },
-    ({ caller, params }) => deleteReceipt(services, caller, params.id).then(() => DONE),
+    ({ caller, params, query }) => deleteReceipt(services, caller, params.id, query.scope).then(() => DONE),
+  );
+
+  api.post(
+    '/receipts/:id/complaint',
+    {
+      config: { access: 'verifiedOwner' },
+      schema: {
+        summary: "Say that an entered receipt is wrong, which puts it in the operators' queue",
+        body: remarkSchema,
+        ...oneReceipt,
+      },
+    },
+    ({ caller, params, body }) => remarkOnReceipt(services, caller, params.id, 'complaint', body),
+  );
+
+  api.post(
+    '/receipts/:id/question',
+    {
+      config: { access: 'operator' },
+      schema: { summary: 'Ask the owner about a receipt, in her chat', body: remarkSchema, ...oneReceipt },
+    },
+    ({ caller, params, body }) => remarkOnReceipt(services, caller, params.id, 'question', body),
   );
 };

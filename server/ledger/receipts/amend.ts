@@ -1,56 +1,89 @@
 import { Refusal } from '@flower/domain/problems';
 import {
-  ownerCanDelete,
+  isCounted,
+  isLive,
+  isWaiting,
   ownerCanEdit,
   ownerCanRetake,
+  sheetsOf,
+  type Receipt,
   type ReceiptDetail,
   type ReceiptPatch,
 } from '@flower/domain/receipts';
-import { eq } from 'drizzle-orm';
 import type { Caller } from '../../core/actors';
-import { lockedShop, type Tx } from '../../core/change';
-import { attachPhoto } from '../../core/photos';
+import type { Tx } from '../../core/change';
 import type { Services } from '../../core/services';
-import { NOW } from '../../db/columns';
-import { deletedReceipts, receipts } from '../../db/schema/receipts';
-import { receiptDeleted } from '../events';
-import { applyChange, withReceipt, type ReceiptChange } from './change';
-import { endBrokenSplit } from './halves';
+import { applyChange, BACK_IN_QUEUE, differing, withReceipt } from './change';
+import { moveOtherHalf } from './halves';
+import { forgetToldApart } from './lookalikes';
+import { readPaper, readReceipt, type StoredReceipt } from './read';
 import { wholesalerFields } from './register';
+import { removeReceipt } from './remove';
+import { attachSheets } from './sheets';
 
-/** Gives a rejected receipt a new photo, which puts it back in the queue. */
-async function replacePhoto(
-  tx: Tx,
-  receipt: ReceiptDetail,
-  fields: ReceiptChange['fields'] & { photoUrl: string },
-): Promise<ReceiptDetail> {
-  // It is sent again because its reply was lost.
-  if (fields.photoUrl === receipt.photoUrl) return receipt;
-  if (!ownerCanRetake(receipt)) throw new Refusal('receipt_not_rejected');
-  await attachPhoto(tx, fields.photoUrl, lockedShop(tx, receipt.shopId).ownerId);
-  await endBrokenSplit(tx, receipt);
-  return applyChange(tx, receipt, {
-    action: 'retaken',
-    fields: { ...fields, status: 'uploaded', rejectReason: null, duplicate: false, queuedAt: NOW },
+/** The sheets that a patch asks for, unless they are the ones that the receipt has. */
+function newSheets(receipt: Receipt, { photoUrl = receipt.photoUrl, pageUrls }: ReceiptPatch): string[] | undefined {
+  const sheets = sheetsOf({ photoUrl, pageUrls: pageUrls ?? (photoUrl === receipt.photoUrl ? receipt.pageUrls : []) });
+  return sheets.join() === sheetsOf(receipt).join() ? undefined : sheets;
+}
+
+interface Amendment {
+  visit: Partial<Pick<Receipt, 'purchaseDate' | 'wholesalerId'>> | undefined;
+  words: Partial<Pick<Receipt, 'note' | 'unlistedWholesaler'>> | undefined;
+  sheets: string[] | undefined;
+}
+
+/** A counted half keeps the photos that it was entered from. */
+async function amendOtherHalf(tx: Tx, other: StoredReceipt, { visit, words, sheets }: Amendment): Promise<void> {
+  if (visit && other.invoiceId) throw new Refusal('receipt_not_editable');
+  if (isCounted(other) && visit?.wholesalerId === null) throw new Refusal('required', { field: 'wholesalerId' });
+  const itsSheets = isWaiting(other) ? sheets : undefined;
+  if (!visit && !words && !itsSheets) return;
+  await (visit ? moveOtherHalf : applyChange)(tx, other, {
+    action: 'edited',
+    fields: { ...visit, ...words },
+    sheets: itsSheets,
   });
 }
 
-/** An owner's edit of the date or wholesaler, or her retake of a rejected photo. */
+async function amend(tx: Tx, receipt: StoredReceipt, patch: ReceiptPatch): Promise<ReceiptDetail> {
+  const { purchaseDate, note, unlistedWholesaler } = patch;
+  const sheets = newSheets(receipt, patch);
+  // A retake is sent again because its reply was lost.
+  if (patch.photoUrl && !sheets) return receipt;
+  const isRetake = Boolean(sheets) && ownerCanRetake(receipt);
+  if (sheets && !isRetake && sheets[0] !== receipt.photoUrl) throw new Refusal('receipt_not_rejected');
+  const editsPaper = sheets || purchaseDate || patch.wholesalerId !== undefined;
+  if (editsPaper && !isRetake && !ownerCanEdit(receipt)) throw new Refusal('receipt_not_editable');
+  if (sheets) await attachSheets(tx, receipt.shopId, sheets);
+
+  const preset = patch.wholesalerId === undefined ? undefined : await wholesalerFields(tx, patch.wholesalerId);
+  const visit = differing(receipt, { purchaseDate, wholesalerId: preset?.wholesalerId });
+  const words = differing(receipt, { note, unlistedWholesaler });
+  if (!visit && !words && !sheets) return receipt;
+
+  const [, other] = await readPaper(tx, tx.actor, receipt);
+  // With both halves rejected, one retake is of the whole paper.
+  const isWhole = !other || (isRetake && !isLive(other));
+  const fields = { ...visit, ...words, ...(isWhole && { paperId: null, taxType: preset?.taxType }) };
+  if (isRetake) {
+    await forgetToldApart(tx, receipt);
+    await applyChange(tx, receipt, { action: 'retaken', fields: { ...fields, ...BACK_IN_QUEUE }, sheets });
+  } else {
+    await applyChange(tx, receipt, { action: 'edited', fields, sheets });
+  }
+  if (other) await (isWhole ? removeReceipt(tx, other) : amendOtherHalf(tx, other, { visit, words, sheets }));
+  return readReceipt(tx, tx.actor, receipt.id);
+}
+
+/** An owner's edit of a paper, or her retake of a rejected one, which puts it back in the queue. */
 export function amendReceipt(
   services: Services,
   caller: Caller,
   id: string,
   patch: ReceiptPatch,
 ): Promise<ReceiptDetail> {
-  const { photoUrl, purchaseDate, wholesalerId } = patch;
-  return withReceipt(services, caller, id, async (tx, receipt) => {
-    const fields = { purchaseDate, ...(wholesalerId !== undefined && (await wholesalerFields(tx, wholesalerId))) };
-    if (!photoUrl) {
-      if (!ownerCanEdit(receipt)) throw new Refusal('receipt_not_editable');
-      return applyChange(tx, receipt, { action: 'edited', fields });
-    }
-    return replacePhoto(tx, receipt, { ...fields, photoUrl });
-  });
+  return withReceipt(services, caller, id, (tx, receipt) => amend(tx, receipt, patch));
 }
 
 /** The team's new scan of mailed-in paper. */
@@ -58,19 +91,10 @@ export function rescanReceipt(
   services: Services,
   caller: Caller,
   id: string,
-  photoUrl: string,
+  scan: Pick<ReceiptPatch, 'photoUrl' | 'pageUrls'>,
 ): Promise<ReceiptDetail> {
   return withReceipt(services, caller, id, async (tx, receipt) => {
     if (receipt.source !== 'scan_proxy') throw new Refusal('not_found');
-    return replacePhoto(tx, receipt, { photoUrl });
-  });
-}
-
-export async function deleteReceipt(services: Services, caller: Caller, id: string): Promise<void> {
-  await withReceipt(services, caller, id, async (tx, receipt) => {
-    if (!ownerCanDelete(receipt)) throw new Refusal('receipt_invoiced');
-    await tx.delete(receipts).where(eq(receipts.id, id));
-    await tx.insert(deletedReceipts).values({ id, shopId: receipt.shopId });
-    await tx.emit(receiptDeleted, receipt);
+    return amend(tx, receipt, scan);
   });
 }

@@ -1,68 +1,64 @@
-import { probableDuplicates, unconfirmedDuplicates } from '@flower/domain/duplicates';
-import { priceEntry, type Entry, type Rejection } from '@flower/domain/entry';
+import { priceEntry, type Entry, type Settlement } from '@flower/domain/entry';
 import { Refusal } from '@flower/domain/problems';
-import { isCounted, type ReceiptDetail } from '@flower/domain/receipts';
+import { isCounted, isUnderReview, type ReceiptDetail } from '@flower/domain/receipts';
 import type { Caller } from '../../core/actors';
 import type { Tx } from '../../core/change';
 import type { Services } from '../../core/services';
 import { checkVersion } from '../../db/results';
 import { resolveWholesaler } from '../wholesalers/directory';
-import { applyChange, withReceipt } from './change';
-import { findLookalikes } from './lookalikes';
+import { applyChange, differing, isRepeat, NOT_REJECTED, withReceipt } from './change';
+import { finishReview, REVIEWED } from './complaints';
+import { alignOtherHalf, checkKnowsOfSplit } from './halves';
+import { checkDistinct } from './lookalikes';
+import { readPaper, type StoredReceipt } from './read';
+
+/** Ends a review with the entry as it stands, which a closed invoice allows. */
+async function confirmEntry(tx: Tx, receipt: StoredReceipt, { answer, saveId }: Settlement): Promise<StoredReceipt> {
+  await applyChange(tx, receipt, { action: 'checked', fields: { ...REVIEWED, saveId } });
+  return finishReview(tx, receipt, answer);
+}
 
 /** Saves an entry on a receipt whose shop is locked. */
-export async function saveEntry(tx: Tx, receipt: ReceiptDetail, entry: Entry): Promise<ReceiptDetail> {
+export async function saveEntry(tx: Tx, receipt: StoredReceipt, entry: Entry): Promise<StoredReceipt> {
   const { lines, ...amounts } = priceEntry(entry);
-  const { purchaseDate, taxType, evidence, vatIncluded = false, distinctFrom } = entry;
+  const { purchaseDate, taxType, evidence, vatIncluded = false, distinctFrom, saveId } = entry;
+  const [, otherHalf] = await readPaper(tx, tx.actor, receipt);
+  checkKnowsOfSplit(receipt, otherHalf, entry);
   checkVersion(receipt, entry.version);
   const { id: wholesalerId } = await resolveWholesaler(tx, entry.wholesalerId);
-  if (distinctFrom) {
-    const lookalikes = await findLookalikes(tx, receipt, { wholesalerId, purchaseDate });
-    const duplicates = probableDuplicates(lookalikes, amounts.totalAmount);
-    if (unconfirmedDuplicates(duplicates, distinctFrom).length > 0) throw new Refusal('probable_duplicate');
-  }
-  return applyChange(tx, receipt, {
+  const figures = { ...amounts, wholesalerId, purchaseDate, taxType, evidence, vatIncluded };
+  if (distinctFrom || receipt.recheck) await checkDistinct(tx, receipt, figures, distinctFrom ?? []);
+
+  const keepsLines =
+    lines.length === receipt.lines.length && lines.every((line, at) => !differing(receipt.lines[at]!, line));
+  if (isUnderReview(receipt) && keepsLines && !differing(receipt, figures)) return confirmEntry(tx, receipt, entry);
+
+  const saved = await applyChange(tx, receipt, {
     action: isCounted(receipt) ? 'corrected' : 'entered',
-    fields: {
-      ...amounts,
-      wholesalerId,
-      purchaseDate,
-      taxType,
-      evidence,
-      vatIncluded,
-      status: 'entered',
-      rejectReason: null,
-      duplicate: false,
-    },
+    fields: { ...figures, ...NOT_REJECTED, ...REVIEWED, status: 'entered', saveId },
     lines,
   });
+  if (otherHalf) await alignOtherHalf(tx, otherHalf, receipt, saved);
+  return otherHalf || receipt.complaint ? finishReview(tx, receipt, entry.answer) : saved;
 }
 
 export function enterReceipt(services: Services, caller: Caller, id: string, entry: Entry): Promise<ReceiptDetail> {
-  return withReceipt(services, caller, id, (tx, receipt) => saveEntry(tx, receipt, entry));
+  return withReceipt(services, caller, id, async (tx, receipt) =>
+    isRepeat(receipt, entry.saveId) ? receipt : saveEntry(tx, receipt, entry),
+  );
 }
 
-export function rejectReceipt(
+export function settleReview(
   services: Services,
   caller: Caller,
   id: string,
-  rejection: Rejection,
+  settlement: Settlement,
 ): Promise<ReceiptDetail> {
-  const { rejectReason, duplicate = false, version } = rejection;
   return withReceipt(services, caller, id, async (tx, receipt) => {
-    checkVersion(receipt, version);
-    return applyChange(tx, receipt, {
-      action: 'rejected',
-      fields: {
-        status: 'rejected',
-        rejectReason,
-        duplicate,
-        supplyAmount: 0,
-        vatAmount: 0,
-        totalAmount: 0,
-        vatIncluded: false,
-      },
-      lines: [],
-    });
+    if (isRepeat(receipt, settlement.saveId)) return receipt;
+    checkVersion(receipt, settlement.version);
+    if (!isCounted(receipt)) throw new Refusal('receipt_not_entered');
+    if (receipt.recheck) await checkDistinct(tx, receipt, receipt, settlement.distinctFrom ?? []);
+    return isUnderReview(receipt) ? confirmEntry(tx, receipt, settlement) : receipt;
   });
 }

@@ -26,6 +26,7 @@ export async function recordChange(
   const changed = Object.entries(recordedSchema.parse(after))
     .filter(([field, value]) => !isDeepStrictEqual(old[field], value))
     .map(([field, value]): [string, [unknown, unknown]] => [field, [old[field], value]]);
+  if (changed.length === 0 && (action === 'corrected' || action === 'edited')) return;
   await tx
     .insert(receiptChanges)
     .values({ receiptId: after.id, actorEmail: actorName(tx.actor), action, changes: Object.fromEntries(changed) });

@@ -68,8 +68,9 @@ export async function readReceipt(db: Db, actor: Actor, id: string): Promise<Sto
   return { ...receipt, lines: await linesOfReceipt(db).execute({ id }) };
 }
 
-export async function readOtherHalf(db: Db, actor: Actor, { otherHalf }: Receipt): Promise<StoredReceipt | undefined> {
-  return otherHalf ? readReceipt(db, actor, otherHalf.id) : undefined;
+/** This receipt and then its other half, if it has one. */
+export async function readPaper(db: Db, actor: Actor, receipt: StoredReceipt): Promise<StoredReceipt[]> {
+  return receipt.otherHalf ? [receipt, await readReceipt(db, actor, receipt.otherHalf.id)] : [receipt];
 }
 
 /** The ids of a paper's one or two receipts. */

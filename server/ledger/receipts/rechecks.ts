@@ -1,4 +1,4 @@
-import { COUNTED_STATUSES } from '@flower/domain/receipts';
+import { COUNTED_STATUSES, type Receipt } from '@flower/domain/receipts';
 import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Tx } from '../../core/change';
@@ -26,8 +26,8 @@ const areTwins = and(
 );
 
 /**
- * Once a merge has moved these receipts, puts before the operators the later of each two that it made probable
- * duplicates. Returns how many were queued.
+ * Once these receipts have joined others under one wholesaler and date, puts before the operators the later of each
+ * two that became probable duplicates. Returns how many were queued.
  */
 export async function flagMergeDuplicates(tx: Tx, movedIds: string[]): Promise<number> {
   const moved = sql`${sql.param(movedIds)}::uuid[]`;
@@ -45,11 +45,18 @@ export async function flagMergeDuplicates(tx: Tx, movedIds: string[]): Promise<n
   return queued.length;
 }
 
-/** Takes out of the queue a shop's probable duplicates whose twin has since gone or changed. */
-export async function dropSpentRechecks(tx: Tx, shopId: string): Promise<void> {
+/** Takes out of the queue the probable duplicates whose twin was this receipt, which has since gone or changed. */
+export async function dropSpentRechecks(tx: Tx, { shopId, purchaseDate }: Receipt): Promise<void> {
   const twins = tx.select({ id: twin.id }).from(twin).where(areTwins);
   await tx
     .update(receipts)
     .set({ recheck: null })
-    .where(and(eq(receipts.shopId, shopId), eq(receipts.recheck, 'duplicate'), notExists(twins)));
+    .where(
+      and(
+        eq(receipts.shopId, shopId),
+        eq(receipts.purchaseDate, purchaseDate),
+        eq(receipts.recheck, 'duplicate'),
+        notExists(twins),
+      ),
+    );
 }

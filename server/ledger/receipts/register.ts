@@ -1,6 +1,7 @@
 import { Refusal } from '@flower/domain/problems';
 import { sheetsOf, type NewReceipt, type Receipt } from '@flower/domain/receipts';
 import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { ownShopId } from '../../core/access';
 import type { Caller } from '../../core/actors';
 import { change, lockedShop, type Tx } from '../../core/change';
@@ -11,7 +12,7 @@ import { onViolation } from '../../db/results';
 import { deletedReceipts, receipts } from '../../db/schema/receipts';
 import { receiptAdded } from '../events';
 import { resolveWholesaler } from '../wholesalers/directory';
-import { findReceipt, receiptFields } from './read';
+import { findReceipt, readReceipt, receiptFields, type StoredReceipt } from './read';
 import { addLaterSheets, attachSheets } from './sheets';
 
 /** A receipt's wholesaler, with the tax type that the wholesaler presets. */
@@ -75,6 +76,29 @@ export async function addReceipt(
   const created = { ...row!, pageUrls: sheets.slice(1) };
   await tx.emit(receiptAdded, created);
   return created;
+}
+
+/** Makes a second receipt of some of a receipt's sheets. It waits in that one's place in the queue. */
+export async function branchReceipt(
+  tx: Tx,
+  from: StoredReceipt,
+  sheets: string[],
+  { id = randomUUID(), ...fields }: Partial<typeof receipts.$inferInsert>,
+): Promise<StoredReceipt> {
+  if ((await deletedById(tx).execute({ id })).length > 0) throw new Refusal('receipt_id_taken');
+  const { shopId, wholesalerId, unlistedWholesaler, note, purchaseDate, taxType, source, scanRequestId, queuedAt } =
+    from;
+  await tx
+    .insert(receipts)
+    .values({
+      ...{ shopId, wholesalerId, unlistedWholesaler, note, purchaseDate, taxType, source, scanRequestId, queuedAt },
+      ...fields,
+      id,
+      photoUrl: sheets[0]!,
+    })
+    .catch(onViolation('receipts_pkey', 'receipt_id_taken'));
+  await addLaterSheets(tx, id, sheets);
+  return readReceipt(tx, tx.actor, id);
 }
 
 export function registerReceipt(services: Services, caller: Caller, input: NewReceipt): Promise<Receipt> {

@@ -1,48 +1,53 @@
-import type { Entry } from '@flower/domain/entry';
+import type { Split } from '@flower/domain/entry';
 import { Refusal } from '@flower/domain/problems';
-import type { ReceiptDetail } from '@flower/domain/receipts';
-import { eq, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
+import { isLive, sheetsOf, type ReceiptDetail } from '@flower/domain/receipts';
+import { eq } from 'drizzle-orm';
 import type { Caller } from '../../core/actors';
 import type { Services } from '../../core/services';
 import { checkVersion } from '../../db/results';
 import { receipts } from '../../db/schema/receipts';
 import { receiptSplit } from '../events';
-import { withReceipt } from './change';
+import { resolveWholesaler } from '../wholesalers/directory';
+import { isRepeat, withReceipt } from './change';
 import { saveEntry } from './entry';
-import { endBrokenSplit } from './halves';
+import { checkKnowsOfSplit, otherTaxType } from './halves';
 import { recordChange } from './history';
-import { readReceipt } from './read';
+import { readPaper, readReceipt } from './read';
+import { branchReceipt } from './register';
+import { removeReceipt } from './remove';
 
-/**
- * Saves the goods of one tax type on this receipt, and makes a second receipt with the same photo for the rest.
- * That one waits in the first one's place in the queue.
- */
+/** Saves the goods of one tax type on this receipt, and makes a second receipt with the same sheets for the rest. */
 export function splitReceipt(
   services: Services,
   caller: Caller,
   id: string,
-  entry: Entry,
+  split: Split,
 ): Promise<{ entered: ReceiptDetail; rest: ReceiptDetail }> {
   return withReceipt(services, caller, id, async (tx, receipt) => {
-    checkVersion(receipt, entry.version);
-    if (!(await endBrokenSplit(tx, receipt))) throw new Refusal('already_split');
+    const [, formerHalf] = await readPaper(tx, tx.actor, receipt);
+    if (formerHalf && isRepeat(receipt, split.saveId)) return { entered: receipt, rest: formerHalf };
+    if (split.paperId !== undefined) checkKnowsOfSplit(receipt, formerHalf, split);
+    checkVersion(receipt, split.version);
+    if (formerHalf && isLive(formerHalf)) throw new Refusal('already_split');
 
-    const paperId = id;
-    await tx.update(receipts).set({ paperId }).where(eq(receipts.id, id));
-    const entered = await saveEntry(tx, { ...receipt, paperId }, entry);
-    const { shopId, wholesalerId, photoUrl, purchaseDate, source, scanRequestId, evidence } = entered;
-    const restId = randomUUID();
-    await tx.insert(receipts).values({
-      ...{ shopId, wholesalerId, photoUrl, purchaseDate, source, scanRequestId, evidence, paperId },
-      id: restId,
-      taxType: entered.taxType === 'exempt' ? 'taxable' : 'exempt',
-      queuedAt: sql`(select ${receipts.queuedAt} from ${receipts} where ${receipts.id} = ${id})`,
+    await tx.update(receipts).set({ paperId: id, complaint: null, complainedOf: null }).where(eq(receipts.id, id));
+    if (formerHalf) await removeReceipt(tx, formerHalf);
+    const waiting = await branchReceipt(tx, receipt, sheetsOf(receipt), {
+      id: split.restId,
+      paperId: id,
+      wholesalerId: (await resolveWholesaler(tx, split.wholesalerId)).id,
+      purchaseDate: split.purchaseDate,
+      taxType: otherTaxType(split.taxType),
+      evidence: split.evidence ?? receipt.evidence,
+      // Her complaint is settled with the rest, when the whole paper's figures are known.
+      complaint: receipt.complaint,
+      complainedOf: receipt.complainedOf,
     });
+    await tx.emit(receiptSplit, { rest: waiting });
 
-    const rest = await readReceipt(tx, tx.actor, restId);
+    const entered = await saveEntry(tx, await readReceipt(tx, tx.actor, id), { ...split, paperId: id });
+    const rest = await readReceipt(tx, tx.actor, waiting.id);
     for (const half of [entered, rest]) await recordChange(tx, 'split', half, half);
-    await tx.emit(receiptSplit, { rest });
     return { entered, rest };
   });
 }

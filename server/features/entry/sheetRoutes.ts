@@ -1,0 +1,45 @@
+import { idParamsSchema } from '@flower/domain/api';
+import { receiptDetailSchema } from '@flower/domain/receipts';
+import { joinSchema, partingSchema, turnSchema } from '@flower/domain/sheets';
+import { z } from 'zod';
+import type { Routes } from '../../core/http/api';
+import { joinReceipts, partReceipt } from '../../ledger/receipts/regroup';
+import { turnSheet } from '../../ledger/receipts/turns';
+import { oneReceipt } from '../receipts/routes';
+
+const config = { access: 'operator' } as const;
+
+export const sheetRoutes: Routes = (api, services) => {
+  api.post(
+    '/receipts/:id/join',
+    {
+      config,
+      schema: {
+        summary: "Take another receipt's sheets onto this one, and remove it",
+        body: joinSchema,
+        ...oneReceipt,
+      },
+    },
+    ({ caller, params, body }) => joinReceipts(services, caller, params.id, body),
+  );
+
+  api.post(
+    '/receipts/:id/part',
+    {
+      config,
+      schema: {
+        summary: 'Make a receipt of their own of the sheets that are another paper',
+        params: idParamsSchema,
+        body: partingSchema,
+        response: { 200: z.object({ kept: receiptDetailSchema, parted: receiptDetailSchema }) },
+      },
+    },
+    ({ caller, params, body }) => partReceipt(services, caller, params.id, body),
+  );
+
+  api.put(
+    '/receipts/:id/turn',
+    { config, schema: { summary: 'Remember which way up a sheet is read', body: turnSchema, ...oneReceipt } },
+    ({ caller, params, body }) => turnSheet(services, caller, params.id, body),
+  );
+};
