@@ -1,0 +1,48 @@
+import type { Comparison } from '@flower/domain/hometaxList';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import type { Services } from '../../core/services';
+import type { Db } from '../../db/database';
+import { found } from '../../db/results';
+import { invoices } from '../../db/schema/invoices';
+import { shops } from '../../db/schema/shops';
+import { distinctRows, readLists, type List, type ListFile } from './lists';
+import { compareRows } from './netting';
+import { loadOurInvoices, ofParties, ofPeriod } from './ours';
+import { checkOwnList, holderSide } from './parties';
+
+/** The invoices that the sender may see: everyone's, her shop's, or those of one request to a wholesaler. */
+export type ListScope = 'all' | { shopId: string } | { supplierNo: string; invoiceIds: string[] };
+
+/** Whose invoices a list speaks for. Refuses the wrong party's. */
+async function spokenFor(db: Db, list: List, scope: ListScope): Promise<SQL> {
+  if (scope === 'all') return ofParties(db, list, await holderSide(db, list));
+  if ('supplierNo' in scope) {
+    checkOwnList(list, 'supplierNo', scope.supplierNo);
+    return inArray(invoices.id, scope.invoiceIds);
+  }
+  const [shop] = await db.select({ bizRegNo: shops.bizRegNo }).from(shops).where(eq(shops.id, scope.shopId));
+  checkOwnList(list, 'buyerNo', found(shop).bizRegNo);
+  return eq(invoices.shopId, scope.shopId);
+}
+
+/** Changes nothing, and stores nothing of the files. */
+export async function compareLists(services: Services, files: ListFile[], scope: ListScope): Promise<Comparison> {
+  const lists = await readLists(services, files);
+  const covered = [];
+  for (const list of lists) covered.push(and(await spokenFor(services.db, list, scope), ofPeriod(list)));
+  return compareRows(await loadOurInvoices(services, or(...covered)), distinctRows(lists));
+}
+
+/** What the ledger records of a comparison. It goes by totals, so one that differs only in its VAT is kept from it. */
+export function listedInvoices({
+  matched,
+  differing,
+}: Comparison): { invoiceId: string; totalAmount: number; approvalNo: string | null }[] {
+  return [...matched, ...differing.filter(({ ours, listed }) => ours!.totalAmount !== listed!.totalAmount)].map(
+    ({ invoiceId, listed, approvalNo = null }) => ({
+      invoiceId: invoiceId!,
+      totalAmount: listed!.totalAmount,
+      approvalNo,
+    }),
+  );
+}

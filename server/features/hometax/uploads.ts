@@ -1,0 +1,9 @@
+import { LIST_LIMITS } from '@flower/domain/hometaxList';
+import { Refusal } from '@flower/domain/problems';
+import type { FastifyRequest } from 'fastify';
+import { readUpload } from '../../core/http/files';
+import type { ListFile } from './lists';
+
+export async function readHometaxUploads(request: FastifyRequest): Promise<ListFile[]> {
+  return [{ name: '', bytes: await readUpload(request, LIST_LIMITS.maxBytes) }];
+}
