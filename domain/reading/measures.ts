@@ -1,0 +1,17 @@
+import { sum } from '../money';
+
+/** 0 for no values. */
+export function median(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+}
+
+/** 0 for no values. */
+export function mean(values: readonly number[]): number {
+  return sum(values) / (values.length || 1);
+}
+
+/** The first of the items that score highest. */
+export function bestBy<Item>(items: readonly Item[], score: (item: Item) => number): Item | undefined {
+  const scores = items.map(score);
+  return items[scores.indexOf(Math.max(...scores))];
+}
