@@ -1,32 +1,11 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { amountsFromSupply, groupDigits, sum } from '@flower/domain/money';
-import { create, type Font } from 'fontkit';
-import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { packagePath } from '../server/paths';
+import { rule, write } from './lettering';
 import type { Purchase } from './market';
 import type { Random } from './random';
 
-const FONT = create(readFileSync(packagePath('server/assets/fonts/Pretendard-Regular.ttf'))) as Font;
-const PRINT = '#2f5d8a';
-const PEN = '#1c1c38';
 const ROW_HEIGHT = 62;
-
-/** Text as outlines, so that the picture needs no font on this machine. With `hand`, each letter wobbles. */
-function write(text: string, x: number, y: number, size: number, hand?: Random): string {
-  const scale = size / FONT.unitsPerEm;
-  let left = x;
-  return FONT.glyphsForString(text)
-    .map((glyph) => {
-      const wobble = hand ? `rotate(${hand.between(-7, 7)}) skewX(${hand.between(-16, -4)})` : '';
-      const place = `translate(${left} ${y + (hand?.between(-2, 2) ?? 0)}) ${wobble} scale(${scale} ${-scale})`;
-      left += glyph.advanceWidth * scale;
-      return `<path transform="${place}" fill="${hand ? PEN : PRINT}" d="${glyph.path.toSVG()}"/>`;
-    })
-    .join('');
-}
-
-const rule = (path: string): string => `<path d="${path}" fill="none" stroke="${PRINT}" stroke-width="2"/>`;
 
 /** A 700 × 1040 sheet lying a little askew on a counter. */
 function photograph(content: string, random: Random): Promise<Buffer> {
