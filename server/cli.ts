@@ -24,6 +24,7 @@ Every command takes its settings from environment variables:
                           An S3-compatible store, in place of files on disk
   SMTP_URL, MAIL_FROM     Outgoing mail
   IMAP_URL                The mailbox that bounces come back to
+  READER_MODELS           A folder of models for reading receipts, or off
   OPERATOR_EMAIL, OPERATOR_PASSWORD
                           The first operator; without them, serve prints a link that creates one
 

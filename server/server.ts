@@ -11,6 +11,7 @@ import type { Services } from './core/services';
 import { UPKEEP_INTERVAL_MS } from './db/embedded/upkeep';
 import { JOBS, REACTIONS, ROUTES, SOCKET_EVENTS } from './features';
 import { prepareFirstOperator } from './features/accounts/firstOperator';
+import { prepareReader } from './features/reading/tasks';
 import { createLog } from './log';
 import { reasonOf } from './outage';
 import { StartError, type Settings } from './settings';
@@ -92,6 +93,7 @@ export async function startServer(
   const close = (): Promise<void> => (closing ??= drain(app).then(jobs.stop).then(backing.close));
 
   try {
+    prepareReader(settings);
     await backing.relay?.(live.io, log);
     const setupCode = await prepareFirstOperator(services);
     await app.ready();

@@ -49,6 +49,8 @@ const settingsSchema = z.object({
     .optional(),
   MAIL_PER_MINUTE: wholeNumber(1, 1_000_000).optional(),
   IMAP_URL: address(/^imaps?$/, 'imaps://user:password@mail.example.com'),
+  READER_MODELS: z.string().optional(),
+  MODEL_HUB_URL: address(/^https?$/, 'https://mirror.example.com').default('https://huggingface.co'),
   OPERATOR_EMAIL: emailSchema.optional(),
   OPERATOR_PASSWORD: newPasswordSchema.optional(),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(12_000),

@@ -25,6 +25,7 @@ export async function launchServer(env = {}) {
         stdio: ['ignore', 'pipe', 'inherit'],
         env: {
           PATH: process.env.PATH,
+          READER_MODELS: 'off',
           PORT: server.url ? new URL(server.url).port : '0',
           DATA_DIR: dataDir,
           OPERATOR_EMAIL: OPERATOR.email,

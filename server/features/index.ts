@@ -8,6 +8,7 @@ import { invoices } from './invoices';
 import { items } from './items';
 import { mail } from './mail';
 import { media } from './media';
+import { reading } from './reading';
 import { receipts } from './receipts';
 import { reports } from './reports';
 import { scans } from './scans';
@@ -20,6 +21,7 @@ const FEATURES: Feature[] = [
   shops,
   receipts,
   entry,
+  reading,
   wholesalers,
   invoices,
   documents,

@@ -29,7 +29,7 @@ export async function freePort() {
 
 /** Starts a process. `output` is all that it has printed, and `exited` resolves to its exit code. */
 export function launch([program, ...args], env = {}, options = {}) {
-  const child = spawn(program, args, { env: { PATH: process.env.PATH, ...env }, ...options });
+  const child = spawn(program, args, { env: { PATH: process.env.PATH, READER_MODELS: 'off', ...env }, ...options });
   const running = {
     child,
     output: '',

@@ -8,6 +8,7 @@ import { client, OPERATOR, signIn } from './client';
 export const TEST_ENV = {
   PORT: '0',
   LOG_LEVEL: 'error',
+  READER_MODELS: 'off',
   OPERATOR_EMAIL: OPERATOR.email,
   OPERATOR_PASSWORD: OPERATOR.password,
 };
