@@ -1,5 +1,4 @@
 import { LIST_LIMITS } from '@flower/domain/hometaxList';
-import { Refusal } from '@flower/domain/problems';
 import type { FastifyRequest } from 'fastify';
 import { readUpload } from '../../core/http/files';
 import type { ListFile } from './lists';
