@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { idSchema, shopPageQuerySchema } from './api';
 import { COVERAGE_FILTERS } from './coverage';
 import { dateSchema, monthSchema, pastDateSchema } from './dates';
+import { itemFilterSchema } from './items';
 import { photoUrlSchema } from './media';
 import { amountsSchema, taxTypeSchema } from './money';
-import { freeText, optionalText, requiredText } from './text';
+import { freeText, optionalText } from './text';
 
 /** The statuses on the server. `uploading` exists only in the device's queue. */
 export const RECEIPT_STATUSES = ['uploaded', 'entered', 'invoiced', 'rejected'] as const;
@@ -149,9 +150,7 @@ export const receiptQuerySchema = shopPageQuerySchema.extend({
   duplicate: z.stringbool().optional(),
   /** Counted receipts with this evidence behind them. */
   coverage: z.enum(COVERAGE_FILTERS).optional(),
-  /** Receipts with a line of this item; for `pricedItem`, a line that the price report counts. */
-  item: requiredText(100).optional(),
-  pricedItem: requiredText(100).optional(),
+  ...itemFilterSchema.shape,
 });
 export type ReceiptQuery = z.infer<typeof receiptQuerySchema>;
 

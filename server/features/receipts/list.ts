@@ -11,8 +11,8 @@ import { receiptLines, receipts } from '../../db/schema/receipts';
 import { receiptFields } from '../../ledger/receipts/read';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
+import { itemFilter } from '../items/receiptFilter';
 import { hasCoverage } from '../reports/coverage';
-import { isPricedLine, listsItem } from '../reports/lines';
 import { foundBy } from './search';
 
 const newestFirst = keyset('desc', {
@@ -36,8 +36,6 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
     query.source && eq(receipts.source, query.source),
     query.duplicate === undefined ? undefined : eq(receipts.duplicate, query.duplicate),
     query.coverage && and(isCountedReceipt, hasCoverage(query.coverage)),
-    query.item ? listsItem(query.item) : undefined,
-    query.pricedItem ? listsItem(query.pricedItem, isPricedLine) : undefined,
   ];
 }
 
@@ -66,6 +64,7 @@ export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery):
   const listed = and(
     inScope(receipts.shopId, caller, query.shopId),
     ...filters(query),
+    await itemFilter(db, scopedShopId(caller, query.shopId), query),
     await searched(db, caller, query),
   );
   const rows = await db

@@ -2,31 +2,24 @@ import { matchesSearch } from '@flower/domain/search';
 import { readAmount } from '@flower/domain/typed';
 import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { boughtLines } from '../../db/schema/items';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
+import { isAnyOf, loadShopItems, narrowTo } from '../items/shopItems';
 
 // The matching rule is the domain's, so a shop's distinct words are read and tried here, and those that fit go back
 // into the list's query.
 
 type Matches = ReturnType<typeof matchesSearch>;
 
-function hasLine(db: Db, shopId: string, which: SQL | undefined): SQL {
-  const lines = db
-    .select({ id: receiptLines.receiptId })
-    .from(receiptLines)
-    .where(and(eq(receiptLines.shopId, shopId), which));
-  return inArray(receipts.id, lines);
-}
-
-async function byItem(db: Db, shopId: string, matches: Matches): Promise<SQL | undefined> {
-  const items = await db
-    .selectDistinct({ name: receiptLines.itemKey })
-    .from(receiptLines)
-    .where(eq(receiptLines.shopId, shopId));
-  const keys = items.filter(matches).map(({ name }) => name);
-  return keys.length > 0
-    ? hasLine(db, shopId, sql`${receiptLines.itemKey} = any(${sql.param(keys)}::text[])`)
-    : undefined;
+/** An item's other names count too: 리시안셔스 finds 리시안. */
+async function byItem(db: Db, shopId: string, q: string, matches: Matches): Promise<SQL | undefined> {
+  const items = await loadShopItems(db, shopId);
+  const sameItem = narrowTo(items, q).bySpelling;
+  const spellings = [...items.bySpelling.keys()].filter((name) => sameItem.has(name) || matches({ name }));
+  if (spellings.length === 0) return undefined;
+  const bought = and(eq(boughtLines.shopId, shopId), isAnyOf(boughtLines.spelling, spellings));
+  return inArray(receipts.id, db.select({ id: boughtLines.receiptId }).from(boughtLines).where(bought));
 }
 
 /** A name that was merged away finds the wholesaler that took its place. */
@@ -60,11 +53,16 @@ function byAmount(db: Db, shopId: string, q: string): SQL | undefined {
     .where(and(eq(receipts.shopId, shopId), isNotNull(receipts.paperId)))
     .groupBy(receipts.paperId)
     .having(sql`abs(sum(${receipts.totalAmount})) = ${won}`);
-  return or(
-    sql`abs(${receipts.totalAmount}) = ${won}`,
-    inArray(receipts.paperId, papers),
-    hasLine(db, shopId, sql`abs(coalesce(${receiptLines.printedAmount}, ${receiptLines.amount})) = ${won}`),
-  );
+  const lines = db
+    .select({ id: receiptLines.receiptId })
+    .from(receiptLines)
+    .where(
+      and(
+        eq(receiptLines.shopId, shopId),
+        sql`abs(coalesce(${receiptLines.printedAmount}, ${receiptLines.amount})) = ${won}`,
+      ),
+    );
+  return or(sql`abs(${receipts.totalAmount}) = ${won}`, inArray(receipts.paperId, papers), inArray(receipts.id, lines));
 }
 
 /** The condition for a shop's receipts that a search finds by item, wholesaler, note or amount. */
@@ -73,7 +71,7 @@ export async function foundBy(db: Db, shopId: string, q: string): Promise<SQL> {
   const ways = [
     await byWholesaler(db, shopId, matches),
     await byOwnWords(db, shopId, matches),
-    await byItem(db, shopId, matches),
+    await byItem(db, shopId, q, matches),
     byAmount(db, shopId, q),
   ];
   return or(...ways) ?? sql`false`;
