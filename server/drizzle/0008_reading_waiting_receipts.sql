@@ -1,2 +1,1 @@
--- Custom SQL migration file, put your code below! ----> statement-breakpoint
 INSERT INTO "tasks" ("kind", "payload") SELECT 'read receipt', jsonb_build_object('toRead', "id") FROM "receipts" WHERE "status" = 'uploaded' ORDER BY "queued_at", "id";

@@ -15,7 +15,7 @@ import { sheetReadings } from '../../db/schema/readings';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
-import { readOtherHalf } from '../../ledger/receipts/read';
+import { readReceipt } from '../../ledger/receipts/read';
 import { isCountedReceipt } from '../../ledger/receipts/states';
 import { ofWholesaler, resolveWholesaler } from '../../ledger/wholesalers/directory';
 
@@ -93,7 +93,8 @@ export async function suggestEntry(db: Db, receipt: ReceiptDetail, chosenWholesa
   const named = findWholesaler(paper.clues, await wholesalersFitting(db, paper.clues));
   const wholesaler = named && (await resolveWholesaler(db, named.wholesaler.id));
   const sellerId = chosenWholesalerId ?? wholesaler?.id ?? receipt.wholesalerId;
-  const lines = without(paper.lines, (await readOtherHalf(db, SYSTEM, receipt))?.lines);
+  const otherHalf = receipt.otherHalf && (await readReceipt(db, SYSTEM, receipt.otherHalf.id));
+  const lines = without(paper.lines, otherHalf?.lines);
   return {
     status: 'done',
     wholesalerId: wholesaler?.id ?? null,
