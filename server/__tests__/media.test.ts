@@ -1,14 +1,18 @@
+import { readFileSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { photos } from '../db/schema/media';
+import { drawPages } from '../features/media/pages';
 import { fileForm, newPhoto, uploadedReceipt, verifiedOwner } from './support/client';
+import { pdfOf, tiffOf } from './support/pagedFiles';
 import { useServer } from './support/server';
 
 const server = useServer();
 let owner;
 beforeAll(async () => void (owner = await verifiedOwner(server.operator)));
 
+const HEIC = readFileSync(new URL('fixtures/black-top.heic', import.meta.url));
 const blank = (width, height, background = 'white', channels = 3) =>
   sharp({ create: { width, height, channels, background } });
 const stored = async (bytes, suffix = '') => owner.get((await owner.upload(bytes)) + suffix);
@@ -32,9 +36,10 @@ test('a sideways photo and its thumbnail are stored upright, with no location', 
 });
 
 test.each([
-  ['a till roll', 800, 8000, 632],
+  ['a till roll', 800, 8000, 720],
+  ['a long screenshot', 1080, 20_000, 720],
   ['a 48 MP photo', 8000, 6000, 2309],
-])('%s is scaled by area', async (_name, width, height, storedWidth) => {
+])('%s is scaled down, and stays legible', async (_name, width, height, storedWidth) => {
   const metadata = await sharp(await stored(await blank(width, height).jpeg().toBuffer())).metadata();
   expect(metadata.width).toBe(storedWidth);
   expect(metadata.width / metadata.height).toBeCloseTo(width / height, 2);
@@ -55,7 +60,48 @@ test('a clean JPEG is kept byte for byte, and anything appended to one is droppe
   }
 });
 
+test('a JPEG whose scan header draws only a warning is accepted', async () => {
+  const odd = await blank(60, 80).jpeg().toBuffer();
+  const scan = odd.indexOf(Buffer.from([0xff, 0xda]));
+  odd[scan + odd.readUInt16BE(scan + 2)] = 0;
+  await expect(sharp(odd).toBuffer()).rejects.toThrow('SOS');
+  expect(await greyAt(await stored(odd, '?size=thumb'), 5, 5)).toBeGreaterThan(250);
+});
+
 test.each([
+  ['PDF', () => pdfOf(['#f00', '#00f', '#000']), ['100', '001', '000']],
+  ['PDF behind stray text', async () => Buffer.concat([Buffer.from('\ufeff\r\n'), await pdfOf(['#0f0'])]), ['010']],
+  ['TIFF', () => tiffOf([255, 0]), ['111', '000']],
+  ['HEIC photo', () => HEIC, ['000']],
+])('each page of a %s becomes a photo, in order', async (_name, make, colours) => {
+  const { url, pageUrls } = await owner.post('/media', fileForm(await make()));
+  const cornerOf = async (page) => {
+    const pixels = await sharp(await owner.get(page)).raw().toBuffer();
+    return pixels.subarray(0, 3).map((channel) => channel >> 7).join('');
+  };
+  expect(await Promise.all([url, ...pageUrls].map(cornerOf))).toEqual(colours);
+});
+
+test('an operator may send a scan of more pages than one receipt has', async () => {
+  const { pageUrls } = await server.operator.post('/media', fileForm(tiffOf(Array(11).fill(0))));
+  expect(pageUrls).toHaveLength(10);
+});
+
+test('drawing stops at its time limits, and the next file is drawn', async () => {
+  const file = { kind: 'pdf', bytes: await pdfOf(Array(10).fill('#000')), maxPages: 10 };
+  for (const limits of [{ pageMs: 1, fileMs: 60_000 }, { pageMs: 60_000, fileMs: 0 }])
+    await expect(drawPages('a', file, undefined, limits)).rejects.toMatchObject({ code: 'file_too_complex' });
+  expect(await drawPages('a', file)).toHaveLength(10);
+});
+
+test.each([
+  ['a locked PDF', () => pdfOf(['#000'], { userPassword: 'secret' }), 415, 'file_locked'],
+  ['a truncated PDF', async () => (await pdfOf(['#000'])).subarray(0, 200), 415, 'file_damaged'],
+  ['a PDF of 11 pages', () => pdfOf(Array(11).fill('#000')), 413, 'file_too_many_pages'],
+  ['a TIFF of 11 pages', () => tiffOf(Array(11).fill(0)), 413, 'file_too_many_pages'],
+  ['a TIFF cut in its last page', () => tiffOf([0, 0]).subarray(0, -100), 415, 'file_damaged'],
+  ['a TIFF over 50 MP', () => tiffOf([0], { declaredSide: 7100 }), 413, 'photo_too_many_pixels'],
+  ['a truncated HEIC photo', () => HEIC.subarray(0, 200), 415, 'file_damaged'],
   ['a truncated JPEG', async () => (await newPhoto(600, 800)).subarray(0, 100_000), 415, 'photo_damaged'],
   ['an empty file', () => Buffer.alloc(0), 400, 'file_required'],
   ['text', () => Buffer.from('영수증'), 415, 'not_a_photo'],

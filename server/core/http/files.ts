@@ -2,6 +2,7 @@ import { Refusal } from '@flower/domain/problems';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
+import { readInQueue } from './uploadQueue';
 
 /** Spread into the schema of a route that takes a multipart `file`. */
 export const MULTIPART = { consumes: ['multipart/form-data'], description: 'Send the file as the part `file`.' };
@@ -17,11 +18,12 @@ export async function readOptionalUpload(request: FastifyRequest, maxBytes: numb
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
   try {
     const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1000 } });
-    return await part?.toBuffer();
+    const bytes = part && (await readInQueue(request, part.file));
+    if (part?.file.truncated) throw tooLarge();
+    return bytes;
   } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? tooLarge()
-      : new Refusal('bad_request');
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    throw error instanceof Refusal ? error : new Refusal('bad_request');
   }
 }
 
@@ -29,6 +31,13 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   const bytes = await readOptionalUpload(request, maxBytes);
   if (!bytes?.length) throw new Refusal('file_required', { field: 'file' });
   return bytes;
+}
+
+/** Aborts once nobody waits for this reply any more. */
+export function whenAbandoned({ raw }: FastifyReply): AbortSignal {
+  const gone = new AbortController();
+  raw.once('close', () => gone.abort(new Refusal('bad_request')));
+  return gone.signal;
 }
 
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

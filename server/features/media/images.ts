@@ -1,14 +1,20 @@
-import { MAX_PHOTO_PIXELS, receiptSize } from '@flower/domain/media';
+import { hasTooManyPixels, receiptSize, type Size } from '@flower/domain/media';
 import { Refusal } from '@flower/domain/problems';
-import fastq from 'fastq';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { createTurns } from '../../core/turns';
 
 const THUMBNAIL_EDGE = 180;
-/** JPEG's own limit is 65,500 pixels a side. */
-const MAX_EDGE = 65_000;
 
 /** Leaves two of Node's four threads for files. More would slow other requests and not shorten a rush. */
 const PHOTOS_AT_ONCE = 2;
+
+export const HEAVY_AT_ONCE = 2;
+/** More than a phone's usual 12 MP. */
+const HEAVY_PIXELS = 13_000_000;
+
+const inPhotoTurn = createTurns({ atOnce: PHOTOS_AT_ONCE });
+/** Huge photos and the pages of files wait apart, so that no everyday photo is ever behind one. */
+export const inHeavyTurn = createTurns({ atOnce: HEAVY_AT_ONCE, perAccount: 1 });
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -27,49 +33,60 @@ function isClean(image: Metadata, bytes: Buffer): boolean {
 
 const damaged = (): Promise<never> => Promise.reject(new Refusal('photo_damaged', { field: 'file' }));
 
-async function storedForm(bytes: Buffer): Promise<Buffer> {
-  const image = await sharp(bytes, { limitInputPixels: false })
+/** Some phones write JPEGs that draw a harmless warning, so only errors count. */
+export const openImage = (bytes: Buffer, page = 0): Sharp => sharp(bytes, { autoOrient: true, failOn: 'error', page });
+
+export function readHeader(bytes: Buffer, page = 0): Promise<Metadata | undefined> {
+  return sharp(bytes, { limitInputPixels: false, failOn: 'error', page })
     .metadata()
     .catch(() => undefined);
-  if (!image || !FORMATS.includes(image.format)) throw new Refusal('not_a_photo', { field: 'file' });
-  if (image.width * image.height > MAX_PHOTO_PIXELS || Math.max(image.width, image.height) > MAX_EDGE) {
-    throw new Refusal('photo_too_many_pixels', { field: 'file' });
-  }
+}
 
-  const size = receiptSize(image.autoOrient);
-  if (size.width === image.width && size.height === image.height && isClean(image, bytes)) return bytes;
-  return sharp(bytes, { autoOrient: true })
-    .resize({ ...size, fit: 'fill' })
+export function checkPixels(size: Size): void {
+  if (hasTooManyPixels(size)) throw new Refusal('photo_too_many_pixels', { field: 'file' });
+}
+
+export function toReceiptJpeg(image: Sharp, upright: Size): Promise<Buffer> {
+  return image
+    .resize({ ...receiptSize(upright), fit: 'fill' })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(damaged);
+    .toBuffer();
+}
+
+async function storedForm(image: Metadata, bytes: Buffer): Promise<Buffer> {
+  const size = receiptSize(image.autoOrient);
+  if (size.width === image.width && size.height === image.height && isClean(image, bytes)) return bytes;
+  return toReceiptJpeg(openImage(bytes), image.autoOrient).catch(damaged);
 }
 
 function thumbnailOf(photo: Buffer): Promise<Buffer> {
-  return sharp(photo)
+  return openImage(photo)
     .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'cover' })
     .jpeg({ quality: 70 })
     .toBuffer()
     .catch(damaged);
 }
 
-const conversions = fastq.promise((convert: () => Promise<void>) => convert(), PHOTOS_AT_ONCE);
-
 /**
  * Resolves while the thumbnail is still being made; decoding for it is also what proves the file whole. `record` runs
  * within the photo's turn, so that a rush waits here and not in the database's queue, ahead of everyone else.
  */
-export function preparePhoto(
+export async function preparePhoto(
+  account: string,
   bytes: Buffer,
   record: () => Promise<unknown>,
 ): Promise<{ photo: Buffer; thumbnail: Promise<Buffer> }> {
+  const image = await readHeader(bytes);
+  if (!image || !FORMATS.includes(image.format)) throw new Refusal('not_a_photo', { field: 'file' });
+  checkPixels(image);
+  const inTurn = image.width * image.height > HEAVY_PIXELS ? inHeavyTurn : inPhotoTurn;
   return new Promise((resolve, reject) => {
     const convert = async (): Promise<void> => {
-      const photo = await storedForm(bytes);
+      const photo = await storedForm(image, bytes);
       const thumbnail = thumbnailOf(photo);
       await Promise.allSettled([thumbnail, record().then(() => resolve({ photo, thumbnail }), reject)]);
     };
-    conversions.push(convert).catch(reject);
+    inTurn(account, convert).catch(reject);
   });
 }

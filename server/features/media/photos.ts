@@ -30,7 +30,7 @@ const insertPhoto = perDatabase((db) =>
 export async function storePhoto({ db, store }: Services, ownerId: string, bytes: Buffer): Promise<string> {
   const url = photoUrlOf(randomUUID());
   const keys = photoKeys(url);
-  const { photo, thumbnail } = await preparePhoto(bytes, () =>
+  const { photo, thumbnail } = await preparePhoto(ownerId, bytes, () =>
     insertPhoto(db)
       .execute({ url, ownerId, sha256: sha256(bytes) })
       .catch(onViolation('photos_owner_id_users_id_fk', 'unauthorized')),
