@@ -1,6 +1,13 @@
 import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
-import { addWholesaler, PASSWORD, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
+import {
+  addWholesaler,
+  PASSWORD,
+  signIn,
+  addWholesaler,
+  uploadedReceipt,
+  verifiedOwner,
+} from '../server/__tests__/support/client';
 import {
   cutApi,
   loseReplies,
@@ -235,6 +242,29 @@ test('a retake waits in the queue, then replaces the rejected photo', async ({ o
   expect(others).toEqual([]);
   expect(retaken).toMatchObject({ id: receipt.id, status: 'uploaded', purchaseDate: '2024-02-01' });
   expect(retaken.photoUrl).not.toBe(receipt.photoUrl);
+});
+
+test('Home stops asking for a retake that waits, and a receipt entered meanwhile counts once', async ({
+  open,
+  owner,
+  operator,
+}) => {
+  const { page, receipt } = await retakeOffline({ open, owner, operator });
+  await page.route('**/media', (route) => route.abort());
+  await page.context().setOffline(false);
+  await Promise.all([page.waitForResponse('**/reports/home'), page.goto('/app/home')]);
+  await expect(rowsSaying(page, 'Uploading')).toHaveCount(1);
+  await expect(page.getByText(/retake/i)).toBeHidden();
+
+  const { id: wholesalerId } = await addWholesaler(operator);
+  const entry = { wholesalerId, purchaseDate: '2024-02-01', taxType: 'exempt', supplyAmount: 900 };
+  await operator.put(`/receipts/${receipt.id}/entry`, { ...entry, lines: [{ itemName: '장미', amount: 900 }] });
+  await page.unroute('**/media');
+  await page.reload();
+  await expect(page.getByText(/no longer needed a retake/)).toBeVisible();
+  await expect(rows(page)).toHaveText([/900/]);
+  expect(await shelved(page)).toEqual([0, 0]);
+  expect(await receiptsOf(owner)).toMatchObject([{ status: 'entered', photoUrl: receipt.photoUrl }]);
 });
 
 test('a retake whose receipt has gone can become a new receipt', async ({ open, owner, operator }) => {

@@ -139,3 +139,33 @@ test('a rejected shop sees the note, resubmits, and reaches Home when verified',
   await review({ status: 'verified' });
   await expect(page).toHaveURL(/\/app\/home$/);
 });
+
+test('a correction made after a lost reply is saved', async ({ open, sharedServer }) => {
+  const page = await open(sharedServer);
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.goto('/app/sign-up');
+  const email = await fillSignUp(page);
+  await page.route('**/shops', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Submit').click();
+  await expect(text(page, UNREACHABLE)).toBeVisible();
+  await field(page, 'Shop name').fill('아침꽃집');
+  await button(page, 'Submit').click();
+  await expect(text(page, 'pending')).toBeVisible();
+  expect((await (await accountOf(sharedServer, email)).get('/me')).shop.name).toBe('아침꽃집');
+});
+
+test('her own e-mail, if it has a shop, is refused and the form stays', async ({ open, sharedServer, owner }) => {
+  const page = await open(sharedServer, '/sign-up');
+  await button(page, 'Submit').click();
+  await expect(field(page, 'Invoice e-mail')).toHaveAttribute('aria-invalid', 'true');
+  await fillSignUp(page, {}, owner.email);
+  await expect(field(page, 'Invoice e-mail')).toHaveAttribute('aria-invalid', 'false');
+  await button(page, 'Submit').click();
+  await expect(text(page, 'This e-mail already has an account. Sign in instead.')).toBeVisible();
+  await expect(field(page, 'Shop name')).toHaveValue('새벽꽃집');
+});
+
+test('a number that another shop has verified is pointed out', async ({ open, owner }) => {
+  const page = await open(await pendingOwner(owner.url, { bizRegNo: owner.shop.bizRegNo }));
+  await expect(page.getByText(/^Another verified shop has this/)).toBeVisible();
+});

@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
+import { unregisterTaskAsync } from 'expo-background-task';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import { defineTask } from 'expo-task-manager';
 import {
   discardCapture,
   discardQueue,
@@ -14,6 +17,8 @@ import stored from './fixtures/captures.json';
 import { answer, OWNER, refusal } from './support/app';
 import { cachedPhoto, receiptServer } from './support/captures';
 
+jest.mock('expo-router/entry', () => ({}));
+
 const DETAILS = { purchaseDate: '2025-05-01', wholesalerId: null, wholesalerName: null };
 const queue = () => useCaptureQueueStore.getState();
 const pass = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
@@ -22,7 +27,8 @@ let server, requests, stop;
 
 async function keep(content, userId = 'user-1') {
   const capturedAt = new Date().toISOString();
-  await keepCapture(userId, { ...DETAILS, uri: cachedPhoto(content), sized: true, capturedAt });
+  const sheets = [content].flat().map((text) => ({ uri: cachedPhoto(text), sized: true }));
+  await keepCapture(userId, { ...DETAILS, sheets, capturedAt });
   await pass(1);
 }
 
@@ -89,9 +95,44 @@ test('a queue stored in format 1 opens and uploads', async () => {
   });
 });
 
+test('a format 1 photo that was uploaded already is not sent again', async () => {
+  const [[key, record]] = Object.entries(stored);
+  await AsyncStorage.setItem(key, JSON.stringify({ ...record, photoUrl: '/media/9' }));
+  await upload();
+  expect([server.photos, server.receipts.get(record.id).photoUrl]).toEqual([[], '/media/9']);
+});
+
+test('files whose pages come to more than ten sheets wait for her', async () => {
+  server.replies['POST /media'] = { url: '/media/1', pageUrls: Array(5).fill('/media/2') };
+  await keep(['six pages', 'six more']);
+  await upload();
+  expect([queue().captures[0].refusal, server.receipts.size]).toEqual(['too_many_sheets', 0]);
+});
+
+test('with no screen, the background task gives up while offline, and sends everything on a later run', async () => {
+  await keep(['sheet 1', 'sheet 2']);
+  await endSession();
+  // The sign-in as the previous version stored it.
+  await Promise.all([setItemAsync('token', 'token-1'), AsyncStorage.setItem('me', JSON.stringify(OWNER))]);
+  require('../index');
+  const [[name, task]] = defineTask.mock.calls;
+  const run = async () => (await Promise.all([task(), pass(30_000)]))[0];
+  answer({});
+  expect(await run()).toBe(1);
+  expect(unregisterTaskAsync).not.toHaveBeenCalled();
+  expect(await getItemAsync('token')).toBeNull();
+
+  answer(server.replies);
+  expect(await run()).toBe(1);
+  expect(server.photos).toEqual(['sheet 1', 'sheet 2']);
+  expect([...server.receipts.values()]).toMatchObject([{ photoUrl: '/media/1', pageUrls: ['/media/2'] }]);
+  expect(shelvedFiles()).toEqual([]);
+  expect(unregisterTaskAsync).toHaveBeenCalledWith(name);
+});
+
 test('newer and damaged records are counted and left as they are', async () => {
   const strange = [
-    ['capture:user-1:newer', JSON.stringify({ ...Object.values(stored)[0], id: 'newer', format: 2 })],
+    ['capture:user-1:newer', JSON.stringify({ ...Object.values(stored)[0], id: 'newer', format: 3 })],
     ['capture:user-1:cut', '{"format":1,"id":"cu'],
   ];
   await AsyncStorage.multiSet(strange);

@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { useSession } from '@/store/session';
 import { api } from '@/utils/api/client';
 import { answer, openApp, OWNER, refusal, SHOP } from './support/app';
+import { cachedPhoto } from './support/captures';
 
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn(), launchCameraAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -50,7 +51,7 @@ test('signing in keeps the token in the keychain alone, and sends it as a Bearer
   await waitFor(() => expect(screen).toHavePathname('/home'));
   expect(requests[1].data).toEqual({ email: 'owner@example.com', password: 'a password' });
   expect(requests.at(-1).headers.Authorization).toBe('Bearer fresh-token');
-  expect(await SecureStore.getItemAsync('token')).toBe('fresh-token');
+  expect(await SecureStore.getItemAsync('session')).toBe('fresh-token');
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('fresh-token');
 });
 
@@ -63,7 +64,7 @@ test('a 401 returns to Sign-in, unless it was for an earlier token', async () =>
 
   await act(() => expect(api.get('/probe')).rejects.toMatchObject({ status: 401 }));
   await screen.findByText(/You were signed out/);
-  expect(await SecureStore.getItemAsync('token')).toBeNull();
+  expect(await SecureStore.getItemAsync('session')).toBeNull();
 });
 
 test('sign-up explains a denied camera and a photo over 5 MB, then uploads a 48 MP certificate at 2000 px', async () => {
@@ -87,7 +88,7 @@ test('sign-up explains a denied camera and a photo over 5 MB, then uploads a 48 
   ImagePicker.requestCameraPermissionsAsync
     .mockResolvedValueOnce({ granted: false })
     .mockResolvedValue({ granted: true });
-  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/shot.heic' }] });
+  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: cachedPhoto('shot') }] });
   await press('Take photo');
   await screen.findByText(/camera is turned off/);
   jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(5_000_001).mockReturnValue(5_000_000);

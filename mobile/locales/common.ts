@@ -32,7 +32,7 @@ export const common = wording({
     restart: 'Start again',
     certificateTooLarge:
       'This photo is over {{megabytes}} MB even when reduced. Please photograph the certificate again.',
-    photoUnreadable: 'This photo’s format cannot be read here. Choose a JPEG or PNG photo.',
+    photoUnreadable: 'This file is damaged, or its format cannot be read here. Choose a photo or a PDF.',
     photoUnavailable: 'The photo could not be loaded.',
     cameraDenied:
       'The camera is turned off for this app. Allow it in your phone’s settings, or choose from the library.',
@@ -84,7 +84,7 @@ export const common = wording({
     crashed: '앱에 문제가 생겼어요. 등록한 영수증과 사진은 그대로 있어요.',
     restart: '다시 시작',
     certificateTooLarge: '크기를 줄여도 {{megabytes}}MB가 넘는 사진이에요. 사업자등록증을 다시 찍어 주세요.',
-    photoUnreadable: '여기서는 읽을 수 없는 형식의 사진이에요. JPEG나 PNG 사진을 골라 주세요.',
+    photoUnreadable: '손상되었거나 읽을 수 없는 파일이에요. 사진이나 PDF를 골라 주세요.',
     photoUnavailable: '사진을 불러오지 못했어요.',
     cameraDenied: '카메라 권한이 꺼져 있어요. 휴대폰 설정에서 허용하거나 앨범에서 골라 주세요.',
     fileSaved: '{{name}} 파일을 저장했어요.',

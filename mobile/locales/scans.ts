@@ -62,10 +62,9 @@ export const scans = wording({
     },
     photos: {
       title: 'Scanned photos',
-      hint: 'Each joins the queue for entry.',
+      hint: 'Each photo, and each page of a PDF or TIFF, joins the queue for entry.',
       add: 'Add photos',
       progress: '{{added}} of {{total}} added',
-      numbered: 'Photo {{position}}',
       retry: 'Retry the {{number}} that failed',
       skip: 'Leave them out',
     },
@@ -131,10 +130,9 @@ export const scans = wording({
     },
     photos: {
       title: '스캔한 사진',
-      hint: '올린 사진은 입력 대기열로 가요.',
+      hint: '올린 사진은 입력 대기열로 가요. PDF와 TIFF는 한 쪽이 영수증 한 장이에요.',
       add: '사진 추가',
       progress: '{{total}}장 중 {{added}}장 추가',
-      numbered: '{{position}}번째 사진',
       retry: '실패한 {{number}}장 다시 올리기',
       skip: '빼고 넘어가기',
     },

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { LocalPhoto } from '@/utils/device/fileTypes';
+import type { LocalFile } from '@/utils/device/fileTypes';
 import { useSession } from './session';
 
 /** A message that the server has not acknowledged. */
@@ -9,7 +9,7 @@ export interface Unsent {
   id: string;
   shopId: string;
   body: string;
-  photo?: LocalPhoto;
+  photo?: LocalFile;
   /** Set once the photo is uploaded. */
   attachmentUrl?: string;
   /** On its way now. Otherwise it waits for "Retry". */

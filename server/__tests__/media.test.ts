@@ -76,8 +76,13 @@ test.each([
 ])('each page of a %s becomes a photo, in order', async (_name, make, colours) => {
   const { url, pageUrls } = await owner.post('/media', fileForm(await make()));
   const cornerOf = async (page) => {
-    const pixels = await sharp(await owner.get(page)).raw().toBuffer();
-    return pixels.subarray(0, 3).map((channel) => channel >> 7).join('');
+    const pixels = await sharp(await owner.get(page))
+      .raw()
+      .toBuffer();
+    return pixels
+      .subarray(0, 3)
+      .map((channel) => channel >> 7)
+      .join('');
   };
   expect(await Promise.all([url, ...pageUrls].map(cornerOf))).toEqual(colours);
 });
@@ -89,7 +94,10 @@ test('an operator may send a scan of more pages than one receipt has', async () 
 
 test('drawing stops at its time limits, and the next file is drawn', async () => {
   const file = { kind: 'pdf', bytes: await pdfOf(Array(10).fill('#000')), maxPages: 10 };
-  for (const limits of [{ pageMs: 1, fileMs: 60_000 }, { pageMs: 60_000, fileMs: 0 }])
+  for (const limits of [
+    { pageMs: 1, fileMs: 60_000 },
+    { pageMs: 60_000, fileMs: 0 },
+  ])
     await expect(drawPages('a', file, undefined, limits)).rejects.toMatchObject({ code: 'file_too_complex' });
   expect(await drawPages('a', file)).toHaveLength(10);
 });

@@ -23,7 +23,8 @@ export function createTurns({ atOnce, perAccount = atOnce }: TurnLimits): InTurn
     if (running >= atOnce) return;
     let next: Line | undefined;
     for (const line of lines.values())
-      if (line.waiting.size > 0 && line.running < perAccount && line.lastTurn < (next?.lastTurn ?? Infinity)) next = line;
+      if (line.waiting.size > 0 && line.running < perAccount && line.lastTurn < (next?.lastTurn ?? Infinity))
+        next = line;
     const [begin] = next?.waiting ?? [];
     if (!next || !begin) return;
     next.waiting.delete(begin);

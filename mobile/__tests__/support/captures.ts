@@ -22,7 +22,7 @@ export function receiptServer() {
   const replies = {
     'GET /health': {},
     'GET /receipts': () => ({ items: [...receipts.values()], nextCursor: null }),
-    'POST /media': (request) => ({ url: `/media/${photos.push(contentOf(request))}` }),
+    'POST /media': (request) => ({ url: `/media/${photos.push(contentOf(request))}`, pageUrls: [] }),
     'POST /receipts': ({ data }) => {
       if (!receipts.has(data.id))
         receipts.set(data.id, { ...data, status: 'uploaded', wholesalerName: null, version: 0 });

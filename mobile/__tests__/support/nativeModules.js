@@ -29,3 +29,22 @@ jest.mock('socket.io-client', () => {
   const socket = Object.assign(new EventEmitter(), { io: { opts: {} }, connect: jest.fn(), disconnect: jest.fn() });
   return { io: () => socket };
 });
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => {
+  let granted = false;
+  return {
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    getPermissionsAsync: async () => ({ granted }),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: (granted = true) })),
+    setNotificationChannelAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
+    cancelScheduledNotificationAsync: jest.fn(),
+    dismissNotificationAsync: jest.fn(),
+  };
+});

@@ -1,9 +1,9 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import { rejectReasonIn } from '@flower/domain/rejections';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountExits } from '@/components/settings/AccountExits';
-import { ShopSheet } from '@/components/settings/ShopSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -12,14 +12,21 @@ import { Photo } from '@/components/ui/Photo';
 import { Screen } from '@/components/ui/Screen';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useMeQuery } from '@/hooks/api/useLiveSession';
+import { useIsNumberTaken } from '@/hooks/account/useOwnShop';
 import { useMe } from '@/hooks/account/useMe';
+import { wasInterrupted } from '@/utils/device/systemCamera';
+import { correctShop } from './ShopCorrection';
 
 export function PendingScreen(): ReactElement | null {
   const { t } = useTranslation('auth');
   const shop = useMe()?.shop;
+  const language = useLanguage();
+  const numberTaken = useIsNumberTaken(shop?.id);
   const query = useMeQuery();
-  const [correcting, setCorrecting] = useState(false);
+  const ownerId = shop?.ownerId;
+  useEffect(() => void wasInterrupted(ownerId).then((correcting) => correcting && correctShop()), [ownerId]);
   if (!shop || shop.status === 'verified') return null;
   const rejected = shop.status === 'rejected';
 
@@ -33,13 +40,17 @@ export function PendingScreen(): ReactElement | null {
       >
         <StatusTag tone={rejected ? 'bad' : 'waiting'} label={t(`pending.status.${shop.status}`)} />
         <Text>{t(rejected ? 'pending.rejected' : 'pending.waiting')}</Text>
-        <Notice tone="bad" message={shop.rejectNote && t('pending.note', { note: shop.rejectNote })} />
+        <Notice
+          tone="bad"
+          message={shop.rejectNote && t('pending.note', { note: rejectReasonIn(shop.rejectNote, language) })}
+        />
+        <Notice tone="warning" message={numberTaken ? t('pending.numberTaken') : null} />
         <Photo url={shop.certPhotoUrl} label={t('certificate.label')} className="h-44 rounded-xl bg-ink/10" />
         <Button
           label={t('pending.correct')}
           icon="create-outline"
           variant={rejected ? 'primary' : 'secondary'}
-          onPress={() => setCorrecting(true)}
+          onPress={correctShop}
         />
       </Card>
       <Button
@@ -51,7 +62,6 @@ export function PendingScreen(): ReactElement | null {
       <Card>
         <AccountExits />
       </Card>
-      {correcting && <ShopSheet shop={shop} onClose={() => setCorrecting(false)} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { signInSchema } from '@flower/domain/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Image } from 'expo-image';
 import { Redirect, router, useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +20,7 @@ import { useSubmit } from '@/hooks/ui/useSubmit';
 import { LANGUAGE_NAMES } from '@/locales/wording';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
+import { wasInterrupted } from '@/utils/device/systemCamera';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 
@@ -33,6 +34,7 @@ export function SignInScreen(): ReactElement {
   const otherLanguage = useLanguage() === 'ko' ? 'en' : 'ko';
   const unfinished = useStanding() === 'signingUp';
   const focused = useIsFocused();
+  useEffect(() => void wasInterrupted().then((signingUp) => signingUp && router.navigate('/sign-up')), []);
 
   if (unfinished && focused) return <Redirect href="/sign-up" />;
   return (

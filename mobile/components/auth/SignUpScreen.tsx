@@ -29,7 +29,8 @@ export function SignUpScreen(): ReactElement {
   const resuming = account && !submission.busy;
 
   function suggestInvoiceEmail(): void {
-    if (!form.getFieldState('invoiceEmail').isTouched) form.setValue('invoiceEmail', form.getValues('email'));
+    const { isTouched, invalid } = form.getFieldState('invoiceEmail');
+    if (!isTouched) form.setValue('invoiceEmail', form.getValues('email'), { shouldValidate: invalid });
   }
 
   return (

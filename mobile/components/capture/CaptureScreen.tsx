@@ -2,7 +2,8 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
-import { useCaptureSession, type Shot } from '@/hooks/capture/useCaptureSession';
+import { useCaptureSession } from '@/hooks/capture/useCaptureSession';
+import type { Shot } from '@/utils/capture/shot';
 import { CameraStage } from './CameraStage';
 import { ShotStrip } from './ShotStrip';
 

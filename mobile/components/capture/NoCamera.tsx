@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { PickSource } from '@/utils/device/pickReceiptFiles';
+import type { CameraState } from './Viewfinder';
 
 interface Props {
-  denied: boolean;
+  state: CameraState;
   onRetry: () => void;
-  onLibrary: () => void;
+  onPick: (source: PickSource) => void;
 }
 
 /** Why there is no live picture, and the ways round it. */
-export function NoCamera({ denied, onRetry, onLibrary }: Props): ReactElement {
+export function NoCamera({ state, onRetry, onPick }: Props): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
   // A page cannot open the browser's settings, so it says where they are.
   const inBrowser = Platform.OS === 'web';
-  const message = denied ? t(inBrowser ? 'deniedInBrowser' : 'denied') : t('noCamera');
+  const denied = state === 'denied';
+  const message = denied ? t(inBrowser ? 'deniedInBrowser' : 'denied') : t(state === 'declined' ? state : 'noCamera');
   return (
     <ScrollView className="absolute inset-0 bg-card" contentContainerClassName="grow">
       <EmptyState icon="camera-outline" message={message}>
@@ -26,7 +29,8 @@ export function NoCamera({ denied, onRetry, onLibrary }: Props): ReactElement {
           ) : (
             <Button label={t('common:retry')} icon="refresh" onPress={onRetry} />
           )}
-          <Button label={t('library')} variant="secondary" icon="images-outline" onPress={onLibrary} />
+          <Button label={t('library')} variant="secondary" icon="images-outline" onPress={() => onPick('library')} />
+          <Button label={t('files')} variant="quiet" icon="document-outline" onPress={() => onPick('files')} />
         </View>
       </EmptyState>
     </ScrollView>

@@ -1,7 +1,9 @@
 import { ownerCanRetake, type Receipt } from '@flower/domain/receipts';
+import { rejectReasonIn } from '@flower/domain/rejections';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -9,20 +11,28 @@ import { goBack } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useCaptureSession } from '@/hooks/capture/useCaptureSession';
 import { useReceiptView, type ReceiptView } from '@/hooks/receipts/useReceiptView';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { CameraStage } from './CameraStage';
 
 function RetakeCamera({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation('receipts');
-  const session = useCaptureSession(receipt);
+  const language = useLanguage();
+  const session = useCaptureSession({
+    ...receipt,
+    wholesalerName: receipt.wholesalerName ?? receipt.unlistedWholesaler,
+    note: receipt.note ?? '',
+  });
   const done = session.kept.length > 0;
   useEffect(() => {
     if (done) goBack();
   }, [done]);
   return (
     <CameraStage session={session}>
-      <Text variant="caption" numberOfLines={2} className="flex-1 text-center">
-        {t('retake.owner', { reason: receipt.rejectReason ?? '' })}
-      </Text>
+      <ScrollView className="max-h-32 flex-1">
+        <Text variant="caption" className="text-center">
+          {t('retake.owner', { reason: rejectReasonIn(receipt.rejectReason ?? '', language) })}
+        </Text>
+      </ScrollView>
     </CameraStage>
   );
 }

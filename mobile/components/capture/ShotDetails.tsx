@@ -1,7 +1,7 @@
-import { seoulDate, shiftDate } from '@flower/domain/dates';
+import { shiftDate } from '@flower/domain/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { PurchaseDateField } from '@/components/receipts/PurchaseDateField';
 import { WholesalerPicker } from '@/components/receipts/WholesalerPicker';
 import { Button } from '@/components/ui/Button';
@@ -10,17 +10,25 @@ import { Chips } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRecentWholesalerIds } from '@/hooks/wholesalers/useRecentWholesalerIds';
 import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
+import { useToday } from '@/store/captures/today';
 import type { CaptureDetails } from '@/utils/capture/record';
 import { formatDay } from '@/utils/format/format';
 
 interface Props {
-  details: CaptureDetails;
+  /** For several photos, only what they have in common. */
+  details: Partial<CaptureDetails>;
+  /** The day on which the photo was taken. */
+  ownDate?: string;
+  /** Leaves out her recent wholesalers. */
+  compact?: boolean;
   onChange: (details: Partial<CaptureDetails>) => void;
 }
 
 /** A photo's date and wholesaler, both optional. Her recent wholesalers take one tap. */
 export function ShotDetails({
   details: { purchaseDate, wholesalerId, wholesalerName },
+  ownDate,
+  compact,
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation(['capture', 'receipts', 'common']);
@@ -29,57 +37,93 @@ export function ShotDetails({
   const recent = useRecentWholesalerIds().flatMap(
     (id) => directory?.find((wholesaler) => wholesaler.id === id && wholesaler.active) ?? [],
   );
-  const searchedFor = wholesalerId !== null && !recent.some(({ id }) => id === wholesalerId);
-  const today = seoulDate();
+  const [dateValid, setDateValid] = useState(true);
+  // One that she found by searching shows on the chip that she tapped, as its own may be off screen.
+  const [foundId, setFoundId] = useState<string>();
+  const searchedFor =
+    Boolean(wholesalerName) && (compact || foundId === wholesalerId || !recent.some(({ id }) => id === wholesalerId));
+  const today = useToday();
   const days = [
     { value: today, label: t('today') },
     { value: shiftDate(today, -1), label: t('yesterday') },
   ];
-  const close = (): void => setOpen(undefined);
-  const setWholesaler = (wholesaler: ListedWholesaler | null): void =>
+
+  function close(): void {
+    setOpen(undefined);
+    setDateValid(true);
+  }
+
+  function setWholesaler(wholesaler: ListedWholesaler | null, found?: string): void {
+    setFoundId(found);
     onChange({ wholesalerId: wholesaler?.id ?? null, wholesalerName: wholesaler?.name ?? null });
+  }
 
   function pickDay(day: string): void {
     onChange({ purchaseDate: day });
     close();
   }
 
+  const dayLabel = purchaseDate && (days.find(({ value }) => value === purchaseDate)?.label ?? formatDay(purchaseDate));
+  const ownDay =
+    ownDate && ownDate < days[1]!.value ? [{ value: ownDate, label: t('ownDate', { date: formatDay(ownDate) }) }] : [];
+  const chosen = (
+    <>
+      <Chip
+        label={dayLabel ?? t('receipts:purchaseDate')}
+        icon="calendar-outline"
+        selected={(purchaseDate ?? today) !== today}
+        onPress={() => setOpen('date')}
+      />
+      <Chip
+        label={(searchedFor && wholesalerName) || t('receipts:wholesaler')}
+        icon="search"
+        selected={searchedFor}
+        onPress={() => setOpen('wholesaler')}
+      />
+    </>
+  );
+
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="items-center gap-2">
-        <Chip
-          label={days.find(({ value }) => value === purchaseDate)?.label ?? formatDay(purchaseDate)}
-          icon="calendar-outline"
-          selected={purchaseDate !== today}
-          onPress={() => setOpen('date')}
-        />
-        <Chip
-          label={(searchedFor && wholesalerName) || t('receipts:wholesaler')}
-          icon="search"
-          selected={searchedFor}
-          onPress={() => setOpen('wholesaler')}
-        />
-        {recent.map((wholesaler) => (
-          <Chip
-            key={wholesaler.id}
-            role="radio"
-            label={wholesaler.name}
-            selected={wholesaler.id === wholesalerId}
-            onPress={() => setWholesaler(wholesaler.id === wholesalerId ? null : wholesaler)}
-          />
-        ))}
-      </ScrollView>
+      {compact ? (
+        <View className="flex-row flex-wrap gap-2">{chosen}</View>
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="items-center gap-2">
+          {chosen}
+          {recent
+            .filter(({ id }) => !searchedFor || id !== wholesalerId)
+            .map((wholesaler) => (
+              <Chip
+                key={wholesaler.id}
+                role="radio"
+                label={wholesaler.name}
+                selected={wholesaler.id === wholesalerId}
+                onPress={() => setWholesaler(wholesaler.id === wholesalerId ? null : wholesaler)}
+              />
+            ))}
+        </ScrollView>
+      )}
       <WholesalerPicker
         visible={open === 'wholesaler'}
         onClose={close}
         value={wholesalerId}
-        onChange={setWholesaler}
+        onChange={(wholesaler) => setWholesaler(wholesaler, wholesaler?.id)}
+        onUnlisted={(name) => onChange({ wholesalerId: null, wholesalerName: name })}
         noneLabel={t('receipts:picker.leaveBlank')}
       />
       <Sheet visible={open === 'date'} title={t('receipts:purchaseDate')} onClose={close}>
-        <Chips label={t('receipts:purchaseDate')} options={days} value={purchaseDate} onChange={pickDay} />
-        <PurchaseDateField value={purchaseDate} onChange={(date) => onChange({ purchaseDate: date })} />
-        <Button label={t('common:done')} onPress={close} />
+        <Chips
+          label={t('receipts:purchaseDate')}
+          options={[...days, ...ownDay]}
+          value={purchaseDate ?? ''}
+          onChange={pickDay}
+        />
+        <PurchaseDateField
+          value={purchaseDate ?? today}
+          onChange={(date) => onChange({ purchaseDate: date })}
+          onValidity={setDateValid}
+        />
+        <Button label={t('common:done')} disabled={!dateValid} onPress={close} />
       </Sheet>
     </>
   );

@@ -1,12 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import type { CaptureSession, Shot } from '@/hooks/capture/useCaptureSession';
-import { Tappable } from '@/components/ui/Tappable';
+import type { CaptureSession } from '@/hooks/capture/useCaptureSession';
+import type { Shot } from '@/utils/capture/shot';
+import { ShotThumbnail } from './ShotThumbnail';
 
 interface Props {
   session: CaptureSession;
@@ -35,24 +34,17 @@ export function ShotStrip({ session: { kept, limit }, onOpen, onDone }: Props): 
         contentContainerClassName="items-center gap-2"
       >
         {kept.map((shot, index) => (
-          <Tappable
+          <ShotThumbnail
             key={shot.key}
-            role="button"
-            aria-label={[t('keptPhoto', { number: index + 1 }), shot.flaw && t(shot.flaw)].filter(Boolean).join('. ')}
+            shot={shot}
+            number={index + 1}
             onPress={() => onOpen(shot)}
-            className="active:opacity-60"
-          >
-            <Photo url={shot.uri} label="" thumbnail className="h-12 w-12 rounded-lg" />
-            {shot.flaw ? (
-              <View className="absolute bottom-0 right-0 rounded-md bg-glow p-0.5">
-                <Icon name="warning-outline" size={16} tone="onGlow" />
-              </View>
-            ) : null}
-          </Tappable>
+            className="h-12 w-12 rounded-lg"
+          />
         ))}
       </ScrollView>
       <Text bold tabular aria-live="polite">
-        {`${kept.length}/${limit}`}
+        {`${kept.length}/${Math.max(limit, kept.length)}`}
       </Text>
       <Button label={t('common:done')} variant="secondary" onPress={onDone} />
     </>

@@ -9,7 +9,7 @@ interface Props {
   camera: CameraState;
   torch: boolean;
   onTorch: (on: boolean) => void;
-  onShoot: () => void;
+  onShoot: () => Promise<void>;
   onLibrary: () => void;
 }
 

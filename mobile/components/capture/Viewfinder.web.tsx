@@ -48,7 +48,8 @@ export function Viewfinder({ torch, onState, ref }: ViewfinderProps): ReactEleme
       const canvas = new OffscreenCanvas(width, height);
       canvas.getContext('2d')!.drawImage(live, 0, 0, width, height);
       const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-      return { uri: URL.createObjectURL(jpeg), sized: true };
+      const uri = URL.createObjectURL(jpeg);
+      return { uri, sizedUri: uri };
     },
   }));
 

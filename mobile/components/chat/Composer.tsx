@@ -6,20 +6,20 @@ import { Platform, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
+import { useAttach } from '@/hooks/chat/useAttach';
 import type { Conversation } from '@/hooks/chat/useConversation';
 import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { setDraft, useChatOutbox } from '@/store/chatOutbox';
-import { showToast } from '@/store/toast';
-import { errorMessage } from '@/utils/api/errors';
-import { pickPhotos, sizePhoto } from '@/utils/capture/photos';
+import { FILES_ARE_APART } from '@/utils/device/pickPhotos';
 
 export function Composer({
   shopId,
   connected,
   send,
 }: Pick<Conversation, 'connected' | 'send'> & { shopId: string }): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'capture']);
+  const attach = useAttach(send);
   const hasKeyboard = useHasKeyboard();
   const input = useRef<TextInput>(null);
   const draft = useChatOutbox(({ drafts }) => drafts[shopId] ?? '');
@@ -34,15 +34,6 @@ export function Composer({
     setDraft(shopId, '');
   }
 
-  async function attach(): Promise<void> {
-    try {
-      const [uri] = await pickPhotos();
-      if (uri) send({ body: '', photo: await sizePhoto(uri, 'receipt') });
-    } catch (error) {
-      showToast(errorMessage(error), 'bad');
-    }
-  }
-
   useKeys({ Enter: submit }, () => Boolean(input.current?.isFocused()));
 
   const tooLong = t('tooLong', { limit: groupDigits(MAX_MESSAGE_LENGTH), excess: groupDigits(excess(draft)) });
@@ -51,7 +42,15 @@ export function Composer({
       <Notice tone="warning" message={connected ? null : t('disconnected')} />
       <Notice tone="bad" message={excess(draft) > 0 ? tooLong : null} />
       <View className="flex-row items-end gap-1">
-        <IconButton icon="image-outline" label={t('attach')} disabled={!connected} onPress={attach} />
+        <IconButton icon="image-outline" label={t('attach')} disabled={!connected} onPress={() => attach('library')} />
+        {FILES_ARE_APART && draft === '' && (
+          <IconButton
+            icon="document-outline"
+            label={t('capture:files')}
+            disabled={!connected}
+            onPress={() => attach('files')}
+          />
+        )}
         <TextField
           ref={input}
           label={t('message')}

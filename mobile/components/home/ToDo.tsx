@@ -1,8 +1,9 @@
-import { seoulDate } from '@flower/domain/dates';
+import { isPastDue } from '@flower/domain/dueDate';
 import type { HomeReport } from '@flower/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useQueuedRetakeCount } from '@/hooks/capture/useCaptureQueue';
 import { formatDay } from '@/utils/format/format';
 import { showReceipts } from '../reports/showReceipts';
 import { Card } from '../ui/Card';
@@ -10,7 +11,8 @@ import { Card } from '../ui/Card';
 /** What only she can do. */
 export function ToDo({ report }: { report: HomeReport }): ReactElement {
   const { t } = useTranslation('home');
-  const { retakeCount, formCount, formsDueDate } = report;
+  const { formCount, formsDueDate } = report;
+  const retakeCount = report.retakeCount - useQueuedRetakeCount();
   return (
     <>
       {retakeCount > 0 && (
@@ -29,7 +31,7 @@ export function ToDo({ report }: { report: HomeReport }): ReactElement {
           title={t('forms', { count: formCount })}
           subtitle={
             formsDueDate
-              ? t(formsDueDate < seoulDate() ? 'formsOverdue' : 'formsDue', { date: formatDay(formsDueDate) })
+              ? t(isPastDue(formsDueDate) ? 'formsOverdue' : 'formsDue', { date: formatDay(formsDueDate) })
               : undefined
           }
           onPress={() => router.navigate('/invoices')}

@@ -3,6 +3,7 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ShopCorrection } from '@/components/auth/ShopCorrection';
 import { TapShield } from '@/components/ui/TapShield';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -40,6 +41,7 @@ export function AppRoot(): ReactElement | null {
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             {userId && <SignedInWork key={userId} />}
             <GuardedRoutes />
+            {userId && <ShopCorrection />}
             <ToastHost />
             <TapShield />
           </ThemeScope>

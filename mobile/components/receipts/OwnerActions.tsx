@@ -12,15 +12,14 @@ import { showToast } from '@/store/toast';
 import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { EditReceiptSheet } from './EditReceiptSheet';
 
-/** The refusals of a retake that has no rejected receipt left to belong to. */
-const ORPHANED = ['not_found', 'receipt_not_rejected'];
-
 /** What an owner may do with a receipt as it now stands. */
 export function OwnerActions({ receipt }: { receipt: ReceiptItem }): ReactElement {
   const { t } = useTranslation(['receipts', 'common']);
   const [open, setOpen] = useState<'edit' | 'delete' | 'discard'>();
   const remove = useDeleteReceipt(receipt);
   const queued = receipt.status === 'uploading';
+  // A retake whose receipt has been deleted.
+  const orphaned = queued && receipt.capture.refusal === 'not_found';
   const removal = queued ? 'discard' : 'delete';
   const close = (): void => setOpen(undefined);
 
@@ -32,7 +31,7 @@ export function OwnerActions({ receipt }: { receipt: ReceiptItem }): ReactElemen
 
   return (
     <>
-      {queued && ORPHANED.includes(receipt.capture.refusal ?? '') && (
+      {orphaned && (
         <Button
           label={t('queue.asNew')}
           icon="add"
@@ -42,9 +41,7 @@ export function OwnerActions({ receipt }: { receipt: ReceiptItem }): ReactElemen
           }}
         />
       )}
-      {queued && !ORPHANED.includes(receipt.capture.refusal ?? '') && (
-        <Button label={t('queue.retry')} icon="refresh" onPress={retryUploads} />
-      )}
+      {queued && !orphaned && <Button label={t('queue.retry')} icon="refresh" onPress={retryUploads} />}
       {(queued || ownerCanEdit(receipt)) && (
         <Button label={t('detail.edit')} variant="secondary" icon="create-outline" onPress={() => setOpen('edit')} />
       )}

@@ -20,6 +20,8 @@ interface Props {
   onChange: (wholesaler: ListedWholesaler | null) => void;
   /** Offers a first row with these words, which chooses no wholesaler. */
   noneLabel?: string;
+  /** Offers what she has typed as the name of a wholesaler that is not listed. */
+  onUnlisted?: (name: string) => void;
   /** For looking one up rather than naming a new receipt's: a wholesaler that has closed still has records. */
   includeInactive?: boolean;
   /** The id of a wholesaler not to offer. */
@@ -28,8 +30,8 @@ interface Props {
 
 const UNANCHORED = { disabled: true };
 
-function Choices({ value, onChange, onClose, noneLabel, includeInactive, except }: Props): ReactElement {
-  const { t } = useTranslation('receipts');
+function Choices({ value, onChange, onClose, onUnlisted, noneLabel, includeInactive, except }: Props): ReactElement {
+  const { t } = useTranslation(['receipts', 'capture']);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const hasKeyboard = useHasKeyboard();
@@ -69,6 +71,21 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
     );
   }
 
+  const name = query.normalize('NFC').trim();
+  const unlisted = onUnlisted && name !== '' && (
+    <View className="px-5 py-0.5">
+      <OptionRow
+        icon="add-circle-outline"
+        label={t('capture:unlisted', { name })}
+        hint={t('capture:unlistedHint')}
+        onPress={() => {
+          onClose();
+          onUnlisted(name);
+        }}
+      />
+    </View>
+  );
+
   return (
     <>
       <TextField
@@ -77,12 +94,14 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
         placeholder={t('picker.searchHint')}
         value={typed}
         onChangeText={setTyped}
+        maxLength={100}
         autoFocus={hasKeyboard}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
         className="px-5 pb-2 pt-1"
       />
+      {wholesalers.length === 0 && unlisted}
       <View role="radiogroup" aria-label={t('wholesaler')} className="flex-1">
         <RecyclingList
           // A new search starts at its best match, wherever the last one was scrolled to.
@@ -92,6 +111,7 @@ function Choices({ value, onChange, onClose, noneLabel, includeInactive, except 
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => row(item)}
           ListHeaderComponent={noneLabel && (!query || wholesalers.length === 0) ? row(null) : null}
+          ListFooterComponent={(wholesalers.length > 0 && unlisted) || null}
           ListEmptyComponent={
             <QueryState query={directory} offlineTag={false}>
               {() => (

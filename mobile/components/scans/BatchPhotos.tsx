@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Photo } from '@/components/ui/Photo';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { ScanUploads } from '@/hooks/scans/useScanUploads';
+import { FILES_ARE_APART } from '@/utils/device/pickPhotos';
 
 const SHOWN_FAILURES = 20;
 
 export function BatchPhotos({ uploads }: { uploads: ScanUploads }): ReactElement {
-  const { t } = useTranslation('scans');
+  const { t } = useTranslation(['scans', 'capture']);
   const { total, added, failed, busy } = uploads;
   const progress = t('photos.progress', { added, total });
   return (
@@ -22,13 +21,10 @@ export function BatchPhotos({ uploads }: { uploads: ScanUploads }): ReactElement
           <Text aria-live="polite">{progress}</Text>
         </>
       )}
-      {failed.slice(0, SHOWN_FAILURES).map(({ id, uri, position, reason }) => (
-        <View key={id} className="flex-row items-center gap-3">
-          <Photo url={uri} label={t('photos.numbered', { position })} thumbnail className="h-12 w-12 rounded-lg" />
-          <Text variant="caption" tone="bad" className="flex-1">
-            {t('photos.numbered', { position })}: {reason}
-          </Text>
-        </View>
+      {failed.slice(0, SHOWN_FAILURES).map(({ position, reason }) => (
+        <Text key={position} variant="caption" tone="bad">
+          {reason}
+        </Text>
       ))}
       {failed.length > 0 && !busy && (
         <>
@@ -41,7 +37,10 @@ export function BatchPhotos({ uploads }: { uploads: ScanUploads }): ReactElement
           <Button label={t('photos.skip')} variant="quiet" onPress={uploads.forgetFailed} />
         </>
       )}
-      <Button label={t('photos.add')} icon="add" busy={busy} onPress={uploads.choose} />
+      <Button label={t('photos.add')} icon="add" busy={busy} onPress={() => uploads.choose('library')} />
+      {FILES_ARE_APART && (
+        <Button label={t('capture:files')} variant="quiet" disabled={busy} onPress={() => uploads.choose('files')} />
+      )}
     </Card>
   );
 }

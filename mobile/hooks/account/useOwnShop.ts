@@ -1,6 +1,7 @@
 import type { Me } from '@flower/domain/accounts';
-import type { Shop, ShopPatch } from '@flower/domain/shops';
+import type { Shop, ShopInput, ShopPatch } from '@flower/domain/shops';
 import { useRef, useState } from 'react';
+import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { updateMe, useSession } from '@/store/session';
 import { createAccount } from '@/store/auth';
 import { api, uploadPhoto } from '@/utils/api/client';
@@ -15,6 +16,15 @@ interface OwnShop {
   change: (shopId: string, patch: ShopPatch) => Promise<void>;
   /** The share of the certificate sent, while it uploads. */
   progress: number | undefined;
+}
+
+/** An earlier try may have been saved and lost its reply. What she has corrected since then goes on that shop. */
+function submitShop(input: ShopInput): Promise<Shop> {
+  return api.post('/shops', input).catch(async (error: unknown) => {
+    const saved = hasCode(error, 'shop_exists') && (await api.get('/me')).shop;
+    if (!saved) throw error;
+    return api.patch(`/shops/${saved.id}`, input);
+  });
 }
 
 export function useOwnShop(): OwnShop {
@@ -39,17 +49,14 @@ export function useOwnShop(): OwnShop {
     } catch (error) {
       // The server clears away a photo that stays unattached.
       if (hasCode(error, 'photo_missing')) uploaded.current.clear();
-      // An earlier try was saved, and only its reply was lost.
-      if (hasCode(error, 'shop_exists')) return updateMe(await api.get('/me'));
       throw error;
     }
   }
 
   async function signUp({ email, password, ...shop }: SignUpValues): Promise<void> {
     const me = useSession.getState().me ?? (await createAccount({ email, password }));
-    if (me.user.role !== 'owner' || me.shop) return;
     const certPhotoUrl = await storedCertificate(shop.certPhotoUrl, me.user.id);
-    await save(me, api.post('/shops', { ...shop, certPhotoUrl }));
+    await save(me, submitShop({ ...shop, certPhotoUrl }));
   }
 
   async function change(shopId: string, patch: ShopPatch): Promise<void> {
@@ -60,4 +67,9 @@ export function useOwnShop(): OwnShop {
   }
 
   return { signUp, change, progress };
+}
+
+/** Whether another shop is verified under this one's registration number. */
+export function useIsNumberTaken(shopId = ''): boolean {
+  return useApiQuery('me', `/shops/${shopId}/number-check`, { enabled: shopId !== '' }).data?.taken ?? false;
 }

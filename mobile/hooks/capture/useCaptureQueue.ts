@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { loadQueue, useCaptureQueueStore } from '@/store/captures/queue';
+import { followServerDate } from '@/store/captures/today';
 import { hurryUploads, startUploads } from '@/store/captures/uploader';
 import { useSession } from '@/store/session';
 import { onNetworkChange } from '@/store/live/network';
@@ -18,6 +19,18 @@ export function useQueuedCount(): number {
   return useQueuedCaptures().length + useCaptureQueueStore(({ unreadable }) => unreadable);
 }
 
+/** How many captures wait for a connection or another try. None while uploads go well. */
+export function useHeldUpCount(): number {
+  const waiting = useQueuedCaptures().filter(({ refusal }) => !refusal);
+  const heldUp = useCaptureQueueStore(({ offline, setbacks }) => waiting.some(({ id }) => offline || id in setbacks));
+  return heldUp ? waiting.length : 0;
+}
+
+/** How many rejected receipts she has retaken, unknown to the server. */
+export function useQueuedRetakeCount(): number {
+  return useQueuedCaptures().filter(({ retake, refusal }) => retake && !refusal).length;
+}
+
 /** Keeps an owner's queue uploading for as long as she is signed in. */
 export function useUploads(): void {
   const token = useSession((session) => session.token);
@@ -29,6 +42,7 @@ export function useUploads(): void {
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && hurryUploads());
     const stops = [
       startUploads(ownerId, token),
+      followServerDate(),
       watchShelf(() => void loadQueue()),
       onNetworkChange(hurryUploads),
       () => foreground.remove(),

@@ -16,7 +16,7 @@ export interface Conversation {
   messages: ChatMessage[];
   unsent: Unsent[];
   connected: boolean;
-  send: (content: Pick<Unsent, 'body' | 'photo'>) => void;
+  send: (content: Pick<Unsent, 'body' | 'photo' | 'attachmentUrl'>) => void;
   retry: (message: Unsent) => void;
 }
 
@@ -65,7 +65,7 @@ export function useConversation(shopId: string): Conversation {
 
   const retry = (message: Unsent): void => void deliver(message).then(hear);
 
-  function send(content: Pick<Unsent, 'body' | 'photo'>): void {
+  function send(content: Pick<Unsent, 'body' | 'photo' | 'attachmentUrl'>): void {
     const message = { ...content, id: uuid.v4(), shopId };
     addUnsent(message);
     retry(message);

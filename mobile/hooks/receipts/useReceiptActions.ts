@@ -1,5 +1,5 @@
 import { RECEIPT_TOPICS } from '@flower/domain/live';
-import { discardCapture, editCapture } from '@/store/captures/queue';
+import { discardCapture, editCapture, forgetReceipt } from '@/store/captures/queue';
 import type { CaptureDetails } from '@/utils/capture/record';
 import { api, download } from '@/utils/api/client';
 import { hasCode } from '@/utils/api/errors';
@@ -23,11 +23,16 @@ export function useEditReceipt(receipt: ReceiptItem): ApiMutation<CaptureDetails
 /** Discarding a queued retake leaves its receipt in place. */
 export function useDeleteReceipt(receipt: ReceiptItem): ApiMutation {
   return useApiMutation(async () => {
-    if (receipt.status === 'uploading' && ((await discardCapture(receipt.capture)) || receipt.capture.retake)) return;
-    await api.delete(`/receipts/${receipt.id}`).catch((error: unknown) => {
-      // An earlier try deleted it, and only its reply was lost.
-      if (!hasCode(error, 'not_found')) throw error;
-    });
+    const queued = receipt.status === 'uploading';
+    const discarded = queued && (await discardCapture(receipt.capture));
+    if (queued && receipt.capture.retake) return;
+    if (!discarded) {
+      await api.delete(`/receipts/${receipt.id}`).catch((error: unknown) => {
+        // An earlier try deleted it, and only its reply was lost.
+        if (!hasCode(error, 'not_found')) throw error;
+      });
+    }
+    forgetReceipt(receipt.id);
   }, RECEIPT_TOPICS);
 }
 

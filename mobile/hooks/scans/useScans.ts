@@ -3,9 +3,11 @@ import type { ScanApplication, ScanPatch, ScanRequest } from '@flower/domain/sca
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
-import { api, uploadPhoto } from '@/utils/api/client';
+import { api, upload } from '@/utils/api/client';
 import { refreshTopics } from '@/store/live/queryClient';
-import { pickPhotos, sizePhoto } from '@/utils/capture/photos';
+import { preparePicked } from '@/utils/capture/photos';
+import { pickPhotos } from '@/utils/device/pickPhotos';
+import type { PickSource } from '@/utils/device/pickReceiptFiles';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
@@ -46,10 +48,11 @@ export function useHasRescans(scanRequestId: string): boolean {
 }
 
 /** Asks for a new scan of a mailed-in receipt that was rejected. */
-export function useRescan(receiptId: string): ApiMutation {
-  return useApiMutation(async () => {
-    const [uri] = await pickPhotos();
-    if (!uri) return;
-    await api.put(`/receipts/${receiptId}/scan`, { photoUrl: await uploadPhoto(await sizePhoto(uri, 'receipt')) });
+export function useRescan(receiptId: string): ApiMutation<PickSource> {
+  return useApiMutation(async (source: PickSource) => {
+    const [picked] = await pickPhotos(source);
+    if (!picked) return;
+    const { url, pageUrls } = await upload('/media', await preparePicked(picked, 'receipt'));
+    await api.put(`/receipts/${receiptId}/scan`, { photoUrl: url, pageUrls });
   }, RECEIPT_TOPICS);
 }

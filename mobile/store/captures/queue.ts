@@ -1,9 +1,18 @@
 import type { Receipt } from '@flower/domain/receipts';
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
-import { clearShelf, readShelf, rewriteShelved, shelve, shelvedPhotoUri, type Slot } from '@/utils/device/captureShelf';
+import {
+  clearShelf,
+  isShelfEvictable,
+  readShelf,
+  rewriteShelved,
+  shelve,
+  shelvedPhotoUri,
+  type Slot,
+} from '@/utils/device/captureShelf';
 import { useSession } from '../session';
 import {
+  isUploaded,
   readCapture,
   writeCapture,
   type Capture,
@@ -18,6 +27,8 @@ export interface CaptureQueue {
   captures: QueuedCapture[];
   /** Records that this version of the app cannot read, and leaves as they are. */
   unreadable: number;
+  /** The browser has not promised to keep the shelf. */
+  evictable: boolean;
   /** The share sent so far of each capture that is being sent. */
   progress: Record<string, number>;
   /** The code of each capture's last passing failure. */
@@ -26,16 +37,20 @@ export interface CaptureQueue {
   offline: boolean;
   /** Confirmed receipts, to stand in on lists that were fetched before they arrived. */
   arrived: { receipt: Receipt; at: number }[];
+  /** The ids of the receipts that she has deleted on this device since signing in. */
+  deleted: string[];
 }
 
 export const useCaptureQueueStore = create<CaptureQueue>(() => ({
   loaded: false,
   captures: [],
   unreadable: 0,
+  evictable: false,
   progress: {},
   setbacks: {},
   offline: false,
   arrived: [],
+  deleted: [],
 }));
 
 const signedInId = (): string | undefined => useSession.getState().me?.user.id;
@@ -43,6 +58,12 @@ const signedInId = (): string | undefined => useSession.getState().me?.user.id;
 useSession.subscribe(({ me }, before) => {
   if (me?.user.id !== before.me?.user.id) useCaptureQueueStore.setState(useCaptureQueueStore.getInitialState());
 });
+
+async function withSheets(capture: Capture): Promise<QueuedCapture> {
+  const sheetUris = await Promise.all(capture.sheets.map((_, sheet) => shelvedPhotoUri(capture, sheet)));
+  const localUri = sheetUris.find((uri, sheet) => uri && !capture.sheets[sheet]!.fileName) ?? null;
+  return { ...capture, sheetUris, localUri };
+}
 
 async function readQueue(): Promise<void> {
   const userId = signedInId();
@@ -53,12 +74,11 @@ async function readQueue(): Promise<void> {
     throw error;
   });
   const readable = texts.flatMap((text) => readCapture(text) ?? []);
-  const captures = await Promise.all(
-    readable.map(async (capture) => ({ ...capture, localUri: await shelvedPhotoUri(capture) })),
-  );
+  const captures = await Promise.all(readable.map(withSheets));
+  const evictable = captures.length > 0 && (await isShelfEvictable());
   captures.sort((a, b) => b.capturedAt.localeCompare(a.capturedAt));
   if (userId === signedInId())
-    useCaptureQueueStore.setState({ loaded: true, captures, unreadable: texts.length - captures.length });
+    useCaptureQueueStore.setState({ loaded: true, captures, evictable, unreadable: texts.length - captures.length });
 }
 
 let lastLoad = Promise.resolve();
@@ -71,14 +91,17 @@ export function loadQueue(): Promise<void> {
 
 export const newId = (): string => uuid.v4();
 
-export interface NewCapture extends CaptureDetails, Pick<Capture, 'capturedAt' | 'sized'> {
-  uri: string;
+export interface NewCapture extends CaptureDetails, Pick<Capture, 'capturedAt'> {
+  sheets: { uri: string; sized: boolean; fileName?: string }[];
   /** The rejected receipt that this photo is for. */
   retakeOf?: string;
 }
 
-/** Resolves with the receipt's id once the photo is on durable storage. */
-export async function keepCapture(userId: string, { uri, retakeOf, ...fields }: NewCapture): Promise<string> {
+/** Resolves with the receipt's id once its sheets are on durable storage. */
+export async function keepCapture(
+  userId: string,
+  { sheets, retakeOf, note = '', ...fields }: NewCapture,
+): Promise<string> {
   const id = newId();
   const capture: Capture = {
     ...fields,
@@ -86,12 +109,17 @@ export async function keepCapture(userId: string, { uri, retakeOf, ...fields }: 
     userId,
     receiptId: retakeOf ?? id,
     retake: retakeOf !== undefined,
-    photoUrl: null,
+    note,
+    sheets: sheets.map(({ sized, fileName = null }) => ({ sized, fileName, urls: null })),
     edits: 0,
     withdrawn: false,
     refusal: null,
   };
-  await shelve(capture, writeCapture(capture), uri);
+  await shelve(
+    capture,
+    writeCapture(capture),
+    sheets.map(({ uri }) => uri),
+  );
   void loadQueue();
   return capture.receiptId;
 }
@@ -118,12 +146,18 @@ export function editCapture(slot: Slot, details: CaptureDetails): Promise<boolea
 }
 
 export function discardCapture(slot: Slot): Promise<boolean> {
-  return changeCapture(slot, ({ photoUrl, retake }) =>
-    photoUrl && !retake ? { withdrawn: true, refusal: null } : null,
-  );
+  return changeCapture(slot, (now) => (isUploaded(now) && !now.retake ? { withdrawn: true, refusal: null } : null));
 }
 
-/** For a retake whose receipt has gone, or no longer wants one. */
+/** Keeps a receipt that she has deleted from lingering in the capture strip, or among those that have just arrived. */
+export function forgetReceipt(id: string): void {
+  useCaptureQueueStore.setState(({ arrived, deleted }) => ({
+    arrived: arrived.filter(({ receipt }) => receipt.id !== id),
+    deleted: [...deleted, id],
+  }));
+}
+
+/** For a retake whose receipt has gone. */
 export async function sendAsNewReceipt(slot: Slot): Promise<void> {
   await changeCapture(slot, ({ id }) => ({ retake: false, receiptId: id, refusal: null }));
 }

@@ -2,7 +2,7 @@ import { RECEIPT_TOPICS } from '@flower/domain/live';
 import { api } from '@/utils/api/client';
 import { refreshTopics } from '@/store/live/queryClient';
 import { ApiError, isUnreachable } from '@/utils/api/errors';
-import type { QueuedCapture } from '@/utils/capture/record';
+import { isUploaded, type QueuedCapture } from '@/utils/capture/record';
 import { changeCapture, loadQueue, useCaptureQueueStore as queue } from './queue';
 import { sendCapture } from './send';
 
@@ -22,11 +22,13 @@ function without<Value>(table: Record<string, Value>, id: string): Record<string
   return rest;
 }
 
-let hurry: (() => void) | undefined;
+let running: { hurry: () => void; stop: () => void } | undefined;
+
+export const isUploading = (): boolean => running !== undefined;
 
 /** Ends every wait, on a sign that the server may be back. */
 export function hurryUploads(): void {
-  hurry?.();
+  running?.hurry();
 }
 
 /** Sends everything again now, refused captures too. */
@@ -38,9 +40,11 @@ export async function retryUploads(): Promise<void> {
 
 /**
  * Sends one account's captures with that account's token until the returned function is called. Only the server's own
- * answers decide whether it is online.
+ * answers decide whether it is online. It takes over from one that is running, as when she opens the app during a
+ * background run.
  */
 export function startUploads(userId: string, token: string): () => void {
+  running?.stop();
   const sending = new Set<string>();
   const waits = new Map<string, { failures: number; until: number }>();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -78,7 +82,7 @@ export function startUploads(userId: string, token: string): () => void {
       const patienceMs = PATIENCE_MS[Math.min(failuresOf(capture), PATIENCE_MS.length - 1)]!;
       await sendCapture(capture, { token, patienceMs, onProgress });
       show(({ setbacks }) => ({ setbacks: without(setbacks, id) }));
-      if (capture.photoUrl && !stopped) void refreshTopics(RECEIPT_TOPICS);
+      if (isUploaded(capture) && !stopped) void refreshTopics(RECEIPT_TOPICS);
     } catch (error) {
       const failures = failuresOf(capture) + 1;
       waits.set(id, { failures, until: performance.now() + backOff(failures, LONGEST_PHOTO_WAIT_MS) });
@@ -110,19 +114,23 @@ export function startUploads(userId: string, token: string): () => void {
     if (soonest < Infinity) timer = setTimeout(pump, soonest);
   }
 
-  hurry = () => {
+  function hurry(): void {
     endWaits();
     if (failedProbes > 0) void probe();
     else void loadQueue();
-  };
+  }
+
   const unsubscribe = queue.subscribe((now, before) => now.captures !== before.captures && pump());
   void loadQueue();
 
-  return () => {
+  function stop(): void {
+    if (stopped) return;
     show({ progress: {}, offline: false });
     stopped = true;
-    hurry = undefined;
+    running = undefined;
     clearTimeout(timer);
     unsubscribe();
-  };
+  }
+  running = { hurry, stop };
+  return stop;
 }

@@ -5,7 +5,8 @@ import type { Rewrite, Slot } from './captureShelf';
 const STORES = ['records', 'photos'];
 
 const keyOf = ({ userId, id }: Slot): string => `${userId}:${id}`;
-const rangeOf = (userId: string): IDBKeyRange => IDBKeyRange.bound(`${userId}:`, `${userId}:\uffff`);
+const sheetKeyOf = (slot: Slot, sheet: number): string => (sheet ? `${keyOf(slot)}:${sheet}` : keyOf(slot));
+const rangeOf = (parent: string): IDBKeyRange => IDBKeyRange.bound(`${parent}:`, `${parent}:\uffff`);
 const otherTabs = new BroadcastChannel('captures');
 const addresses = new Map<string, string>();
 
@@ -28,17 +29,20 @@ async function transact<Result>(
   }
 }
 
-function forgetAddress(key: string): void {
-  URL.revokeObjectURL(addresses.get(key) ?? '');
-  addresses.delete(key);
+function forgetAddresses(parent: string): void {
+  for (const [key, address] of addresses) {
+    if (!`${key}:`.startsWith(`${parent}:`)) continue;
+    URL.revokeObjectURL(address);
+    addresses.delete(key);
+  }
 }
 
-export async function shelve(slot: Slot, text: string, photoUri: string): Promise<void> {
+export async function shelve(slot: Slot, text: string, sheetUris: string[]): Promise<void> {
   // Asks the browser not to evict the queue when space runs short.
   void navigator.storage?.persist();
-  const photo = await (await fetch(photoUri)).blob();
+  const sheets = await Promise.all(sheetUris.map(async (uri) => (await fetch(uri)).blob()));
   await transact('readwrite', (records, photos) => {
-    photos.add(photo, keyOf(slot));
+    sheets.forEach((blob, sheet) => photos.add(blob, sheetKeyOf(slot, sheet)));
     records.add(text, keyOf(slot));
   });
 }
@@ -57,13 +61,14 @@ export async function rewriteShelved(slot: Slot, rewrite: Rewrite): Promise<void
       if (next !== null) return;
       records.delete(key);
       photos.delete(key);
-      forgetAddress(key);
+      photos.delete(rangeOf(key));
+      forgetAddresses(key);
     };
   });
 }
 
-export async function shelvedPhotoUri(slot: Slot): Promise<string | null> {
-  const key = keyOf(slot);
+export async function shelvedPhotoUri(slot: Slot, sheet: number): Promise<string | null> {
+  const key = sheetKeyOf(slot, sheet);
   if (!addresses.has(key)) {
     const { result: photo } = await transact('readonly', (_records, photos) => photos.get(key));
     if (photo && !addresses.has(key)) addresses.set(key, URL.createObjectURL(photo));
@@ -76,7 +81,11 @@ export async function clearShelf(userId: string): Promise<void> {
     records.delete(rangeOf(userId));
     photos.delete(rangeOf(userId));
   });
-  for (const key of addresses.keys()) if (key.startsWith(`${userId}:`)) forgetAddress(key);
+  forgetAddresses(userId);
+}
+
+export async function isShelfEvictable(): Promise<boolean> {
+  return !(await navigator.storage?.persisted());
 }
 
 export function watchShelf(onChange: () => void): () => void {

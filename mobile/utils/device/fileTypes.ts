@@ -1,13 +1,9 @@
-import type { Size } from '@flower/domain/media';
-
 /** A file on the device. In a browser, `uri` is a blob or data address. */
 export interface LocalFile {
   uri: string;
   name: string;
   mimeType: string;
 }
-
-export type LocalPhoto = LocalFile & Size;
 
 /** A file in memory, ready to be saved or shared. */
 export interface FileContent {

@@ -16,5 +16,5 @@ export async function forgetDownloads(): Promise<void> {
 
 /** Removes the copies that the camera, the picker and the resizer leave behind. */
 export async function forgetPhotoDrafts(): Promise<void> {
-  await Promise.allSettled(['Camera', 'ImagePicker', 'ImageManipulator'].map(empty));
+  await Promise.allSettled(['Camera', 'ImagePicker', 'DocumentPicker', 'ImageManipulator'].map(empty));
 }

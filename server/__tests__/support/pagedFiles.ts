@@ -4,7 +4,11 @@ import PDFDocument from 'pdfkit';
 /** A PDF with one page filled in each of these colours. */
 export function pdfOf(colours, options = {}) {
   const pdf = new PDFDocument({ autoFirstPage: false, ...options });
-  for (const colour of colours) pdf.addPage({ size: [72, 144] }).rect(0, 0, 72, 144).fill(colour);
+  for (const colour of colours)
+    pdf
+      .addPage({ size: [72, 144] })
+      .rect(0, 0, 72, 144)
+      .fill(colour);
   pdf.end();
   return buffer(pdf);
 }
@@ -16,7 +20,16 @@ export function tiffOf(greys, { side = 16, declaredSide = side } = {}) {
   const pages = greys.map((grey, index) => {
     const start = HEADER_BYTES + index * pageBytes;
     const page = Buffer.alloc(pageBytes, grey).fill(0, 0, DIRECTORY_BYTES);
-    const tags = { 256: declaredSide, 257: declaredSide, 258: 8, 259: 1, 262: 1, 273: start + DIRECTORY_BYTES, 278: declaredSide, 279: side * side };
+    const tags = {
+      256: declaredSide,
+      257: declaredSide,
+      258: 8,
+      259: 1,
+      262: 1,
+      273: start + DIRECTORY_BYTES,
+      278: declaredSide,
+      279: side * side,
+    };
     let at = page.writeUInt16LE(8);
     for (const [tag, value] of Object.entries(tags)) {
       at = page.writeUInt16LE(4, page.writeUInt16LE(Number(tag), at));

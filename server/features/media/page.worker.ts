@@ -11,12 +11,9 @@ export interface PageJob {
 /** Four bytes a pixel: red, green, blue and alpha. */
 type Drawn = Size & { pixels: Uint8Array; pageCount: number };
 export type PageOutcome =
-  | Drawn
-  | 'file_locked'
-  | 'file_damaged'
-  | 'file_too_complex'
-  | 'file_too_many_pages'
-  | 'photo_too_many_pixels';
+  Drawn | 'file_locked' | 'file_damaged' | 'file_too_complex' | 'file_too_many_pages' | 'photo_too_many_pixels';
+
+declare const WebAssembly: { Memory: { prototype: { buffer: ArrayBuffer; grow(pages: number): number } } };
 
 const MAX_MEMORY_BYTES = 768 * 2 ** 20;
 const WASM_PAGE_BYTES = 65_536;

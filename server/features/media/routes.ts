@@ -13,7 +13,11 @@ export const mediaRoutes: Routes = (api, services) => {
     '/media',
     {
       config: { access: 'signedIn' },
-      schema: { summary: 'Upload a photo, or a PDF or TIFF of several pages', ...MULTIPART, response: { 200: uploadedSchema } },
+      schema: {
+        summary: 'Upload a photo, or a PDF or TIFF of several pages',
+        ...MULTIPART,
+        response: { 200: uploadedSchema },
+      },
     },
     async (request, reply) => {
       const { userId, role } = request.caller;
