@@ -12,15 +12,14 @@ export function HeldMailNotice({ held }: { held: number }): ReactElement {
   return (
     <Notice tone="warning" message={t('held', { number: held })}>
       <Button variant="secondary" className="self-start" label={t('release')} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmSheet
-          title={t('releaseQuestion')}
-          message={t('releaseWarning')}
-          confirmLabel={t('release')}
-          onConfirm={() => release.mutateAsync()}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      <ConfirmSheet
+        visible={asking}
+        title={t('releaseQuestion')}
+        message={t('releaseWarning')}
+        confirmLabel={t('release')}
+        onConfirm={() => release.mutateAsync()}
+        onClose={() => setAsking(false)}
+      />
     </Notice>
   );
 }
