@@ -5,40 +5,44 @@ import { StartError } from '../settings';
 import { DRIZZLE_OPTIONS, type Database } from './database';
 import { ignore, openConnections } from './pool';
 import { createRelay } from './relay';
+import { configureSession, type SessionSettings } from './sessionSettings';
 
 /** A stalled query or a frozen server gives up its locks after this long. */
 const PATIENCE_MS = 120_000;
-
-const SESSION_SETTINGS = ['timezone=UTC', 'datestyle=ISO', 'jit=off', 'random_page_cost=1.1'];
 
 function connectionConfig(connectionString: string): pg.ClientConfig {
   return {
     connectionString,
     application_name: 'flower-receipts',
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
 }
 
+function poolConfig(url: string, settings?: SessionSettings): pg.PoolConfig {
+  const limits = { statement_timeout: PATIENCE_MS, idle_in_transaction_session_timeout: PATIENCE_MS };
+  return {
+    ...connectionConfig(url),
+    query_timeout: PATIENCE_MS + 5000,
+    onConnect: (client) => configureSession(client, { ...limits, ...settings }),
+  };
+}
+
 /** One connection with no time limits, for migrations, backups and restores. */
 export async function openSession(url: string): Promise<Database> {
   const client = new pg.Client(connectionConfig(url)).on('error', ignore);
-  await client.connect().catch((error: unknown) => {
-    throw new StartError(`Cannot connect to the database at DATABASE_URL: ${reasonOf(error)}`);
-  });
+  await client
+    .connect()
+    .then(() => configureSession(client))
+    .catch((error: unknown) => {
+      throw new StartError(`Cannot connect to the database at DATABASE_URL: ${reasonOf(error)}`);
+    });
   return { db: drizzle({ client, ...DRIZZLE_OPTIONS }), giveWay: async () => undefined, close: () => client.end() };
 }
 
 export function openPool(url: string, connections: number): Database {
-  const config = {
-    ...connectionConfig(url),
-    statement_timeout: PATIENCE_MS,
-    idle_in_transaction_session_timeout: PATIENCE_MS,
-    query_timeout: PATIENCE_MS + 5000,
-  };
-  const { db, giveWay, close } = openConnections({ ...config, max: connections, idleTimeoutMillis: 300_000 });
-  const relay = createRelay(config);
+  const { db, giveWay, close } = openConnections({ ...poolConfig(url), max: connections, idleTimeoutMillis: 300_000 });
+  const relay = createRelay(poolConfig(url, { synchronous_commit: 'off' }));
   return { db, giveWay, relay: relay.attach, close: () => relay.close().then(close) };
 }

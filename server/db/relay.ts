@@ -14,13 +14,18 @@ export interface Relay {
 
 /** Calls back if the adapter takes this connection to listen on, once its LISTEN has returned. */
 function whenListening(client: pg.PoolClient, listening: () => void): void {
-  client.addListener('newListener', (event) => event === 'notification' && client.once('drain', listening));
+  client.addListener('newListener', (event) => {
+    if (event !== 'notification') return;
+    // The adapter takes a new connection after a cut, and never gives the dead one back to the pool.
+    client.once('drain', listening).once('end', () => client.release(true));
+  });
 }
 
 /** Passes socket events between servers through PostgreSQL's LISTEN and NOTIFY. */
-export function createRelay(config: pg.ClientConfig): Relay {
+export function createRelay(config: pg.PoolConfig): Relay {
   // One connection listens. The other keeps events in order, and keeps them from waiting behind requests.
-  const pool = new pg.Pool({ ...config, max: 2, options: `${config.options} -c synchronous_commit=off` });
+  const pool = new pg.Pool({ ...config, max: 2 });
+  let isClosing = false;
   let detach: (() => unknown) | undefined;
 
   const attach: Relay['attach'] = (io, log) =>
@@ -28,6 +33,8 @@ export function createRelay(config: pg.ClientConfig): Relay {
       const warn = (err: unknown): void => log.warn({ err }, 'lost touch with the other servers');
       pool.on('error', warn).on('connect', (client) =>
         whenListening(client.on('error', warn), () => {
+          // A reconnection that was under way at the close would keep the pool from ending.
+          if (isClosing) return void setImmediate(() => detach?.());
           // Events were missed meanwhile. A client that reconnects signs in again and refetches.
           for (const socket of io.sockets.sockets.values()) socket.conn.close();
           attached();
@@ -41,6 +48,7 @@ export function createRelay(config: pg.ClientConfig): Relay {
   return {
     attach,
     close: async () => {
+      isClosing = true;
       await detach?.();
       // The pool would drop what is still queued.
       if (pool.totalCount > 0) await pool.query('').catch(() => undefined);
