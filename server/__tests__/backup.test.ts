@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openBacking } from '../backing';
 import { backUp } from '../backup/backup';
+import { writeRecords } from '../backup/records';
 import { restore } from '../backup/restore';
 import { openSource } from '../backup/source';
 import { answerCall } from '../commands/answerCall';
@@ -13,6 +14,7 @@ import { isHeld } from '../db/holds';
 import { photoKeys } from '../core/photos';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
+import { memoryStore } from '../storage/memory';
 import { removeFiles } from '../core/fileRemoval';
 import { signIn, uploadedReceipt } from './support/client';
 import { launchCommand, runCommand, scratchFolder } from './support/command';
@@ -65,6 +67,13 @@ test('a damaged backup is refused, no server starts on the half restore, and a g
     expect(rows).toEqual([{ unused: true }]);
   });
   await expect(restore(into(target), BACKUP)).rejects.toThrow('never overwrites data');
+});
+
+test('every stored file but the photos is named by a record in the way that a backup looks for', async () => {
+  const { fileKeys } = await server.services.db.transaction((tx) => writeRecords(tx, memoryStore()));
+  const others = Object.keys(original.files).filter((key) => !key.startsWith('photos/'));
+  expect(others).not.toEqual([]);
+  expect(fileKeys).toEqual(new Set(others));
 });
 
 test('neither command overwrites anything, and a backup from a newer version is refused', async () => {

@@ -20,8 +20,8 @@ async function writeContents(snapshot: Db, store: Store, backup: Store): Promise
     throw new StartError('The database is empty, or its restore has not finished. There is nothing to back up.');
   }
   migrationsOf(migrations, 'The database');
-  const records = await writeRecords(snapshot, backup);
-  const files = await copyFiles(snapshot, store, backup);
+  const { fileKeys, ...records } = await writeRecords(snapshot, backup);
+  const files = await copyFiles(snapshot, fileKeys, store, backup);
   return { format: FORMAT, id: randomUUID(), takenAt, migrations, ...records, ...files };
 }
 

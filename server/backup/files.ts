@@ -1,3 +1,4 @@
+import { chunks } from '@flower/domain/lists';
 import { sql } from 'drizzle-orm';
 import { photoKeys } from '../core/photos';
 import { sha256 } from '../core/secrets';
@@ -28,11 +29,12 @@ async function usedPhotos(db: Db, urls: string[]): Promise<string[]> {
 const keysOf = (url: string): string[] => Object.values(photoKeys(url));
 
 /**
- * Copies the files of the records in `snapshot`. Photos are found by their records, which leaves out those uploaded
- * since; every other file is found by listing the store, so that no kind of file can be forgotten.
+ * Copies the photos in `snapshot` and the files that its rows name, and reports those that the store lacks. Whatever
+ * else the store lists is copied too, but for photos uploaded since.
  */
 export async function copyFiles(
   snapshot: Db,
+  fileKeys: Set<string>,
   store: Store,
   backup: Store,
 ): Promise<{ files: number; lostFiles: string[] }> {
@@ -69,9 +71,12 @@ export async function copyFiles(
     lostFiles.push(...(await usedPhotos(snapshot, incomplete)).flatMap(keysOf).filter(isMissing));
   }
 
+  for (const keys of chunks([...fileKeys], FILES_PER_PART)) lostFiles.push(...(await copy(keys)));
+
   const others: string[] = [];
   for await (const key of store.keys()) {
-    if (!key.startsWith(PHOTO_FOLDER) && others.push(key) === FILES_PER_PART) await copy(others.splice(0));
+    if (key.startsWith(PHOTO_FOLDER) || fileKeys.has(key)) continue;
+    if (others.push(key) === FILES_PER_PART) await copy(others.splice(0));
   }
   await copy(others.splice(0));
   await writeChecksums(1);

@@ -28,7 +28,7 @@ export const manifestSchema = z.object({
   /** The next value of each counter. */
   sequences: z.record(z.string(), z.string()),
   files: z.int(),
-  /** Photos that a record uses and the store did not have. */
+  /** Files that a record uses and the store did not have. */
   lostFiles: z.array(z.string()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

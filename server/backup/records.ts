@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { rawRows, type Db } from '../db/database';
 import type { Store } from '../storage/store';
 import { damaged, partName, partNames, readPart, ROWS_PER_PART, tableNames, writePart, type Manifest } from './format';
+import { namedFiles } from './namedFiles';
 
 type Contents = Pick<Manifest, 'tables' | 'sequences'>;
 
@@ -17,13 +18,17 @@ export async function* inBatches(tx: Db, query: SQL): AsyncIterable<string[]> {
   await tx.execute(sql`close batches`);
 }
 
-export async function writeRecords(snapshot: Db, backup: Store): Promise<Contents> {
+/** `fileKeys` are the files that these very rows name. */
+export async function writeRecords(snapshot: Db, backup: Store): Promise<Contents & { fileKeys: Set<string> }> {
+  const fileKeys = new Set<string>();
   const tables: Contents['tables'] = {};
   for (const table of await tableNames(snapshot)) {
     let count = 0;
     const query = sql`select row_to_json(whole_row)::text as value from ${sql.identifier(table)} whole_row`;
     for await (const rows of inBatches(snapshot, query)) {
-      await writePart(backup, partName(`records/${table}`, count / ROWS_PER_PART), `[${rows.join(',\n')}]`);
+      const json = `[${rows.join(',\n')}]`;
+      await writePart(backup, partName(`records/${table}`, count / ROWS_PER_PART), json);
+      for (const key of namedFiles(json)) fileKeys.add(key);
       count += rows.length;
     }
     tables[table] = count;
@@ -33,7 +38,7 @@ export async function writeRecords(snapshot: Db, backup: Store): Promise<Content
     sql`select sequencename as name, coalesce(last_value + increment_by, start_value)::text as next
         from pg_sequences where schemaname = 'public'`,
   );
-  return { tables, sequences: Object.fromEntries(sequences.map(({ name, next }) => [name, next])) };
+  return { tables, fileKeys, sequences: Object.fromEntries(sequences.map(({ name, next }) => [name, next])) };
 }
 
 async function loadTable(tx: Db, backup: Store, table: string, count: number): Promise<void> {

@@ -4,6 +4,7 @@ import { sha256 } from '../core/secrets';
 import { rawRows, type Db } from '../db/database';
 import { appliedStamps, applyMigrations, migrationsOf, unfinishedRestore, withSchemaLock } from '../db/migrate';
 import { setupCodes, throttles } from '../db/schema/accounts';
+import { mailboxCursors, mailState } from '../db/schema/mail';
 import { StartError, type Settings } from '../settings';
 import { diskStore } from '../storage/disk';
 import type { Store } from '../storage/store';
@@ -23,7 +24,7 @@ import {
 import { loadRecords } from './records';
 
 /** A server that was started and never used leaves rows in these. */
-const NOT_DATA: string[] = [setupCodes, throttles].map(getTableName);
+const NOT_DATA: string[] = [setupCodes, throttles, mailState, mailboxCursors].map(getTableName);
 
 async function readManifest(backup: Store, folder: string): Promise<Manifest> {
   let manifest;
@@ -89,6 +90,7 @@ export async function restore(settings: Settings, folder: string): Promise<Manif
       await checkNoRecords(tx, manifest);
       await applyMigrations(tx, migrations);
       await loadRecords(tx, backup, manifest);
+      await tx.execute(sql`insert into housekeeping.just_restored default values`);
       await tx.execute(sql`delete from housekeeping.unfinished_restore`);
     });
     return manifest;

@@ -20,17 +20,21 @@ function contents({ tables, files }: Manifest): string {
   return `${sum(Object.values(tables))} records and ${files} files`;
 }
 
+function losses({ lostFiles }: Manifest): string {
+  return `The store lacked ${lostFiles.length} of the files that records use, such as ${lostFiles[0]}: see lostFiles in manifest.json.`;
+}
+
 async function runBackup(settings: Settings, folder: string): Promise<void> {
   const manifest = await backUp(settings, folder);
   console.log(`Backed up ${contents(manifest)} to ${folder}`);
-  const { length } = manifest.lostFiles;
-  if (length > 0)
-    throw new StartError(`${length} files that records use are not in the store: see lostFiles in manifest.json.`);
+  if (manifest.lostFiles.length > 0) throw new StartError(`The backup is incomplete. ${losses(manifest)}`);
 }
 
 async function runRestore(settings: Settings, folder: string): Promise<void> {
   const manifest = await restore(settings, folder);
   console.log(`Restored ${contents(manifest)}, as of ${manifest.takenAt}`);
+  console.log('Any mail that was waiting then is held until an operator releases it.');
+  if (manifest.lostFiles.length > 0) console.warn(`The backup was incomplete. ${losses(manifest)}`);
 }
 
 async function runResetPassword(settings: Settings, email: string): Promise<void> {

@@ -3,6 +3,7 @@ import { readMigrationFiles, type MigrationMeta } from 'drizzle-orm/migrator';
 import { packagePath } from '../paths';
 import { StartError } from '../settings';
 import { rawRows, type Db } from './database';
+import { tasks } from './schema/tasks';
 
 const SCHEMA_LOCK = 100;
 
@@ -13,6 +14,9 @@ const HOUSEKEEPING = [
   sql`create table housekeeping.unfinished_restore (backup_id text primary key)`,
   sql`create unlogged table housekeeping.socket_events (id bigserial primary key, created_at timestamptz default now(), payload bytea)`,
 ];
+
+/** Has a row from the end of a restore until the next start. Databases of earlier releases lack the table. */
+const RESTORE_MARK = sql`create table if not exists housekeeping.just_restored ()`;
 
 export function knownMigrations(): MigrationMeta[] {
   return readMigrationFiles({ migrationsFolder: packagePath('server/drizzle') });
@@ -43,11 +47,22 @@ export async function unfinishedRestore(db: Db): Promise<string | undefined> {
   return row?.id;
 }
 
+async function checkEncoding(db: Db): Promise<void> {
+  const [row] = await rawRows<{ server_encoding: string }>(db, sql`show server_encoding`);
+  if (row!.server_encoding === 'UTF8') return;
+  throw new StartError(
+    `The database is in ${row!.server_encoding}, and must be in UTF8 to hold every name. Make one with ` +
+      '"createdb --encoding=UTF8 --locale=C.UTF-8 --template=template0", and move any data with backup and restore.',
+  );
+}
+
 /** Runs `work` in one transaction, while no other process can change the schema. */
 export function withSchemaLock<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
   return db.transaction(async (tx) => {
+    await checkEncoding(tx);
     await tx.execute(sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`);
     if (!(await hasHousekeeping(tx))) for (const statement of HOUSEKEEPING) await tx.execute(statement);
+    await tx.execute(RESTORE_MARK);
     return work(tx);
   });
 }
@@ -67,5 +82,8 @@ export function migrate(db: Db): Promise<void> {
     if (await unfinishedRestore(tx))
       throw new StartError('A restore into this database has not finished. Run it again.');
     await applyMigrations(tx, knownMigrations());
+    // The restore cannot do this itself: an earlier release's waiting work becomes tasks only in the migrations.
+    const marks = await rawRows(tx, sql`delete from housekeeping.just_restored returning 1`);
+    if (marks.length > 0) await tx.update(tasks).set({ isRestored: true, claimedUntil: null });
   });
 }

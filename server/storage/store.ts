@@ -1,4 +1,7 @@
-/** Where photos and PDFs are kept. Keys are ASCII paths that the server makes, and a key's bytes never change. */
+/**
+ * Where photos and PDFs are kept. Keys are ASCII paths that the server makes, and a key's bytes never change. Any file
+ * but a photo is `<folder>/<uuid>.<extension>`, in a field whose name ends in "key": that is how a backup finds it.
+ */
 export interface Store {
   /** Resolves once the bytes would survive a power cut. */
   put: (key: string, bytes: Buffer) => Promise<void>;

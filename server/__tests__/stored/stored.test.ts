@@ -7,6 +7,7 @@ import { CLUSTER, newClusterEnv } from '../support/backing';
 import { signIn } from '../support/client';
 import { mailServer, runCommand, scratchFolder, serverProcess } from '../support/command';
 import { withBacking } from '../support/contents';
+import { issuedInvoice } from '../support/mail';
 import { readStory, tellStory } from '../support/story';
 import { ARCHIVES, unpackFolder } from './archive';
 
@@ -55,10 +56,15 @@ describe('what was left unfinished in b38ff65', () => {
     await expect.poll(() => existsSync(discarded)).toBe(false);
   });
 
-  test('its backup keeps the waiting mail', async () => {
+  test('its backup holds the waiting mail until an operator releases it, and lets new mail go', async () => {
     const [{ folder, unfinished }, smtp] = [unpack('b38ff65.br'), await mailServer()];
     const env = CLUSTER ? await newClusterEnv() : { DATA_DIR: join(folder, 'restored') };
     expect(await runCommand(['restore', join(folder, 'backup')], env)).toMatchObject({ code: 0 });
-    await expectMailSent(await serverProcess({ ...env, ...smtp.env }), smtp, unfinished);
+    const server = await serverProcess({ ...env, ...smtp.env });
+    const operator = await signIn(server.url);
+    expect(await (await issuedInvoice({ operator, smtp })).email()).toBeDefined();
+    expect([(await operator.get('/mail/status')).held, smtp.to(unfinished.credentials.email)]).toEqual([1, []]);
+    expect((await operator.post('/mail/release')).held).toBe(0);
+    await expectMailSent(server, smtp, unfinished);
   });
 });
