@@ -45,7 +45,7 @@ describe('a file as people save it gives the same wholesalers', () => {
         ),
       'another order': () => csv(TABLE.map((row) => row.toReversed())),
       'a title, blanks, the header again, a total and a note': () =>
-        csv([['도매상'], [], HEADER, ROSE, ['', ''], HEADER, TULIP, ['합계', '2'], ['※ 1월 기준']]),
+        csv([['도매상'], [], HEADER, ROSE, ['', ''], HEADER, TULIP, ['-----'], ['합계', '2'], ['※ 1월 기준']]),
       'a row twice': () => csv([...TABLE, ROSE, ['장미 상회', '양재']]),
       'decorated headers': () => csv([['상호*', '시장명', '사업자 등록번호', '제휴 여부(O/X)', '연락처'], ROSE, TULIP]),
       'a dash for none': () => csv([HEADER, ROSE, TULIP.with(2, '-')]),

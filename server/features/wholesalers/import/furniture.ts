@@ -1,3 +1,4 @@
+import { bizRegNoSchema } from '@flower/domain/bizRegNo';
 import type { SkipReason } from '@flower/domain/wholesalerImport';
 import type { Source } from './faults';
 
@@ -5,7 +6,7 @@ const TOTAL = /^((합 ?계|소 ?계|총 ?계|계|(sub|grand )?total|sum)\s*:?\s*
 /** 이카운트 ends its lists with the date and time. */
 const NOTE = /^(※|[#*] |(작성자|작성일|출력일|기준일)자?[\s:]|20\d\d[-./] ?\d\d?[-./] ?\d)/;
 const COUNT_OR_BLANK = /^[\d,]* ?[곳개건]?$/;
-const REGISTRATION_NUMBER = /^\d{3}-?\d\d-?\d{5}$/;
+const WORDLESS = /^[^\p{L}\p{N}]*$/u;
 
 /** Why a row below the header is no wholesaler, if it is none. A note beside a wholesaler's name does not hide it. */
 export function furnitureKind({ header, row: { cells } }: Source): SkipReason | undefined {
@@ -14,8 +15,9 @@ export function furnitureKind({ header, row: { cells } }: Source): SkipReason | 
   if (name === header.row.cells[column]) return 'header';
   // Hometax lists a business again for each further contact.
   if (cells.includes('부담당자')) return 'second_contact';
-  if (cells.some((cell) => REGISTRATION_NUMBER.test(cell))) return undefined;
+  // A ruled line.
+  if (WORDLESS.test(cells.join(''))) return 'note';
   const lead = COUNT_OR_BLANK.test(name) ? cells.find(Boolean)! : name;
-  if (TOTAL.test(lead)) return 'total';
-  return NOTE.test(lead) ? 'note' : undefined;
+  const kind = TOTAL.test(lead) ? 'total' : NOTE.test(lead) ? 'note' : undefined;
+  return kind && cells.some((cell) => bizRegNoSchema.safeParse(cell).success) ? undefined : kind;
 }
