@@ -4,7 +4,7 @@ import { idSchema } from './api';
 import { wholesalerSchema } from './wholesalers';
 
 /** Phones hear of a change together, so each waits a random part of this before it asks. */
-export const DIRECTORY_SPREAD_MS = 2000;
+export const DIRECTORY_SPREAD_MS = 1500;
 
 /** What choosing a wholesaler takes. The rest is left out, so that a whole market fits on the device. */
 const listingSchema = wholesalerSchema.pick({
