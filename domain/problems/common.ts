@@ -47,6 +47,11 @@ export const commonProblems = {
   too_large: { status: 413, en: 'The request is too large.', ko: '보낸 내용이 너무 커요.' },
   file_too_large: { status: 413, en: 'The file is larger than {megabytes} MB.', ko: '파일이 {megabytes}MB보다 커요.' },
   wrong_content_type: { status: 415, en: 'This kind of content is not accepted here.', ko: '받을 수 없는 형식이에요.' },
+  too_many_files: {
+    status: 413,
+    en: 'Too many files. Send at most {maxFiles} at a time.',
+    ko: '파일은 한 번에 {maxFiles}개까지 올릴 수 있어요.',
+  },
   too_often: {
     status: 429,
     en: 'Too many attempts. Try again in a few minutes.',

@@ -10,21 +10,40 @@ export const MULTIPART = { consumes: ['multipart/form-data'], description: 'Send
 /** Room for the multipart headers around a file of exactly the limit. */
 const ENVELOPE_BYTES = 16_384;
 
-/** The uploaded file's bytes, or undefined if the request carries no file. */
-export async function readOptionalUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer | undefined> {
-  if (!request.isMultipart()) return undefined;
+export interface UploadedFile {
+  name: string;
+  bytes: Buffer;
+}
+
+/** Every file that the request carries. `maxBytes` is for all of them together. */
+export async function readUploads(
+  request: FastifyRequest,
+  { maxBytes, maxFiles }: { maxBytes: number; maxFiles: number },
+): Promise<UploadedFile[]> {
+  if (!request.isMultipart()) return [];
   const tooLarge = (): Refusal =>
     new Refusal('file_too_large', { params: { megabytes: maxBytes / 2 ** 20 }, field: 'file' });
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
+  const files: UploadedFile[] = [];
+  let room = maxBytes;
   try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1000 } });
-    const bytes = part && (await readInQueue(request, part.file));
-    if (part?.file.truncated) throw tooLarge();
-    return bytes;
+    for await (const part of request.files({ limits: { fileSize: maxBytes, fields: 10, fieldSize: 1000 } })) {
+      if (files.length === maxFiles) throw new Refusal('too_many_files', { params: { maxFiles }, field: 'file' });
+      const bytes = await readInQueue(request, part.file);
+      room -= bytes.length;
+      if (part.file.truncated || room < 0) throw tooLarge();
+      files.push({ name: part.filename ?? '', bytes });
+    }
+    return files;
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
     throw error instanceof Refusal ? error : new Refusal('bad_request');
   }
+}
+
+/** The uploaded file's bytes, or undefined if the request carries no file. */
+export async function readOptionalUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer | undefined> {
+  return (await readUploads(request, { maxBytes, maxFiles: 1 }))[0]?.bytes;
 }
 
 export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer> {

@@ -1,8 +1,8 @@
 import { groupDigits } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
-import fastq from 'fastq';
 import { Piscina } from 'piscina';
 import { packagePath } from '../../paths';
+import { createTurns } from '../turns';
 import type { Sheet } from './sheets';
 import type { SpreadsheetJob, SpreadsheetOutcome } from './spreadsheet.worker';
 
@@ -20,10 +20,7 @@ const threads = new Piscina<SpreadsheetJob, SpreadsheetOutcome>({
 });
 
 /** Files wait here and not in the pool, so that waiting does not count against their time limit. */
-const turns = fastq.promise(
-  (job: SpreadsheetJob) => threads.run(job, { signal: AbortSignal.timeout(TIME_LIMIT_MS) }),
-  THREADS,
-);
+const inTurn = createTurns({ atOnce: THREADS, perAccount: 1 });
 
 export function tooManyRows(maxRows: number): Refusal {
   return new Refusal('import_too_large', { params: { rows: groupDigits(maxRows) } });
@@ -37,8 +34,14 @@ export interface ExpectedTable {
 }
 
 /** Reads xlsx, xls, an HTML table or separated text, told apart by content whatever the file is called. */
-export async function readSheets(bytes: Uint8Array, { headings, maxRows }: ExpectedTable): Promise<Sheet[]> {
-  const outcome = await turns.push({ bytes, headings }).catch((error: NodeJS.ErrnoException) => {
+export async function readSheets(
+  sender: string,
+  bytes: Uint8Array,
+  { headings, maxRows }: ExpectedTable,
+): Promise<Sheet[]> {
+  const read = (): Promise<SpreadsheetOutcome> =>
+    threads.run({ bytes, headings }, { signal: AbortSignal.timeout(TIME_LIMIT_MS) });
+  const outcome = await inTurn(sender, read).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.name === 'AbortError' ? tooManyRows(maxRows) : error;
   });
   if (Array.isArray(outcome)) return outcome;

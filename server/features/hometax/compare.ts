@@ -1,11 +1,12 @@
 import type { Comparison } from '@flower/domain/hometaxList';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import type { UploadedFile } from '../../core/http/files';
 import type { Services } from '../../core/services';
 import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoices } from '../../db/schema/invoices';
 import { shops } from '../../db/schema/shops';
-import { distinctRows, readLists, type List, type ListFile } from './lists';
+import { distinctRows, readLists, type List } from './lists';
 import { compareRows } from './netting';
 import { loadOurInvoices, ofParties, ofPeriod } from './ours';
 import { checkOwnList, holderSide } from './parties';
@@ -26,8 +27,9 @@ async function spokenFor(db: Db, list: List, scope: ListScope): Promise<SQL> {
 }
 
 /** Changes nothing, and stores nothing of the files. */
-export async function compareLists(services: Services, files: ListFile[], scope: ListScope): Promise<Comparison> {
-  const lists = await readLists(services, files);
+export async function compareLists(services: Services, files: UploadedFile[], scope: ListScope): Promise<Comparison> {
+  const sender = scope === 'all' ? 'operators' : 'shopId' in scope ? scope.shopId : scope.supplierNo;
+  const lists = await readLists(services, sender, files);
   const covered = [];
   for (const list of lists) covered.push(and(await spokenFor(services.db, list, scope), ofPeriod(list)));
   return compareRows(await loadOurInvoices(services, or(...covered)), distinctRows(lists));

@@ -3,17 +3,13 @@ import { LIST_LIMITS } from '@flower/domain/hometaxList';
 import { chunks } from '@flower/domain/lists';
 import { groupDigits, sum } from '@flower/domain/money';
 import { Refusal, type ProblemCode, type ProblemParams } from '@flower/domain/problems';
+import type { UploadedFile } from '../../core/http/files';
 import type { Services } from '../../core/services';
 import { excerpt } from '../../core/spreadsheets/cells';
 import { readSheets, tooManyRows } from '../../core/spreadsheets/read';
 import { findHeader, readTable, REQUIRED_HEADINGS, type ListedRow, type Table } from './table';
 
 const ROWS_AT_ONCE = 200;
-
-export interface ListFile {
-  name: string;
-  bytes: Buffer;
-}
 
 export interface List extends Pick<Table, 'taxType' | 'holderNo' | 'statedTotal'> {
   name: string;
@@ -25,8 +21,13 @@ export function refuseFile({ name }: { name: string }, code: ProblemCode, params
   return new Refusal(code, { params: { ...params, file: name && `${excerpt(name)}: ` }, field: 'file' });
 }
 
-async function readFile({ giveWay }: Services, { name, bytes }: ListFile, rowsLeft: number): Promise<List[]> {
-  const sheets = await readSheets(bytes, { headings: REQUIRED_HEADINGS, maxRows: LIST_LIMITS.maxRows });
+async function readFile(
+  { giveWay }: Services,
+  sender: string,
+  { name, bytes }: UploadedFile,
+  rowsLeft: number,
+): Promise<List[]> {
+  const sheets = await readSheets(sender, bytes, { headings: REQUIRED_HEADINGS, maxRows: LIST_LIMITS.maxRows });
   const headed = sheets.map(({ rows }) => ({ rows, ...findHeader(rows) }));
   const tables = headed.flatMap(({ rows, header, missing }) => (missing.length > 0 ? [] : readTable(rows, header!)));
   if (tables.length === 0) {
@@ -80,12 +81,12 @@ function checkComplete(list: List, all: List[]): void {
 }
 
 /** The lists that have rows. */
-export async function readLists(services: Services, files: ListFile[]): Promise<List[]> {
+export async function readLists(services: Services, sender: string, files: UploadedFile[]): Promise<List[]> {
   const lists: List[] = [];
   for (const file of files) {
     const rowsLeft = LIST_LIMITS.maxRows - sum(lists.map(({ rows }) => rows.length));
     try {
-      lists.push(...(await readFile(services, file, rowsLeft)));
+      lists.push(...(await readFile(services, sender, file, rowsLeft)));
     } catch (error) {
       throw error instanceof Refusal ? refuseFile(file, error.code, error.detail.params) : error;
     }

@@ -17,7 +17,9 @@ export async function importWholesalers(
   bytes: Buffer,
   { preview, previewKey }: ImportQuery,
 ): Promise<ImportResult> {
-  const file = readEntries(await readSheets(bytes, { headings: KNOWN_HEADINGS, maxRows: MAX_IMPORT_ROWS }));
+  const file = readEntries(
+    await readSheets(caller.userId, bytes, { headings: KNOWN_HEADINGS, maxRows: MAX_IMPORT_ROWS }),
+  );
   if (preview) return { ...planImport(file, await services.db.select().from(wholesalers)).result, applied: false };
   return changeWholesalers(services, caller, async (tx) => {
     const { writes, result } = planImport(file, await tx.select().from(wholesalers));
