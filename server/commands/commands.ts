@@ -6,6 +6,7 @@ import { restore } from '../backup/restore';
 import { requireData } from '../backup/source';
 import { StartError, type Settings } from '../settings';
 import { callServer } from '../storage/channel';
+import { runFetchModels } from './fetchModels';
 import { issueNewPassword } from './newPassword';
 import { serve } from './serve';
 
@@ -71,5 +72,9 @@ export const COMMANDS = new Map<string, Command>([
       summary: 'Print a new password for an account and sign it out everywhere',
       run: runResetPassword,
     },
+  ],
+  [
+    'fetch-models',
+    { summary: 'Download the Korean handwriting models, which the next start uses', run: runFetchModels },
   ],
 ]);
