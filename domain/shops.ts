@@ -26,6 +26,8 @@ export const shopSchema = z.object({
   representative: z.string(),
   bizRegNo: z.string(),
   invoiceEmail: z.string(),
+  /** Gets a copy of each invoice e-mail. */
+  accountantEmail: z.string().nullable(),
   certPhotoUrl: z.string(),
   ...businessDetailFields,
   status: z.enum(SHOP_STATUSES),
@@ -42,6 +44,7 @@ export const shopInputSchema = z.object({
   representative: requiredText(50),
   bizRegNo: bizRegNoSchema,
   invoiceEmail: emailSchema,
+  accountantEmail: optionalText(254).pipe(emailSchema.nullish()).optional(),
   certPhotoUrl: photoUrlSchema,
   ...businessDetailInputs,
 });

@@ -9,6 +9,8 @@ export const settings = wording({
       businessType: 'Business type (업태)',
       businessItem: 'Business item (종목)',
       asOnCertificate: 'As on your certificate. It is printed on invoices.',
+      accountantEmail: 'Accountant’s e-mail',
+      accountantEmailHint: 'Optional. Each invoice that we e-mail you goes there too.',
       numberLocked: 'Only the care team can change this number.',
     },
     app: {
@@ -69,6 +71,8 @@ export const settings = wording({
       businessType: '업태',
       businessItem: '종목',
       asOnCertificate: '사업자등록증대로 적어 주세요. 계산서에 들어가요.',
+      accountantEmail: '세무사 이메일',
+      accountantEmailHint: '비워 둬도 돼요. 적어 두시면 계산서 이메일을 세무사님께도 보내 드려요.',
       numberLocked: '사업자등록번호는 고객센터에서만 바꿀 수 있어요.',
     },
     app: {

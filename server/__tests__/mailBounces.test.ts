@@ -181,3 +181,25 @@ test("correcting a shop's address sends all of its bounced invoices again, and n
     .toEqual(Array(4).fill('emailed'));
   expect(smtp.to(invoiceEmail)).toHaveLength(3);
 });
+
+test('the accountant gets a copy, whose bounce leaves the invoice e-mailed and is sent again to her new address', async () => {
+  const invoice = await issuedInvoice(server);
+  const [wrong, right] = [newEmail(), newEmail()];
+  const setAccountant = (accountantEmail) =>
+    invoice.owner.send('PATCH', `/shops/${invoice.owner.shop.id}`, { accountantEmail });
+  expect((await setAccountant('세무사')).status).toBe(400);
+  await setAccountant(wrong);
+  const hers = await invoice.email();
+  await expect.poll(invoice.outcomes).toEqual(['accepted', 'accepted']);
+  const [copy] = server.smtp.to(wrong);
+  expect(copy).toMatchObject({ subject: `[새벽꽃집] ${hers.subject}`, attachments: [{ mimeType: 'application/pdf' }] });
+
+  expect([await bounced(deliveryReport(copy)), await bounced(deliveryReport(copy))]).toEqual([true, false]);
+  expect(await invoice.read()).toMatchObject({ status: 'emailed', stage: 'emailed' });
+  expect(await invoice.notices()).toMatchObject([{ body: expect.stringContaining(wrong) }]);
+
+  await setAccountant(right);
+  await expect.poll(() => server.smtp.to(right)).toHaveLength(1);
+  expect(server.smtp.to(invoice.address)).toHaveLength(1);
+  expect((await setAccountant('')).body.accountantEmail).toBeNull();
+});

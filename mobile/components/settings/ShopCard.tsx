@@ -20,6 +20,7 @@ export function ShopCard({ shop }: { shop: Shop }): ReactElement {
       <ValueRow label={t('auth:shop.representative')} value={shop.representative} />
       <ValueRow label={t('auth:shop.bizRegNo')} value={formatBizRegNo(shop.bizRegNo)} />
       <ValueRow label={t('auth:shop.invoiceEmail')} value={shop.invoiceEmail} />
+      <ValueRow label={t('shop.accountantEmail')} value={shop.accountantEmail} />
       <ValueRow label={t('shop.address')} value={shop.address} />
       <ValueRow label={t('shop.businessType')} value={shop.businessType} />
       <ValueRow label={t('shop.businessItem')} value={shop.businessItem} />

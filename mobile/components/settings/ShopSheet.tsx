@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CertificateField } from '@/components/auth/CertificateField';
+import { EmailField } from '@/components/auth/EmailField';
 import { ShopFields } from '@/components/auth/ShopFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -33,6 +34,13 @@ export function ShopSheet({ shop, onClose }: { shop: Shop; onClose: () => void }
       <FormProvider {...form}>
         {!verified && <CertificateField progress={progress} />}
         <ShopFields verified={verified} />
+        <EmailField
+          control={form.control}
+          name="accountantEmail"
+          label={t('shop.accountantEmail')}
+          hint={t('shop.accountantEmailHint')}
+          autoComplete="off"
+        />
         <FormTextField
           control={form.control}
           name="address"

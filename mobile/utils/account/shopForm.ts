@@ -18,6 +18,7 @@ export function typedShop(shop?: Shop): TypedShop {
     representative: shop?.representative ?? '',
     bizRegNo: formatBizRegNo(shop?.bizRegNo ?? ''),
     invoiceEmail: shop?.invoiceEmail ?? '',
+    accountantEmail: shop?.accountantEmail ?? '',
     certPhotoUrl: shop?.certPhotoUrl ?? '',
     address: shop?.address ?? '',
     businessType: shop?.businessType ?? '',

@@ -4,7 +4,7 @@ import { invoiceRevised } from '../../ledger/events';
 import { bounceNotice } from '../../templates/invoiceEmail';
 import { postNotice } from '../chat/messages';
 import { shopChanged } from '../shops/shops';
-import { sendAccountantCopies } from './accountantCopies';
+import { resendBouncedCopies, sendAccountantCopies } from './accountantCopies';
 import { checkMailAccount } from './accountCheck';
 import { cancelDeliveries } from './deliveries';
 import { readBounceMailbox } from './mailbox';
@@ -22,6 +22,8 @@ export const mail: Feature = {
     on(invoiceRevised, (tx, { invoiceId }) => cancelDeliveries(tx, invoiceId)),
     on(shopChanged, async (tx, { before, after }) => {
       if (before && after.invoiceEmail !== before.invoiceEmail) await resendBounced(tx, after.id);
+      if (before?.accountantEmail && after.accountantEmail !== before.accountantEmail)
+        await resendBouncedCopies(tx, after.id);
     }),
     on(invoiceBounced, (tx, { shopId, invoice, recipient }) =>
       postNotice(tx, shopId, bounceNotice(invoice, recipient)),
