@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './api';
 import { monthSchema } from './dates';
 import { INVOICE_FILTERS } from './invoices';
+import { PARTNER_STATES } from './requests';
 
 export const DESK_GROUPINGS = ['wholesaler', 'shop'] as const;
 export type DeskGrouping = (typeof DESK_GROUPINGS)[number];
@@ -16,7 +17,8 @@ export type DeskQuery = z.infer<typeof deskQuerySchema>;
 
 /**
  * A month's receipts that are on no invoice: `unprocessed` are not entered yet, `ready` go on one when the month is
- * created, and `scanned` came by scan proxy and go on one only when included.
+ * created, and `scanned` came by scan proxy and go on one only when included. Neither counts those whose invoice is
+ * closed.
  */
 const RECEIPT_BACKLOGS = ['unprocessed', 'ready', 'scanned'] as const;
 
@@ -38,6 +40,8 @@ const deskGroupSchema = tallySchema.extend({
   /** A wholesaler's market, or a shop's representative. */
   detail: z.string().nullable(),
   isPartner: z.boolean(),
+  /** Null for a shop, and for a wholesaler that the team has nothing to ask of. */
+  partnerState: z.enum(PARTNER_STATES).nullable(),
 });
 export type DeskGroup = z.infer<typeof deskGroupSchema>;
 
@@ -46,3 +50,27 @@ export const deskSchema = tallySchema.extend({
   groups: z.array(deskGroupSchema),
 });
 export type Desk = z.infer<typeof deskSchema>;
+
+/** The counts that call for an operator in any month. `to_ask` and `ready` do so once the month has ended. */
+export const ATTENTION_COUNTS = [
+  'differing',
+  'undelivered',
+  'unsent',
+  'void',
+  'held',
+  'late',
+  'changed',
+  'overdue',
+  'confirmed',
+  'to_email',
+  'to_ask',
+  'ready',
+] as const satisfies DeskCount[];
+
+export const attentionSchema = z.object({
+  /** Oldest first, and only those with something to do. */
+  months: z.array(
+    z.object({ yearMonth: z.string(), dueDate: z.string(), counts: z.record(z.enum(ATTENTION_COUNTS), z.number()) }),
+  ),
+});
+export type Attention = z.infer<typeof attentionSchema>;

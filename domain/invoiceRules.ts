@@ -1,7 +1,10 @@
-import { seoulDate } from './dates';
+import { monthOf, seoulDate } from './dates';
 import { isPastDue } from './dueDate';
 import type { Invoice } from './invoices';
+import { isKnownIssued } from './invoiceWord';
+import { amountsFromSupply } from './money';
 import { Refusal, type ProblemCode } from './problems';
+import { followsClosing } from './revisionReasons';
 
 export type InvoiceState = Pick<Invoice, 'status' | 'closedAt' | 'orphaned' | 'isPartner'>;
 
@@ -10,14 +13,50 @@ export function isOpen({ closedAt }: Pick<Invoice, 'closedAt'>): boolean {
   return closedAt === null;
 }
 
-/** A later revision corrects an invoice that was issued already, so only the first can be overdue. */
-export function isOverdue(invoice: Pick<Invoice, 'closedAt' | 'dueDate' | 'revision'>, today = seoulDate()): boolean {
-  return isOpen(invoice) && invoice.revision === 1 && isPastDue(invoice.dueDate, today);
+/** It has no receipts left, so whatever the wholesaler issued for it is to be cancelled, or has been. */
+export function isVoid({ receiptCount }: Pick<Invoice, 'receiptCount'>): boolean {
+  return receiptCount === 0;
 }
 
-/** The totals other than today's that the wholesaler may have been given. If there are any, closing asks which it issued. */
-export function earlierAmounts(invoice: Pick<Invoice, 'closedAt' | 'seenAmounts' | 'totalAmount'>): number[] {
-  return isOpen(invoice) ? invoice.seenAmounts.filter((amount) => amount !== invoice.totalAmount) : [];
+/** A later revision corrects an invoice that was issued already, so only the first can be overdue. */
+export function isOverdue(
+  invoice: Pick<Invoice, 'closedAt' | 'dueDate' | 'revision' | 'receiptCount'>,
+  today = seoulDate(),
+): boolean {
+  return isOpen(invoice) && invoice.revision === 1 && !isVoid(invoice) && isPastDue(invoice.dueDate, today);
+}
+
+/** The totals other than today's that the wholesaler may have issued. If there are any, closing asks which it did. */
+export function earlierAmounts(
+  invoice: Pick<Invoice, 'closedAt' | 'seenAmounts' | 'totalAmount' | 'word' | 'askState'>,
+): number[] {
+  if (!isOpen(invoice) || (invoice.askState === 'confirmed' && isKnownIssued(invoice))) return [];
+  return invoice.seenAmounts.filter((amount) => amount !== invoice.totalAmount);
+}
+
+/** The revision whose Received can be undone: this one, or the one before if receiving that opened this. */
+export function undoableRevision(
+  invoice: Pick<Invoice, 'status' | 'closedAt' | 'revision' | 'revisionReason' | 'orphaned'>,
+): number | undefined {
+  if (invoice.status !== 'self_issue' || invoice.orphaned) return undefined;
+  if (!isOpen(invoice)) return invoice.revision;
+  return followsClosing(invoice.revisionReason) ? invoice.revision - 1 : undefined;
+}
+
+export function isMonthRunning(yearMonth: string, today = seoulDate()): boolean {
+  return yearMonth >= monthOf(today);
+}
+
+const REFUSED_VAT_DRIFT = 10;
+
+/** How far the receipts' summed VAT lies from a tenth of the supply, where other programs may refuse that; else 0. */
+export function vatDrift({
+  supplyAmount,
+  vatAmount,
+  taxType,
+}: Pick<Invoice, 'supplyAmount' | 'vatAmount' | 'taxType'>): number {
+  const drift = vatAmount - amountsFromSupply(supplyAmount, taxType).vatAmount;
+  return Math.abs(drift) >= REFUSED_VAT_DRIFT ? drift : 0;
 }
 
 type Obstacle = ProblemCode | false;

@@ -2,14 +2,19 @@ import { z } from 'zod';
 import { errorSchema, idSchema, shopPageQuerySchema } from './api';
 import { approvalNoSchema } from './approvalNo';
 import { monthSchema } from './dates';
+import { ASK_STATES, billSchema, MEDIUMS, PAYMENTS, WITNESSES, wordSchema } from './invoiceWord';
+import { photoUrlSchema } from './media';
 import { amountsSchema, taxTypeSchema } from './money';
 import { businessDetailFields } from './shops';
-import { requiredText } from './text';
+import { optionalText, requiredText } from './text';
 
 export const INVOICE_STATUSES = ['requested', 'issued', 'emailed', 'self_issue'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
-/** Where an invoice stands, told apart further than by its status. Each invoice is at exactly one stage. */
+/**
+ * Where an invoice stands, told apart further than by its status. Each invoice is at exactly one stage.
+ * A `void` one has lost all its receipts after it went to the wholesaler, and stays until it is `cancelled`.
+ */
 export const INVOICE_STAGES = [
   'to_issue',
   'to_email',
@@ -18,17 +23,27 @@ export const INVOICE_STAGES = [
   'emailed',
   'self_issue',
   'received',
+  'void',
+  'cancelled',
   'orphaned',
 ] as const;
 export type InvoiceStage = (typeof INVOICE_STAGES)[number];
 
-/** What may need attention at any stage: a missed due date, late receipts, a total that changed after it went out. */
-const INVOICE_ALERTS = ['overdue', 'late', 'changed'] as const;
+/**
+ * What may need attention at any stage: a missed due date, late receipts (`late_scans` came by scan proxy), a total or
+ * registration number that changed after it went out.
+ */
+export const INVOICE_ALERTS = ['overdue', 'late', 'late_scans', 'changed'] as const;
 
-export const INVOICE_FILTERS = [...INVOICE_STAGES, ...INVOICE_ALERTS] as const;
+export const INVOICE_FILTERS = [...INVOICE_STAGES, ...ASK_STATES, ...INVOICE_ALERTS] as const;
 export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
 
 export const MAX_INVOICE_PDF_BYTES = 10 * 1024 * 1024;
+const MAX_ISSUED_WON = 100_000_000_000;
+export const issuedAmountSchema = z
+  .int('bad_amount')
+  .min(-MAX_ISSUED_WON, 'bad_amount')
+  .max(MAX_ISSUED_WON, 'bad_amount');
 /** The most invoices that one call acts on. The desk sends a larger selection in several. */
 export const MAX_SELECTION = 200;
 
@@ -62,8 +77,16 @@ const revisionFields = {
   receiptCount: z.number(),
   approvalNo: z.string().nullable(),
   pdfUrl: z.string(),
-  /** Whether `pdfUrl` gives a file that an operator attached, not a generated one. */
+  /** Whether `pdfUrl` gives a file that was attached, not a generated one. */
   pdfAttached: z.boolean(),
+  /** That file asks for a password. */
+  pdfLocked: z.boolean(),
+  /** What was last said to be issued, and by whom. Null on a closed one means an operator's or the owner's statement. */
+  word: wordSchema.nullable(),
+  payment: z.enum(PAYMENTS).nullable(),
+  /** Null where nobody has said. */
+  medium: z.enum(MEDIUMS).nullable(),
+  stampedPhotoUrl: z.string().nullable(),
   /** When it was issued or marked received; null while it is open. */
   closedAt: z.string().nullable(),
   issuedAt: z.string().nullable(),
@@ -81,6 +104,11 @@ export const invoiceSchema = z.object({
   taxType: taxTypeSchema,
   ...revisionFields,
   stage: z.enum(INVOICE_STAGES),
+  askState: z.enum(ASK_STATES).nullable(),
+  /** What the wholesaler's books hold once it has done all that it was asked. Null if nothing was asked or issued. */
+  asked: billSchema.nullable(),
+  /** A party's registration number has changed since today's total went out. */
+  renumbered: z.boolean(),
   dueDate: z.string(),
   /** The totals on the forms and Hometax rows handed out while this revision was open, oldest first. */
   seenAmounts: z.array(z.number()),
@@ -88,6 +116,8 @@ export const invoiceSchema = z.object({
   lateCount: z.number(),
   /** Receipts entered since an open invoice was made. Creating the month again adds them. */
   waitingCount: z.number(),
+  /** Scan-proxy receipts that belong on it and go on only when included, in a revision if it is closed. */
+  scannedCount: z.number(),
   /** Its shop's account was deleted. */
   orphaned: z.boolean(),
   createdAt: z.string(),
@@ -108,6 +138,12 @@ export const INVOICE_ACTIONS = [
   'pdf_attached',
   'pdf_replaced',
   'pdf_removed',
+  'asked',
+  'confirmed',
+  'differed',
+  'settled',
+  'cancelled',
+  'receipt_undone',
 ] as const;
 export type InvoiceAction = (typeof INVOICE_ACTIONS)[number];
 
@@ -116,6 +152,11 @@ const invoiceEventSchema = z.object({
   action: z.enum(INVOICE_ACTIONS),
   /** The operator who did it, shown to operators only. */
   actorEmail: z.string().nullable(),
+  /** On whose word or by whose hand. */
+  by: z.enum(WITNESSES).nullable(),
+  amount: z.number().nullable(),
+  /** The issued invoice's file that this replaced or removed, for operators only. */
+  pdfUrl: z.string().nullable(),
   note: z.string().nullable(),
   at: z.string(),
 });
@@ -148,17 +189,38 @@ export const invoiceScopeSchema = z.object({
   wholesalerId: idSchema.optional(),
   /** The wholesaler may have invoiced a scanned receipt's month already, so those stay off unless asked for. */
   includeScanProxy: z.boolean().optional(),
+  /** Only the owners' forms, or only the partners' invoices. */
+  status: z.enum(['requested', 'self_issue']).optional(),
 });
 export type InvoiceScope = z.infer<typeof invoiceScopeSchema>;
 
 export const closingSchema = z.object({
   approvalNo: approvalNoSchema,
   /** The total that the wholesaler really issued. Needed once the invoice has changed since it was handed out. */
-  issuedAmount: z.int('bad_amount').optional(),
+  issuedAmount: issuedAmountSchema.optional(),
+  /** The registration numbers that it was issued under. Needed for one that is `renumbered`. */
+  issuedUnder: z.enum(['earlier', 'current']).optional(),
   /** The total on the caller's screen. If the invoice has another by now, it stays open. */
   shownAmount: z.int('bad_amount').optional(),
+  /** Likewise, the revision. */
+  shownRevision: z.int32().optional(),
 });
 export type Closing = z.infer<typeof closingSchema>;
+
+/** Here `issuedAmount` may be any figure. If it is not the total, it goes on record and a correction opens. */
+export const receivingSchema = closingSchema.extend({
+  medium: z.enum(MEDIUMS).optional(),
+  stampedPhotoUrl: photoUrlSchema.optional(),
+});
+export type Receiving = z.infer<typeof receivingSchema>;
+
+/** The receipts stand, and the wholesaler is to bring its books from `issuedAmount` to their total. */
+export const settlementSchema = closingSchema.pick({ shownAmount: true, shownRevision: true }).extend({
+  /** What it has issued so far, 0 for nothing. By default, what was last said. */
+  issuedAmount: issuedAmountSchema.optional(),
+  note: optionalText(300),
+});
+export type Settlement = z.infer<typeof settlementSchema>;
 
 export const issueSelectionSchema = z.object({
   items: z

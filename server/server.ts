@@ -83,7 +83,8 @@ export async function startServer(
   const jobs = createJobs(() => services);
   const live = createLive(app.server, () => services, SOCKET_EVENTS);
   const { db, giveWay, store } = backing;
-  const services: Services = { settings, db, giveWay, store, live, jobs, reactions: REACTIONS, log };
+  const publicUrl = (): string => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? app.listeningOrigin;
+  const services: Services = { settings, db, giveWay, store, live, jobs, reactions: REACTIONS, publicUrl, log };
 
   app.register((api) => mountApi(api, services, ROUTES));
   app.register(mountWebApp);

@@ -52,6 +52,76 @@ export const invoiceProblems = {
     en: 'This invoice never had that total. Its receipts must be corrected first.',
     ko: '이 계산서의 합계였던 적이 없는 금액이에요. 영수증을 먼저 고쳐야 해요.',
   },
+  invoice_revised_since: {
+    status: 409,
+    en: 'This invoice has just been revised. Check it and try again.',
+    ko: '계산서가 방금 수정됐어요. 확인하고 다시 해 주세요.',
+  },
+  invoice_renumbered: {
+    status: 409,
+    en: 'A registration number changed after this went to the wholesaler. Say which number it was issued under.',
+    ko: '도매상에 전달한 뒤 사업자등록번호가 바뀌었어요. 어느 번호로 발행됐는지 골라 주세요.',
+  },
+  invoice_differs: {
+    status: 409,
+    en: 'It is said to be {said} won, but the total is {total} won. Say which amount was issued.',
+    ko: '{said}원이라는 답이 있는데 합계는 {total}원이에요. 실제로 발행된 금액을 알려 주세요.',
+  },
+  invoice_not_differing: {
+    status: 409,
+    en: 'No differing amount is waiting to be settled on this invoice.',
+    ko: '이 계산서에는 정리할 금액 차이가 없어요.',
+  },
+  invoice_not_void: {
+    status: 409,
+    en: 'This invoice still has receipts, so it cannot be cancelled.',
+    ko: '영수증이 남아 있는 계산서는 취소할 수 없어요.',
+  },
+  invoice_not_undoable: {
+    status: 409,
+    en: 'This can no longer be undone. Ask the care team to revise the invoice.',
+    ko: '이제는 되돌릴 수 없어요. 고객센터에 수정을 요청해 주세요.',
+  },
+  approval_no_taken: {
+    status: 409,
+    en: 'Another invoice has this approval number.',
+    ko: '다른 계산서에 이미 등록된 승인번호예요.',
+  },
+  public_url_missing: {
+    status: 409,
+    en: 'Links cannot be e-mailed until PUBLIC_URL is set on the server.',
+    ko: '서버에 PUBLIC_URL을 설정해야 링크를 메일로 보낼 수 있어요.',
+  },
+  link_dead: {
+    status: 404,
+    en: 'This link is wrong, has expired or was withdrawn. Ask the care team for a new one.',
+    ko: '주소가 잘못됐거나 사용 기간이 끝난 링크예요. 고객센터에 새 링크를 요청해 주세요.',
+  },
+  request_row_overtaken: {
+    status: 409,
+    en: 'This invoice has changed since the request. Use the later request, or contact the care team.',
+    ko: '이 요청 뒤에 내용이 바뀐 건이에요. 나중에 받으신 요청에서 하시거나 고객센터로 연락해 주세요.',
+  },
+  payment_required: {
+    status: 400,
+    en: 'Choose whether it is paid or still owed.',
+    ko: '영수인지 청구인지 골라 주세요.',
+  },
+  pdf_shop_unknown: {
+    status: 400,
+    en: "It is not clear which one shop this PDF is for. Upload it on that shop's page.",
+    ko: '어느 한 꽃집의 PDF인지 알 수 없어요. 그 꽃집을 눌러서 따로 올려 주세요.',
+  },
+  pdf_of_other_shop: {
+    status: 400,
+    en: "This PDF has another shop's registration number in it.",
+    ko: '다른 꽃집의 사업자등록번호가 적힌 PDF예요.',
+  },
+  too_many_pdfs: {
+    status: 413,
+    en: 'Upload at most {count} PDFs at a time.',
+    ko: 'PDF는 한 번에 {count}개까지 올릴 수 있어요.',
+  },
   merge_invoices_collide: {
     status: 409,
     en: 'Both wholesalers have an invoice to {shop} for {month}, and one was closed. They cannot be merged.',

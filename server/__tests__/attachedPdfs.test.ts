@@ -97,17 +97,17 @@ test('one that was removed does not come back', async () => {
   expect([(await read(invoice)).pdfAttached, await isStored(pdf)]).toEqual([false, false]);
 });
 
-test.each([
-  [
-    'its last receipt',
-    ({ receipt }) => server.operator.post(`/receipts/${receipt.id}/reject`, { rejectReason: '중복' }),
-  ],
-  ["the owner's account", ({ owner }) => owner.delete('/account')],
-])('shown or set aside, it is removed with an open invoice that loses %s', async (_name, remove) => {
+test('it stays with an invoice that loses its last receipt', async () => {
+  const { receipt, invoice, pdf } = await attachedAt10000();
+  await server.operator.post(`/receipts/${receipt.id}/reject`, { rejectReason: '중복' });
+  expect([(await read(invoice)).stage, await isStored(pdf)]).toEqual(['void', true]);
+});
+
+test("shown or set aside, an open invoice's is removed with the owner's account", async () => {
   for (const total of [10_000, 8_000]) {
     const scene = await attachedAt10000();
     await scene.correct(scene.receipt, total);
-    await remove(scene);
+    await scene.owner.delete('/account');
     expect(await isStored(scene.pdf)).toBe(false);
   }
 });

@@ -54,6 +54,25 @@ test('scan-proxy receipts stay off unless they are included', async () => {
   expect(await create({ includeScanProxy: true })).toMatchObject([{ totalAmount: 9_000 }]);
 });
 
+test('a scan-proxy receipt for a closed invoice counts as late, and including it is not said to add anything', async () => {
+  const { operator } = server;
+  const { owner, buy, invoice } = await tradingPair(operator);
+  await operator.post(`/invoices/${(await invoice(1_000)).id}/issue`);
+  await server.services.db
+    .update(receipts)
+    .set({ source: 'scan_proxy' })
+    .where(eq(receipts.id, (await buy(9_000)).id));
+  const scope = { yearMonth: '2025-05', shopId: owner.shop.id };
+  expect((await operator.get(`/invoices/desk?${new URLSearchParams(scope)}`)).counts).toMatchObject({
+    scanned: 0,
+    late_scans: 1,
+  });
+  expect(await operator.post('/invoices', { ...scope, includeScanProxy: true })).toMatchObject({
+    filledCount: 0,
+    items: [{ scannedCount: 1 }],
+  });
+});
+
 test('a later receipt joins an open invoice, and waits as late beside a closed one', async () => {
   const { owner, buy, invoice } = await tradingPair(server.operator);
   const { id } = await invoice(10_000);

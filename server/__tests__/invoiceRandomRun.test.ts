@@ -73,7 +73,7 @@ async function audit(owner, closedBefore) {
       expect(receipt).toMatchObject({ wholesalerId: invoice.wholesalerId, taxType: invoice.taxType, evidence: 'none' });
       expect(receipt.purchaseDate.slice(0, 7)).toBe(invoice.yearMonth);
     }
-    if (invoice.revision === 1) expect(own).not.toEqual([]);
+    if (!invoice.asked && invoice.seenAmounts.length === 0) expect(own).not.toEqual([]);
     if (!invoice.closedAt) expect(['requested', 'self_issue']).toContain(invoice.status);
     expect(invoice.history).toHaveLength(invoice.revision - 1);
 

@@ -15,6 +15,8 @@ export interface Caller {
 export interface LinkHolder {
   role: 'link';
   recordId: string;
+  /** The link's path on this server. It holds the secret, so it is never logged. */
+  path: string;
 }
 
 /** The server by itself: a task, a job or a command. */

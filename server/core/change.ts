@@ -5,6 +5,7 @@ import { found } from '../db/results';
 import type { Actor } from './actors';
 import { defineEvent, type ChangeEvent } from './events';
 import type { Services } from './services';
+import { stampShops } from './stamps';
 
 /** The transaction of a change. Whatever writes a shop's records asks for this type, which the pool does not have. */
 export type Tx = Db & {
@@ -44,7 +45,9 @@ export async function change<Result>(
       },
     } satisfies Omit<Tx, keyof Db>);
     if (tx.shops.length > 0) await tx.emit(shopsLocked);
-    return work(tx);
+    const done = await work(tx);
+    if (Object.values(topics).some((told) => told.has('invoices'))) await stampShops(tx, shopIds);
+    return done;
   });
 
   for (const effect of effects) effect(services);

@@ -3,6 +3,7 @@ import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
 import { placeholders } from '../db/columns';
 import { perDatabase } from '../db/database';
 import { messages } from '../db/schema/chat';
+import { invoiceRevisions, invoices } from '../db/schema/invoices';
 import { photos } from '../db/schema/media';
 import { receipts, receiptSheets } from '../db/schema/receipts';
 import { shops } from '../db/schema/shops';
@@ -39,9 +40,14 @@ export async function attachPhoto(tx: Tx, url: string, shopOwnerId: string, fiel
 
 /** Removes those of the matching photos that no record uses. */
 export async function dropUnusedPhotos(tx: Tx, which: SQL): Promise<void> {
-  const unused = [receipts.photoUrl, receiptSheets.photoUrl, shops.certPhotoUrl, messages.attachmentUrl].map((column) =>
-    notExists(sql`(select from ${column.table} where ${column} = ${photos.url})`),
-  );
+  const unused = [
+    receipts.photoUrl,
+    receiptSheets.photoUrl,
+    shops.certPhotoUrl,
+    messages.attachmentUrl,
+    invoices.stampedPhotoUrl,
+    invoiceRevisions.stampedPhotoUrl,
+  ].map((column) => notExists(sql`(select from ${column.table} where ${column} = ${photos.url})`));
   const dropped = await tx
     .delete(photos)
     .where(and(which, ...unused))

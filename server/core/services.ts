@@ -15,5 +15,7 @@ export interface Services {
   live: Live;
   jobs: Jobs;
   reactions: Reaction[];
+  /** The start of every link that leaves the app, with no closing slash. */
+  publicUrl: () => string;
   log: FastifyBaseLogger;
 }

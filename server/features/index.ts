@@ -11,6 +11,7 @@ import { media } from './media';
 import { reading } from './reading';
 import { receipts } from './receipts';
 import { reports } from './reports';
+import { requests } from './requests';
 import { scans } from './scans';
 import { shops } from './shops';
 import { wholesalers } from './wholesalers';
@@ -26,6 +27,7 @@ const FEATURES: Feature[] = [
   invoices,
   documents,
   mail,
+  requests,
   items,
   reports,
   exporting,

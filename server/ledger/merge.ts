@@ -18,7 +18,7 @@ import { invoices } from '../db/schema/invoices';
 import { receiptChanges, receipts } from '../db/schema/receipts';
 import { pendingMerges, wholesalers } from '../db/schema/wholesalers';
 import { invoicesChanged } from './events';
-import { mergeInvoices } from './invoices/wholesalerChanges';
+import { beginInvoiceMerge, mergeInvoices } from './invoices/wholesalerChanges';
 import { flagMergeDuplicates } from './receipts/rechecks';
 import { changeWholesalers, findWholesaler, nextDirectoryVersion, resolveWholesaler } from './wholesalers/directory';
 
@@ -40,7 +40,7 @@ const takePending = perDatabase((db) =>
 async function moveRecords(tx: Tx, shopIds: string[], fromId: string, actorEmail: string): Promise<void> {
   const from = found(await findWholesaler(tx, fromId));
   const into = await resolveWholesaler(tx, from.mergedInto!);
-  await mergeInvoices(tx, fromId, into.id);
+  await mergeInvoices(tx, fromId, into.id, shopIds);
   // The version stays: an entry that is being typed against the old id still saves, to the right wholesaler.
   const moved = await tx
     .update(receipts)
@@ -71,12 +71,7 @@ async function mergeStep(services: Services, { fromId }: { fromId: string }): Pr
     .from(pendingMerges)
     .where(eq(pendingMerges.fromId, fromId))
     .limit(SHOPS_AT_ONCE);
-  if (next.length === 0) {
-    // Only the invoices of deleted shops are left.
-    return changeWholesalers(services, SYSTEM, async (tx) =>
-      mergeInvoices(tx, fromId, (await resolveWholesaler(tx, fromId)).id),
-    );
-  }
+  if (next.length === 0) return;
   const shopIds = next.map(({ shopId }) => shopId);
   // Locking them is what moves them.
   await change(services, SYSTEM, shopIds, async () => undefined);
@@ -100,7 +95,7 @@ async function beginMerge(tx: Tx, caller: Caller, fromId: string, intoId: string
     .from(wholesalers)
     .where(inArray(wholesalers.mergedInto, [fromId, kept.id]));
   if (await tx.$count(pendingMerges, inArray(pendingMerges.fromId, mergedEarlier))) throw new Refusal('merge_running');
-  await mergeInvoices(tx, fromId, kept.id);
+  await beginInvoiceMerge(tx, fromId, kept.id);
 
   const listedIn = await nextDirectoryVersion(tx);
   await tx

@@ -20,6 +20,9 @@ export interface TextStyle {
   oneLine?: boolean;
 }
 
+/** A4 within its margins. */
+export const PAGE: Box = { x: 32.6, y: 30, width: 530, height: 782 };
+
 export const INK = '#111111';
 export const FIGURE: TextStyle = { align: 'right', oneLine: true };
 

@@ -1,21 +1,21 @@
 import { FORM_TITLES } from '@flower/domain/documents';
 import type { Party } from '@flower/domain/invoices';
+import type { Payment } from '@flower/domain/invoiceWord';
 import type { TaxType } from '@flower/domain/money';
 import writeExcelFile from 'write-excel-file/node';
-import type { InvoiceContent } from '../ledger/invoices/content';
-import { invoiceDate, itemSummary, revisionNote } from './wording';
+import type { Ask } from '../ledger/invoices/asks';
+import { byShop, invoiceDate, itemSummary } from './wording';
 
-type Value = (invoice: InvoiceContent) => string | number | null;
+type Value = (invoice: Ask) => string | number | null;
 type Column = [header: string, value?: Value];
 
 const KINDS: Record<TaxType, Column> = {
   taxable: ['전자(세금)계산서 종류\n(01:일반, 02:영세율)', () => '01'],
   exempt: ['전자(세금)계산서 종류\n(05::일반)', () => '05'],
 };
-const PAID = '01';
+const PAYMENT_CODES: Record<Payment, string> = { paid: '01', owed: '02' };
 const BYTES = { name: 70, representative: 30, address: 150, businessType: 40, businessItem: 60 };
 const EMAIL_BYTES = 40;
-const NOTE_BYTES = 150;
 const ITEM_BYTES = 100;
 const ROWS_ABOVE_HEADERS = 5;
 
@@ -56,7 +56,7 @@ const item: Value = ({ receipts }) => {
   return clip(name, ITEM_BYTES - bytesOf(others)) + others;
 };
 
-function columnsOf(taxType: TaxType): Column[] {
+function columnsOf(taxType: TaxType, payment: Payment): Column[] {
   const ifTaxable = (column: Column): Column[] => (taxType === 'taxable' ? [column] : []);
   const itemColumns = (number: number): Column[] => [
     [`일자${number}\n(2자리, 작성년월 제외)`, ({ yearMonth }) => invoiceDate(yearMonth).slice(8)],
@@ -78,7 +78,7 @@ function columnsOf(taxType: TaxType): Column[] {
     ['공급받는자 이메일2'],
     ['공급가액\n합계', supply],
     ...ifTaxable(['세액\n합계', vat]),
-    ['비고', (invoice) => clip(revisionNote(invoice), NOTE_BYTES)],
+    ['비고'],
     // The month goes on the first item line, and the other three stay empty.
     ...itemColumns(1),
     ...[2, 3, 4].flatMap(itemColumns).map(([header]): Column => [header]),
@@ -86,19 +86,19 @@ function columnsOf(taxType: TaxType): Column[] {
     ['수표'],
     ['어음'],
     ['외상미수금'],
-    ['영수(01),\n청구(02)', () => PAID],
+    ['영수(01),\n청구(02)', () => PAYMENT_CODES[payment]],
   ];
 }
 
 /** One supplier's invoices of one tax type, as the workbook that Hometax's bulk issue takes. Every cell is text. */
-export function hometaxSheet(taxType: TaxType, invoices: InvoiceContent[]): Promise<Buffer> {
-  const columns = columnsOf(taxType);
+export function hometaxSheet(taxType: TaxType, payment: Payment, invoices: Ask[]): Promise<Buffer> {
+  const columns = columnsOf(taxType, payment);
   const text = (value: ReturnType<Value> = null) => ({ value: String(value ?? ''), type: String, format: '@' });
   const rows = [
     [{ ...text(`엑셀 업로드 양식(전자${FORM_TITLES[taxType]})`), fontWeight: 'bold' as const }],
     ...Array.from({ length: ROWS_ABOVE_HEADERS - 1 }, () => [null]),
     columns.map(([header]) => ({ ...text(header), fontWeight: 'bold' as const, wrap: true })),
-    ...invoices.map((invoice) => columns.map(([, value]) => text(value?.(invoice)))),
+    ...invoices.toSorted(byShop).map((invoice) => columns.map(([, value]) => text(value?.(invoice)))),
   ];
   return writeExcelFile(rows, { sheet: '엑셀업로드양식', columns: columns.map(() => ({ width: 18 })) }).toBuffer();
 }

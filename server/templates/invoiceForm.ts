@@ -5,7 +5,7 @@ import type { ListedReceipt, Party } from '@flower/domain/invoices';
 import { groupDigits, sum } from '@flower/domain/money';
 import type { InvoiceContent } from '../ledger/invoices/content';
 import { columns, FIGURE, INK, rows, type Box, type Canvas, type TextStyle } from './canvas';
-import { invoiceDate, itemSummary, revisionNote } from './wording';
+import { invoiceDate, itemSummary, PAYMENT_NAMES, revisionNote } from './wording';
 
 export const BUYERS_COPY = { keeper: '공급받는자 보관용', color: '#1B4FA8' };
 export const SUPPLIERS_COPY = { keeper: '공급자 보관용', color: '#C0272D' };
@@ -170,7 +170,9 @@ function drawPayment(pen: Pen, box: Box, invoice: InvoiceContent): void {
     pen.label(label, title);
     pen.value(value, column === total ? groupDigits(invoice.totalAmount) : null, { ...FIGURE, size: 12, bold: true });
   }
-  pen.label(statement, '이 금액을 영수 함', { size: 10 });
+  pen.label(statement, `이 금액을 ${invoice.payment ? PAYMENT_NAMES[invoice.payment] : '영수 / 청구'} 함`, {
+    size: 10,
+  });
 }
 
 /** One of the two copies. `mark` stands beside the title of a document that is not the one to be stamped. */

@@ -1,5 +1,5 @@
 import type { ListedReceipt } from '@flower/domain/invoices';
-import { groupDigits, type Amounts } from '@flower/domain/money';
+import { groupDigits, sum, type Amounts } from '@flower/domain/money';
 import type { InvoiceContent } from '../ledger/invoices/content';
 import { columns, FIGURE, INK, rows, type Box, type Canvas, type TextStyle } from './canvas';
 import { itemSummary, koreanMonth } from './wording';
@@ -17,7 +17,7 @@ const DESCRIPTION: Column[] = [
 ];
 const AMOUNT_TITLES = { supplyAmount: '공급가액', vatAmount: '세액', totalAmount: '합계' };
 
-/** The receipts behind the invoice, on as many pages as they need. The last row holds the invoice's own totals. */
+/** The receipts behind the invoice, on as many pages as they need. The last row holds their sums. */
 export function drawReceiptList(canvas: Canvas, page: Box, invoice: InvoiceContent, mark: string): void {
   const { receipts, supplier, buyer } = invoice;
   const amounts: (keyof Amounts)[] =
@@ -31,6 +31,7 @@ export function drawReceiptList(canvas: Canvas, page: Box, invoice: InvoiceConte
     itemSummary([receipt]).join(''),
     ...figures(receipt),
   ];
+  const sums = amounts.map((key) => groupDigits(sum(receipts.map((receipt) => receipt[key]))));
   const pageCount = Math.max(1, Math.ceil(receipts.length / RECEIPTS_PER_PAGE));
 
   for (let number = 1; number <= pageCount; number++) {
@@ -59,7 +60,7 @@ export function drawReceiptList(canvas: Canvas, page: Box, invoice: InvoiceConte
     ];
     receipts.slice(first, first + RECEIPTS_PER_PAGE).forEach((item, index) => addRow(describe(item, first + index)));
     if (number === pageCount) {
-      strong.push(addRow(['합계', '', `영수증 ${receipts.length}장`, ...figures(invoice)], { bold: true }));
+      strong.push(addRow(['합계', '', `영수증 ${receipts.length}장`, ...sums], { bold: true }));
     }
     canvas.outline(cells, RULE, 0.4);
     canvas.outline(strong, INK, 0.8);

@@ -1,6 +1,8 @@
 import { monthPeriod } from '@flower/domain/dates';
-import type { ListedReceipt } from '@flower/domain/invoices';
-import { groupDigits, sum } from '@flower/domain/money';
+import type { ListedReceipt, Party } from '@flower/domain/invoices';
+import type { Payment } from '@flower/domain/invoiceWord';
+import { groupDigits, sum, type Amounts, type TaxType } from '@flower/domain/money';
+import { describeRevisionReason } from '@flower/domain/revisionReasons';
 
 // Documents are Korean whatever the reader's language: they are for the wholesaler and the accountant.
 
@@ -8,8 +10,27 @@ export function koreanMonth(yearMonth: string): string {
   return `${yearMonth.slice(0, 4)}년 ${Number(yearMonth.slice(5, 7))}월`;
 }
 
+export function koreanDay(date: string): string {
+  return `${Number(date.slice(5, 7))}월 ${Number(date.slice(8))}일`;
+}
+
+export const PAYMENT_NAMES: Record<Payment, string> = { paid: '영수', owed: '청구' };
+
+const koreanOrder = new Intl.Collator('ko', { numeric: true });
+
+/** The order in which a wholesaler gets its rows. */
+export function byShop<Row extends { buyer: Party; taxType: TaxType }>(a: Row, b: Row): number {
+  const rest = ({ buyer, taxType }: Row): string => `${buyer.bizRegNo} ${taxType}`;
+  return koreanOrder.compare(a.buyer.name, b.buyer.name) || koreanOrder.compare(rest(a), rest(b));
+}
+
 export function won(amount: number): string {
   return `${groupDigits(amount)}원`;
+}
+
+/** Empty where there is no VAT. */
+export function vatSplit({ supplyAmount, vatAmount }: Amounts): string {
+  return vatAmount ? `공급가액 ${won(supplyAmount)} + 세액 ${won(vatAmount)}` : '';
 }
 
 /** A monthly invoice is dated its month's last day. */
@@ -32,5 +53,7 @@ export function revisionNote({
   revision: number;
   revisionReason: string | null;
 }): string {
-  return revision > 1 ? `${revision - 1}차 수정${revisionReason ? `: ${revisionReason}` : ''}` : '';
+  return revision > 1
+    ? `${revision - 1}차 수정${revisionReason ? `: ${describeRevisionReason(revisionReason, 'ko')}` : ''}`
+    : '';
 }

@@ -9,5 +9,12 @@ export const COUNT_LOOKS: Record<DeskCount, StatusLook> = {
   scanned: { tone: 'neutral', icon: 'scan-outline' },
   overdue: { tone: 'bad', icon: 'alert-circle-outline' },
   late: { tone: 'warning', icon: 'alarm-outline' },
+  late_scans: { tone: 'neutral', icon: 'scan-outline' },
+  to_ask: { tone: 'info', icon: 'paper-plane-outline' },
+  held: { tone: 'warning', icon: 'remove-circle-outline' },
+  unsent: { tone: 'warning', icon: 'mail-unread-outline' },
+  asked: { tone: 'waiting', icon: 'time-outline' },
+  confirmed: { tone: 'good', icon: 'checkmark-circle-outline' },
+  differing: { tone: 'bad', icon: 'alert-circle-outline' },
   changed: { tone: 'warning', icon: 'swap-horizontal-outline' },
 };

@@ -9,5 +9,7 @@ export const STAGE_LOOKS: Record<InvoiceStage, StatusLook> = {
   emailed: { tone: 'good', icon: 'mail-outline' },
   self_issue: { tone: 'neutral', icon: 'hand-left-outline' },
   received: { tone: 'good', icon: 'checkmark-circle-outline' },
+  void: { tone: 'warning', icon: 'ban-outline' },
+  cancelled: { tone: 'neutral', icon: 'close-circle-outline' },
   orphaned: { tone: 'neutral', icon: 'archive-outline' },
 };

@@ -45,7 +45,7 @@ export function useZipDownload(): ZipDownload {
   const [progress, setProgress] = useState<number>();
 
   async function saveZip(name: string, pdfs: InvoicePdf[]): Promise<void> {
-    const names = distinctFileNames(pdfs.map(invoiceFileName));
+    const names = distinctFileNames(pdfs.map((pdf) => invoiceFileName(pdf)));
     const zip = new JSZip();
     for (let done = 0; done < pdfs.length; done += DOWNLOADS_AT_ONCE) {
       setProgress(done / pdfs.length);

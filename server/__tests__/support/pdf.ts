@@ -12,8 +12,8 @@ export async function pdfText(bytes) {
 }
 
 /** A PDF such as a wholesaler might have issued. */
-export function newPdf(words = 'issued by the wholesaler') {
-  const pdf = new PDFDocument().text(words);
+export function newPdf(words = 'issued by the wholesaler', options = {}) {
+  const pdf = new PDFDocument(options).text(words);
   pdf.end();
   return buffer(pdf);
 }

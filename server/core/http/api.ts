@@ -14,7 +14,8 @@ import type {
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { checkAccess, type Access } from '../access';
-import type { Caller } from '../actors';
+import type { Caller, LinkHolder } from '../actors';
+import { findLinkHolder } from '../links';
 import type { Services } from '../services';
 import { bearerToken, findCaller } from '../sessions';
 import { addressOf } from './address';
@@ -25,8 +26,10 @@ declare module 'fastify' {
     access?: Access;
   }
   interface FastifyRequest {
-    /** Unset on routes that are open to anyone. */
+    /** Unset on routes that are open to anyone, or to a link. */
     caller: Caller;
+    /** Set only on routes with the access `link`. */
+    linkHolder: LinkHolder;
   }
 }
 
@@ -63,7 +66,10 @@ async function publishOpenApi(api: Api): Promise<void> {
     transform: (document) => {
       const access = document.route.config?.access;
       const response = { ...(document.schema?.response as object), '4xx': errorSchema };
-      const described = { security: access === 'anyone' ? [] : [{ bearer: [] }], 'x-access': access };
+      const described = {
+        security: access === 'anyone' || access === 'link' ? [] : [{ bearer: [] }],
+        'x-access': access,
+      };
       return jsonSchemaTransform({ ...document, schema: { ...document.schema, response, ...described } });
     },
   });
@@ -77,6 +83,7 @@ export async function mountApi(api: Api, services: Services, routes: Routes[]): 
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(replySerializer);
   api.decorateRequest('caller');
+  api.decorateRequest('linkHolder');
 
   api.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.access) throw new Error(`${method} ${url} must state its access`);
@@ -85,18 +92,23 @@ export async function mountApi(api: Api, services: Services, routes: Routes[]): 
   await api.register(rateLimit, {
     global: false,
     max: services.settings.REQUESTS_PER_MINUTE,
-    keyGenerator: (request) => request.caller?.userId ?? addressOf(request),
+    keyGenerator: (request) => request.caller?.userId ?? request.linkHolder?.recordId ?? addressOf(request),
     errorResponseBuilder: () => new Refusal('too_often'),
   });
   // In this order, so that a call is counted against its account, and counted even if it is then refused.
   api.addHook('onRequest', async (request) => {
-    if (request.routeOptions.config.access === 'anyone') return;
-    request.caller = (await findCaller(services.db, bearerToken(request.headers.authorization)))!;
+    const { access } = request.routeOptions.config;
+    if (access === 'link') {
+      request.linkHolder = (await findLinkHolder(services.db, (request.params as { token: string }).token))!;
+    } else if (access !== 'anyone') {
+      request.caller = (await findCaller(services.db, bearerToken(request.headers.authorization)))!;
+    }
   });
   api.addHook('onRequest', api.rateLimit());
-  api.addHook('onRequest', async ({ routeOptions, caller }) => {
+  api.addHook('onRequest', async ({ routeOptions, caller, linkHolder }) => {
     const { access = 'operator' } = routeOptions.config;
-    if (access !== 'anyone') checkAccess(access, caller);
+    if (access === 'link' && !linkHolder) throw new Refusal('link_dead');
+    if (access !== 'anyone') checkAccess(access, linkHolder ?? caller);
   });
   // A call whose fields are all optional may come with no body, and a blank query parameter is one left out.
   api.addHook('preValidation', async (request) => {

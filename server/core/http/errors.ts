@@ -42,7 +42,7 @@ export function invalidBody(issues: { path: string; type: string; message?: stri
   return { code: 'invalid', message, fields: Object.fromEntries(worded.reverse()) };
 }
 
-function asRefusal(error: FastifyError | Refusal): Refusal {
+export function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   const status = error.statusCode ?? 500;
   return new Refusal(CODE_BY_STATUS[status] ?? (status < 500 ? 'bad_request' : (outageCode(error) ?? 'server_error')));

@@ -1,99 +1,122 @@
+// An operator's own download of a partner's Hometax files. A file's rows are fixed, and count as asked, once it is taken.
 import {
-  fileNamePart,
-  FORM_TITLES,
-  HOMETAX_MANDATORY_FIELDS,
   HOMETAX_ROWS_PER_FILE,
+  type HometaxFileQuery,
   type HometaxPlan,
   type HometaxQuery,
 } from '@flower/domain/documents';
-import type { Party } from '@flower/domain/invoices';
-import { sum, TAX_TYPES, type TaxType } from '@flower/domain/money';
+import { chunks } from '@flower/domain/lists';
+import { TAX_TYPES, type TaxType } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
-import { and, eq } from 'drizzle-orm';
-import { XLSX_TYPE } from '../../core/http/files';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Caller } from '../../core/actors';
 import type { Services } from '../../core/services';
 import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoices } from '../../db/schema/invoices';
-import { loadInvoiceContents, type InvoiceContent } from '../../ledger/invoices/content';
-import { noteHandedOut } from '../../ledger/invoices/handouts';
-import { ofWholesaler } from '../../ledger/wholesalers/directory';
-import { hometaxSheet } from '../../templates/hometaxSheet';
+import { hometaxFiles, invoiceAsks } from '../../db/schema/requests';
+import { shops } from '../../db/schema/shops';
+import { loadAskHeads, recordAsks } from '../../ledger/invoices/asks';
+import { changeInvoices } from '../../ledger/invoices/change';
+import { inInvoiceScope, selectInvoices } from '../../ledger/invoices/read';
+import { neverWentOut } from '../../ledger/invoices/standing';
+import { idsOf } from '../../ledger/invoices/words';
+import { resolveWholesaler } from '../../ledger/wholesalers/directory';
+import {
+  describeFile,
+  describeTaken,
+  filesOfMonth,
+  freeParts,
+  lockFilesOfMonth,
+  usualPayment,
+  writeHometaxFile,
+  type Download,
+  type HometaxFile,
+} from './hometaxFiles';
+import { missingFields, readOutgoing } from './outgoing';
 
-interface Batch {
-  name: string;
-  taxType: TaxType;
-  part: number;
-  rows: InvoiceContent[];
+/** Bulk issue makes new invoices only: the row of one that has gone out in any way would bill its month again. */
+const isNew = and(eq(invoices.status, 'requested'), gt(invoices.totalAmount, 0), neverWentOut);
+
+function newRows(db: Db, { yearMonth, wholesalerId }: HometaxQuery, taxType: TaxType) {
+  return db
+    .select({ id: invoices.id, totalAmount: invoices.totalAmount })
+    .from(invoices)
+    .innerJoin(shops, eq(shops.id, invoices.shopId))
+    .where(and(inInvoiceScope({ yearMonth, wholesalerId }), eq(invoices.taxType, taxType), isNew))
+    .orderBy(shops.name, invoices.id);
 }
 
-function loadRequested(db: Db, { yearMonth, wholesalerId }: HometaxQuery): Promise<InvoiceContent[]> {
-  return loadInvoiceContents(
+/** The spreadsheets that were downloaded and those that can be, but not those that went with a request. */
+export async function planHometax(services: Services, query: HometaxQuery): Promise<HometaxPlan> {
+  const { db } = services;
+  const { rows, ...cautions } = await readOutgoing(services, query);
+  const taken = await filesOfMonth(db, query);
+  const files = await describeTaken(
     db,
-    and(
-      ofWholesaler(invoices.wholesalerId, wholesalerId),
-      eq(invoices.yearMonth, yearMonth),
-      eq(invoices.status, 'requested'),
-    ),
+    taken.filter(({ requestId }) => !requestId),
   );
+  for (const taxType of TAX_TYPES) {
+    const sheets = chunks(await newRows(db, query, taxType), HOMETAX_ROWS_PER_FILE);
+    if (sheets.length === 0) continue;
+    const supplier = await resolveWholesaler(db, query.wholesalerId);
+    const parts = freeParts(taken, taxType, sheets.length);
+    const month = { yearMonth: query.yearMonth, wholesalerId: supplier.id, taxType };
+    files.push(...sheets.map((sheet, index) => describeFile({ ...month, part: parts[index]! }, supplier, sheet)));
+  }
+  return { ...cautions, files, revisedCount: rows.filter(({ kind }) => kind !== 'new').length };
 }
 
-/** Bulk issue makes new invoices only: a revision's row would bill the month a second time. */
-const isNew = ({ revision }: InvoiceContent): boolean => revision === 1;
-
-function toBatches(contents: InvoiceContent[]): Batch[] {
-  const byBuyer = contents.toSorted((a, b) => a.buyer.name.localeCompare(b.buyer.name, 'ko'));
-  return TAX_TYPES.flatMap((taxType) => {
-    const all = byBuyer.filter((content) => content.taxType === taxType);
-    return Array.from({ length: Math.ceil(all.length / HOMETAX_ROWS_PER_FILE) }, (_, index) => {
-      const rows = all.slice(index * HOMETAX_ROWS_PER_FILE, (index + 1) * HOMETAX_ROWS_PER_FILE);
-      const { yearMonth, supplier } = rows[0]!;
-      const name = `${yearMonth}_${fileNamePart(supplier.name)}_${FORM_TITLES[taxType]}_홈택스_${index + 1}.xlsx`;
-      return { name, taxType, part: index + 1, rows };
-    });
-  });
+/** After a merge two files may share a number, and then the address's own wholesaler decides. */
+function findFile(taken: HometaxFile[], query: HometaxFileQuery): HometaxFile | undefined {
+  const numbered = taken.filter(({ taxType, part }) => taxType === query.taxType && part === query.part);
+  return numbered.find(({ wholesalerId }) => wholesalerId === query.wholesalerId) ?? numbered[0];
 }
 
-function findMissing(contents: InvoiceContent[]): HometaxPlan['missing'] {
-  const parties = new Map<string, Party & { party: 'wholesaler' | 'shop' }>(
-    contents.flatMap(({ wholesalerId, supplier, shopId, buyer }) => [
-      [wholesalerId, { party: 'wholesaler', ...supplier }],
-      [shopId!, { party: 'shop', ...buyer }],
-    ]),
-  );
-  return [...parties].flatMap(([id, details]) => {
-    const fields = HOMETAX_MANDATORY_FIELDS.filter((field) => !details[field]);
-    return fields.length > 0 ? { party: details.party, id, name: details.name, fields } : [];
-  });
-}
-
-/** The spreadsheets for what a partner has yet to issue in a month, and what must be filled in first. */
-export async function planHometax(db: Db, query: HometaxQuery): Promise<HometaxPlan> {
-  const requested = await loadRequested(db, query);
-  const contents = requested.filter(isNew);
-  return {
-    missing: findMissing(contents),
-    revisedCount: requested.length - contents.length,
-    files: toBatches(contents).map(({ rows, ...batch }) => ({
-      ...batch,
-      url: `/invoices/hometax/file?${new URLSearchParams({ ...query, taxType: batch.taxType, part: `${batch.part}` })}`,
-      rowCount: rows.length,
-      totalAmount: sum(rows.map(({ totalAmount }) => totalAmount)),
-    })),
+/** The file if it has been taken, and else the invoices that it would hold. */
+function lookUp(db: Db, query: HometaxFileQuery): Promise<HometaxFile | string[]> {
+  const read = async (tx: Db): Promise<HometaxFile | string[]> => {
+    const taken = await filesOfMonth(tx, query);
+    const place = freeParts(taken, query.taxType, query.part).indexOf(query.part);
+    return (
+      findFile(taken, query) ??
+      idsOf(
+        await newRows(tx, query, query.taxType)
+          .limit(HOMETAX_ROWS_PER_FILE)
+          .offset(place * HOMETAX_ROWS_PER_FILE),
+      )
+    );
   };
+  // One snapshot, since taking another file moves the rest up.
+  return db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 }
 
-export async function exportHometax(
-  services: Services,
-  query: HometaxQuery & Pick<Batch, 'taxType' | 'part'>,
-): Promise<{ name: string; type: string; body: Buffer }> {
-  const batches = toBatches((await loadRequested(services.db, query)).filter(isNew));
-  const { name, taxType, rows } = found(
-    batches.find(({ taxType, part }) => taxType === query.taxType && part === query.part),
-  );
-  const [missing] = findMissing(rows);
-  if (missing) throw new Refusal('hometax_fields_missing', { params: { name: missing.name } });
-  const body = await hometaxSheet(taxType, rows);
-  await noteHandedOut(services, rows);
-  return { name, type: XLSX_TYPE, body };
+function takeFile(services: Services, caller: Caller, query: HometaxFileQuery, ids: string[]): Promise<HometaxFile> {
+  return changeInvoices(services, caller, ids, async (tx) => {
+    const takenMeanwhile = findFile(await lockFilesOfMonth(tx, query), query);
+    if (takenMeanwhile) return takenMeanwhile;
+    const wanted = await selectInvoices(tx, and(inArray(invoices.id, ids), isNew));
+    if (wanted.length === 0) throw new Refusal('not_found');
+    const askIds = await recordAsks(tx, wanted, null);
+    const parties = (await loadAskHeads(tx, inArray(invoiceAsks.id, askIds))).flatMap(({ supplier, buyer }) => [
+      supplier,
+      buyer,
+    ]);
+    const lacking = parties.find((party) => missingFields(party).length > 0);
+    if (lacking) throw new Refusal('hometax_fields_missing', { params: { name: lacking.name } });
+    const payment = await usualPayment(tx, query.wholesalerId);
+    return found(
+      (
+        await tx
+          .insert(hometaxFiles)
+          .values({ ...query, askIds, payment })
+          .returning()
+      )[0],
+    );
+  });
+}
+
+export async function exportHometax(services: Services, caller: Caller, query: HometaxFileQuery): Promise<Download> {
+  const known = await lookUp(services.db, query);
+  return writeHometaxFile(services.db, Array.isArray(known) ? await takeFile(services, caller, query, known) : known);
 }

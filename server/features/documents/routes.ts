@@ -5,8 +5,11 @@ import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
 import { MULTIPART, readOptionalUpload, sendDownload } from '../../core/http/files';
 import { oneInvoice } from '../invoices/routes';
+import { attachPdf } from './attachments';
 import { exportHometax, planHometax } from './hometax';
-import { attachPdf, downloadPdf } from './pdfs';
+import { downloadPdf } from './pdfs';
+
+const serial = z.coerce.number().pipe(z.int32().min(1)).optional();
 
 export const documentRoutes: Routes = (api, services) => {
   api.get(
@@ -14,13 +17,13 @@ export const documentRoutes: Routes = (api, services) => {
     {
       config: { access: 'verified' },
       schema: {
-        summary: "An invoice's PDF, or that of an earlier revision",
+        summary: "An invoice's PDF, that of an earlier revision, or the file that an event took off",
         params: idParamsSchema,
-        querystring: z.object({ revision: z.coerce.number().pipe(z.int32().min(1)).optional() }),
+        querystring: z.object({ revision: serial, event: serial }),
       },
     },
     async ({ caller, params, query }, reply) =>
-      sendDownload(reply, await downloadPdf(services, caller, params.id, query.revision)),
+      sendDownload(reply, await downloadPdf(services, caller, params.id, query)),
   );
 
   api.post(
@@ -43,15 +46,18 @@ export const documentRoutes: Routes = (api, services) => {
         response: { 200: hometaxPlanSchema },
       },
     },
-    ({ query }) => planHometax(services.db, query),
+    ({ query }) => planHometax(services, query),
   );
 
   api.get(
     '/invoices/hometax/file',
     {
       config: { access: 'operator' },
-      schema: { summary: 'One Hometax bulk-issue spreadsheet', querystring: hometaxFileQuerySchema },
+      schema: {
+        summary: 'One Hometax bulk-issue spreadsheet, whose rows are fixed from then on',
+        querystring: hometaxFileQuerySchema,
+      },
     },
-    async ({ query }, reply) => sendDownload(reply, await exportHometax(services, query)),
+    async ({ caller, query }, reply) => sendDownload(reply, await exportHometax(services, caller, query)),
   );
 };

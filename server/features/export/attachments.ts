@@ -12,12 +12,11 @@ import type { ZipEntry } from './zip';
 
 /** Every issued revision's PDF, and every sheet. Photos that no total counts yet go in a folder of their own. */
 export function attachmentsOf({ db, store }: Services, { folders }: ExportWording, records: ExportRecords): ZipEntry[] {
-  const latest = new Map(records.issued.map(({ id, revision }) => [id, revision]));
   const pdfs = records.issued.map((invoice) => ({
     path: `${folders.invoices}/${invoiceFileName({ ...invoice, wholesalerName: invoice.supplier.name })}`,
     read: async () => {
       const content = found(await loadInvoiceContent(db, invoice.id, invoice.revision));
-      return (await invoicePdf(store, content, invoice.revision < latest.get(invoice.id)!)).body;
+      return (await invoicePdf(store, content)).body;
     },
   }));
   const photos = records.receipts.flatMap((receipt) => {

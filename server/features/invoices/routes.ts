@@ -1,5 +1,5 @@
 import { idParamsSchema, pageSchema } from '@flower/domain/api';
-import { deskQuerySchema, deskSchema } from '@flower/domain/desk';
+import { attentionSchema, deskQuerySchema, deskSchema } from '@flower/domain/desk';
 import {
   closingSchema,
   invoiceDetailSchema,
@@ -8,7 +8,9 @@ import {
   invoiceSchema,
   invoiceScopeSchema,
   issueSelectionSchema,
+  receivingSchema,
   revisionInputSchema,
+  settlementSchema,
   type InvoiceOutcome,
 } from '@flower/domain/invoices';
 import type { Refusal } from '@flower/domain/problems';
@@ -16,11 +18,14 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
 import { languageOf, refusalBody } from '../../core/http/errors';
-import { closeInvoice, issueSelection } from '../../ledger/invoices/close';
+import { cancelInvoice, closeInvoice, issueSelection } from '../../ledger/invoices/closingMoves';
 import { createInvoices } from '../../ledger/invoices/create';
-import { listInvoices, readInvoiceDetail } from '../../ledger/invoices/read';
+import { inInvoiceScope, listInvoices, readInvoiceDetail, selectManyInvoices } from '../../ledger/invoices/read';
 import { reassignInvoice, recordApprovalNo, reviseInvoice } from '../../ledger/invoices/revise';
-import { readDesk } from './desk';
+import { settleInvoice } from '../../ledger/invoices/settle';
+import { unreceiveInvoice } from '../../ledger/invoices/unreceive';
+import { keepCounts } from './counts';
+import { readAttention, readDesk } from './desk';
 
 export const oneInvoice = { params: idParamsSchema, response: { 200: invoiceSchema } };
 
@@ -36,6 +41,8 @@ const operator = { access: 'operator' } as const;
 const verified = { access: 'verified' } as const;
 
 export const invoiceRoutes: Routes = (api, services) => {
+  const readCounts = keepCounts(services);
+
   api.post(
     '/invoices',
     {
@@ -43,10 +50,18 @@ export const invoiceRoutes: Routes = (api, services) => {
       schema: {
         summary: "Create a month's invoices, or one shop's or wholesaler's; safe to repeat",
         body: invoiceScopeSchema,
-        response: { 200: z.object({ items: z.array(invoiceSchema) }) },
+        response: {
+          200: z.object({
+            items: z.array(invoiceSchema),
+            filledCount: z.number().describe('How many were made, or gained receipts'),
+          }),
+        },
       },
     },
-    async ({ caller, body }) => ({ items: await createInvoices(services, caller, body) }),
+    async ({ caller, body }) => ({
+      filledCount: await createInvoices(services, caller, body),
+      items: await selectManyInvoices(services, inInvoiceScope(body)),
+    }),
   );
 
   api.get(
@@ -72,7 +87,16 @@ export const invoiceRoutes: Routes = (api, services) => {
         response: { 200: deskSchema },
       },
     },
-    ({ query }) => readDesk(services.db, query),
+    ({ query }) => readDesk(services.db, readCounts, query),
+  );
+
+  api.get(
+    '/invoices/attention',
+    {
+      config: operator,
+      schema: { summary: 'Whatever calls for an operator, in any month', response: { 200: attentionSchema } },
+    },
+    () => readAttention(readCounts),
   );
 
   api.get(
@@ -113,8 +137,46 @@ export const invoiceRoutes: Routes = (api, services) => {
 
   api.post(
     '/invoices/:id/receive',
-    { config: verified, schema: { summary: 'Mark a self-issue invoice received', body: closingSchema, ...oneInvoice } },
+    {
+      config: verified,
+      schema: { summary: 'Mark a self-issue invoice received', body: receivingSchema, ...oneInvoice },
+    },
     ({ caller, params, body }) => closeInvoice(services, caller, params.id, 'receive', body),
+  );
+
+  api.post(
+    '/invoices/:id/unreceive',
+    {
+      config: verified,
+      schema: {
+        summary: 'Undo Received for that revision',
+        body: z.object({ revision: z.int32().min(1) }),
+        ...oneInvoice,
+      },
+    },
+    ({ caller, params, body }) => unreceiveInvoice(services, caller, params.id, body.revision),
+  );
+
+  api.post(
+    '/invoices/:id/cancel',
+    {
+      config: verified,
+      schema: {
+        summary: 'Record that the wholesaler has cancelled a void invoice, or never issued it',
+        body: closingSchema.pick({ shownRevision: true }),
+        ...oneInvoice,
+      },
+    },
+    ({ caller, params, body }) => cancelInvoice(services, caller, params.id, body),
+  );
+
+  api.post(
+    '/invoices/:id/settle',
+    {
+      config: operator,
+      schema: { summary: 'Settle a differing amount in favour of the receipts', body: settlementSchema, ...oneInvoice },
+    },
+    ({ caller, params, body }) => settleInvoice(services, caller, params.id, body),
   );
 
   api.post(

@@ -1,16 +1,14 @@
-import { checkMove } from '@flower/domain/invoiceRules';
 import type { Invoice, InvoiceAction } from '@flower/domain/invoices';
-import { and, eq, inArray } from 'drizzle-orm';
+import { chunks } from '@flower/domain/lists';
+import { inArray } from 'drizzle-orm';
 import type { Actor } from '../../core/actors';
 import { change, type Tx } from '../../core/change';
-import { discardFiles } from '../../core/fileRemoval';
 import type { Services } from '../../core/services';
-import { found } from '../../db/results';
-import { invoiceEvents, invoiceHandouts, invoices } from '../../db/schema/invoices';
+import { invoiceEvents, invoices } from '../../db/schema/invoices';
 import { invoicesChanged } from '../events';
-import { loadInvoiceContent } from './content';
-import { recordHandouts } from './handouts';
-import { readInvoice } from './read';
+import { readInvoice, selectInvoices } from './read';
+
+const INVOICES_AT_ONCE = 25;
 
 /** Runs `work` as a change that holds the locks of these invoices' shops. Read the invoices only within it. */
 export async function changeInvoices<Result>(
@@ -27,6 +25,21 @@ export async function changeInvoices<Result>(
   return change(services, actor, shopIds, work);
 }
 
+/** Works through many invoices in short changes. `work` gets those that still exist, as they are under the lock. */
+export async function changeInSteps(
+  services: Services,
+  actor: Actor,
+  ids: string[],
+  work: (tx: Tx, current: Invoice[]) => Promise<unknown>,
+): Promise<void> {
+  for (const step of chunks([...new Set(ids)], INVOICES_AT_ONCE)) {
+    await changeInvoices(services, actor, step, async (tx) =>
+      work(tx, await selectInvoices(tx, inArray(invoices.id, step))),
+    );
+    await services.giveWay();
+  }
+}
+
 /** Runs `work` as a change to one invoice, and returns the invoice as that leaves it. */
 export function withInvoice(
   services: Services,
@@ -40,31 +53,21 @@ export function withInvoice(
   });
 }
 
-export async function recordInvoiceEvents(
-  tx: Tx,
-  action: InvoiceAction,
-  subjects: { id: string; revision: number; note?: string | null }[],
-): Promise<void> {
-  const actorEmail = tx.actor.role === 'operator' ? tx.actor.email : null;
-  await tx
-    .insert(invoiceEvents)
-    .values(subjects.map(({ id, revision, note }) => ({ invoiceId: id, revision, note, action, actorEmail })));
-  await tx.emit(invoicesChanged);
-}
+const WITNESS_OF = { operator: 'operator', owner: 'owner', link: 'wholesaler', system: null } as const;
 
-/** Within `withInvoice`: attaches a stored PDF, or with null goes back to the generated one. The old file goes. */
-export async function setAttachedPdf(tx: Tx, invoice: Invoice, pdfKey: string | null): Promise<void> {
-  if (!pdfKey && !invoice.pdfAttached) return;
-  checkMove(invoice, 'attach');
-  const before = found(await loadInvoiceContent(tx, invoice.id));
-  await tx.update(invoices).set({ pdfKey }).where(eq(invoices.id, invoice.id));
-  if (before.pdfKey) await discardFiles(tx, [before.pdfKey]);
-  // The wholesaler made this PDF, so it has seen this total.
-  if (pdfKey) await recordHandouts(tx, [before]);
-  await tx
-    .update(invoiceHandouts)
-    .set({ pdfKey })
-    .where(and(eq(invoiceHandouts.invoiceId, invoice.id), eq(invoiceHandouts.totalAmount, invoice.totalAmount)));
-  const attached = before.pdfKey ? 'pdf_replaced' : 'pdf_attached';
-  await recordInvoiceEvents(tx, pdfKey ? attached : 'pdf_removed', [invoice]);
+type EventFacts = Pick<typeof invoiceEvents.$inferInsert, 'note' | 'amount' | 'by' | 'pdfKey' | 'before'>;
+export type InvoiceEvent = EventFacts & { invoice: Pick<Invoice, 'id' | 'revision'>; action: InvoiceAction };
+
+export async function recordInvoiceEvents(tx: Tx, events: InvoiceEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  const actor = { actorEmail: tx.actor.role === 'operator' ? tx.actor.email : null, by: WITNESS_OF[tx.actor.role] };
+  await tx.insert(invoiceEvents).values(
+    events.map(({ invoice, ...facts }) => ({
+      invoiceId: invoice.id,
+      revision: invoice.revision,
+      ...actor,
+      ...facts,
+    })),
+  );
+  await tx.emit(invoicesChanged);
 }

@@ -1,72 +1,116 @@
-import { checkMove, earlierAmounts } from '@flower/domain/invoiceRules';
-import type { Closing, Invoice } from '@flower/domain/invoices';
-import { chunks } from '@flower/domain/lists';
-import { groupDigits } from '@flower/domain/money';
-import { Refusal } from '@flower/domain/problems';
-import { eq, inArray, sql } from 'drizzle-orm';
-import type { Caller } from '../../core/actors';
+import { isVoid } from '@flower/domain/invoiceRules';
+import type { Invoice, Receiving } from '@flower/domain/invoices';
+import { isKnownIssued, type Witness, type Word } from '@flower/domain/invoiceWord';
+import { amountsFromSupply, amountsFromTotal } from '@flower/domain/money';
+import { REVISION_REASONS } from '@flower/domain/revisionReasons';
+import { and, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Tx } from '../../core/change';
-import type { Services } from '../../core/services';
 import { NOW } from '../../db/columns';
-import { found } from '../../db/results';
 import { invoiceHandouts, invoices } from '../../db/schema/invoices';
-import { changeInvoices, recordInvoiceEvents, withInvoice } from './change';
+import { invoiceAsks } from '../../db/schema/requests';
+import { recordInvoiceEvents, type InvoiceEvent } from './change';
+import type { ClosingMove } from './closingChecks';
 import { liveContent } from './content';
 import { dropHandouts, pdfForTotal } from './handouts';
-import { selectInvoices } from './read';
 import { openNextRevision } from './revise';
+import { closedBill } from './standing';
+import { idsOf, overtakeAsks, saveStandings, withWord } from './words';
 
-type ClosingMove = 'issue' | 'receive';
-type ClosingItem = { invoice: Invoice; closing: Closing };
+/** `by` is whose word it closes on, where that is neither the word that it has nor the caller's own. */
+export type ClosingItem = { invoice: Invoice; closing: Receiving; by?: Witness };
+type Handout = typeof invoiceHandouts.$inferSelect;
 
-const INVOICES_AT_ONCE = 25;
-const CHANGED_AFTER_ISSUE = '발행 후 금액 변경';
+/** An invoice with what is said of it as it closes. It is `outdated` if what was issued is not what it is today. */
+type Closed = Invoice & { word: Word; outdated: boolean };
 
-function checkClosing({ invoice, closing }: ClosingItem, move: ClosingMove): void {
-  checkMove(invoice, move);
-  const { issuedAmount, shownAmount = invoice.totalAmount } = closing;
-  const total = groupDigits(invoice.totalAmount);
-  if (shownAmount !== invoice.totalAmount) throw new Refusal('invoice_amount_moved', { params: { total } });
-  const earlier = earlierAmounts(invoice);
-  if (issuedAmount === undefined && earlier.length > 0) {
-    const params = { seen: earlier.map(groupDigits).join(' / '), total };
-    throw new Refusal('invoice_changed_since_seen', { params, field: 'issuedAmount' });
-  }
-  if (issuedAmount !== undefined && ![invoice.totalAmount, ...earlier].includes(issuedAmount)) {
-    throw new Refusal('invoice_amount_unknown', { field: 'issuedAmount' });
-  }
+function asClosed(tx: Tx, { invoice, closing, by }: ClosingItem): Closed {
+  const { issuedAmount: amount = invoice.totalAmount, issuedUnder } = closing;
+  const isToday = amount === invoice.totalAmount;
+  const outdated = !isToday || (invoice.renumbered && issuedUnder === 'earlier');
+  const standsOnWord = isKnownIssued({ word: invoice.word, totalAmount: amount }) && (outdated || !invoice.renumbered);
+  const own = tx.actor.role === 'owner' ? 'owner' : 'operator';
+  const word: Word = {
+    by: by ?? (standsOnWord ? invoice.word!.by : own),
+    amount,
+    isIssued: true,
+    differs: !isToday && !invoice.seenAmounts.includes(amount),
+    note: null,
+  };
+  const approvalNo = closing.approvalNo ?? withWord(invoice, word).approvalNo;
+  return { ...invoice, word, outdated, approvalNo, medium: closing.medium ?? (approvalNo ? 'electronic' : null) };
 }
 
 /**
- * The wholesaler issued a figure that it was given earlier, so the invoice closes on that one's receipts and PDF. If that
- * figure has no PDF, one attached since is taken to be what the wholesaler issued. Returns the PDF left for the correction.
+ * The wholesaler issued what it was given earlier, so the invoice closes on that one's parties, receipts and PDF. If that
+ * figure has no PDF, one attached since is taken to be what the wholesaler issued. A figure that it was never given goes
+ * on record beside today's receipts.
  */
-async function takeEarlierAmount(tx: Tx, invoice: Invoice, issuedAmount: number): Promise<string[]> {
-  const handouts = await tx.select().from(invoiceHandouts).where(eq(invoiceHandouts.invoiceId, invoice.id));
-  const handoutAt = (total: number) => handouts.find((handout) => handout.totalAmount === total);
-  const { supplyAmount, vatAmount, totalAmount, receiptList, pdfKey } = found(handoutAt(issuedAmount));
+async function takeWhatWasIssued(tx: Tx, { id, taxType, word }: Closed, given: Handout | undefined): Promise<void> {
+  const stated = taxType === 'taxable' ? amountsFromTotal(word.amount) : amountsFromSupply(word.amount, taxType);
+  const { supplyAmount, vatAmount, totalAmount } = given ?? stated;
   await tx
     .update(invoices)
     .set({
-      supplyAmount,
-      vatAmount,
-      totalAmount,
-      receiptList,
-      receiptCount: receiptList.length,
-      pdfKey: pdfKey ?? undefined,
+      ...{ supplyAmount, vatAmount, totalAmount },
+      receiptList: given?.receiptList,
+      receiptCount: given?.receiptList.length,
+      supplier: given?.supplier ?? undefined,
+      buyer: given?.buyer ?? undefined,
+      pdfKey: given?.pdfKey ?? undefined,
     })
-    .where(eq(invoices.id, invoice.id));
-  const laterPdf = handoutAt(invoice.totalAmount)?.pdfKey;
-  return pdfKey && laterPdf ? [laterPdf] : [];
+    .where(eq(invoices.id, id));
 }
 
-/** Closes invoices that passed `checkClosing`, each with its own copy of both parties and its receipts. */
-async function closeAll(tx: Tx, move: ClosingMove, items: ClosingItem[]): Promise<void> {
+/** The wholesaler's books now hold what was closed, unless a correction of that is already on its way. */
+async function followBooks(tx: Tx, closed: Closed[]): Promise<void> {
+  const { invoiceId, isCurrent, answer, kind } = invoiceAsks;
+  const moved = closed.filter(({ asked, word }) => asked && asked.totalAmount !== word.amount);
+  const outdatedIds = idsOf(moved.filter(({ outdated }) => outdated));
+  const awaited = and(inArray(invoiceId, outdatedIds), isCurrent, isNull(answer), ne(kind, 'new'));
+  const underWay =
+    outdatedIds.length > 0 ? idsOf(await tx.select({ id: invoiceId }).from(invoiceAsks).where(awaited)) : [];
+  const follows = ({ id }: Closed): boolean => !underWay.includes(id);
+  await overtakeAsks(tx, [
+    ...moved.filter(follows),
+    ...closed.filter(({ renumbered, outdated }) => renumbered && !outdated),
+  ]);
+  await tx
+    .update(invoices)
+    .set({ asked: closedBill })
+    .where(inArray(invoices.id, idsOf(closed.filter(follows))));
+}
+
+/** The hand-out of a correction that is on its way, which the next revision takes over. */
+const isStillAsked = sql`exists (select from ${invoices} i where i.id = ${invoiceHandouts}.invoice_id
+  and ${invoiceHandouts}.total_amount = nullif((i.asked ->> 'totalAmount')::bigint, i.total_amount))`;
+
+function eventOf(invoice: Closed, move: ClosingMove, handouts: Handout[]): InvoiceEvent {
+  const { id, word, asked, outdated } = invoice;
+  const action = isVoid(invoice) && !outdated ? 'cancelled' : move === 'issue' ? 'issued' : 'received';
+  const own = handouts.filter(({ invoiceId }) => invoiceId === id).map(({ pdfKey, ...handout }) => handout);
+  return {
+    invoice,
+    action,
+    by: word.by,
+    amount: word.amount,
+    before: move === 'receive' ? { asked, handouts: own } : null,
+  };
+}
+
+function reasonToCorrect({ word, totalAmount }: Closed): string {
+  if (word.differs) return REVISION_REASONS.issuedOtherwise.ko;
+  return REVISION_REASONS[word.amount === totalAmount ? 'renumbered' : 'changedAfterIssue'].ko;
+}
+
+/** Closes invoices that may be closed, each with its own copy of both parties and its receipts. */
+export async function closeAll(tx: Tx, move: ClosingMove, items: ClosingItem[]): Promise<void> {
   if (items.length === 0) return;
-  const ids = items.map(({ invoice }) => invoice.id);
-  const approvalNos = JSON.stringify(
-    Object.fromEntries(items.map(({ invoice, closing }) => [invoice.id, closing.approvalNo])),
-  );
+  const closed = items.map((item) => asClosed(tx, item));
+  const outdated = closed.filter((invoice) => invoice.outdated);
+  const needed = idsOf(move === 'receive' ? closed : outdated);
+  const handouts =
+    needed.length > 0 ? await tx.select().from(invoiceHandouts).where(inArray(invoiceHandouts.invoiceId, needed)) : [];
+  await saveStandings(tx, closed);
   await tx
     .update(invoices)
     .set({
@@ -74,61 +118,34 @@ async function closeAll(tx: Tx, move: ClosingMove, items: ClosingItem[]): Promis
       ...(move === 'issue' && { status: 'issued', issuedAt: NOW }),
       closedAt: NOW,
       pdfKey: pdfForTotal(invoices.totalAmount),
-      approvalNo: sql`${approvalNos}::text::jsonb ->> ${invoices.id}::text`,
     })
-    .where(inArray(invoices.id, ids));
-  const subjects = items.map(({ invoice }) => invoice);
-  await recordInvoiceEvents(tx, move === 'issue' ? 'issued' : 'received', subjects);
-  const outdated = items.filter(
-    ({ invoice, closing }) => (closing.issuedAmount ?? invoice.totalAmount) !== invoice.totalAmount,
+    .where(inArray(invoices.id, idsOf(closed)));
+  await recordInvoiceEvents(
+    tx,
+    closed.map((invoice) => eventOf(invoice, move, handouts)),
   );
+
   const laterPdfs = [];
-  for (const { invoice, closing } of outdated)
-    laterPdfs.push(...(await takeEarlierAmount(tx, invoice, closing.issuedAmount!)));
-  await dropHandouts(tx, ids, laterPdfs);
-  // The issued figure goes into the history, and today's stays open after it.
-  for (const { invoice } of outdated) await openNextRevision(tx, invoice, { reason: CHANGED_AFTER_ISSUE });
-}
-
-export function closeInvoice(
-  services: Services,
-  caller: Caller,
-  id: string,
-  move: ClosingMove,
-  closing: Closing,
-): Promise<Invoice> {
-  return withInvoice(services, caller, id, (tx, invoice) => {
-    checkClosing({ invoice, closing }, move);
-    return closeAll(tx, move, [{ invoice, closing }]);
-  });
-}
-
-/** Issues each invoice that can be. Returns the refusal of each of the others, by id. */
-export async function issueSelection(
-  services: Services,
-  caller: Caller,
-  selection: (Closing & { id: string })[],
-): Promise<Map<string, Refusal>> {
-  const closings = new Map(selection.map((closing) => [closing.id, closing]));
-  const refusals = new Map<string, Refusal>();
-
-  for (const ids of chunks([...closings.keys()], INVOICES_AT_ONCE)) {
-    await changeInvoices(services, caller, ids, async (tx) => {
-      const current = await selectInvoices(tx, inArray(invoices.id, ids));
-      const allowed = ids.flatMap((id) => {
-        try {
-          const item = { invoice: found(current.find((invoice) => invoice.id === id)), closing: closings.get(id)! };
-          checkClosing(item, 'issue');
-          return item;
-        } catch (error) {
-          if (!(error instanceof Refusal)) throw error;
-          refusals.set(id, error);
-          return [];
-        }
-      });
-      await closeAll(tx, 'issue', allowed);
-    });
-    await services.giveWay();
+  for (const invoice of outdated) {
+    const at = (total: number) =>
+      handouts.find(({ invoiceId, totalAmount }) => invoiceId === invoice.id && totalAmount === total);
+    const [given, later] = [at(invoice.word.amount), at(invoice.totalAmount)];
+    await takeWhatWasIssued(tx, invoice, given);
+    if (given?.pdfKey && later?.pdfKey && later !== given) laterPdfs.push(later.pdfKey);
   }
-  return refusals;
+  await followBooks(tx, closed);
+  await dropHandouts(tx, idsOf(closed), or(inArray(invoiceHandouts.pdfKey, laterPdfs), isStillAsked));
+  // The issued figure goes into the history, and today's stays open after it.
+  for (const invoice of outdated) await openNextRevision(tx, invoice, { reason: reasonToCorrect(invoice) });
+}
+
+/** Issues those among these invoices that are confirmed, each as it was confirmed. Returns them as they were. */
+export async function closeConfirmed(tx: Tx, current: Invoice[]): Promise<Invoice[]> {
+  const confirmed = current.filter(({ askState }) => askState === 'confirmed');
+  await closeAll(
+    tx,
+    'issue',
+    confirmed.map((invoice) => ({ invoice, closing: { issuedAmount: invoice.word!.amount, issuedUnder: 'earlier' } })),
+  );
+  return confirmed;
 }

@@ -1,7 +1,13 @@
 import type { Invoice, ListedReceipt, Party } from '@flower/domain/invoices';
-import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { perDatabase, type Db } from '../../db/database';
-import { invoiceRevisions, invoices, REVISION_COLUMNS, type RevisionColumn } from '../../db/schema/invoices';
+import {
+  invoiceHandouts,
+  invoiceRevisions,
+  invoices,
+  REVISION_COLUMNS,
+  type RevisionColumn,
+} from '../../db/schema/invoices';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
@@ -15,6 +21,10 @@ export interface InvoiceContent
   buyer: Party;
   /** Oldest purchase first. */
   receipts: ListedReceipt[];
+  /** A later revision has taken its place. */
+  replaced: boolean;
+  /** For an open one: what the wholesaler has issued or been asked for already, by request or on an earlier form. */
+  earlierAmount: number | null;
 }
 
 const party = (table: typeof shops | typeof wholesalers, id: string, email: string): SQL<Party> => sql`(
@@ -47,6 +57,10 @@ export function revisionOf<Table extends typeof invoices | typeof invoiceRevisio
 
 const { id, shopId, wholesalerId, yearMonth, taxType } = invoices;
 const identity = { id, shopId, wholesalerId, yearMonth, taxType };
+const parties = {
+  supplier: sql<Party>`coalesce(${invoices.supplier}, ${liveContent.supplier})`,
+  buyer: sql<Party>`coalesce(${invoices.buyer}, ${liveContent.buyer})`,
+};
 
 function contentsQuery(db: Db, which: SQL | undefined) {
   const { supplier, buyer, receiptList, ...columns } = revisionOf(invoices);
@@ -54,9 +68,12 @@ function contentsQuery(db: Db, which: SQL | undefined) {
     .select({
       ...identity,
       ...columns,
-      supplier: sql<Party>`coalesce(${supplier}, ${liveContent.supplier})`,
-      buyer: sql<Party>`coalesce(${buyer}, ${liveContent.buyer})`,
+      ...parties,
       receipts: sql<ListedReceipt[]>`coalesce(${receiptList}, ${liveContent.receiptList})`,
+      replaced: sql<boolean>`false`,
+      earlierAmount: sql<number | null>`coalesce(${invoices}.asked -> 'totalAmount', (
+        select to_jsonb(h.total_amount) from ${invoiceHandouts} h
+        where h.invoice_id = ${invoices}.id and h.total_amount <> ${invoices}.total_amount order by h.at desc limit 1))`,
     })
     .from(invoices)
     .where(which)
@@ -80,6 +97,8 @@ export function loadPastContents(db: Db, which: SQL | undefined): Promise<Invoic
       supplier: sql<Party>`${supplier}`,
       buyer: sql<Party>`${buyer}`,
       receipts: sql<ListedReceipt[]>`${receiptList}`,
+      replaced: sql<boolean>`true`,
+      earlierAmount: sql<null>`null`,
     })
     .from(invoiceRevisions)
     .innerJoin(invoices, eq(invoiceRevisions.invoiceId, id))
@@ -96,4 +115,16 @@ export async function loadInvoiceContent(
   const [current] = await contentById(db).execute({ id: invoiceId });
   if (revision === undefined || current?.revision === revision) return current;
   return (await loadPastContents(db, and(eq(id, invoiceId), eq(invoiceRevisions.revision, revision))))[0];
+}
+
+/** Just the parties of each of these invoices, by its id. */
+export async function loadParties(
+  db: Db,
+  ids: string[],
+): Promise<Map<string, Pick<InvoiceContent, 'supplier' | 'buyer'>>> {
+  const rows = await db
+    .select({ id, ...parties })
+    .from(invoices)
+    .where(inArray(id, ids));
+  return new Map(rows.map((row) => [row.id, row]));
 }

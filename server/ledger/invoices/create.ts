@@ -1,9 +1,9 @@
 import { monthPeriod } from '@flower/domain/dates';
-import type { Invoice, InvoiceScope } from '@flower/domain/invoices';
+import type { InvoiceScope } from '@flower/domain/invoices';
 import { chunks } from '@flower/domain/lists';
+import { sum } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
 import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
 import { Readable } from 'node:stream';
 import type { Actor } from '../../core/actors';
 import { change, type Tx } from '../../core/change';
@@ -15,30 +15,40 @@ import { wholesalers } from '../../db/schema/wholesalers';
 import { invoicesChanged } from '../events';
 import { ofWholesaler, resolveWholesaler } from '../wholesalers/directory';
 import { awaitsInvoice, fileReceipts, fromSources, resumInvoices } from './filing';
-import { selectInvoices } from './read';
 
 /** The embedded database has one connection, so a month is many short transactions and not one long one. */
 const SHOPS_AT_ONCE = 3;
 /** On a PostgreSQL server. */
 const STEPS_AT_ONCE = 3;
 
-async function createForShops(tx: Tx, shopIds: string[], yearMonth: string, wanted: SQL | undefined): Promise<void> {
+/** Resolves to the number of invoices that gained receipts. */
+async function createForShops(
+  tx: Tx,
+  shopIds: string[],
+  { yearMonth, status }: InvoiceScope,
+  wanted: SQL | undefined,
+): Promise<number> {
   const waiting = and(inArray(receipts.shopId, shopIds), wanted);
+  const firstStatus = sql`case when ${wholesalers.isPartner} then 'requested' else 'self_issue' end`;
   await tx.execute(sql`
     insert into ${invoices} (shop_id, wholesaler_id, year_month, tax_type, status)
-    select distinct ${receipts.shopId}, ${receipts.wholesalerId}, ${yearMonth}::text, ${receipts.taxType},
-      case when ${wholesalers.isPartner} then 'requested' else 'self_issue' end
+    select distinct ${receipts.shopId}, ${receipts.wholesalerId}, ${yearMonth}::text, ${receipts.taxType}, ${firstStatus}
     from ${receipts} join ${wholesalers} on ${wholesalers.id} = ${receipts.wholesalerId}
-    where ${and(waiting, awaitsInvoice)}
+    where ${and(waiting, awaitsInvoice, status && eq(firstStatus, status))}
     on conflict do nothing`);
-  const theirInvoices = and(inArray(invoices.shopId, shopIds), eq(invoices.yearMonth, yearMonth));
+  const theirInvoices = and(
+    inArray(invoices.shopId, shopIds),
+    eq(invoices.yearMonth, yearMonth),
+    status && eq(invoices.status, status),
+  );
   const filled = await fileReceipts(tx, and(waiting, theirInvoices));
   await resumInvoices(tx, filled);
   if (filled.length > 0) await tx.emit(invoicesChanged);
+  return filled.length;
 }
 
-/** Puts a month's waiting receipts on invoices, making those that are missing. Returns every invoice in the scope. */
-export async function createInvoices(services: Services, actor: Actor, scope: InvoiceScope): Promise<Invoice[]> {
+/** Puts a month's waiting receipts on invoices, making those that are missing. Resolves to how many were made or grew. */
+export async function createInvoices(services: Services, actor: Actor, scope: InvoiceScope): Promise<number> {
   const { db, giveWay, settings } = services;
   const { yearMonth, shopId } = scope;
   const wholesalerId = scope.wholesalerId && (await resolveWholesaler(db, scope.wholesalerId)).id;
@@ -48,23 +58,18 @@ export async function createInvoices(services: Services, actor: Actor, scope: In
     ofWholesaler(receipts.wholesalerId, wholesalerId),
     fromSources(scope.includeScanProxy),
   );
-  const inScope = and(eq(invoices.yearMonth, yearMonth), ofWholesaler(invoices.wholesalerId, wholesalerId));
 
   if (shopId && !(await db.$count(shops, eq(shops.id, shopId)))) throw new Refusal('not_found');
   const concerned = shopId
     ? [{ id: shopId }]
-    : await union(
-        db.select({ id: invoices.shopId }).from(invoices).where(inScope),
-        db.select({ id: receipts.shopId }).from(receipts).where(and(awaitsInvoice, wanted)),
-      );
+    : await db.selectDistinct({ id: receipts.shopId }).from(receipts).where(and(awaitsInvoice, wanted));
 
-  const createStep = async (shopIds: string[]): Promise<Invoice[]> => {
-    await change(services, actor, shopIds, (tx) => createForShops(tx, shopIds, yearMonth, wanted));
-    const made = await selectInvoices(db, and(inScope, inArray(invoices.shopId, shopIds)));
+  const createStep = async (shopIds: string[]): Promise<number> => {
+    const filled = await change(services, actor, shopIds, (tx) => createForShops(tx, shopIds, scope, wanted));
     await giveWay();
-    return made;
+    return filled;
   };
-  const steps = chunks(concerned.flatMap(({ id }) => id ?? []).sort(), SHOPS_AT_ONCE);
+  const steps = chunks(concerned.map(({ id }) => id).sort(), SHOPS_AT_ONCE);
   const concurrency = settings.DATABASE_URL ? STEPS_AT_ONCE : 1;
-  return (await Readable.from(steps).map(createStep, { concurrency }).toArray()).flat();
+  return sum(await Readable.from(steps).map(createStep, { concurrency }).toArray());
 }

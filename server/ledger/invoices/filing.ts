@@ -2,9 +2,11 @@ import { Refusal } from '@flower/domain/problems';
 import { and, eq, inArray, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../core/change';
 import { NOW } from '../../db/columns';
+import { perDatabase } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
-import { dropHandouts, pdfForTotal } from './handouts';
+import { pdfForTotal } from './handouts';
+import { neverWentOut } from './standing';
 
 // Keeps each open invoice equal to the sum of its receipts.
 
@@ -31,7 +33,7 @@ export async function checkInvoiceOpen(tx: Tx, invoiceId: string): Promise<void>
 }
 
 /**
- * Sums the open invoices among these again, and removes any left empty that was never closed.
+ * Sums the open invoices among these again, and removes any left empty that never went to the wholesaler.
  * A PDF that was attached for another total is set aside until that total is issued or comes back.
  */
 export async function resumInvoices(tx: Tx, invoiceIds: string[]): Promise<void> {
@@ -41,7 +43,7 @@ export async function resumInvoices(tx: Tx, invoiceIds: string[]): Promise<void>
       select count(*) as receipts, coalesce(sum(supply_amount), 0) as supply, coalesce(sum(vat_amount), 0) as vat
       from ${receipts} where invoice_id = i.id) r
     where i.id = any(${sql.param(invoiceIds)}::uuid[]) and i.closed_at is null) sums`;
-  const isSpent = sql<boolean>`(sums.receipts = 0 and ${invoices}.revision = 1)`;
+  const isSpent = sql<boolean>`(sums.receipts = 0 and ${neverWentOut})`;
   const summed = await tx
     .update(invoices)
     .set({
@@ -49,15 +51,13 @@ export async function resumInvoices(tx: Tx, invoiceIds: string[]): Promise<void>
       vatAmount: sql`sums.vat`,
       totalAmount: sql`sums.supply + sums.vat`,
       receiptCount: sql`sums.receipts`,
-      pdfKey: sql`case when ${invoices.status} = 'requested' and not ${isSpent} then ${pdfForTotal(sql`sums.supply + sums.vat`)} end`,
+      pdfKey: sql`case when ${invoices.status} = 'requested' then ${pdfForTotal(sql`sums.supply + sums.vat`)} end`,
     })
     .from(sums)
     .where(eq(invoices.id, sql`sums.id`))
     .returning({ id: invoices.id, isSpent });
   const spent = summed.filter((row) => row.isSpent).map(({ id }) => id);
-  if (spent.length === 0) return;
-  await dropHandouts(tx, spent);
-  await tx.delete(invoices).where(inArray(invoices.id, spent));
+  if (spent.length > 0) await tx.delete(invoices).where(inArray(invoices.id, spent));
 }
 
 /** Puts the waiting receipts among these on their open invoices. Returns those invoices, which then need summing. */
@@ -74,7 +74,24 @@ export async function fileReceipts(tx: Tx, which: SQL | undefined): Promise<stri
   return touched.flatMap(({ id }) => id ?? []);
 }
 
-/** After a correction took a receipt off an open invoice: puts it on the open invoice that now matches, if any. */
-export async function refileReceipt(tx: Tx, receiptId: string, formerInvoiceId: string): Promise<void> {
-  await resumInvoices(tx, [formerInvoiceId, ...(await fileReceipts(tx, eq(receipts.id, receiptId)))]);
+const untakenForm = perDatabase((db) =>
+  db
+    .select({ id: invoices.id })
+    .from(receipts)
+    .innerJoin(
+      invoices,
+      and(belongsOnInvoice, eq(invoices.status, 'self_issue'), isNull(invoices.closedAt), neverWentOut),
+    )
+    .where(and(eq(receipts.id, sql.placeholder('receiptId')), fromSources(false)))
+    .prepare('untaken_form'),
+);
+
+/**
+ * After a receipt was entered or corrected. One that this took off an open invoice goes on the open one that now
+ * matches, if any. Another joins only a self-issue form that nobody has taken.
+ */
+export async function refileReceipt(tx: Tx, receiptId: string, formerInvoiceId: string | null): Promise<void> {
+  if (!formerInvoiceId && (await untakenForm(tx).execute({ receiptId })).length === 0) return;
+  const joined = await fileReceipts(tx, eq(receipts.id, receiptId));
+  await resumInvoices(tx, formerInvoiceId ? [formerInvoiceId, ...joined] : joined);
 }

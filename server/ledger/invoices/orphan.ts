@@ -1,19 +1,24 @@
-import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Tx } from '../../core/change';
 import { invoiceEvents, invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
+import { invoiceAsks } from '../../db/schema/requests';
+import { closeConfirmed } from './close';
 import { revisionOf } from './content';
 import { dropHandouts } from './handouts';
+import { selectInvoices } from './read';
 
 /**
  * For account deletion, before the shop's row goes. Its receipts go. Closed invoices stay, with their history and
  * PDFs, and belong to no shop. An open revision falls back to the last closed one; an invoice never closed is removed.
+ * One that the wholesaler has confirmed is closed first, since it was issued.
  */
 export async function orphanInvoices(tx: Tx, shopId: string): Promise<void> {
   const ofShop = eq(invoices.shopId, shopId);
   const open = and(ofShop, isNull(invoices.closedAt));
   const shopsInvoices = tx.select({ id: invoices.id }).from(invoices).where(ofShop);
 
+  await closeConfirmed(tx, await selectInvoices(tx, and(open, isNotNull(invoices.word))));
   await tx
     .update(receipts)
     .set({ status: 'entered', invoiceId: null })
@@ -40,14 +45,19 @@ export async function orphanInvoices(tx: Tx, shopId: string): Promise<void> {
       eq(invoiceRevisions.revision, invoices.revision),
     )}`,
   );
-  await tx.execute(
-    sql`delete from ${invoiceEvents} using ${invoices} where ${and(
-      ofShop,
-      eq(invoiceEvents.invoiceId, invoices.id),
-      gt(invoiceEvents.revision, invoices.revision),
-    )}`,
-  );
+  for (const table of [invoiceEvents, invoiceAsks]) {
+    const ofDroppedRevision = and(ofShop, eq(table.invoiceId, invoices.id), gt(table.revision, invoices.revision));
+    await tx.execute(sql`delete from ${table} using ${invoices} where ${ofDroppedRevision}`);
+  }
 
-  await tx.update(invoices).set({ shopId: null }).where(ofShop);
+  await tx
+    .update(invoiceEvents)
+    .set({ before: null })
+    .where(and(inArray(invoiceEvents.invoiceId, shopsInvoices), isNotNull(invoiceEvents.before)));
+  await tx
+    .update(invoiceRevisions)
+    .set({ stampedPhotoUrl: null })
+    .where(inArray(invoiceRevisions.invoiceId, shopsInvoices));
+  await tx.update(invoices).set({ shopId: null, stampedPhotoUrl: null }).where(ofShop);
   await tx.delete(receipts).where(eq(receipts.shopId, shopId));
 }

@@ -1,22 +1,35 @@
 import type { Page } from '@flower/domain/api';
+import { monthPeriod } from '@flower/domain/dates';
 import { invoiceDueDate } from '@flower/domain/dueDate';
-import { invoicePdfUrl, type Invoice, type InvoiceDetail, type InvoiceQuery } from '@flower/domain/invoices';
-import { and, desc, eq, gte, isNotNull, isNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  invoicePdfUrl,
+  type Invoice,
+  type InvoiceDetail,
+  type InvoiceQuery,
+  type InvoiceScope,
+} from '@flower/domain/invoices';
+import { chunks } from '@flower/domain/lists';
+import { and, between, desc, eq, gte, inArray, isNotNull, isNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
 import { inScope, scopedShopId } from '../../core/access';
 import type { Actor, Caller } from '../../core/actors';
 import { keyset, pageRows } from '../../core/http/paging';
+import type { Services } from '../../core/services';
 import { perDatabase, type Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoiceEvents, invoiceHandouts, invoices } from '../../db/schema/invoices';
+import { receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { ofWholesaler } from '../wholesalers/directory';
 import { loadInvoiceContent, loadPastContents, revisionOf } from './content';
-import { countWaiting, matchesFilter, stage } from './stages';
+import { isLockedPdf } from './pdfKeys';
+import { countWaiting, matchingFilter, stage } from './stages';
+import { askState, isRenumbered } from './standing';
 
+const READ_AT_ONCE = 100;
 const newestFirst = keyset('desc', { yearMonth: invoices.yearMonth, id: invoices.id });
 
-const { supplier, buyer, receiptList, pdfKey, ...revisionFields } = revisionOf(invoices);
+const { supplier, buyer, receiptList, ...revisionFields } = revisionOf(invoices);
 
 const invoiceFields = {
   id: invoices.id,
@@ -28,13 +41,15 @@ const invoiceFields = {
   yearMonth: invoices.yearMonth,
   taxType: invoices.taxType,
   ...revisionFields,
-  pdfAttached: sql<boolean>`${pdfKey} is not null`,
+  asked: invoices.asked,
+  askState,
+  renumbered: isRenumbered,
   seenAmounts: sql<number[]>`(
     select coalesce(jsonb_agg(h.total_amount order by h.at), '[]')
     from ${invoiceHandouts} h where h.invoice_id = ${invoices.id})`,
   stage,
-  lateCount: countWaiting(isNotNull(invoices.closedAt)),
-  waitingCount: countWaiting(isNull(invoices.closedAt)),
+  waitingCount: countWaiting('camera'),
+  scannedCount: countWaiting('scan_proxy'),
   orphaned: sql<boolean>`${invoices.shopId} is null`,
   createdAt: invoices.createdAt,
 };
@@ -49,8 +64,16 @@ function invoicesQuery(db: Db, which: SQL | undefined) {
     .orderBy(...newestFirst.orderBy);
 }
 
-function toInvoice(row: Omit<Invoice, 'pdfUrl' | 'dueDate'>): Invoice {
-  return { ...row, pdfUrl: invoicePdfUrl(row.id), dueDate: invoiceDueDate(row.yearMonth) };
+const pdfFacts = (key: string | null) => ({ pdfAttached: key !== null, pdfLocked: isLockedPdf(key) });
+
+function toInvoice({ pdfKey, waitingCount, ...row }: Awaited<ReturnType<typeof invoicesQuery>>[number]): Invoice {
+  return {
+    ...row,
+    ...pdfFacts(pdfKey),
+    ...(row.closedAt ? { lateCount: waitingCount, waitingCount: 0 } : { lateCount: 0, waitingCount }),
+    pdfUrl: invoicePdfUrl(row.id),
+    dueDate: invoiceDueDate(row.yearMonth),
+  };
 }
 
 /** The invoices that match a condition on `invoices`, as the API returns them, newest month first. */
@@ -59,19 +82,47 @@ export async function selectInvoices(db: Db, which: SQL | undefined, limit?: num
   return (await (limit ? query.limit(limit) : query)).map(toInvoice);
 }
 
+/** The same, for thousands: in short steps, and by shop. The condition is on the invoice's own columns. */
+export async function selectManyInvoices({ db, giveWay }: Services, which: SQL | undefined): Promise<Invoice[]> {
+  const rows = await db.select({ id: invoices.id }).from(invoices).where(which).orderBy(invoices.shopId, invoices.id);
+  const all: Invoice[] = [];
+  for (const ids of chunks(
+    rows.map(({ id }) => id),
+    READ_AT_ONCE,
+  )) {
+    all.push(...(await selectInvoices(db, inArray(invoices.id, ids))));
+    await giveWay();
+  }
+  return all;
+}
+
+export function inInvoiceScope({ yearMonth, shopId, wholesalerId, status }: Partial<InvoiceScope>): SQL | undefined {
+  return and(
+    yearMonth ? eq(invoices.yearMonth, yearMonth) : undefined,
+    shopId ? eq(invoices.shopId, shopId) : undefined,
+    ofWholesaler(invoices.wholesalerId, wholesalerId),
+    status && eq(invoices.status, status),
+  );
+}
+
 const nullWhen = (column: Column, wanted: boolean | undefined): SQL | undefined =>
   wanted === undefined ? undefined : (wanted ? isNull : isNotNull)(column);
 
 export async function listInvoices(db: Db, caller: Caller, query: InvoiceQuery): Promise<Page<Invoice>> {
   const { yearMonth, from, to, wholesalerId, status } = query;
+  const month = yearMonth ? monthPeriod(yearMonth) : undefined;
+  const theirReceipts = and(
+    inScope(receipts.shopId, caller, query.shopId),
+    ofWholesaler(receipts.wholesalerId, wholesalerId),
+    month && between(receipts.purchaseDate, month.from, month.to),
+  );
   const which = and(
     inScope(invoices.shopId, caller, query.shopId),
-    yearMonth ? eq(invoices.yearMonth, yearMonth) : undefined,
+    inInvoiceScope({ yearMonth, wholesalerId }),
     from ? gte(invoices.yearMonth, from) : undefined,
     to ? lte(invoices.yearMonth, to) : undefined,
-    ofWholesaler(invoices.wholesalerId, wholesalerId),
     status && eq(invoices.status, status),
-    query.only && matchesFilter(query.only),
+    query.only && (await matchingFilter(db, query.only, theirReceipts)),
     nullWhen(invoices.closedAt, query.open),
     nullWhen(invoices.shopId, query.orphaned),
     newestFirst.after(query.cursor),
@@ -103,8 +154,13 @@ export function readInvoiceDetail(db: Db, caller: Caller, id: string): Promise<I
       ...invoice,
       history: past
         .reverse()
-        .map((old) => ({ ...old, pdfUrl: invoicePdfUrl(id, old.revision), pdfAttached: old.pdfKey !== null })),
-      events: caller.role === 'operator' ? events : events.map((event) => ({ ...event, actorEmail: null })),
+        .map((old) => ({ ...old, pdfUrl: invoicePdfUrl(id, old.revision), ...pdfFacts(old.pdfKey) })),
+      // A file that was taken off may have been another shop's.
+      events: events.map((event) =>
+        caller.role === 'operator'
+          ? { ...event, pdfUrl: event.pdfKey && `${invoicePdfUrl(id)}?event=${event.id}` }
+          : { ...event, pdfUrl: null, actorEmail: null },
+      ),
     };
   };
   // One snapshot, so that the total and the receipts agree.

@@ -1,17 +1,35 @@
 import { formatApprovalNo } from '@flower/domain/approvalNo';
 import { checkMove } from '@flower/domain/invoiceRules';
 import type { Invoice, RevisionInput } from '@flower/domain/invoices';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Caller } from '../../core/actors';
 import type { Tx } from '../../core/change';
 import type { Services } from '../../core/services';
 import { invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { invoiceRevised } from '../events';
+import { checkApprovalNo } from './approvals';
 import { recordInvoiceEvents, withInvoice } from './change';
 import { revisionOf } from './content';
 import { fileReceipts, fromSources, resumInvoices } from './filing';
 import { pdfForTotal } from './handouts';
+import { closedBill } from './standing';
 import { makeSelfIssue } from './wholesalerChanges';
+
+/** Clears all that closing and e-mailing set. */
+export const OPEN_AGAIN = {
+  word: null,
+  payment: null,
+  medium: null,
+  stampedPhotoUrl: null,
+  approvalNo: null,
+  pdfKey: null,
+  closedAt: null,
+  supplier: null,
+  buyer: null,
+  receiptList: null,
+  issuedAt: null,
+  emailedAt: null,
+};
 
 /** Keeps a closed invoice as history and opens it as its next revision, with the receipts that came late. */
 export async function openNextRevision(tx: Tx, invoice: Invoice, input: RevisionInput): Promise<void> {
@@ -27,22 +45,18 @@ export async function openNextRevision(tx: Tx, invoice: Invoice, input: Revision
   await tx
     .update(invoices)
     .set({
+      ...OPEN_AGAIN,
       revision,
       revisionReason: input.reason,
       status: invoice.isPartner && invoice.status !== 'self_issue' ? 'requested' : 'self_issue',
-      approvalNo: null,
-      pdfKey: null,
-      closedAt: null,
-      supplier: null,
-      buyer: null,
-      receiptList: null,
-      issuedAt: null,
-      emailedAt: null,
+      asked: sql`coalesce(${invoices.asked}, ${closedBill})`,
+      // A difference outlasts the revision that is opened to mend it.
+      word: sql`case when ${invoices.word} @> '{"differs": true}' then ${invoices.word} end`,
     })
     .where(itself);
   await fileReceipts(tx, and(itself, fromSources(input.includeScanProxy)));
   await resumInvoices(tx, [id]);
-  await recordInvoiceEvents(tx, 'revised', [{ id, revision, note: input.reason }]);
+  await recordInvoiceEvents(tx, [{ invoice: { id, revision }, action: 'revised', note: input.reason }]);
   await tx.emit(invoiceRevised, { invoiceId: id });
 }
 
@@ -69,7 +83,7 @@ export function reassignInvoice(
           .set({ status: 'requested', pdfKey: pdfForTotal(invoices.totalAmount) })
           .where(itself)
       : makeSelfIssue(tx, itself));
-    await recordInvoiceEvents(tx, move === 'request' ? 'made_requested' : 'made_self_issue', [invoice]);
+    await recordInvoiceEvents(tx, [{ invoice, action: move === 'request' ? 'made_requested' : 'made_self_issue' }]);
   });
 }
 
@@ -83,8 +97,9 @@ export function recordApprovalNo(
   return withInvoice(services, caller, id, async (tx, invoice) => {
     checkMove(invoice, 'approve');
     if (approvalNo === invoice.approvalNo) return;
+    await checkApprovalNo(tx, id, approvalNo);
     await tx.update(invoices).set({ approvalNo }).where(eq(invoices.id, id));
     const note = approvalNo && formatApprovalNo(approvalNo);
-    await recordInvoiceEvents(tx, 'approval_recorded', [{ ...invoice, note }]);
+    await recordInvoiceEvents(tx, [{ invoice, action: 'approval_recorded', note }]);
   });
 }

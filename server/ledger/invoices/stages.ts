@@ -1,11 +1,15 @@
 import { firstUndueMonth } from '@flower/domain/dueDate';
-import type { InvoiceFilter, InvoiceStage } from '@flower/domain/invoices';
+import { INVOICE_STAGES, type InvoiceFilter, type InvoiceStage } from '@flower/domain/invoices';
 import type { DeliveryState } from '@flower/domain/mail';
-import { sql, type SQL } from 'drizzle-orm';
-import { invoiceHandouts, invoices } from '../../db/schema/invoices';
+import type { Receipt } from '@flower/domain/receipts';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { countOf } from '../../db/columns';
+import type { Db } from '../../db/database';
+import { invoices } from '../../db/schema/invoices';
 import { deliveries } from '../../db/schema/mail';
 import { receipts } from '../../db/schema/receipts';
-import { belongsOnInvoice, fromSources } from './filing';
+import { awaitsInvoice, belongsOnInvoice, isInvoiceOf } from './filing';
+import { askState, hasChanged } from './standing';
 
 // Fragments for a query on `invoices`. The list and the desk's counts share them, so the two always agree.
 
@@ -16,8 +20,11 @@ export const latestDeliveryState = sql<DeliveryState | null>`(
   order by d.position desc limit 1
 )`;
 
+/** The cancellation of an invoice that had been issued is e-mailed like any revision, and only then at its last stage. */
 export const stage = sql<InvoiceStage>`case
   when ${invoices.shopId} is null then 'orphaned'
+  when ${invoices.receiptCount} = 0 and ${invoices.closedAt} is null then 'void'
+  when ${invoices.receiptCount} = 0 and (${invoices.revision} = 1 or ${invoices.status} <> 'issued') then 'cancelled'
   when ${invoices.status} = 'requested' then 'to_issue'
   when ${invoices.status} = 'self_issue' then case when ${invoices.closedAt} is null then 'self_issue' else 'received' end
   else case ${latestDeliveryState}
@@ -28,24 +35,58 @@ export const stage = sql<InvoiceStage>`case
   end
 end`;
 
-const itsWaitingReceipts = sql`from ${receipts} where ${belongsOnInvoice} and ${fromSources(false)}`;
-
-/** How many receipts belong on the invoice and are not on it; 0 unless `condition` holds. */
-export function countWaiting(condition: SQL): SQL<number> {
-  return sql`case when ${condition} then (select count(*) ${itsWaitingReceipts}) else 0 end`.mapWith(Number);
+/** How many receipts from this source belong on the invoice and are not on it. */
+export function countWaiting(source: Receipt['source']): SQL<number> {
+  return sql`(select count(*) from ${receipts} where ${and(belongsOnInvoice, eq(receipts.source, source))})`.mapWith(
+    Number,
+  );
 }
 
-export function matchesFilter(filter: InvoiceFilter): SQL<boolean> {
-  switch (filter) {
-    case 'overdue':
-      return sql`(${invoices.closedAt} is null and ${invoices.revision} = 1
-        and ${invoices.yearMonth} < ${firstUndueMonth()})`;
-    case 'late':
-      return sql`(${invoices.closedAt} is not null and exists (select ${itsWaitingReceipts}))`;
-    case 'changed':
-      return sql`(${invoices.closedAt} is null and exists (
-        select from ${invoiceHandouts} h where h.invoice_id = ${invoices.id} and h.total_amount <> ${invoices.totalAmount}))`;
-    default:
-      return sql`${stage} = ${filter}`;
+interface WaitingGroup extends Pick<Receipt, 'shopId' | 'wholesalerId' | 'source'> {
+  yearMonth: string;
+  count: number;
+  closedId: string | null;
+}
+
+/**
+ * The receipts among these that wait for an invoice, counted by the invoice that they belong on; `closedId` is that
+ * one's if it is closed. It counts first and joins after, so that each invoice is looked up once.
+ */
+export function groupWaiting(db: Db, which: SQL | undefined): Promise<WaitingGroup[]> {
+  const { shopId, wholesalerId, taxType, source } = receipts;
+  const month = sql<string>`to_char(${receipts.purchaseDate}::timestamp, 'YYYY-MM')`;
+  const alike = db
+    .select({ shopId, wholesalerId, taxType, source, month: month.as('month'), count: countOf().as('count') })
+    .from(receipts)
+    .where(and(which, awaitsInvoice))
+    .groupBy(shopId, wholesalerId, taxType, source, month)
+    .as('alike');
+  return db
+    .select({
+      shopId: alike.shopId,
+      wholesalerId: alike.wholesalerId,
+      yearMonth: alike.month,
+      source: alike.source,
+      count: alike.count,
+      closedId: invoices.id,
+    })
+    .from(alike)
+    .leftJoin(invoices, and(isNotNull(invoices.closedAt), isInvoiceOf(alike, sql`${alike.month}`)));
+}
+
+export function isOverdueInvoice(): SQL<boolean> {
+  return sql`(${invoices.closedAt} is null and ${invoices.revision} = 1 and ${invoices.receiptCount} > 0
+    and ${invoices.yearMonth} < ${firstUndueMonth()})`;
+}
+
+/** Few receipts wait and most invoices are closed, so the late ones are found from the receipts that `among` picks. */
+export async function matchingFilter(db: Db, filter: InvoiceFilter, among: SQL | undefined): Promise<SQL> {
+  if (filter === 'overdue') return isOverdueInvoice();
+  if (filter === 'changed') return hasChanged;
+  if (filter !== 'late' && filter !== 'late_scans') {
+    return sql`${INVOICE_STAGES.some((name) => name === filter) ? stage : askState} = ${filter}`;
   }
+  const fromSource = eq(receipts.source, filter === 'late' ? 'camera' : 'scan_proxy');
+  const waiting = await groupWaiting(db, and(among, fromSource));
+  return sql`${invoices.id} = any(${sql.param(waiting.flatMap(({ closedId }) => closedId ?? []))}::uuid[])`;
 }

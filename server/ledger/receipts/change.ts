@@ -95,7 +95,7 @@ export async function applyChange(
     .where(eq(receipts.id, id));
   if (lines) await replaceLines(tx, before, lines);
   if (sheets) await replaceLaterSheets(tx, id, sheets);
-  if (leftInvoiceId) await refileReceipt(tx, id, leftInvoiceId);
+  if (leftInvoiceId || fields.status === 'entered') await refileReceipt(tx, id, leftInvoiceId);
   if (fields.status && isCounted(before)) await dropSpentRechecks(tx, before);
   const after = await readReceipt(tx, tx.actor, id);
   await recordChange(tx, action, before, after);

@@ -1,0 +1,23 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+
+export interface PdfFacts {
+  /** It opens only with a password. One that merely forbids printing or copying does not count. */
+  isLocked: boolean;
+  /** That of the first page, where it can be read. */
+  text: string;
+}
+
+const library = PDFiumLibrary.init();
+
+export default async function inspectPdf(bytes: Uint8Array): Promise<PdfFacts> {
+  const pdfium = await library;
+  let document;
+  try {
+    document = await pdfium.loadDocument(bytes);
+    return { isLocked: false, text: document.getPage(0).getText() };
+  } catch (error) {
+    return { isLocked: /password/i.test(String(error)), text: '' };
+  } finally {
+    document?.destroy();
+  }
+}

@@ -1,0 +1,2 @@
+export { drawInvoicePdf } from './invoicePdf';
+export { drawStatement } from './statement';

@@ -1,1 +1,0 @@
-export { drawInvoicePdf as default } from './invoicePdf';
