@@ -1,12 +1,13 @@
 // The one rule by which every search finds a wholesaler, a shop or an item.
-import { disassemble, getChoseong } from 'es-hangul';
+import { disassemble } from 'es-hangul';
 import { normalizeBizRegNo } from './bizRegNo';
 import { matchKey } from './text';
 
 const FEWEST_DIGITS = 3;
 
-/** Keeps the length, so that each initial lines up with its syllable. */
-const initials = (key: string): string => key.replace(/[가-힣]+/g, (syllables) => matchKey(getChoseong(syllables)));
+/** A decomposed syllable begins with its initial. Keeps the length, so that each initial lines up with its syllable. */
+const initials = (key: string): string =>
+  key.replace(/[가-힣]+/g, (syllables) => syllables.normalize('NFD').replace(/[^\u1100-\u1112]/g, ''));
 
 const unspaced = (text: string): string => text.normalize('NFC').toLowerCase().replace(/\s+/g, '');
 
