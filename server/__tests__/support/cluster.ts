@@ -10,7 +10,10 @@ import { freePort, launch } from './command';
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 const START_TRIES = 240;
 
-function findProgram(name, setting, usualFolders = []) {
+/** PostgreSQL and PgBouncer will not run as root. */
+export const UNPRIVILEGED = process.getuid() === 0 ? { uid: 65534, gid: 65534 } : {};
+
+export function findProgram(name, setting, usualFolders = []) {
   const folders = process.env[setting]
     ? [process.env[setting]]
     : [...process.env.PATH.split(delimiter), ...usualFolders];
@@ -45,10 +48,8 @@ export async function startPostgres() {
     versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin')),
   );
   const folder = mkdtempSync(join(tmpdir(), 'flower-postgres-'));
-  // PostgreSQL will not run as root.
-  const user = process.getuid() === 0 ? { uid: 65534, gid: 65534 } : {};
-  if (user.uid) chownSync(folder, user.uid, user.gid);
-  const options = { ...user, cwd: folder };
+  const options = { ...UNPRIVILEGED, cwd: folder };
+  if (options.uid) chownSync(folder, options.uid, options.gid);
   execFileSync(
     initdb,
     ['-D', folder, '-U', 'flower', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
