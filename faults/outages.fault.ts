@@ -71,7 +71,10 @@ test('the mail server down', async () => {
   await trade.carryOn(100);
   const { invoiceId } = trade.purchases.at(-1);
   expect((await trade.operator.get(`/invoices/${invoiceId}`)).status).toBe('issued');
+  const sending = async () => (await trade.operator.get('/mail/status')).sending;
+  await expect.poll(sending).toMatchObject({ state: 'paused' });
   const [before, back] = [smtp.to, await mailServer({ port: smtp.port })];
   smtp.to = (address) => [...before(address), ...back.to(address)];
   expect((await finish(trade)).setbacks).toEqual({});
+  expect((await sending()).state).toBe('working');
 });
