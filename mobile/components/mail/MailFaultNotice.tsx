@@ -25,7 +25,7 @@ export function MailFaultNotice({ part, fault, retryAt }: Props): ReactElement {
       </Text>
       <Text variant="caption">
         {t('since', { time: formatDateTime(fault.since) })}
-        {retryAt && ` · ${t('nextTry', { time: formatDateTime(retryAt) })}`}
+        {retryAt && `\n${t('nextTry', { time: formatDateTime(retryAt) })}`}
       </Text>
       {retry.error && <Text tone="bad">{errorMessage(retry.error)}</Text>}
       <Button
