@@ -38,22 +38,26 @@ export function medianPrice(lines: Priced[]): number {
 }
 
 /** So many of an item's latest priced lines tell what is usual for it. */
-export const USUAL_SAMPLE = 20;
+export const USUAL_SAMPLE = 12;
 const SAME_UNIT_SPREAD = 1.5;
 /** A line that names its unit says more about that unit's price than one that does not. */
 const STATED_WEIGHT = 3;
 
+const isNear = (a: number, b: number): boolean => Math.max(a / b, b / a) <= SAME_UNIT_SPREAD;
+
 /** The unit that most lines are in. One with no unit counts for each unit at about its price, or else the catalogue's. */
 export function usualUnit({ listed }: Item, latest: Priced[]): string | null {
   const byUnit = groupBy(latest, (line) => line.unit);
-  const stated = [...byUnit].flatMap(([unit, lines]) => (unit ? [{ unit, price: medianPrice(lines) }] : []));
-  const guessed = (byUnit.get(null) ?? []).flatMap((line) => {
-    const near = stated.filter(({ price }) => Math.abs(Math.log(priceOf(line) / price)) <= Math.log(SAME_UNIT_SPREAD));
-    return near.length > 0 ? near.map(({ unit }) => unit) : [listed?.unit ?? null];
-  });
-  const votes = groupBy([...latest.flatMap((line) => line.unit ?? []), ...guessed], (unit) => unit);
-  const [winner] = [...votes].sort((a, b) => b[1].length - a[1].length);
-  return winner ? winner[0] : (listed?.unit ?? null);
+  const bare = (byUnit.get(null) ?? []).map(priceOf);
+  byUnit.delete(null);
+  const stated = [...byUnit].map(([unit, lines]) => ({ unit, price: medianPrice(lines), count: lines.length }));
+  const votes = new Map(
+    stated.map(({ unit, price, count }) => [unit, count + bare.filter((other) => isNear(price, other)).length]),
+  );
+  const fallback = listed?.unit ?? null;
+  const unclaimed = bare.filter((other) => !stated.some(({ price }) => isNear(price, other)));
+  votes.set(fallback, (votes.get(fallback) ?? 0) + unclaimed.length);
+  return [...votes].reduce((best, next) => (next[1] > best[1] ? next : best))[0];
 }
 
 /** Keeps the lines that tell a price, each under the unit that it is compared in. */
@@ -64,16 +68,18 @@ export function unitSettler(latest: BoughtLine[]): UnitSettler {
   const usuals = new Map<string, { unit: string | null; price: number }>();
   for (const [itemKey, lines] of groupBy(latest, (line) => line.item.itemKey)) {
     const unit = usualUnit(lines[0]!.item, lines);
-    const weighted = lines.flatMap((line) =>
-      line.unit === null ? line : Array<Priced>(line.unit === unit ? STATED_WEIGHT : 0).fill(line),
-    );
+    const stated = lines.filter((line) => line.unit === unit);
+    const weighted = lines
+      .filter((line) => line.unit === null)
+      .concat(...Array<BoughtLine[]>(STATED_WEIGHT).fill(stated));
     usuals.set(itemKey, { unit, price: medianPrice(weighted) });
   }
+  const isUsual = (line: BoughtLine): boolean => {
+    const usual = usuals.get(line.item.itemKey);
+    return usual !== undefined && !isFarOff(priceOf(line), usual.price);
+  };
   return (lines) =>
-    lines.flatMap((line) => {
-      if (line.quantity === 0) return [];
-      if (line.unit !== null) return line;
-      const usual = usuals.get(line.item.itemKey);
-      return !usual || isFarOff(priceOf(line), usual.price) ? [] : { ...line, unit: usual.unit };
-    });
+    lines
+      .filter((line) => line.quantity > 0 && (line.unit !== null || isUsual(line)))
+      .map((line) => (line.unit === null ? { ...line, unit: usuals.get(line.item.itemKey)!.unit } : line));
 }

@@ -5,7 +5,7 @@ import { standardUnit } from '@flower/domain/units';
 import { and, between, desc, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { boughtLines, shopSpellings } from '../../db/schema/items';
-import { isAnyOf, type ShopItems } from './shopItems';
+import { isAnyOf, keepItems, type ShopItems } from './shopItems';
 
 const { spelling, receiptId, wholesalerId, purchaseDate, unit, quantity, paidTenths, registeredAt, position } =
   boughtLines;
@@ -65,6 +65,13 @@ export async function latestLines(db: Db, shop: ShopItems): Promise<BoughtLine[]
   );
 }
 
-export async function loadSettler(db: Db, shop: ShopItems): Promise<UnitSettler> {
-  return unitSettler(await latestLines(db, shop));
+/** A settler for these lines. It reads the habits of only those items that have a line with no unit among them. */
+export async function settlerFor(db: Db, shop: ShopItems, lines: BoughtLine[]): Promise<UnitSettler> {
+  const unsettled = new Set(lines.filter((line) => line.unit === null).map((line) => line.item));
+  return unitSettler(
+    await latestLines(
+      db,
+      keepItems(shop, (item) => unsettled.has(item)),
+    ),
+  );
 }

@@ -8,7 +8,7 @@ import type { Db } from '../../db/database';
 import { boughtLines } from '../../db/schema/items';
 import { receipts } from '../../db/schema/receipts';
 import { allSpellings } from './catalogue';
-import { isPricedLine, linesWithin, loadSettler } from './lines';
+import { isPricedLine, linesWithin, settlerFor } from './lines';
 import { isAnyOf, itemTest, loadFinder, loadShopItems, narrowTo } from './shopItems';
 
 async function spellingsOf(db: Db, shopId: string | undefined, name: string, varieties?: boolean): Promise<string[]> {
@@ -39,9 +39,10 @@ export async function itemFilter(
   const prices = async (name: string): Promise<SQL> => {
     if (!unit || !shopId) return lists(name, isPricedLine);
     const shop = narrowTo(await loadShopItems(db, shopId), name, varieties);
-    const settle = await loadSettler(db, shop);
+    const bought = await linesWithin(db, shop, { from, to });
+    const settle = await settlerFor(db, shop, bought);
     const wanted = standardUnit(unit);
-    const lines = settle(await linesWithin(db, shop, { from, to })).filter((line) => (line.unit ?? NO_UNIT) === wanted);
+    const lines = settle(bought).filter((line) => (line.unit ?? NO_UNIT) === wanted);
     return isAnyOf(receipts.id, new Set(lines.map((line) => line.receiptId)));
   };
 

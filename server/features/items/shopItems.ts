@@ -42,6 +42,9 @@ export function itemTest(find: ItemFinder, name: string, varieties = false): (it
 }
 
 export function narrowTo(shop: ShopItems, name: string, varieties?: boolean): ShopItems {
-  const isWanted = itemTest(shop.find, name, varieties);
+  return keepItems(shop, itemTest(shop.find, name, varieties));
+}
+
+export function keepItems(shop: ShopItems, isWanted: (item: Item) => boolean): ShopItems {
   return { ...shop, bySpelling: new Map([...shop.bySpelling].filter(([, item]) => isWanted(item))) };
 }

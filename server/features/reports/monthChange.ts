@@ -2,7 +2,7 @@ import { monthPeriod, shiftMonth, thisMonth } from '@flower/domain/dates';
 import { explainChange } from '@flower/domain/monthChange';
 import type { ChangeQuery, MonthChange } from '@flower/domain/prices';
 import type { Db } from '../../db/database';
-import { linesWithin, loadSettler } from '../items/lines';
+import { linesWithin, settlerFor } from '../items/lines';
 import { loadShopItems } from '../items/shopItems';
 import { monthlyReport } from './monthly';
 
@@ -14,10 +14,6 @@ export async function monthChange(db: Db, shopId: string, query: ChangeQuery): P
   const now = await linesWithin(db, shop, monthPeriod(month));
   const before = await linesWithin(db, shop, monthPeriod(against));
   const difference = (await totalOf(month)) - (await totalOf(against));
-  return {
-    month,
-    against,
-    difference,
-    causes: explainChange(difference, { now, before }, await loadSettler(db, shop)),
-  };
+  const settle = await settlerFor(db, shop, [...now, ...before]);
+  return { month, against, difference, causes: explainChange(difference, { now, before }, settle) };
 }

@@ -5,7 +5,7 @@ import { NO_UNIT, type PriceQuery, type PriceReport, type Seller, type Wholesale
 import { averagePrice, countPurchases, type BoughtLine } from '@flower/domain/purchases';
 import { standardUnit } from '@flower/domain/units';
 import type { Db } from '../../db/database';
-import { linesWithin, loadSettler } from '../items/lines';
+import { linesWithin, settlerFor } from '../items/lines';
 import { loadShopItems, narrowTo } from '../items/shopItems';
 import type { ShopPeriod } from './scope';
 import { sellersOf } from './sellers';
@@ -33,7 +33,8 @@ function pricesAt(seller: Seller, lines: BoughtLine[], step: PriceReport['trendS
 export async function priceReport(db: Db, scope: ShopPeriod, query: PriceQuery): Promise<PriceReport> {
   const shop = narrowTo(await loadShopItems(db, scope.shopId), query.item, query.varieties);
   const bought = await linesWithin(db, shop, scope);
-  const priced = (await loadSettler(db, shop))(bought);
+  const settle = await settlerFor(db, shop, bought);
+  const priced = settle(bought);
 
   const byUnit = groupBy(priced, (line) => line.unit);
   const listedUnit = shop.find(query.item).listed?.unit ?? null;
