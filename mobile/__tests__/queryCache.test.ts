@@ -26,12 +26,14 @@ test('after a restart with no signal, an owner gets her last reply; the next acc
   expect(await storedKeys()).toEqual([]);
 });
 
-test('the stored replies stay within their share of the device, newest kept', async () => {
+test('the stored replies stay within their share of the device, the newest and the price book kept', async () => {
   await beginSession('token-1', OWNER);
   answer({ 'GET /report': { filler: 'x'.repeat(190_000) } });
+  await queryClient.fetchQuery(apiQuery('prices', '/report')).then(settle);
   for (let page = 0; page < 12; page++) await queryClient.fetchQuery(report({ page })).then(settle);
   await waitFor(async () => expect((await storedKeys()).join()).toContain('"page":11'));
   expect((await storedKeys()).length).toBeLessThanOrEqual(6);
+  expect((await storedKeys()).join()).toContain('"prices"');
 });
 
 test('a change announced while the first reply is on its way is not missed', async () => {
