@@ -55,12 +55,13 @@ test('Home compares the same days of last month, and counts what needs her', asy
   await buy(plain, { amount: 1000, purchaseDate: '2025-04-03' });
   await buy(plain, { amount: 20_000, purchaseDate: '2025-04-04' });
   await buy(partner, { amount: 300, purchaseDate: '2025-04-30' });
-  await buy(plain, { amount: 1500, purchaseDate: '2025-05-01' });
+  const original = await buy(plain, { amount: 1500, purchaseDate: '2025-05-01' });
   await invoiceMonth('2025-04');
   for (const duplicate of [true, false]) {
     await server.operator.post(`/receipts/${(await uploadedReceipt(owner)).id}/reject`, {
       rejectReason: '흐려요',
       duplicate,
+      duplicateOf: duplicate ? original.id : undefined,
     });
   }
   expect(await homeReport(server.services.db, owner.shop.id, '2025-05-03')).toMatchObject({
