@@ -31,6 +31,7 @@ const FOR_OWNERS = [
   ...BEFORE_VERIFICATION,
   'GET /receipts',
   'GET /invoices',
+  'POST /hometax-lists',
   'GET /scan-requests',
   'POST /scan-requests',
   'GET /reports/price-book',

@@ -4,6 +4,7 @@ import { chat } from './chat';
 import { documents } from './documents';
 import { entry } from './entry';
 import { exporting } from './export';
+import { hometax } from './hometax';
 import { invoices } from './invoices';
 import { items } from './items';
 import { mail } from './mail';
@@ -26,6 +27,7 @@ const FEATURES: Feature[] = [
   wholesalers,
   invoices,
   documents,
+  hometax,
   mail,
   requests,
   items,

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
+import { HometaxListButton } from '@/components/hometax/HometaxListButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -59,6 +60,7 @@ export function DeskScreen(): ReactElement {
       <MonthStepper value={yearMonth} onChange={(month) => change({ yearMonth: month })} />
       <OfflineTag query={query} />
       {desk && <MonthSummary desk={desk} yearMonth={yearMonth} />}
+      <HometaxListButton />
       {desk && <DeskFilters desk={desk} value={filter} onChange={(chosen) => change({ filter: chosen })} />}
     </View>
   );

@@ -3,6 +3,7 @@ import type { Invoice } from '@flower/domain/invoices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HometaxListButton } from '@/components/hometax/HometaxListButton';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Select } from '@/components/ui/Select';
@@ -35,6 +36,7 @@ export function InvoicesToolbar({ period, onPeriod, invoices }: Props): ReactEle
           onPress={() => zip.start(`${t('zipName')}${period && `_${period}`}.zip`, invoices)}
         />
       </View>
+      {invoices.length > 0 && <HometaxListButton />}
       {zip.progress !== undefined && <ProgressBar value={zip.progress} label={t('zipping')} />}
     </View>
   );
