@@ -35,13 +35,13 @@ function readMagnitude(text: string): number | undefined {
   return (man ? toNumber(tenThousands) * 10_000 : 0) + (cheon ? toNumber(thousands) * 1000 : 0) + toNumber(rest);
 }
 
-/** `15,000`, `15000원`, `₩15,000`, `15-`, `15,`, `15,-` and `1.5만` are all 15,000. `-`, `△` or brackets negate. */
+/** `15,000`, `금 15000원정`, `₩15,000`, `15-`, `15,`, `15,-` and `1.5만` are all 15,000. `-`, `△` or brackets negate. */
 export function readAmount(typed: string): number | undefined {
   // The ₩ key of a Korean keyboard sends a backslash.
   const text = fold(typed)
     .replace(/^\((.*)\)$/, '-$1')
-    .replace(/^([-△▲]?)\s*[₩\\]/, '$1')
-    .replace(/원\s*-?$/, '')
+    .replace(/^([-△▲]?)\s*(?:일?금)?\s*(?:[₩\\]|KRW)?/i, '$1')
+    .replace(/(?:원\s*[정整]?|KRW|won)\s*-?$/i, '')
     .trim();
   const unsigned = text.replace(/^[-△▲]\s*/, '');
   const magnitude = readMagnitude(unsigned);
@@ -72,12 +72,17 @@ export function roundQuantity(quantity: number): number {
 
 const SEPARATED_DATE = /^(?:(\d{4}|\d{2})\s*[-./년 ]\s*)?(\d{1,2})\s*[-./월 ]\s*(\d{1,2})\s*[.일]?$/;
 const PACKED_DATE = /^(\d{4}|\d{2})?(\d{2})(\d{2})$/;
+const TIME = /(?:\s*(?:오전|오후)\s*|\s+|T)\d{1,2}:\d{2}(?::\d{2})?(?:\s*[AP]M)?$/i;
+const WEEKDAY = /[([]\s*(?:[월화수목금토일](?:요일)?|[a-z]{3})\s*[)\]]|[월화수목금토일]요일/i;
 /** A date this few days ahead is a slip to refuse, not a purchase of almost a year ago. */
 const SLIP_DAYS = 7;
 
-/** `2026-05-01`, `26.5.1`, `260501`, `5/1`, `0501` or `5월 1일`. With no year, it takes the one that lies closest to `near`. */
+/**
+ * `2026-05-01`, `26.5.1`, `260501`, `5/1`, `0501` or `5월 1일`, with or without a weekday and a time. With no year, it
+ * takes the one that lies closest to `near`.
+ */
 export function readDate(typed: string, near: string, today = seoulDate()): string | undefined {
-  const text = fold(typed);
+  const text = fold(typed).replace(WEEKDAY, ' ').trim().replace(TIME, '').trim();
   const [, year, month, day] = PACKED_DATE.exec(text) ?? SEPARATED_DATE.exec(text) ?? [];
   if (!month || !day) return undefined;
   const inYear = (digits: string | number): string => `${digits}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
