@@ -1,4 +1,5 @@
 import { isCounted, isUnreadable } from '@flower/domain/receipts';
+import { isUndated } from '@flower/domain/undated';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +44,9 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props):
             )}
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Text variant="caption">{formatDay(receipt.purchaseDate)}</Text>
+            <Text variant="caption">
+              {!queued && isUndated(receipt) ? t('undated') : formatDay(receipt.purchaseDate)}
+            </Text>
             <ReceiptStatusTag receipt={receipt} />
           </View>
         </View>

@@ -1,10 +1,13 @@
 import { isCounted, isUnreadable, needsRescan } from '@flower/domain/receipts';
+import { rejectReasonIn } from '@flower/domain/rejections';
+import { isUndated } from '@flower/domain/undated';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsOperator } from '@/hooks/account/useMe';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { formatDate, formatWon } from '@/utils/format/format';
 import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { ReceiptStatusTag } from './ReceiptStatusTag';
@@ -12,11 +15,12 @@ import { UploadState } from './UploadState';
 
 function Explanation({ receipt }: { receipt: ReceiptItem }): ReactElement | null {
   const { t } = useTranslation('receipts');
+  const language = useLanguage();
   const owner = !useIsOperator();
   if (receipt.status === 'uploading') return <UploadState capture={receipt.capture} />;
   if (isCounted(receipt)) return null;
   if (receipt.status === 'uploaded') return owner ? <Text variant="caption">{t('detail.processing')}</Text> : null;
-  const reason = receipt.rejectReason ?? '';
+  const reason = rejectReasonIn(receipt.rejectReason ?? '', language);
   if (!isUnreadable(receipt)) return <Text>{t('detail.duplicate', { reason })}</Text>;
   return (
     <>
@@ -33,7 +37,7 @@ export function ReceiptSummary({ receipt }: { receipt: ReceiptItem }): ReactElem
     <Card
       icon="storefront-outline"
       title={receipt.wholesalerName ?? t('noWholesaler')}
-      subtitle={formatDate(receipt.purchaseDate)}
+      subtitle={receipt.status !== 'uploading' && isUndated(receipt) ? t('undated') : formatDate(receipt.purchaseDate)}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <ReceiptStatusTag receipt={receipt} />
