@@ -1,6 +1,7 @@
-import { disassemble } from 'es-hangul';
-import { searchIndex } from './search';
+import { isNamed, rankedSearch, type Findable } from './search';
 import { matchKey } from './text';
+
+// Enter completes only what cannot be a whole name: initials, or one syllable. Anything longer stays as she typed it.
 
 /** Offered after a wholesaler's own items, so that a new wholesaler's first receipt completes too. */
 const COMMON_ITEMS = (
@@ -9,10 +10,12 @@ const COMMON_ITEMS = (
 ).split(' ');
 
 const MAX_OFFERS = 6;
-const LONE_LETTER = /[ㄱ-ㅣ]/;
 
-/** The keys that type a name, so that 숙 is on the way to 수국. */
-const keystrokes = (text: string): string => disassemble(text.normalize('NFC').toLowerCase().replace(/\s+/g, ''));
+export const hasInitials = (text: string): boolean => /[ㄱ-ㅣ]/.test(text);
+
+function isFirstSyllableOf({ name }: Findable, typed: string): boolean {
+  return matchKey(typed).length === 1 && matchKey(name).startsWith(matchKey(typed));
+}
 
 export interface Completion<Option> {
   offers: Option[];
@@ -20,34 +23,35 @@ export interface Completion<Option> {
   confident: boolean;
 }
 
-/** The options that fit what is typed: the same name, then names that begin so, then names that contain it. */
-export function rankByName<Option>(typed: string, options: Option[], nameOf: (option: Option) => string): Option[] {
-  const keys = keystrokes(typed);
-  if (!keys) return [];
-  // A keyboard joins some pairs of initials into one letter: ㄹㅂ arrives as ㄼ.
-  const query = typed.replace(/[ㄱ-ㅎ]/g, (letter) => disassemble(letter));
-  const tiers: Option[][] = [[], [], []];
-  for (const option of options) {
-    const name = nameOf(option);
-    const at = keystrokes(name).startsWith(keys) ? 0 : searchIndex(name, query);
-    if (at >= 0) tiers[at > 0 ? 2 : matchKey(name) === matchKey(typed) ? 0 : 1]!.push(option);
-  }
-  return tiers.flat().slice(0, MAX_OFFERS);
+function offersFor<Option extends Findable>(typed: string, options: Option[]): Option[] {
+  return typed.trim() ? rankedSearch(options, typed).slice(0, MAX_OFFERS) : [];
 }
 
-/**
- * Completes an item name. A finished word is replaced only by something that this wholesaler sold and that begins with
- * it, so a new item can be typed without looking up.
- */
+/** Completes an item name, from what this wholesaler sold first. */
 export function completeItem(typed: string, sold: string[]): Completion<string> {
   const soldKeys = new Set(sold.map(matchKey));
-  const names = [...sold, ...COMMON_ITEMS.filter((name) => !soldKeys.has(name))];
-  const offers = rankByName(typed, names, (name) => name);
-  const first = offers[0] && matchKey(offers[0]);
+  const items = [...sold, ...COMMON_ITEMS.filter((name) => !soldKeys.has(name))].map((name) => ({ name }));
+  const found = offersFor(typed, items);
+  const offers = found.map(({ name }) => name);
+  const [first] = found;
   if (!first) return { offers, confident: false };
-  const key = matchKey(typed);
+  const key = matchKey(first.name);
   return {
     offers,
-    confident: first === key || LONE_LETTER.test(typed) || (soldKeys.has(first) && first.startsWith(key)),
+    confident: key === matchKey(typed) || hasInitials(typed) || (soldKeys.has(key) && isFirstSyllableOf(first, typed)),
   };
+}
+
+/** An old receipt may be from a wholesaler that has closed since, so those are offered too, but never taken unasked. */
+export function completeWholesaler<Listed extends Findable & { active: boolean }>(
+  typed: string,
+  directory: Listed[],
+): Completion<Listed> {
+  const activeFirst = [...directory].sort((a, b) => Number(b.active) - Number(a.active));
+  const offers = offersFor(typed, activeFirst);
+  const [first, second] = offers;
+  if (!first?.active) return { offers, confident: false };
+  const hasNamesake = second?.active && (isNamed(second, first.name) || isNamed(second, typed));
+  const meant = isNamed(first, typed) || hasInitials(typed) || isFirstSyllableOf(first, typed);
+  return { offers, confident: meant && !hasNamesake };
 }

@@ -4,6 +4,7 @@ import { entrySchema, type Entry } from './entry';
 import { amountsFromSupply, amountsFromTotal, groupDigits, roundWon, sum, taxTypeSchema, type Amounts } from './money';
 import { EVIDENCE_KINDS, isCounted, type ReceiptDetail, type ReceiptLine } from './receipts';
 import { readAmount, readDate, readQuantity, roundQuantity } from './typed';
+import { isUndated } from './undated';
 
 // An entry as the operator types it, every figure still text, and its way to and from the API's entry.
 
@@ -15,12 +16,17 @@ const draftLineSchema = z.object({
 });
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
+export const COLUMNS = ['itemName', 'quantity', 'unitPrice', 'amount'] as const;
+export type Column = (typeof COLUMNS)[number];
+
 const draftSchema = z.object({
   wholesalerId: z.string(),
   purchaseDate: z.string(),
   /** Settles the year of a date that is typed without one. */
   dateNear: z.string(),
   taxType: taxTypeSchema,
+  /** The tax type is settled, so a wholesaler no longer presets it. */
+  taxChosen: z.boolean().optional(),
   vatIncluded: z.boolean(),
   evidence: z.enum(EVIDENCE_KINDS),
   lines: z.array(draftLineSchema),
@@ -28,6 +34,12 @@ const draftSchema = z.object({
   stated: z.string(),
   /** The paper also has goods of the other tax type, which become a second receipt. */
   split: z.boolean(),
+  /** The id that the second receipt was given when she first tried to split. */
+  restId: z.string().optional(),
+  /** The receipt's when the typing began: null if it was typed for a whole paper. */
+  paperId: z.string().nullish(),
+  /** The keys of the questions to which she has said that it is right as it stands. */
+  confirmed: z.array(z.string()).optional(),
 });
 export type EntryDraft = z.infer<typeof draftSchema>;
 
@@ -136,20 +148,46 @@ function draftLineOf(line: ReceiptLine): DraftLine {
 const HALF_A_YEAR = 182;
 
 export function draftOf(receipt: ReceiptDetail): EntryDraft {
-  const { purchaseDate, taxType, vatIncluded, evidence } = receipt;
+  const { purchaseDate, taxType, vatIncluded, evidence, paperId } = receipt;
   const saved = isCounted(receipt);
-  // A mailed-in receipt carries only the start of its batch: its real date must be typed, and falls after that.
-  const undated = receipt.source === 'scan_proxy' && !saved && !receipt.paperId;
+  const undated = isUndated(receipt);
   const midYear = shiftDate(purchaseDate, HALF_A_YEAR);
   return {
     wholesalerId: receipt.wholesalerId ?? '',
     purchaseDate: undated ? '' : purchaseDate,
     dateNear: undated ? [midYear, seoulDate()].sort()[0]! : purchaseDate,
     taxType,
+    taxChosen: saved || Boolean(paperId),
     vatIncluded,
     evidence,
     lines: [...receipt.lines.map(draftLineOf), BLANK_LINE],
     stated: saved ? groupDigits(vatIncluded ? receipt.totalAmount : receipt.supplyAmount) : '',
     split: false,
+    paperId,
+    confirmed: [],
   };
+}
+
+/** The receipt that a split makes for the goods of the other tax type. */
+export function restOf(receipt: ReceiptDetail, first: Entry, id: string): ReceiptDetail {
+  const { wholesalerId, purchaseDate, evidence = 'none' } = first;
+  return {
+    ...receipt,
+    ...amountsFromSupply(0, 'exempt'),
+    ...{ id, wholesalerId, purchaseDate, evidence },
+    paperId: receipt.id,
+    taxType: first.taxType === 'exempt' ? 'taxable' : 'exempt',
+    vatIncluded: false,
+    status: 'uploaded',
+    version: 1,
+    complaint: null,
+    recheck: null,
+    lines: [],
+  };
+}
+
+/** Whether a receipt is saved just as a draft says. */
+export function holdsDraft(receipt: ReceiptDetail, draft: EntryDraft): boolean {
+  const [saved, typed] = [draftOf(receipt), draft].map((each) => JSON.stringify(entryDraftSchema.safeParse(each).data));
+  return typed !== undefined && saved === typed && Boolean(receipt.paperId) === Boolean(draft.split || draft.paperId);
 }

@@ -186,7 +186,7 @@ test('a probable duplicate is shown beside the photo, and holds Save until she d
   await expect(notice(page, 'same wholesaler, date and total')).toBeVisible();
   await expect(page.getByRole('img', { name: 'The other receipt' })).toBeVisible();
   await page.keyboard.press('Enter');
-  await expect(notice(page, 'Compare the two')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Probable duplicate')).toBeVisible();
   expect((await desk.read(sameTotal)).status).toBe('uploaded');
   await page.keyboard.press('Alt+K');
   await page.keyboard.press('Enter');

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { priceEntry } from '../entry';
-import { BLANK_LINE, completeFigures, draftOf, entryDraftSchema } from '../entryDraft';
+import { BLANK_LINE, completeFigures, draftOf, entryDraftSchema, holdsDraft } from '../entryDraft';
 import { sum } from '../money';
+import { firstOddLine } from '../oddLines';
+import { sameDayInBatch } from '../undated';
 
 fc.configureGlobal({ seed: 20_260_501, numRuns: 300 });
 
@@ -115,4 +117,38 @@ test("a mailed-in receipt's date must be typed, and falls in the year from its b
     '2025-01-01',
     '2025-12-31',
   ]);
+});
+
+test('a day that a batch covers twice leads to its other year', () => {
+  const batch = { purchaseDate: '2026-01-01', createdAt: '2027-01-06T03:00:00Z' };
+  const others = ['2026-01-05', '2027-01-05', '2026-01-07'].map((date) => sameDayInBatch(date, batch));
+  expect(others).toEqual(['2027-01-05', '2026-01-05', undefined]);
+});
+
+test.each([
+  [{ quantity: '2', unitPrice: '5-', amount: '100-' }, 'product'],
+  [{ quantity: '-2', amount: '6-' }, 'sign'],
+  [{ quantity: '-2', unitPrice: '-3-' }, 'sign'],
+  [{ itemName: 'ㄱㅎ', amount: '6-' }, 'initials'],
+  [{ quantity: '3', unitPrice: '3333', amount: '10-' }, undefined],
+  [{ unitPrice: '7-', amount: '10-' }, undefined],
+  [{ quantity: '2', unitPrice: '3-', amount: '-6-' }, undefined],
+])('the line %j is questioned for: %s', (fields, kind) => {
+  expect(firstOddLine({ ...draftOf(RECEIPT), lines: [line(fields)] })?.kind).toBe(kind);
+});
+
+test('a confirmed line is questioned again only once it changes', () => {
+  const draft = { ...draftOf(RECEIPT), lines: [line({ quantity: '-2', amount: '6-' })] };
+  const confirmed = [firstOddLine(draft).key];
+  expect(firstOddLine({ ...draft, confirmed })).toBeUndefined();
+  expect(firstOddLine({ ...draft, confirmed, lines: [line({ quantity: '-2', amount: '7-' })] })).toBeDefined();
+});
+
+test('a saved receipt holds the draft that it came from, and no other', () => {
+  const draft = { ...draftOf(RECEIPT), lines: [line({ quantity: '3', amount: '10-' })], stated: '1만' };
+  const saved = { ...RECEIPT, ...priceEntry(entryDraftSchema.parse(draft)), status: 'entered' };
+  expect(holdsDraft(saved, draft)).toBe(true);
+  expect(holdsDraft(RECEIPT, draft)).toBe(false);
+  expect(holdsDraft(saved, { ...draft, evidence: 'card' })).toBe(false);
+  expect(holdsDraft({ ...saved, paperId: 'split' }, draft)).toBe(false);
 });

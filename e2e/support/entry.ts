@@ -27,6 +27,9 @@ export const test = base.extend({
   },
 });
 
+/** The window of a small laptop. */
+export const LAPTOP = { viewport: { width: 1366, height: 650 } };
+
 /** Types as at a desk, where ⏎ is Enter, once the form is ready for its first item. */
 export async function typeEntry(page, keys) {
   await expect(field(page, 'Item 1')).toBeFocused();

@@ -33,3 +33,11 @@ test.each(['before', 'after'])(
     await waitFor(() => expect(shown()).toEqual(['rest', 'other']));
   },
 );
+
+test("a receipt opens by itself when a colleague's claim on it lapses", async () => {
+  const replies = [{ task: null, retryAfterMs: 20 }, { task: { receipt: receipt('freed') } }];
+  answer({ 'POST /queue/next': () => replies.shift() ?? { task: null } });
+  const run = createEntryRun('next');
+  run.getState().fill();
+  await waitFor(() => expect(run.getState().current?.receipt.id).toBe('freed'));
+});

@@ -1,7 +1,8 @@
 import { LEASE_MS, MAX_PASSED_OVER, type EntryTask } from '@flower/domain/queue';
-import type { ReceiptDetail } from '@flower/domain/receipts';
+import { isUnderReview, isWaiting, type ReceiptDetail } from '@flower/domain/receipts';
 import { createStore, type StoreApi } from 'zustand';
 import { api } from '@/utils/api/client';
+import { TAB } from '@/utils/device/tab';
 import { loadUnsavedEntries, useUnsavedEntries } from './unsavedEntries';
 
 /** In place of a receipt's id: whichever is next in the queue. */
@@ -24,23 +25,31 @@ export interface EntryRun {
   advance: () => void;
   skip: () => void;
   revisitSkipped: () => void;
-  /** Puts a newer version of the receipt, or the rest of a split, on show. */
-  show: (receipt: ReceiptDetail) => void;
+  /** Puts a newer version of the receipt, or its other half, on show. With `insteadOf`, only if that one still is. */
+  show: (receipt: ReceiptDetail, insteadOf?: string) => void;
   /** Tells of her activity. Only that renews her claims, so those of an abandoned window run out. */
   touch: () => void;
   close: () => void;
 }
 
-const claim = (id: string): Promise<EntryTask> => api.post(`/receipts/${id}/claim`);
+const HERE = { params: { tab: TAB } };
+
+const isQueued = ({ receipt }: EntryTask): boolean => isWaiting(receipt) || isUnderReview(receipt);
+const claim = (id: string): Promise<EntryTask> => api.post(`/receipts/${id}/claim`, {}, HERE);
+
+/** The receipts whose save is on its way or has failed. */
+const sentIds = (): string[] =>
+  Object.values(useUnsavedEntries.getState()).flatMap(({ receiptId, halfTyped }) => (halfTyped ? [] : receiptId));
 
 function release(task: EntryTask | undefined): void {
   // If this fails, the lease runs out instead.
-  if (task?.receipt.status === 'uploaded') api.delete(`/receipts/${task.receipt.id}/claim`).catch(() => undefined);
+  if (task && isQueued(task)) api.delete(`/receipts/${task.receipt.id}/claim`, HERE).catch(() => undefined);
 }
 
 export function createEntryRun(firstId: string): StoreApi<EntryRun> {
   let wanted = firstId === NEXT_IN_QUEUE ? undefined : firstId;
   let closed = false;
+  let retry: ReturnType<typeof setTimeout> | undefined;
   let renewedAt = Date.now();
   let work = loadUnsavedEntries().catch(() => undefined);
 
@@ -55,9 +64,12 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
 
     async function claimNext(): Promise<EntryTask | null> {
       const { current, skipped } = get();
-      const busy = [...Object.keys(useUnsavedEntries.getState()), ...(current ? [current.receipt.id] : [])];
+      const busy = [...sentIds(), ...(current ? [current.receipt.id] : [])];
       const except = [...skipped, ...busy].slice(-MAX_PASSED_OVER);
-      return (await api.post('/queue/next', { except })).task;
+      const { task, retryAfterMs } = await api.post('/queue/next', { except }, HERE);
+      clearTimeout(retry);
+      if (retryAfterMs !== undefined && !closed) retry = setTimeout(get().fill, retryAfterMs);
+      return task;
     }
 
     async function claimMissing(): Promise<void> {
@@ -67,7 +79,7 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
         if (closed) return release(task);
         // The rest of a split is in the queue before it is on show, so a claim made meanwhile can be handed it.
         if (task.receipt.id === get().current?.receipt.id) continue;
-        const single = wanted ? task.receipt.status !== 'uploaded' || wanted in useUnsavedEntries.getState() : false;
+        const single = wanted ? !isQueued(task) || sentIds().includes(wanted) : false;
         wanted = undefined;
         set(get().current ? { ahead: task } : { current: task, single });
       }
@@ -75,12 +87,12 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
 
     async function renew(): Promise<void> {
       for (const task of [get().current, get().ahead]) {
-        if (closed || task?.receipt.status !== 'uploaded') continue;
+        if (closed || !task || !isQueued(task)) continue;
         const { id } = task.receipt;
         const renewed = await claim(id).catch(() => undefined);
         const { current, ahead } = get();
         if (renewed && current?.receipt.id === id) set({ current: { ...current, heldBy: renewed.heldBy } });
-        const stillHers = renewed?.receipt.status === 'uploaded' && !renewed.heldBy;
+        const stillHers = renewed && isQueued(renewed) && !renewed.heldBy;
         if (ahead?.receipt.id === id) set({ ahead: stillHers ? renewed : undefined });
       }
       await claimMissing();
@@ -109,8 +121,9 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
         set({ skipped: [], loading: true });
         get().fill();
       },
-      show(receipt) {
+      show(receipt, insteadOf) {
         const { current, ahead, restarts } = get();
+        if (insteadOf && insteadOf !== current?.receipt.id) return;
         const claimedTwice = ahead?.receipt.id === receipt.id;
         set({
           current: current && { ...current, receipt },
@@ -126,6 +139,7 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
       },
       close() {
         closed = true;
+        clearTimeout(retry);
         [get().current, get().ahead].forEach(release);
       },
     };

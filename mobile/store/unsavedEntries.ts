@@ -3,31 +3,52 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { useSession } from './session';
 
-// What an operator typed stays on her device from Save until the server confirms it, through reloads and sign-outs.
+// What an operator types stays on her device until the server confirms it or she discards it, through reloads and
+// sign-outs.
 
-export interface UnsavedEntry {
+export interface TypedEntry {
   receiptId: string;
   shopName: string;
   /** The version of the receipt that it was typed against. */
   version: number;
   draft: EntryDraft;
+}
+
+export interface UnsavedEntry extends TypedEntry {
+  /** She has not tried to save it. */
+  halfTyped?: boolean;
   sending?: boolean;
-  failure?: string;
+  /** Unless the server `refused` it, the entry may have been saved all the same. */
+  failure?: { message: string; refused: boolean };
 }
 
 export const useUnsavedEntries = create<Record<string, UnsavedEntry>>(() => ({}));
 
-const currentUser = (): string | undefined => useSession.getState().me?.user.id;
+export const currentUser = (): string | undefined => useSession.getState().me?.user.id;
 /** A key to each entry, so that two browser tabs never overwrite each other's. */
 const keyOf = (userId: string | undefined, receiptId = ''): string => `unsaved-entry:${userId}:${receiptId}`;
 
+/** Also drops what another tab has saved or discarded since. */
 export async function loadUnsavedEntries(): Promise<void> {
+  const before = useUnsavedEntries.getState();
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyOf(currentUser())));
   const stored = (await AsyncStorage.multiGet(keys)).flatMap(([, json]): UnsavedEntry[] =>
     json ? [JSON.parse(json)] : [],
   );
-  const byId = Object.fromEntries(stored.map((entry) => [entry.receiptId, entry]));
-  useUnsavedEntries.setState((known) => ({ ...byId, ...known }));
+  if (useUnsavedEntries.getState() !== before) return loadUnsavedEntries();
+  const entries = stored.map((entry) => [entry.receiptId, { ...before[entry.receiptId], ...entry }]);
+  useUnsavedEntries.setState(Object.fromEntries(entries), true);
+}
+
+export function keepEntry(entry: UnsavedEntry): void {
+  const { sending: _sending, failure: _failure, ...lasting } = entry;
+  useUnsavedEntries.setState({ [entry.receiptId]: entry });
+  void AsyncStorage.setItem(keyOf(currentUser(), entry.receiptId), JSON.stringify(lasting));
+}
+
+/** Follows her typing. An entry whose save has failed stays marked so. */
+export function keepDraft(typed: TypedEntry): void {
+  keepEntry({ ...(useUnsavedEntries.getState()[typed.receiptId] ?? { halfTyped: true }), ...typed });
 }
 
 export function forgetEntry(receiptId: string, userId = currentUser()): void {
@@ -35,26 +56,7 @@ export function forgetEntry(receiptId: string, userId = currentUser()): void {
   void AsyncStorage.removeItem(keyOf(userId, receiptId));
 }
 
-/** Keeps an entry for as long as `send` has not succeeded. */
-export async function keepUntilSent<Reply>(
-  entry: UnsavedEntry,
-  send: () => Promise<Reply>,
-  describe: (error: unknown) => string,
-): Promise<Reply> {
-  const { receiptId } = entry;
-  const userId = currentUser();
-  useUnsavedEntries.setState({ [receiptId]: { ...entry, sending: true } });
-  void AsyncStorage.setItem(keyOf(userId, receiptId), JSON.stringify(entry));
-  try {
-    const reply = await send();
-    forgetEntry(receiptId, userId);
-    return reply;
-  } catch (error) {
-    if (currentUser() === userId) useUnsavedEntries.setState({ [receiptId]: { ...entry, failure: describe(error) } });
-    throw error;
-  }
+/** Whether this is the rest of a split that is not saved yet, and so no receipt that the server knows. */
+export function awaitsSplit(entries: Record<string, UnsavedEntry>, receiptId: string): boolean {
+  return Object.values(entries).some(({ draft }) => draft.restId === receiptId);
 }
-
-useSession.subscribe(({ me }, before) => {
-  if (me?.user.id !== before.me?.user.id) useUnsavedEntries.setState({}, true);
-});

@@ -1,6 +1,7 @@
 import type { Completion } from '@flower/domain/completion';
-import { useId, useRef, useState, type ReactElement } from 'react';
+import { useContext, useId, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { EntryInput, type EntryInputProps } from './EntryInput';
 import { OfferList } from './OfferList';
 
@@ -47,10 +48,13 @@ export function CompletingInput<Option>({
   }
 
   function finish(option: Option | undefined): void {
-    if (option === undefined && mustChoose && offers.length > 0) return setMoved(0);
+    if (option === undefined && mustChoose && offers.length > 0) return;
     take(option);
     onDone(option);
   }
+
+  const focus = useContext(FieldFocusContext);
+  useLayoutEffect(() => (open ? focus.onSettle(() => take(offers[active])) : undefined));
 
   const listKeys = {
     ArrowDown: () => setMoved(Math.min(active + 1, offers.length - 1)),

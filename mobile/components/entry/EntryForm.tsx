@@ -1,7 +1,8 @@
 import type { Lookalike } from '@flower/domain/duplicates';
+import { COLUMNS } from '@flower/domain/entryDraft';
 import type { EntryTask } from '@flower/domain/queue';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
@@ -11,9 +12,8 @@ import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { EntryRun } from '@/store/entryRun';
 import { EntryActions } from './EntryActions';
 import { EntryFields } from './EntryFields';
-import { EntryNotices } from './EntryNotices';
-import { FieldFocus, FieldFocusContext, type FieldName } from '@/utils/entry/fieldFocus';
-import { COLUMNS } from './LineRow';
+import { EntryQuestion } from './EntryQuestion';
+import { FieldFocusContext, type FieldName } from '@/utils/entry/fieldFocus';
 import { TotalsSection } from './TotalsSection';
 import { UnsavedEntries } from './UnsavedEntries';
 
@@ -27,24 +27,21 @@ interface Props {
 export function EntryForm({ task, run, onCompare }: Props): ReactElement {
   const { receipt } = task;
   const wide = useIsWide();
-  const [focus] = useState(() => new FieldFocus());
   const editor = useEntryForm(task, run);
-  const { form, submission } = editor;
+  const { form, focus, submission, suspect } = editor;
   const { getValues } = form;
 
-  const { suspect } = editor.duplicates;
   useLayoutEffect(() => {
     onCompare(suspect);
     return () => onCompare(undefined);
   }, [suspect, onCompare]);
 
   // She starts at the first thing that the owner did not give. On a phone the keyboard would hide the photo.
-  useFocusEffect(
-    useCallback(() => {
-      const missing = (['wholesalerId', 'purchaseDate'] as const).filter((name) => !getValues(name));
-      if (wide) focus.moveTo(...missing, 'lines.0.itemName');
-    }, [focus, getValues, wide]),
-  );
+  const inFront = useIsFocused();
+  useEffect(() => {
+    const missing = (['wholesalerId', 'purchaseDate'] as const).filter((name) => !getValues(name));
+    if (wide && inFront) focus.moveTo(...missing, 'lines.0.itemName');
+  }, [focus, getValues, wide, inFront]);
 
   const { submitCount } = form.formState;
   useEffect(() => {
@@ -55,23 +52,23 @@ export function EntryForm({ task, run, onCompare }: Props): ReactElement {
   }, [submitCount, focus, form, getValues]);
 
   const ending = (
-    <View className={`gap-2 ${wide ? 'px-4 pb-4 pt-2' : ''}`}>
+    <View className={`gap-2 ${wide ? 'px-4 pb-3 pt-1' : ''}`}>
       <FormProvider {...form}>
         <TotalsSection onSave={submission.submit} />
       </FormProvider>
-      <EntryActions receiptId={receipt.id} editor={editor} run={run} />
+      <EntryQuestion editor={editor} />
+      <EntryActions task={task} editor={editor} run={run} />
     </View>
   );
   return (
     <FieldFocusContext value={focus}>
-      <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 pb-4 pt-2">
-        <UnsavedEntries except={receipt.id} />
-        <EntryNotices task={task} />
+      <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-2 px-4 pb-2">
+        <UnsavedEntries openId={receipt.id} />
         <EntryFields form={form} receipt={receipt} />
         {!wide && ending}
       </RevealingScroll>
       {wide && ending}
-      <LeaveGuard active={editor.unsaved} />
+      <LeaveGuard active={editor.unsaved} onDiscard={editor.discard} />
     </FieldFocusContext>
   );
 }

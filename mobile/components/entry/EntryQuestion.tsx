@@ -1,61 +1,35 @@
-import { isCounted } from '@flower/domain/receipts';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Revealed } from '@/components/ui/RevealingScroll';
 import type { EntryEditor } from '@/hooks/entry/useEntryForm';
-import { useKeys } from '@/hooks/ui/useKeys';
-import { formatDay, formatWon } from '@/utils/format/format';
-import { SHORTCUTS } from '@/utils/entry/shortcuts';
+import { QuestionBar } from './QuestionBar';
 
-interface Props {
-  editor: EntryEditor;
-  onAnswered: () => void;
-  onRejectDuplicate: () => void;
-}
-
-const ANSWERS = 'flex-row flex-wrap gap-2';
-
-/** What she must decide before saving: someone else's change, or a probable duplicate. */
-export function EntryQuestion({ editor, onAnswered, onRejectDuplicate }: Props): ReactElement | null {
+/** The one thing that stands between her and a save: a question, a failure, or else typing that was never saved. */
+export function EntryQuestion({ editor }: { editor: EntryEditor }): ReactElement | null {
   const { t } = useTranslation('entry');
-  const { conflict, deleted } = editor;
-  const { suspect } = editor.duplicates;
-  const answer = (decide: () => void) => (): void => {
-    decide();
-    onAnswered();
-  };
-  const keepMine = answer(editor.keepMine);
-  const takeTheirs = answer(editor.takeTheirs);
-  const tellApart = answer(editor.duplicates.tellApart);
-  useKeys({ [SHORTCUTS.keep]: conflict ? keepMine : tellApart });
+  const { question, submission, recovered, openSheet, form } = editor;
+  // A stopped save is out of date once she has answered the question that stopped it.
+  const { submitCount, errors } = form.formState;
+  const [answeredAfter, setAnsweredAfter] = useState(0);
+  const stopped = submitCount > answeredAfter && Object.keys(errors).length === 0;
+  const failure = stopped && !question?.blocking ? submission.error : undefined;
 
-  const other = conflict ?? suspect;
-  if (deleted) return <Notice tone="bad" message={t('deleted')} />;
-  if (!other) return null;
-  const state = isCounted(other) ? formatWon(other.totalAmount) : t(`status.${other.status}`);
-  const summary = [other.wholesalerName, formatDay(other.purchaseDate), state].filter(Boolean).join(' · ');
+  function bar(): ReactElement | undefined {
+    if (failure) return <QuestionBar bad message={failure} answers={[]} />;
+    if (question) {
+      const answers = question.answers.map((answer) => ({
+        ...answer,
+        give() {
+          setAnsweredAfter(submitCount);
+          return answer.give();
+        },
+      }));
+      return <QuestionBar bad={stopped && question.blocking} message={question.message} answers={answers} />;
+    }
+    const discard = { label: t('unsaved.discard'), give: () => openSheet('restart') };
+    return recovered ? <QuestionBar message={t('unsaved.recovered')} answers={[discard]} /> : undefined;
+  }
 
-  return conflict ? (
-    <Notice tone="warning" message={t('conflict.message', { summary })}>
-      <View className={ANSWERS}>
-        <Button variant="secondary" className="grow" label={t('conflict.keepMine')} onPress={keepMine} />
-        <Button variant="secondary" className="grow" label={t('conflict.takeTheirs')} onPress={takeTheirs} />
-      </View>
-    </Notice>
-  ) : (
-    <Notice
-      tone="warning"
-      message={t(suspect?.samePhoto ? 'duplicate.samePhoto' : 'duplicate.sameTotal', {
-        summary,
-        shop: suspect?.shopName ?? '',
-      })}
-    >
-      <View className={ANSWERS}>
-        <Button variant="secondary" className="grow" label={t('duplicate.distinct')} onPress={tellApart} />
-        <Button variant="danger" className="grow" label={t('duplicate.reject')} onPress={onRejectDuplicate} />
-      </View>
-    </Notice>
-  );
+  const shown = bar();
+  return shown ? <Revealed>{shown}</Revealed> : null;
 }

@@ -2,10 +2,11 @@ import { completeItem } from '@flower/domain/completion';
 import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import {
   BLANK_LINE,
+  COLUMNS,
   FIGURE_READERS,
   isBlankLine,
   lineFigures,
-  type DraftLine,
+  type Column,
   type EntryDraft,
   type Figure,
 } from '@flower/domain/entryDraft';
@@ -23,7 +24,6 @@ import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { FigureInput } from './FigureInput';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
-export const COLUMNS = ['itemName', 'quantity', 'unitPrice', 'amount'] as const;
 export const COLUMN_WIDTHS = { itemName: 'flex-[5]', quantity: 'flex-[2]', unitPrice: 'flex-[3]', amount: 'flex-[3]' };
 
 interface Props {
@@ -37,7 +37,7 @@ export const LineRow = memo(function LineRow({ index, sold, onRemove }: Props) {
   const wide = useIsWide();
   const focus = useContext(FieldFocusContext);
   const { control } = useFormContext<EntryDraft>();
-  const cell = (column: keyof DraftLine, row = index) => `lines.${row}.${column}` as const;
+  const cell = (column: Column, row = index) => `lines.${row}.${column}` as const;
   const line = useWatch({ control, name: `lines.${index}` }) ?? BLANK_LINE;
   const { field: name } = useController({ control, name: cell('itemName') });
   const errors = useFormState({ control, name: `lines.${index}` }).errors.lines?.[index];
@@ -51,7 +51,7 @@ export const LineRow = memo(function LineRow({ index, sold, onRemove }: Props) {
     name.onChange(UNREADABLE_ITEM);
   }
 
-  const common = (column: keyof DraftLine) => ({
+  const common = (column: Column) => ({
     name: cell(column),
     label: t('line.cell', { column: t(`line.${column}`), number }),
     error: errors?.[column]?.message,

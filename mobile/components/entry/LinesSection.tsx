@@ -1,5 +1,5 @@
 import { MAX_LINES } from '@flower/domain/entry';
-import { BLANK_LINE, isBlankLine, type DraftLine, type EntryDraft } from '@flower/domain/entryDraft';
+import { BLANK_LINE, COLUMNS, isBlankLine, type DraftLine, type EntryDraft } from '@flower/domain/entryDraft';
 import { useCallback, useContext, useLayoutEffect, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSoldItems } from '@/hooks/entry/useReceiptEntry';
 import { FieldFocusContext } from '@/utils/entry/fieldFocus';
-import { COLUMN_WIDTHS, COLUMNS, LineRow } from './LineRow';
+import { COLUMN_WIDTHS, LineRow } from './LineRow';
 
 const isFull = (lines: DraftLine[]): boolean => lines.length < MAX_LINES && !lines.slice(-1).some(isBlankLine);
 
@@ -37,7 +37,7 @@ export function LinesSection(): ReactElement {
   );
 
   return (
-    <View className="z-10 gap-1.5">
+    <View className="z-10 gap-1">
       <View className="flex-row gap-1.5 pr-[102px]">
         {(wide ? COLUMNS : COLUMNS.slice(0, 1)).map((column) => (
           <Text

@@ -1,4 +1,5 @@
 import type { Lookalike } from '@flower/domain/duplicates';
+import type { EntryTask } from '@flower/domain/queue';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { ZoomablePhoto, type PhotoControls } from '@/components/ui/ZoomablePhoto
 import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useKeys } from '@/hooks/ui/useKeys';
+import { EntryNotices } from './EntryNotices';
 import { ShortcutLegend } from './ShortcutLegend';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
@@ -44,22 +46,24 @@ const Slide = memo(function Slide({ url, waiting }: { url: string; waiting: bool
 });
 
 interface Props {
-  url: string;
+  task: EntryTask;
   /** Loaded and laid out unseen, so that showing it takes no more than a repaint. */
   nextUrl: string | undefined;
   /** A probable duplicate, shown alongside. */
   other: Lookalike | undefined;
 }
 
-export function PhotoPane({ url, nextUrl = url, other }: Props): ReactElement {
+export function PhotoPane({ task, nextUrl, other }: Props): ReactElement {
+  const url = task.receipt.photoUrl;
   const { t } = useTranslation('entry');
   const wide = useIsWide();
   const hasKeyboard = useHasKeyboard();
   return (
     <View className={`flex-1 gap-2 ${wide ? 'pb-4 pl-4 pt-2' : 'px-4 pb-1'}`}>
+      <EntryNotices task={task} />
       <View className="flex-1 flex-row gap-2">
         <View className="flex-1">
-          {[...new Set([url, nextUrl])].map((each) => (
+          {[...new Set([url, nextUrl ?? url])].map((each) => (
             <Slide key={each} url={each} waiting={each !== url} />
           ))}
         </View>

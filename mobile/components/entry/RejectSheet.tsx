@@ -1,44 +1,50 @@
 import { rejectionSchema, type Rejection } from '@flower/domain/entry';
+import type { Receipt } from '@flower/domain/receipts';
+import { PRESET_REASONS, REJECT_PRESETS, type RejectPreset } from '@flower/domain/rejections';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/ui/Chips';
 import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useRejection } from '@/hooks/entry/useReceiptEntry';
 import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
 import { useKeys } from '@/hooks/ui/useKeys';
-import { useRejection } from '@/hooks/entry/useReceiptEntry';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useSubmit } from '@/hooks/ui/useSubmit';
-
-const REASONS = ['blurred', 'dark', 'cutOff', 'notReceipt', 'duplicate'] as const;
-export type QuickReason = (typeof REASONS)[number];
+import { NeighbourPicker } from './NeighbourPicker';
 
 interface Props {
-  receiptId: string;
+  receipt: Receipt;
   version: number;
-  preset: QuickReason | undefined;
+  /** Its probable duplicate. */
+  suspect: Receipt | undefined;
   onRejected: () => void;
   onClose: () => void;
 }
 
-export function RejectSheet({ receiptId, version, preset, onRejected, onClose }: Props): ReactElement {
+export function RejectSheet({ receipt, version, suspect, onRejected, onClose }: Props): ReactElement {
   const { t } = useTranslation('entry');
+  const language = useLanguage();
   const hasKeyboard = useHasKeyboard();
-  const valuesFor = (reason?: QuickReason): Rejection => ({
-    rejectReason: reason ? t(`reject.reasons.${reason}`) : '',
-    duplicate: reason === 'duplicate',
+  const [original, setOriginal] = useState(suspect?.shopId === receipt.shopId ? suspect : undefined);
+  const valuesFor = (preset?: RejectPreset): Rejection => ({
+    rejectReason: preset ? PRESET_REASONS[preset][language] : '',
+    duplicate: preset === 'duplicate',
   });
-  const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: valuesFor(preset) });
-  const { rejectReason } = useWatch({ control: form.control });
-  const rejection = useRejection(receiptId);
-  const submission = useSubmit(form, (values) => rejection.mutateAsync({ ...values, version }).then(onRejected));
-  const chosen = REASONS.find((reason) => t(`reject.reasons.${reason}`) === rejectReason);
-  const choose = (reason?: QuickReason): void => form.reset(valuesFor(reason));
+  const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: valuesFor(original && 'duplicate') });
+  const { rejectReason, duplicate } = useWatch({ control: form.control });
+  const rejection = useRejection(receipt.id);
+  const submission = useSubmit(form, (values) =>
+    rejection.mutateAsync({ ...values, duplicateOf: duplicate ? original?.id : undefined, version }).then(onRejected),
+  );
+  const chosen = REJECT_PRESETS.find((preset) => PRESET_REASONS[preset][language] === rejectReason);
+  const choose = (preset?: RejectPreset): void => form.reset(valuesFor(preset));
 
-  const reasonKeys = Object.fromEntries(REASONS.map((reason, index) => [`Alt+${index + 1}`, () => choose(reason)]));
-  useKeys({ ...reasonKeys, 'Ctrl+Enter': submission.submit }, ({ inSheet }) => inSheet);
+  const presetKeys = REJECT_PRESETS.map((preset, index) => [`Alt+${index + 1}`, () => choose(preset)]);
+  useKeys({ ...Object.fromEntries(presetKeys), 'Ctrl+Enter': submission.submit }, ({ inSheet }) => inSheet);
 
   return (
     <FormSheet
@@ -50,7 +56,7 @@ export function RejectSheet({ receiptId, version, preset, onRejected, onClose }:
     >
       <Chips
         label={t('reject.quick')}
-        options={REASONS.map((value) => ({ value, label: t(`reject.short.${value}`) }))}
+        options={REJECT_PRESETS.map((value) => ({ value, label: t(`reject.short.${value}`) }))}
         value={chosen}
         onChange={choose}
       />
@@ -58,11 +64,14 @@ export function RejectSheet({ receiptId, version, preset, onRejected, onClose }:
         control={form.control}
         name="rejectReason"
         label={t('reject.reason')}
-        hint={hasKeyboard ? t('reject.keys') : undefined}
+        hint={hasKeyboard ? t(duplicate ? 'reject.originalKeys' : 'reject.keys') : undefined}
         autoFocus={hasKeyboard}
         onSubmitEditing={submission.submit}
       />
       <FormCheckbox control={form.control} name="duplicate" label={t('reject.noRetake')} />
+      {duplicate && (
+        <NeighbourPicker receipt={receipt} label={t('reject.original')} value={original} onChange={setOriginal} />
+      )}
     </FormSheet>
   );
 }

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
-const LEGEND = { next: 'Enter', ...SHORTCUTS, zoom: 'Alt+ + −', pan: 'Alt+←↑↓→' };
+// A question names the keys of its own answers.
+const { keep: _keep, take: _take, year: _year, previous: _previous, next: _next, ...STANDING } = SHORTCUTS;
+const LEGEND = { next: 'Enter', ...STANDING, zoom: 'Alt+ + −', pan: 'Alt+←↑↓→' };
 
 export const ShortcutLegend = memo(function ShortcutLegend() {
   const { t } = useTranslation('entry');

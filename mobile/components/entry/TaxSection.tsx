@@ -5,18 +5,22 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
+import { EDIT } from '@/hooks/entry/draftForm';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 const MODES = ['exempt', 'taxable', 'vatIncluded'] as const;
-const EDIT = { shouldDirty: true };
+type Mode = (typeof MODES)[number];
+
+const taxTypeOf = (mode: Mode): EntryDraft['taxType'] => (mode === 'exempt' ? 'exempt' : 'taxable');
 
 const after = <Value,>(values: readonly Value[], value: Value): Value =>
   values[(values.indexOf(value) + 1) % values.length]!;
 
-export function TaxSection({ canSplit }: { canSplit: boolean }): ReactElement {
+/** One `half` of a split paper keeps its tax type, since the other half has the other. */
+export function TaxSection({ half }: { half: boolean }): ReactElement {
   const { t } = useTranslation('entry');
   const { control, setValue } = useFormContext<EntryDraft>();
   const [taxType, vatIncluded, evidence, split] = useWatch({
@@ -24,52 +28,45 @@ export function TaxSection({ canSplit }: { canSplit: boolean }): ReactElement {
     name: ['taxType', 'vatIncluded', 'evidence', 'split'],
   });
   const mode = taxType === 'taxable' && vatIncluded ? 'vatIncluded' : taxType;
+  const modes = MODES.filter((each) => !half || taxTypeOf(each) === taxType);
 
-  function setMode(next: (typeof MODES)[number]): void {
-    setValue('taxType', next === 'exempt' ? 'exempt' : 'taxable', EDIT);
+  function setMode(next: Mode): void {
+    setValue('taxType', taxTypeOf(next), EDIT);
     setValue('vatIncluded', next === 'vatIncluded', EDIT);
+    setValue('taxChosen', true, EDIT);
   }
   const setEvidence = (next: EntryDraft['evidence']): void => setValue('evidence', next, EDIT);
   const setSplit = (next: boolean): void => setValue('split', next, EDIT);
 
   useKeys({
-    [SHORTCUTS.tax]: () => setMode(after(MODES, mode)),
+    [SHORTCUTS.tax]: () => setMode(after(modes, mode)),
     [SHORTCUTS.evidence]: () => setEvidence(after(EVIDENCE_KINDS, evidence)),
-    [SHORTCUTS.split]: () => canSplit && setSplit(!split),
+    [SHORTCUTS.split]: () => half || setSplit(!split),
   });
 
   return (
     <View className="gap-1">
-      <View className="flex-row flex-wrap gap-3">
-        <Field label={t('tax.label')} className="min-w-64 flex-1">
+      <View className="flex-row flex-wrap gap-2">
+        <View className="max-w-full grow">
           <Segmented
             label={t('tax.label')}
-            options={MODES.map((value) => ({ value, label: t(`tax.${value}`) }))}
+            options={modes.map((value) => ({ value, label: t(`tax.${value}`) }))}
             value={mode}
             onChange={setMode}
           />
-        </Field>
-        <Field
-          label={t('evidence.label')}
-          hint={evidence === 'none' ? undefined : t('evidence.hint')}
-          className="min-w-64 flex-1"
-        >
+        </View>
+        <View className="max-w-full grow">
           <Segmented
             label={t('evidence.label')}
             options={EVIDENCE_KINDS.map((value) => ({ value, label: t(`evidence.${value}`) }))}
             value={evidence}
             onChange={setEvidence}
           />
-        </Field>
+        </View>
+        {!half && <Checkbox label={t('split.label')} value={split} onChange={setSplit} />}
       </View>
-      {canSplit && (
-        <Checkbox
-          label={t('split.label')}
-          hint={split ? t(`split.first.${taxType}`) : undefined}
-          value={split}
-          onChange={setSplit}
-        />
-      )}
+      {evidence !== 'none' && <Text variant="caption">{t('evidence.hint')}</Text>}
+      {split && <Text variant="caption">{t(`split.first.${taxType}`)}</Text>}
     </View>
   );
 }

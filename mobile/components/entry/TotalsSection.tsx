@@ -1,5 +1,5 @@
-import { tallyDraft, type EntryDraft } from '@flower/domain/entryDraft';
 import { mismatch } from '@flower/domain/entry';
+import { tallyDraft, type EntryDraft } from '@flower/domain/entryDraft';
 import { readAmount } from '@flower/domain/typed';
 import { useContext, type ReactElement } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -9,19 +9,20 @@ import { Field } from '@/components/ui/Field';
 import { Revealed } from '@/components/ui/RevealingScroll';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import { ValueRow } from '@/components/ui/ValueRow';
 import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
 import { errorMessage } from '@/utils/api/errors';
-import { formatWon } from '@/utils/format/format';
 import { FieldFocusContext } from '@/utils/entry/fieldFocus';
+import { formatWon } from '@/utils/format/format';
 import { FigureInput } from './FigureInput';
+import { TallyFigures } from './TallyFigures';
 
 /** The paper's own sum, and how the lines stand against it. Enter here saves. */
 export function TotalsSection({ onSave }: { onSave: () => void }): ReactElement {
   const { t } = useTranslation('entry');
   const focus = useContext(FieldFocusContext);
   const { control, getValues } = useFormContext<EntryDraft>();
-  const { linesTotal, stated, vatIncluded, ...amounts } = useWatch({ control, compute: tallyDraft });
+  const tally = useWatch({ control, compute: tallyDraft });
+  const { linesTotal, stated, vatIncluded } = tally;
   const fault = useFormState({ control, name: 'stated' }).errors.stated;
   const plainError = useFieldMessage(fault);
   const gap = stated === undefined ? undefined : stated - linesTotal;
@@ -30,9 +31,9 @@ export function TotalsSection({ onSave }: { onSave: () => void }): ReactElement 
   const label = t(vatIncluded ? 'totals.printedTotal' : 'totals.supplyAmount');
 
   return (
-    <View className="gap-2 rounded-2xl bg-card p-3">
-      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
-        <Field label={label} className="min-w-48 flex-1">
+    <View className="gap-1 rounded-2xl bg-card px-3 py-2">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <Field label={label} className="min-w-44 flex-1">
           <FigureInput
             name="stated"
             label={label}
@@ -43,7 +44,9 @@ export function TotalsSection({ onSave }: { onSave: () => void }): ReactElement 
             onEnter={onSave}
             keys={{ ArrowUp: () => focus.moveTo(`lines.${getValues('lines').length - 1}.itemName`) }}
           />
-          <View aria-live="polite" className="min-h-7 items-end">
+        </Field>
+        <View className="min-w-64 flex-[2] items-end justify-between">
+          <View aria-live="polite" className="min-h-7">
             {gap === 0 && <StatusTag tone="good" label={t('totals.matches')} />}
             {gap ? (
               <StatusTag
@@ -52,17 +55,12 @@ export function TotalsSection({ onSave }: { onSave: () => void }): ReactElement 
               />
             ) : null}
           </View>
-        </Field>
-        <View className="min-w-48 flex-1 justify-center gap-0.5">
-          <ValueRow label={t('totals.lines')} value={formatWon(linesTotal)} />
-          {vatIncluded && <ValueRow label={t('totals.supplyAmount')} value={formatWon(amounts.supplyAmount)} />}
-          <ValueRow label={t('totals.vatAmount')} value={formatWon(amounts.vatAmount)} />
-          <ValueRow bold label={t('totals.totalAmount')} value={formatWon(amounts.totalAmount)} />
+          <TallyFigures tally={tally} />
         </View>
       </View>
       {error ? (
         <Revealed>
-          <Text role="alert" tone="bad" bold>
+          <Text role="alert" variant="caption" tone="bad" bold>
             {error}
           </Text>
         </Revealed>

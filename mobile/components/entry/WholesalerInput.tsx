@@ -1,6 +1,7 @@
-import { rankByName, type Completion } from '@flower/domain/completion';
+import { completeWholesaler, type Completion } from '@flower/domain/completion';
 import type { EntryDraft } from '@flower/domain/entryDraft';
-import { isCounted, type Receipt } from '@flower/domain/receipts';
+import type { Receipt } from '@flower/domain/receipts';
+import { isNamed } from '@flower/domain/search';
 import { useContext, useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +16,14 @@ import { CompletingInput } from './CompletingInput';
 import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
+/** The last offer, for a name that is not in the directory. */
+const ADD = 'add';
+type Offer = ListedWholesaler | typeof ADD;
+
 export function WholesalerInput({ receipt, className }: { receipt: Receipt; className?: string }): ReactElement {
   const { t } = useTranslation('entry');
   const focus = useContext(FieldFocusContext);
-  const { control, setValue } = useFormContext<EntryDraft>();
+  const { control, getValues, setValue } = useFormContext<EntryDraft>();
   const { field, fieldState } = useController({ control, name: 'wholesalerId' });
   const { data: directory = [] } = useWholesalerDirectory();
   const [typed, setTyped] = useState('');
@@ -33,21 +38,19 @@ export function WholesalerInput({ receipt, className }: { receipt: Receipt; clas
   const text = chosen ? wholesalerLabel(chosen) : field.value ? (receipt.wholesalerName ?? '') : typed;
   const error = fieldState.error && t('chooseWholesaler');
 
-  function complete(name: string): Completion<ListedWholesaler> {
-    // An old receipt may be from a wholesaler that has closed since, so those come last but do come.
-    const offers = rankByName(
-      name,
-      [...directory].sort((a, b) => Number(b.active) - Number(a.active)),
-      (wholesaler) => wholesaler.name,
-    );
-    const namesakes = offers[0]?.name === offers[1]?.name;
-    return { offers, confident: !namesakes };
+  function complete(name: string): Completion<Offer> {
+    const { offers, confident } = completeWholesaler(name, directory);
+    const mayBeNew = !confident && offers[0] && !isNamed(offers[0], name);
+    return { offers: mayBeNew ? [...offers, ADD] : offers, confident };
+  }
+
+  function describe(offer: Offer): string {
+    if (offer === ADD) return t('newWholesaler', { name: typed.trim() });
+    return offer.active ? wholesalerLabel(offer) : t('inactiveWholesaler', { name: wholesalerLabel(offer) });
   }
 
   function choose(wholesaler: ListedWholesaler): void {
-    const taxTypeSettled =
-      isCounted(receipt) || receipt.paperId || wholesaler.id === (picked?.id ?? receipt.wholesalerId);
-    if (!taxTypeSettled) setValue('taxType', wholesaler.defaultTaxType);
+    if (!getValues('taxChosen')) setValue('taxType', wholesaler.defaultTaxType);
     setPicked(wholesaler);
     field.onChange(wholesaler.id);
   }
@@ -68,15 +71,11 @@ export function WholesalerInput({ receipt, className }: { receipt: Receipt; clas
               field.onChange('');
             }}
             complete={complete}
-            describe={(wholesaler) =>
-              wholesaler.active
-                ? wholesalerLabel(wholesaler)
-                : t('inactiveWholesaler', { name: wholesalerLabel(wholesaler) })
-            }
+            describe={describe}
             mustChoose
-            onChoose={choose}
-            onDone={(wholesaler) => {
-              if (wholesaler || field.value) toDate();
+            onChoose={(offer) => (offer === ADD ? setAdding(true) : choose(offer))}
+            onDone={() => {
+              if (getValues('wholesalerId')) toDate();
               else if (typed.trim() && complete(typed).offers.length === 0) setAdding(true);
             }}
             keys={{ ArrowDown: toDate }}

@@ -46,7 +46,7 @@ export function ShopDetailsForm({ shop, onSaved, notice }: Props): ReactElement 
       ))}
       {notice}
       {isDirty && <SubmitButton label={t('review.saveChanges')} submission={submission} />}
-      {!isDirty && shop.status !== 'verified' && <ShopVerdict shop={shop} />}
+      {!isDirty && <ShopVerdict shop={shop} />}
       <LeaveGuard active={isDirty} />
     </FormProvider>
   );

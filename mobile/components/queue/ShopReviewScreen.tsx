@@ -9,7 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { TwoPanes } from '@/components/ui/TwoPanes';
 import { ZoomablePhoto } from '@/components/ui/ZoomablePhoto';
-import { useShop } from '@/hooks/queue/useShops';
+import { useShopToReview } from '@/hooks/queue/useShops';
 import { ShopDetailsForm } from './ShopDetailsForm';
 
 function Review({ latest }: { latest: Shop }): ReactElement {
@@ -35,7 +35,7 @@ function Review({ latest }: { latest: Shop }): ReactElement {
 
 export function ShopReviewScreen(): ReactElement {
   const { t } = useTranslation('queue');
-  const shop = useShop(useLocalSearchParams<{ id: string }>().id);
+  const shop = useShopToReview(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen title={t('review.title')} scroll={false} width="full">
       <QueryState query={shop}>{(latest) => <Review key={latest.id} latest={latest} />}</QueryState>

@@ -20,6 +20,7 @@ export function ShopVerdict({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('queue');
   const review = useShopReview(shop.id);
   const [rejecting, setRejecting] = useState(false);
+  const verified = shop.status === 'verified';
   const [note, setNote] = useState('');
 
   async function decide(verdict: ShopReview): Promise<void> {
@@ -30,26 +31,29 @@ export function ShopVerdict({ shop }: { shop: Shop }): ReactElement {
 
   // A failure shows above the buttons, as the mutation's error.
   const verify = (): void => void decide({ status: 'verified' }).catch(() => undefined);
-  useKeys(review.isPending ? {} : { 'Ctrl+Enter': verify, 'Alt+X': () => setRejecting(true) });
+  useKeys(review.isPending ? {} : { 'Ctrl+Enter': verified ? undefined : verify, 'Alt+X': () => setRejecting(true) });
 
   return (
     <>
       <Notice tone="bad" message={review.error && !rejecting ? errorMessage(review.error) : undefined} />
       <View className="flex-row gap-2">
         <Button variant="danger" label={t('review.reject')} className="grow" onPress={() => setRejecting(true)} />
-        <Button
-          icon="checkmark"
-          label={t('review.verify')}
-          className="grow-[3]"
-          busy={review.isPending}
-          onPress={verify}
-        />
+        {!verified && (
+          <Button
+            icon="checkmark"
+            label={t('review.verify')}
+            className="grow-[3]"
+            busy={review.isPending}
+            onPress={verify}
+          />
+        )}
       </View>
-      <KeyHint keys={t('review.keys')} />
+      <KeyHint keys={t(verified ? 'review.rejectKey' : 'review.keys')} />
       <ConfirmSheet
         danger
         visible={rejecting}
         title={t('review.rejectTitle')}
+        message={verified ? t('review.rejectVerified') : undefined}
         confirmLabel={t('review.rejectConfirm')}
         disabled={!note.trim()}
         onConfirm={() => decide({ status: 'rejected', rejectNote: note })}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { DiscardSheet } from './DiscardSheet';
 
 /** While `active`, going back from the screen, by button or gesture, asks first. */
-export function LeaveGuard({ active }: { active: boolean }): ReactElement {
+export function LeaveGuard({ active, onDiscard }: { active: boolean; onDiscard?: () => void }): ReactElement {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
   usePreventRemove(active, ({ data }) => setHeld(data.action));
@@ -12,7 +12,10 @@ export function LeaveGuard({ active }: { active: boolean }): ReactElement {
     <DiscardSheet
       visible={held !== undefined}
       onClose={() => setHeld(undefined)}
-      onDiscard={() => held && navigation.dispatch(held)}
+      onDiscard={() => {
+        onDiscard?.();
+        if (held) navigation.dispatch(held);
+      }}
     />
   );
 }

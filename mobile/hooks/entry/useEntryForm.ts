@@ -1,62 +1,86 @@
+import type { Lookalike } from '@flower/domain/duplicates';
 import type { Entry } from '@flower/domain/entry';
-import { draftOf, entryDraftSchema, type EntryDraft } from '@flower/domain/entryDraft';
-import { Refusal } from '@flower/domain/problems';
+import { draftOf, entryDraftSchema, restOf } from '@flower/domain/entryDraft';
 import type { EntryTask } from '@flower/domain/queue';
 import type { ReceiptDetail } from '@flower/domain/receipts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { EntryRun } from '@/store/entryRun';
-import { showToast } from '@/store/toast';
-import { forgetEntry, useUnsavedEntries } from '@/store/unsavedEntries';
-import { hasCode } from '@/utils/api/errors';
-import { useDuplicateCheck, type DuplicateCheck } from './useDuplicateCheck';
-import { sendEntry } from './useReceiptEntry';
-import { useReceipt } from '@/hooks/receipts/useReceipts';
+import uuid from 'react-native-uuid';
 import { useSubmit, type Submission } from '@/hooks/ui/useSubmit';
+import type { EntryRun } from '@/store/entryRun';
+import { sendEntry, wasRefused } from '@/store/sendEntry';
+import { showToast } from '@/store/toast';
+import { useUnsavedEntries } from '@/store/unsavedEntries';
+import { FieldFocus } from '@/utils/entry/fieldFocus';
+import type { Question } from '@/utils/entry/question';
+import type { DraftForm } from './draftForm';
+import { useConflict } from './useConflict';
+import { useDuplicateCheck } from './useDuplicateCheck';
+import { useKeptDraft } from './useKeptDraft';
+import { useOddLine } from './useOddLine';
+import { refreshSoldItems } from './useReceiptEntry';
+
+export type EntrySheet = 'reject' | 'history' | 'skip' | 'restart';
 
 export interface EntryEditor {
-  form: UseFormReturn<EntryDraft, unknown, Entry>;
+  form: DraftForm;
+  focus: FieldFocus;
   submission: Submission;
-  duplicates: DuplicateCheck;
   /** The version of the receipt that she is working from. */
   version: number;
+  /** The form opened with what she typed earlier. */
+  recovered: boolean;
   /** She has typed something that the server does not have. */
   unsaved: boolean;
-  /** The receipt as it is now, if someone else has changed it since. */
-  conflict: ReceiptDetail | undefined;
-  deleted: boolean;
-  keepMine: () => void;
-  takeTheirs: () => void;
+  /** The most pressing thing that she has to decide. */
+  question: Question | undefined;
+  /** The probable duplicate to show. */
+  suspect: Lookalike | undefined;
+  sheet: EntrySheet | undefined;
+  openSheet: (sheet: EntrySheet | undefined) => void;
+  /** Throws her typing away, as the form closes. */
+  discard: () => void;
+  /** Throws her typing away, and opens the receipt afresh. */
+  restart: (receipt: ReceiptDetail) => void;
 }
 
 export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): EntryEditor {
   const { t } = useTranslation(['entry', 'common']);
-  const [recovered] = useState(() => useUnsavedEntries.getState()[receipt.id]);
-  const [version, setVersion] = useState(recovered?.version ?? receipt.version);
-  const [defaultValues] = useState(() => recovered?.draft ?? draftOf(receipt));
+  const [focus] = useState(() => new FieldFocus());
+  const [sheet, openSheet] = useState<EntrySheet>();
+  const [earlier] = useState(() => useUnsavedEntries.getState()[receipt.id]);
+  const [version, setVersion] = useState(earlier?.version ?? receipt.version);
+  const [sent, setSent] = useState(earlier?.halfTyped ? undefined : earlier?.draft);
+  const [defaultValues] = useState(() => earlier?.draft ?? draftOf(receipt));
   const form = useForm({ resolver: zodResolver(entryDraftSchema), defaultValues, shouldFocusError: false });
-  const duplicates = useDuplicateCheck(receipt.id, form.control);
-  const latest = useReceipt(receipt.id);
+  const { isDirty, isSubmitted } = form.formState;
+  const recovered = earlier !== undefined;
+  const unsaved = isDirty || recovered;
+  const typedFor = { receiptId: receipt.id, shopName, version };
+  const { stop, discard } = useKeptDraft(form, typedFor, recovered);
 
-  const { isDirty, isSubmitted, isSubmitting } = form.formState;
-  const unsaved = isDirty || recovered !== undefined;
-  const now = latest.data && latest.data.version > receipt.version ? latest.data : receipt;
-  const conflict = now.version > version && !isSubmitting ? now : undefined;
-  const deleted = hasCode(latest.error, 'not_found');
-
-  const keepMine = (): void => setVersion(now.version);
-
-  function takeTheirs(): void {
-    forgetEntry(receipt.id);
+  function restart(now: ReceiptDetail): void {
+    discard();
     run.show(now);
   }
 
-  // The owner may set the wholesaler or date while the receipt waits. With nothing typed, there is nothing to ask.
-  useEffect(() => {
-    if (conflict?.status === 'uploaded' && !unsaved) takeTheirs();
+  function finish(): void {
+    discard();
+    showToast(t('common:saved'));
+    run.advance();
+  }
+
+  const conflict = useConflict(form, {
+    ...{ receipt, version, unsaved, sent },
+    onKeepMine: setVersion,
+    onTakeTheirs: restart,
+    onArrived: finish,
   });
+  const oddLine = useOddLine(form, focus, () => submission.submit());
+  const duplicates = useDuplicateCheck(receipt, form, () => openSheet('reject'));
+  const question = conflict ?? oddLine.question ?? duplicates.question;
 
   const { touch } = run;
   useEffect(
@@ -69,20 +93,49 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
     [form, touch, isSubmitted],
   );
 
-  const submission = useSubmit(form, async (entry) => {
-    if (duplicates.blocking) throw new Refusal('probable_duplicate');
-    const draft = form.getValues();
-    const typed = { receiptId: receipt.id, shopName, version, draft };
-    const saving = sendEntry(typed, { ...entry, distinctFrom: duplicates.distinctFrom });
-    if (run.ahead && !draft.split && !conflict && !deleted) {
-      saving.catch(() => showToast(t('unsaved.title', { shop: shopName }), 'bad'));
-      return run.advance();
+  /** Where there is a next form, it opens before the server replies, so that no key of hers is lost. */
+  async function save(entry: Entry): Promise<void> {
+    if (conflict || oddLine.raise() || duplicates.question?.blocking) return;
+    const draft = structuredClone(form.getValues());
+    if (draft.split) draft.restId ??= uuid.v4();
+    const saving = sendEntry({ ...typedFor, draft }, { ...entry, distinctFrom: duplicates.distinctFrom }).then(() =>
+      refreshSoldItems(entry.wholesalerId),
+    );
+    if (!draft.split && !run.ahead) {
+      setSent(draft);
+      return saving.then(finish);
     }
-    const rest = await saving;
-    if (rest) return run.show(rest);
-    showToast(t('common:saved'));
-    run.advance();
-  });
+    stop();
+    const rest = draft.split && restOf(receipt, entry, draft.restId!);
+    saving.catch((error: unknown) => {
+      showToast(t(wasRefused(error) ? 'unsaved.refused' : 'unsaved.unconfirmed', { shop: shopName }), 'bad');
+      if (rest) run.show(receipt, rest.id);
+    });
+    return rest ? run.show(rest) : run.advance();
+  }
 
-  return { form, submission, duplicates, version, unsaved, conflict, deleted, keepMine, takeTheirs };
+  const validated = useSubmit(form, save);
+  const submission: Submission = {
+    ...validated,
+    submit() {
+      focus.settle();
+      validated.submit();
+    },
+  };
+
+  const { suspect } = duplicates;
+  return {
+    form,
+    focus,
+    submission,
+    version,
+    recovered,
+    unsaved,
+    question,
+    suspect,
+    sheet,
+    openSheet,
+    discard,
+    restart,
+  };
 }

@@ -1,12 +1,12 @@
 import type { Lookalike, LookalikeQuery } from '@flower/domain/duplicates';
-import type { Entry, Rejection } from '@flower/domain/entry';
+import type { Rejection } from '@flower/domain/entry';
 import type { ReceiptChangeRecord } from '@flower/domain/history';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { ReceiptDetail } from '@flower/domain/receipts';
-import { forgetEntry, keepUntilSent, type UnsavedEntry } from '@/store/unsavedEntries';
+import { useState } from 'react';
+import uuid from 'react-native-uuid';
 import { api } from '@/utils/api/client';
-import { queryClient, refreshTopics } from '@/store/live/queryClient';
-import { errorMessage } from '@/utils/api/errors';
+import { queryClient } from '@/store/live/queryClient';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { apiQuery, useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
@@ -19,34 +19,29 @@ export function useSoldItems(wholesalerId: string | null | undefined): string[] 
   return useApiQuery('wholesalers', soldItemsPath(wholesalerId), options).data?.names ?? NONE;
 }
 
+export function refreshSoldItems(wholesalerId: string): void {
+  void queryClient.invalidateQueries({ queryKey: apiQuery('wholesalers', soldItemsPath(wholesalerId)).queryKey });
+}
+
 export function useLookalikes(receiptId: string, params: LookalikeQuery): Lookalike[] {
   return useApiQuery('receipts', `/receipts/${receiptId}/lookalikes`, { params }).data?.lookalikes ?? NONE;
+}
+
+export function useTellingApart(receiptId: string): ApiMutation<string[]> {
+  return useApiMutation(
+    (distinctFrom) => api.post(`/receipts/${receiptId}/distinct`, { distinctFrom }),
+    RECEIPT_TOPICS,
+  );
 }
 
 export function useReceiptHistory(receiptId: string): PagedResult<ReceiptChangeRecord> {
   return usePagedList('receipts', `/receipts/${receiptId}/history`);
 }
 
-export function useRejection(receiptId: string): ApiMutation<Rejection, void> {
-  return useApiMutation(async (rejection) => {
-    await api.post(`/receipts/${receiptId}/reject`, rejection);
-    forgetEntry(receiptId);
-  }, RECEIPT_TOPICS);
-}
-
-/** Saves an entry, and resolves with the rest of the receipt if it was split. It outlives the form that began it. */
-export async function sendEntry(typed: UnsavedEntry, entry: Entry): Promise<ReceiptDetail | undefined> {
-  const path = `/receipts/${typed.receiptId}` as const;
-  const body = { ...entry, version: typed.version };
-  const send = async (): Promise<ReceiptDetail | undefined> => {
-    if (typed.draft.split) return (await api.post(`${path}/split`, body)).rest;
-    await api.put(`${path}/entry`, body);
-  };
-  try {
-    return await keepUntilSent(typed, send, errorMessage);
-  } finally {
-    void refreshTopics(RECEIPT_TOPICS);
-    const { queryKey } = apiQuery('wholesalers', soldItemsPath(entry.wholesalerId));
-    void queryClient.invalidateQueries({ queryKey });
-  }
+export function useRejection(receiptId: string): ApiMutation<Rejection, ReceiptDetail> {
+  const [saveId] = useState(() => uuid.v4());
+  return useApiMutation(
+    (rejection) => api.post(`/receipts/${receiptId}/reject`, { ...rejection, saveId }),
+    RECEIPT_TOPICS,
+  );
 }

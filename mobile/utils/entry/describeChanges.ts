@@ -1,6 +1,8 @@
 import type { ReceiptChangeRecord, Recorded } from '@flower/domain/history';
+import { rejectReasonIn } from '@flower/domain/rejections';
 import type { TFunction } from 'i18next';
 import { formatDate, formatWon } from '@/utils/format/format';
+import { currentLanguage } from '@/utils/format/i18n';
 
 type Words = TFunction<'entry'>;
 type Line = Recorded['lines'][number];
@@ -16,7 +18,7 @@ const wordingOf = (t: Words): Wording => ({
   supplyAmount: [t('totals.supplyAmount'), formatWon],
   vatAmount: [t('totals.vatAmount'), formatWon],
   totalAmount: [t('totals.totalAmount'), formatWon],
-  rejectReason: [t('reject.reason'), String],
+  rejectReason: [t('reject.reason'), (reason) => rejectReasonIn(reason, currentLanguage())],
 });
 
 function sayLine({ itemName, quantity, unitPrice, amount }: Line, t: Words): string {

@@ -8,10 +8,21 @@ export type FieldName = Path<EntryDraft>;
 /** Moves between the form's inputs at once. react-hook-form's own `setFocus` waits a tick, which a fast typist outruns. */
 export class FieldFocus {
   private readonly inputs = new Map<FieldName, TextInput | null>();
+  private readonly undecided = new Set<() => void>();
 
   register(name: FieldName, input: TextInput | null): () => void {
     this.inputs.set(name, input);
     return () => void this.inputs.delete(name);
+  }
+
+  onSettle(decide: () => void): () => void {
+    this.undecided.add(decide);
+    return () => void this.undecided.delete(decide);
+  }
+
+  /** Decides any offers that are open, as leaving their input would. */
+  settle(): void {
+    [...this.undecided].forEach((decide) => decide());
   }
 
   /** Goes to the first of these that exists, with its text selected so that typing replaces it. */

@@ -1,4 +1,4 @@
-/** The entry screen's keys, in the order that the legend lists them. */
+/** The entry screen's keys. */
 export const SHORTCUTS = {
   save: 'Ctrl+Enter',
   wholesaler: 'Alt+W',
@@ -12,7 +12,11 @@ export const SHORTCUTS = {
   reject: 'Alt+X',
   skip: 'Alt+N',
   history: 'Alt+H',
-  keep: 'Alt+K',
   rotate: 'Alt+R',
   fit: 'Alt+0',
+  previous: 'PageUp',
+  next: 'PageDown',
+  keep: 'Alt+K',
+  take: 'Alt+J',
+  year: 'Alt+Y',
 } as const;

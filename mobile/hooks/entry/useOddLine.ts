@@ -1,0 +1,56 @@
+import type { Column, EntryDraft } from '@flower/domain/entryDraft';
+import { firstOddLine, type OddLine } from '@flower/domain/oddLines';
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { FieldFocus } from '@/utils/entry/fieldFocus';
+import type { Question } from '@/utils/entry/question';
+import { SHORTCUTS } from '@/utils/entry/shortcuts';
+import { formatWon } from '@/utils/format/format';
+import type { DraftForm } from './draftForm';
+
+const TO_MEND: Record<OddLine['kind'], Column> = { initials: 'itemName', sign: 'amount', product: 'amount' };
+
+function describe(odd: OddLine, t: TFunction<'entry'>): string {
+  const line = { number: odd.index + 1, item: odd.itemName };
+  if (odd.kind === 'initials') return t('odd.initials', line);
+  const figures = { ...line, quantity: odd.quantity, amount: formatWon(odd.amount) };
+  if (odd.kind === 'sign') return t('odd.sign', figures);
+  return t('odd.product', { ...figures, unitPrice: formatWon(odd.unitPrice), product: formatWon(odd.product) });
+}
+
+export interface OddLineCheck {
+  question: Question | undefined;
+  /** Puts the first odd line to her, and returns whether there was one. */
+  raise: () => boolean;
+}
+
+/** A line is questioned only when she saves, since every line is odd while it is half typed. */
+export function useOddLine(form: DraftForm, focus: FieldFocus, onConfirmed: () => void): OddLineCheck {
+  const { t } = useTranslation('entry');
+  const [raisedKey, setRaisedKey] = useState<string>();
+  const find = (draft: EntryDraft): OddLine | undefined => firstOddLine(draft);
+  useWatch({ control: form.control, compute: (draft: EntryDraft) => find(draft)?.key });
+  const odd = find(form.getValues());
+  const goTo = ({ index, kind }: OddLine): void => focus.moveTo(`lines.${index}.${TO_MEND[kind]}`);
+
+  function raise(): boolean {
+    const found = find(form.getValues());
+    setRaisedKey(found?.key);
+    if (found) goTo(found);
+    return found !== undefined;
+  }
+
+  function confirm({ key }: OddLine): void {
+    form.setValue('confirmed', [...(form.getValues('confirmed') ?? []), key]);
+    onConfirmed();
+  }
+
+  if (!odd || odd.key !== raisedKey) return { raise, question: undefined };
+  const answers = [
+    { label: t('odd.mend'), give: () => goTo(odd) },
+    { label: t('odd.confirm'), keys: SHORTCUTS.keep, give: () => confirm(odd) },
+  ];
+  return { raise, question: { message: describe(odd, t), answers, blocking: true } };
+}
