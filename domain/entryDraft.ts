@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { seoulDate, shiftDate } from './dates';
-import { entrySchema, type Entry } from './entry';
+import { entrySchema, priceEntry, type Entry } from './entry';
 import { amountsFromSupply, amountsFromTotal, groupDigits, roundWon, sum, taxTypeSchema, type Amounts } from './money';
 import { EVIDENCE_KINDS, isCounted, type ReceiptDetail, type ReceiptLine } from './receipts';
 import { readAmount, readDate, readQuantity, roundQuantity } from './typed';
@@ -38,6 +38,8 @@ const draftSchema = z.object({
   restId: z.string().optional(),
   /** The receipt's when the typing began: null if it was typed for a whole paper. */
   paperId: z.string().nullish(),
+  /** Words for the owner, if the save settles her complaint. */
+  answer: z.string().optional(),
   /** The keys of the questions to which she has said that it is right as it stands. */
   confirmed: z.array(z.string()).optional(),
 });
@@ -164,6 +166,7 @@ export function draftOf(receipt: ReceiptDetail): EntryDraft {
     stated: saved ? groupDigits(vatIncluded ? receipt.totalAmount : receipt.supplyAmount) : '',
     split: false,
     paperId,
+    answer: '',
     confirmed: [],
   };
 }
@@ -182,6 +185,13 @@ export function restOf(receipt: ReceiptDetail, first: Entry, id: string): Receip
     version: 1,
     complaint: null,
     recheck: null,
+    messageCount: 0,
+    otherHalf: {
+      id: receipt.id,
+      status: 'entered',
+      taxType: first.taxType,
+      totalAmount: priceEntry(first).totalAmount,
+    },
     lines: [],
   };
 }

@@ -1,7 +1,9 @@
+import { entryPapers } from './entryPapers';
 import { wording } from './wording';
 
 export const entry = wording({
   en: {
+    ...entryPapers.en,
     title: 'Receipt entry',
     photo: 'Receipt photo',
     left: '{{number}} left',
@@ -63,7 +65,7 @@ export const entry = wording({
     onInvoice:
       'This receipt is on an invoice, which will follow your correction. A closed invoice must be revised first.',
     wasRejected: 'Rejected: {{reason}} Saving takes the rejection back.',
-    deleted: 'The owner has deleted this receipt, so it needs no entry.',
+    deleted: 'This receipt was deleted or joined to another, so it needs no entry.',
     status: { uploaded: 'not entered yet', entered: 'entered', invoiced: 'on an invoice', rejected: 'rejected' },
     conflict: {
       message: 'This receipt was changed after you opened it. It is now: {{summary}}. What you typed is still here.',
@@ -86,12 +88,6 @@ export const entry = wording({
       other: 'The other receipt',
       distinct: 'Not a duplicate',
       reject: 'Reject as duplicate',
-    },
-    neighbours: {
-      choose: 'Choose the other receipt',
-      none: 'This shop has no other receipt of these days.',
-      previous: 'Previous receipt',
-      next: 'Next receipt',
     },
     reject: {
       open: 'Reject',
@@ -157,6 +153,10 @@ export const entry = wording({
       reject: 'Reject',
       skip: 'Skip',
       history: 'History',
+      ask: 'Ask the owner',
+      join: 'Join',
+      part: 'Part',
+      sheet: 'Sheets',
       rotate: 'Rotate',
       fit: 'Whole photo',
       zoom: 'Zoom',
@@ -164,6 +164,7 @@ export const entry = wording({
     },
   },
   ko: {
+    ...entryPapers.ko,
     title: '영수증 입력',
     photo: '영수증 사진',
     left: '{{number}}장 남음',
@@ -221,7 +222,7 @@ export const entry = wording({
     correcting: '저장된 영수증을 수정하고 있어요.',
     onInvoice: '계산서에 포함된 영수증이라 수정하면 계산서 금액도 바뀌어요. 마감된 계산서는 먼저 수정 발행해야 해요.',
     wasRejected: '반려된 영수증이에요. 저장하면 반려가 취소돼요. 사유: {{reason}}',
-    deleted: '사장님이 삭제한 영수증이라 입력하지 않아도 돼요.',
+    deleted: '삭제되었거나 다른 영수증과 합쳐진 영수증이라 입력하지 않아도 돼요.',
     status: { uploaded: '입력 전', entered: '입력 완료', invoiced: '계산서 포함', rejected: '반려됨' },
     conflict: {
       message: '화면을 연 뒤에 영수증이 바뀌었어요. 지금은 {{summary}} 상태예요. 입력한 내용은 그대로 있어요.',
@@ -244,12 +245,6 @@ export const entry = wording({
       other: '중복 의심 영수증',
       distinct: '중복 아님',
       reject: '중복으로 반려',
-    },
-    neighbours: {
-      choose: '다른 영수증 고르기',
-      none: '이 무렵에 받은 이 가게의 다른 영수증이 없어요.',
-      previous: '이전 영수증',
-      next: '다음 영수증',
     },
     reject: {
       open: '반려',
@@ -309,6 +304,10 @@ export const entry = wording({
       reject: '반려',
       skip: '건너뛰기',
       history: '이력',
+      ask: '사장님께 묻기',
+      join: '합치기',
+      part: '분리',
+      sheet: '장 넘기기',
       rotate: '회전',
       fit: '전체 보기',
       zoom: '확대·축소',

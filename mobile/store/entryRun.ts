@@ -29,6 +29,8 @@ export interface EntryRun {
   show: (receipt: ReceiptDetail, insteadOf?: string) => void;
   /** Tells of her activity. Only that renews her claims, so those of an abandoned window run out. */
   touch: () => void;
+  /** Claims both receipts again, and lets go of the next one if it is no longer hers. */
+  renew: () => void;
   close: () => void;
 }
 
@@ -105,6 +107,7 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
       skipped: [],
       restarts: 0,
       fill: () => inTurn(claimMissing),
+      renew: () => inTurn(renew),
       advance() {
         get().touch();
         set({ current: get().ahead, ahead: undefined, loading: true });

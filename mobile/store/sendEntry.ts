@@ -1,7 +1,7 @@
 import type { Entry } from '@flower/domain/entry';
 import { holdsDraft } from '@flower/domain/entryDraft';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
-import type { ReceiptDetail } from '@flower/domain/receipts';
+import { isUnderReview, type ReceiptDetail } from '@flower/domain/receipts';
 import { api } from '@/utils/api/client';
 import { ApiError, errorMessage } from '@/utils/api/errors';
 import { refreshTopics } from './live/queryClient';
@@ -15,12 +15,14 @@ export const wasRefused = (error: unknown): boolean =>
 
 /** Whether a save whose reply never came has reached this receipt. */
 export function hasArrived({ version, draft }: Pick<TypedEntry, 'version' | 'draft'>, now: ReceiptDetail): boolean {
-  return now.version > version && holdsDraft(now, draft);
+  return now.version > version && !isUnderReview(now) && holdsDraft(now, draft);
 }
 
-async function write({ receiptId, version, draft }: TypedEntry, entry: Entry): Promise<unknown> {
+async function write({ receiptId, version, draft }: TypedEntry, entry: Entry, settles: boolean): Promise<unknown> {
   const { split, restId, paperId } = draft;
-  const body = { ...entry, version, paperId };
+  const answer = draft.answer || undefined;
+  if (settles) return api.post(`/receipts/${receiptId}/settle`, { version, answer, distinctFrom: entry.distinctFrom });
+  const body = { ...entry, version, paperId, answer };
   if (split && restId) {
     const saving = api.post(`/receipts/${receiptId}/split`, { ...body, restId });
     splitting.set(restId, saving);
@@ -37,12 +39,15 @@ function isOnServer(typed: TypedEntry): Promise<boolean> {
   );
 }
 
-/** Saves an entry, and keeps it for as long as that has not succeeded. It outlives the form that began it. */
-export async function sendEntry(typed: TypedEntry, entry: Entry): Promise<void> {
+/**
+ * Saves an entry, and keeps it for as long as that has not succeeded. It outlives the form that began it. One that
+ * only `settles` a review rewrites nothing, which a closed invoice allows.
+ */
+export async function sendEntry(typed: TypedEntry, entry: Entry, settles: boolean): Promise<void> {
   const userId = currentUser();
   keepEntry({ ...typed, sending: true });
   try {
-    await write(typed, entry);
+    await write(typed, entry, settles);
   } catch (error) {
     const refused = wasRefused(error);
     if (refused || !(await isOnServer(typed))) {

@@ -13,8 +13,10 @@ interface Props<Option> extends Omit<EntryInputProps, 'onEnter' | 'onBlur'> {
   onChoose: (option: Option) => void;
   /** Only an offer will do, not free text. */
   mustChoose?: boolean;
-  /** After Enter or a tap on an offer, with the offer if one was taken. */
-  onDone: (option: Option | undefined) => void;
+  /** There may be offers for it before she types. */
+  openOnFocus?: boolean;
+  /** After Enter or a tap on an offer. */
+  onDone: () => void;
 }
 
 const NONE = -1;
@@ -26,6 +28,7 @@ export function CompletingInput<Option>({
   describe,
   onChoose,
   mustChoose,
+  openOnFocus,
   onDone,
   onChangeText,
   keys,
@@ -40,6 +43,12 @@ export function CompletingInput<Option>({
   // Enter moves the focus, and the blur that follows must not choose a second time.
   const undecided = useRef(false);
 
+  function offer(): void {
+    undecided.current = true;
+    setOpen(true);
+    setMoved(undefined);
+  }
+
   function take(option: Option | undefined): void {
     if (!undecided.current) return;
     undecided.current = false;
@@ -50,7 +59,7 @@ export function CompletingInput<Option>({
   function finish(option: Option | undefined): void {
     if (option === undefined && mustChoose && offers.length > 0) return;
     take(option);
-    onDone(option);
+    onDone();
   }
 
   const focus = useContext(FieldFocusContext);
@@ -72,12 +81,11 @@ export function CompletingInput<Option>({
         aria-activedescendant={offers[active] === undefined ? undefined : `${listId}-${active}`}
         keys={offers.length > 0 ? { ...keys, ...listKeys } : keys}
         onEnter={() => finish(offers[active])}
+        onFocus={openOnFocus ? offer : undefined}
         onBlur={() => take(offers[active])}
         onChangeText={(text) => {
           if (text === input.value) return;
-          undecided.current = true;
-          setOpen(true);
-          setMoved(undefined);
+          offer();
           onChangeText(text);
         }}
       />

@@ -13,6 +13,7 @@ import type { EntryRun } from '@/store/entryRun';
 import { EntryActions } from './EntryActions';
 import { EntryFields } from './EntryFields';
 import { EntryQuestion } from './EntryQuestion';
+import { EntrySheets } from './EntrySheets';
 import { FieldFocusContext, type FieldName } from '@/utils/entry/fieldFocus';
 import { TotalsSection } from './TotalsSection';
 import { UnsavedEntries } from './UnsavedEntries';
@@ -57,17 +58,23 @@ export function EntryForm({ task, run, onCompare }: Props): ReactElement {
         <TotalsSection onSave={submission.submit} />
       </FormProvider>
       <EntryQuestion editor={editor} />
-      <EntryActions task={task} editor={editor} run={run} />
+      <EntryActions receipt={receipt} editor={editor} run={run} />
     </View>
   );
   return (
     <FieldFocusContext value={focus}>
       <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-2 px-4 pb-2">
         <UnsavedEntries openId={receipt.id} />
-        <EntryFields form={form} receipt={receipt} />
+        <EntryFields
+          form={form}
+          receipt={receipt}
+          adding={editor.sheet === 'addWholesaler'}
+          openSheet={editor.openSheet}
+        />
         {!wide && ending}
       </RevealingScroll>
       {wide && ending}
+      <EntrySheets receipt={receipt} editor={editor} run={run} />
       <LeaveGuard active={editor.unsaved} onDiscard={editor.discard} />
     </FieldFocusContext>
   );

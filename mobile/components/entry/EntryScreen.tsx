@@ -71,7 +71,7 @@ export function EntryScreen(): ReactElement {
   return (
     <Screen title={current?.shopName ?? t('title')} scroll={false} width="full" actions={!single && <WaitingCount />}>
       {current ? (
-        <TwoPanes first={<PhotoPane task={current} nextUrl={ahead?.receipt.photoUrl} other={other} />} second={forms} />
+        <TwoPanes first={<PhotoPane task={current} ahead={ahead?.receipt} other={other} />} second={forms} />
       ) : (
         <NothingOpen run={run} />
       )}

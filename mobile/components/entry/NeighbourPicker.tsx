@@ -28,15 +28,12 @@ export function NeighbourPicker({ receipt, label, value, onChange }: Props): Rea
   const others = value && !listed.some(({ id }) => id === value.id) ? [value, ...listed] : listed;
   const index = others.findIndex(({ id }) => id === value?.id);
 
-  function step(by: number): void {
-    const other = others.at(value ? (index + by) % others.length : 0);
-    if (other) onChange(other);
-  }
-  useKeys({ [SHORTCUTS.previous]: () => step(-1), [SHORTCUTS.next]: () => step(1) }, ({ inSheet }) => inSheet);
+  const start = (): void => others[0] && onChange(others[0]);
+  useKeys({ [SHORTCUTS.next]: start }, ({ inSheet }) => inSheet && !value);
 
   const shown = others[index];
   if (!shown && others[0])
-    return <Button variant="secondary" icon="images-outline" label={t('neighbours.choose')} onPress={() => step(1)} />;
+    return <Button variant="secondary" icon="images-outline" label={t('neighbours.choose')} onPress={start} />;
   if (!shown) return <QueryState query={neighbours}>{() => <Notice message={t('neighbours.none')} />}</QueryState>;
   return (
     <View className="gap-1">
@@ -51,11 +48,11 @@ export function NeighbourPicker({ receipt, label, value, onChange }: Props): Rea
         className="h-72"
         actions={
           <Pager
+            of="neighbours"
+            keys="inSheet"
             index={index}
             count={others.length}
-            previousLabel={t('neighbours.previous')}
-            nextLabel={t('neighbours.next')}
-            onStep={step}
+            onChange={(to) => onChange(others[to]!)}
           />
         }
       />

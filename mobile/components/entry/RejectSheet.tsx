@@ -18,14 +18,13 @@ import { NeighbourPicker } from './NeighbourPicker';
 
 interface Props {
   receipt: Receipt;
-  version: number;
   /** Its probable duplicate. */
   suspect: Receipt | undefined;
   onRejected: () => void;
   onClose: () => void;
 }
 
-export function RejectSheet({ receipt, version, suspect, onRejected, onClose }: Props): ReactElement {
+export function RejectSheet({ receipt, suspect, onRejected, onClose }: Props): ReactElement {
   const { t } = useTranslation('entry');
   const language = useLanguage();
   const hasKeyboard = useHasKeyboard();
@@ -38,7 +37,9 @@ export function RejectSheet({ receipt, version, suspect, onRejected, onClose }: 
   const { rejectReason, duplicate } = useWatch({ control: form.control });
   const rejection = useRejection(receipt.id);
   const submission = useSubmit(form, (values) =>
-    rejection.mutateAsync({ ...values, duplicateOf: duplicate ? original?.id : undefined, version }).then(onRejected),
+    rejection
+      .mutateAsync({ ...values, duplicateOf: duplicate ? original?.id : undefined, version: receipt.version })
+      .then(onRejected),
   );
   const chosen = REJECT_PRESETS.find((preset) => PRESET_REASONS[preset][language] === rejectReason);
   const choose = (preset?: RejectPreset): void => form.reset(valuesFor(preset));

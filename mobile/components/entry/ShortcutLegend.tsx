@@ -6,7 +6,7 @@ import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
 // A question names the keys of its own answers.
 const { keep: _keep, take: _take, year: _year, previous: _previous, next: _next, ...STANDING } = SHORTCUTS;
-const LEGEND = { next: 'Enter', ...STANDING, zoom: 'Alt+ + −', pan: 'Alt+←↑↓→' };
+const LEGEND = { next: 'Enter', ...STANDING, zoom: 'Alt+ + −', pan: 'Alt+←↑↓→', sheet: 'PgUp PgDn' };
 
 export const ShortcutLegend = memo(function ShortcutLegend() {
   const { t } = useTranslation('entry');

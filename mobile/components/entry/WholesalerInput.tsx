@@ -20,15 +20,21 @@ import { SHORTCUTS } from '@/utils/entry/shortcuts';
 const ADD = 'add';
 type Offer = ListedWholesaler | typeof ADD;
 
-export function WholesalerInput({ receipt, className }: { receipt: Receipt; className?: string }): ReactElement {
+interface Props {
+  receipt: Receipt;
+  adding: boolean;
+  setAdding: (adding: boolean) => void;
+  className?: string;
+}
+
+export function WholesalerInput({ receipt, adding, setAdding, className }: Props): ReactElement {
   const { t } = useTranslation('entry');
   const focus = useContext(FieldFocusContext);
   const { control, getValues, setValue } = useFormContext<EntryDraft>();
   const { field, fieldState } = useController({ control, name: 'wholesalerId' });
   const { data: directory = [] } = useWholesalerDirectory();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(receipt.unlistedWholesaler ?? '');
   const [picked, setPicked] = useState<ListedWholesaler>();
-  const [adding, setAdding] = useState(false);
   useKeys({
     [SHORTCUTS.wholesaler]: () => focus.moveTo('wholesalerId'),
     [SHORTCUTS.addWholesaler]: () => setAdding(true),
@@ -73,6 +79,7 @@ export function WholesalerInput({ receipt, className }: { receipt: Receipt; clas
             complete={complete}
             describe={describe}
             mustChoose
+            openOnFocus={!field.value}
             onChoose={(offer) => (offer === ADD ? setAdding(true) : choose(offer))}
             onDone={() => {
               if (getValues('wholesalerId')) toDate();

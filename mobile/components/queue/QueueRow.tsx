@@ -1,5 +1,6 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import type { QueuedBatch, QueuedReceipt, QueuedShop } from '@flower/domain/queue';
+import { isUnderReview } from '@flower/domain/receipts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { QueueCard } from './QueueCard';
 export type QueueItem = QueuedShop | QueuedBatch | QueuedReceipt;
 
 export function QueueRow({ item, now }: { item: QueueItem; now: number }): ReactElement {
-  const { t } = useTranslation(['queue', 'receipts', 'scans']);
+  const { t } = useTranslation(['queue', 'receipts', 'scans', 'entry']);
   const card = { title: item.shopName, waited: formatWaiting(item.since, now) };
   if ('bizRegNo' in item) {
     return (
@@ -33,14 +34,16 @@ export function QueueRow({ item, now }: { item: QueueItem; now: number }): React
       />
     );
   }
-  const dated = item.source === 'camera' ? formatDay(item.purchaseDate) : t('mailedIn');
+  const recheck = item.recheck ? t(`entry:recheck.${item.recheck}`) : undefined;
+  const dated = item.source === 'camera' || isUnderReview(item) ? formatDay(item.purchaseDate) : t('mailedIn');
   return (
     <QueueCard
       {...card}
       picture={
         <Photo url={item.photoUrl} label={t('receipts:photo.label')} thumbnail className="h-12 w-12 rounded-xl" />
       }
-      subtitle={`${item.wholesalerName ?? t('receipts:noWholesaler')} · ${dated}`}
+      subtitle={`${item.wholesalerName ?? item.unlistedWholesaler ?? t('receipts:noWholesaler')} · ${dated}`}
+      reason={item.complaint ? t('entry:owner.complaint', { words: item.complaint }) : recheck}
       note={item.heldBy ? t('heldBy', { operator: item.heldBy }) : undefined}
       onPress={() => router.push(`/entry/${item.id}`)}
     />

@@ -1,14 +1,24 @@
 import type { Size } from '@flower/domain/media';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useWheel } from '@/hooks/ui/useWheel';
 import { useZoom } from '@/hooks/ui/useZoom';
-import { fitInto, panned, WHOLE, zoomed } from '@/utils/ui/zoom';
+import { centredOn, fitInto, panned, WHOLE, zoomed, type Spot } from '@/utils/ui/zoom';
 import { IconButton } from './IconButton';
 import { Photo } from './Photo';
+import { PhotoSpot } from './PhotoSpot';
 
 /** For a parent that drives the photo from the keyboard. */
 export interface PhotoControls {
@@ -30,6 +40,11 @@ interface Props extends Pick<ViewProps, 'className' | 'style'> {
   tabbable?: boolean;
   /** More icon buttons for the bar. */
   actions?: ReactNode;
+  /** Clockwise quarter turns, for a parent that keeps them. */
+  turns?: number;
+  onTurn?: (turns: number) => void;
+  /** A part to light, which an enlarged photo moves to. */
+  spot?: Spot;
   ref?: Ref<PhotoControls>;
 }
 
@@ -39,13 +54,13 @@ const flipped = ({ width, height }: Size): Size => ({ width: height, height: wid
 
 /** A photo to pinch, drag, double-tap, wheel and turn, in the box that `className` or `style` gives it. */
 export function ZoomablePhoto(props: Props): ReactElement {
-  const { url, label, inPage, tabbable = true, actions, className = '', style, ref } = props;
+  const { url, label, inPage, tabbable = true, actions, onTurn, spot, className = '', style, ref } = props;
   const { t } = useTranslation('receipts');
   const view = useRef<View>(null);
   const [frame, setFrame] = useState(DOT);
   const [loaded, setLoaded] = useState<Size & { url: string }>();
   const [turned, setTurned] = useState({ url, turns: 0 });
-  const turns = turned.url === url ? turned.turns : 0;
+  const turns = props.turns ?? (turned.url === url ? turned.turns : 0);
   const sideways = turns % 2 === 1;
   const natural = loaded?.url === url ? loaded : undefined;
   const stage = useMemo(
@@ -60,10 +75,17 @@ export function ZoomablePhoto(props: Props): ReactElement {
     zoomIn: () => zoomBy(STEP),
     zoomOut: () => zoomBy(1 / STEP),
     pan: (right, down) => move(panned(zoom.get(), stage, (-right * frame.width) / 4, (-down * frame.height) / 4)),
-    rotate: () => setTurned({ url, turns: (turns + 1) % 4 }),
+    rotate() {
+      const next = (turns + 1) % 4;
+      setTurned({ url, turns: next });
+      onTurn?.(next);
+    },
     reset: () => move(WHOLE),
   };
   useImperativeHandle(ref, () => controls);
+  useEffect(() => {
+    if (spot) zoom.set(centredOn(spot, turns, zoom.get().scale, stage));
+  }, [spot, turns, stage, zoom]);
   useWheel(view, ({ delta, x, y, pinching }) => {
     if (inPage && !enlarged && !pinching) return false;
     zoomBy(Math.exp(-delta / (pinching ? 100 : 400)), x, y);
@@ -98,11 +120,14 @@ export function ZoomablePhoto(props: Props): ReactElement {
                   if (!natural) setLoaded({ url, width, height });
                 }}
               />
+              {spot && natural && (
+                <PhotoSpot spot={spot} size={sideways ? flipped(stage.fitted) : stage.fitted} turns={turns} />
+              )}
             </Animated.View>
           </View>
         </GestureDetector>
       </View>
-      <View className="flex-row justify-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-x-2">
         <IconButton repeats icon="remove" label={t('photo.zoomOut')} tabIndex={tabIndex} onPress={controls.zoomOut} />
         <IconButton repeats icon="add" label={t('photo.zoomIn')} tabIndex={tabIndex} onPress={controls.zoomIn} />
         <IconButton repeats icon="refresh" label={t('photo.rotate')} tabIndex={tabIndex} onPress={controls.rotate} />

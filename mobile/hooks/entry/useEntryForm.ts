@@ -1,8 +1,8 @@
 import type { Lookalike } from '@flower/domain/duplicates';
 import type { Entry } from '@flower/domain/entry';
-import { draftOf, entryDraftSchema, restOf } from '@flower/domain/entryDraft';
+import { draftOf, entryDraftSchema, holdsDraft, restOf } from '@flower/domain/entryDraft';
 import type { EntryTask } from '@flower/domain/queue';
-import type { ReceiptDetail } from '@flower/domain/receipts';
+import { isUnderReview, type ReceiptDetail } from '@flower/domain/receipts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,7 +12,7 @@ import { useSubmit, type Submission } from '@/hooks/ui/useSubmit';
 import type { EntryRun } from '@/store/entryRun';
 import { sendEntry, wasRefused } from '@/store/sendEntry';
 import { showToast } from '@/store/toast';
-import { useUnsavedEntries } from '@/store/unsavedEntries';
+import { keepDraft, useUnsavedEntries } from '@/store/unsavedEntries';
 import { FieldFocus } from '@/utils/entry/fieldFocus';
 import type { Question } from '@/utils/entry/question';
 import type { DraftForm } from './draftForm';
@@ -22,7 +22,7 @@ import { useKeptDraft } from './useKeptDraft';
 import { useOddLine } from './useOddLine';
 import { refreshSoldItems } from './useReceiptEntry';
 
-export type EntrySheet = 'reject' | 'history' | 'skip' | 'restart';
+export type EntrySheet = 'reject' | 'history' | 'ask' | 'join' | 'part' | 'addWholesaler' | 'skip' | 'restart';
 
 export interface EntryEditor {
   form: DraftForm;
@@ -42,8 +42,8 @@ export interface EntryEditor {
   openSheet: (sheet: EntrySheet | undefined) => void;
   /** Throws her typing away, as the form closes. */
   discard: () => void;
-  /** Throws her typing away, and opens the receipt afresh. */
-  restart: (receipt: ReceiptDetail) => void;
+  /** Opens this receipt afresh, or the one that it became, with or without her typing. */
+  reopen: (receipt: ReceiptDetail, keepTyping?: boolean) => void;
 }
 
 export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): EntryEditor {
@@ -61,9 +61,12 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
   const typedFor = { receiptId: receipt.id, shopName, version };
   const { stop, discard } = useKeptDraft(form, typedFor, recovered);
 
-  function restart(now: ReceiptDetail): void {
+  function reopen(now: ReceiptDetail, keepTyping = false): void {
     discard();
+    if (keepTyping && unsaved)
+      keepDraft({ receiptId: now.id, shopName, version: now.version, draft: form.getValues() });
     run.show(now);
+    run.renew();
   }
 
   function finish(): void {
@@ -73,9 +76,10 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
   }
 
   const conflict = useConflict(form, {
-    ...{ receipt, version, unsaved, sent },
+    ...{ receipt, version, sent },
+    unsaved: unsaved || sheet !== undefined,
     onKeepMine: setVersion,
-    onTakeTheirs: restart,
+    onTakeTheirs: reopen,
     onArrived: finish,
   });
   const oddLine = useOddLine(form, focus, () => submission.submit());
@@ -98,8 +102,9 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
     if (conflict || oddLine.raise() || duplicates.question?.blocking) return;
     const draft = structuredClone(form.getValues());
     if (draft.split) draft.restId ??= uuid.v4();
-    const saving = sendEntry({ ...typedFor, draft }, { ...entry, distinctFrom: duplicates.distinctFrom }).then(() =>
-      refreshSoldItems(entry.wholesalerId),
+    const settles = isUnderReview(receipt) && holdsDraft(receipt, draft) && version === receipt.version;
+    const saving = sendEntry({ ...typedFor, draft }, { ...entry, distinctFrom: duplicates.distinctFrom }, settles).then(
+      () => refreshSoldItems(entry.wholesalerId),
     );
     if (!draft.split && !run.ahead) {
       setSent(draft);
@@ -136,6 +141,6 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
     sheet,
     openSheet,
     discard,
-    restart,
+    reopen,
   };
 }

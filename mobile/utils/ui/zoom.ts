@@ -44,3 +44,17 @@ export function zoomed(zoom: Zoom, stage: Stage, factor: number, atX: number, at
   const dy = (zoom.y - (atY - stage.frame.height / 2)) * growth;
   return panned({ scale, x: zoom.x, y: zoom.y }, stage, dx, dy);
 }
+
+/** A rectangle in shares of a photo, before any turn. */
+export interface Spot extends Size {
+  x: number;
+  y: number;
+}
+
+/** Brings a spot as near the frame's middle as the photo's edges allow. */
+export function centredOn(spot: Spot, turns: number, scale: number, stage: Stage): Zoom {
+  let [right, down] = [spot.x + spot.width / 2 - 0.5, spot.y + spot.height / 2 - 0.5];
+  for (let turn = 0; turn < turns; turn++) [right, down] = [-down, right];
+  const { width, height } = stage.fitted;
+  return panned({ ...WHOLE, scale }, stage, -right * width * scale, -down * height * scale);
+}
