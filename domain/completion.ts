@@ -1,13 +1,8 @@
+import { CATALOGUE } from './catalogue';
 import { isNamed, rankedSearch, type Findable } from './search';
 import { matchKey } from './text';
 
 // Enter completes only what cannot be a whole name: initials, or one syllable. Anything longer stays as she typed it.
-
-/** Offered after a wholesaler's own items, so that a new wholesaler's first receipt completes too. */
-const COMMON_ITEMS = (
-  '장미 국화 소국 거베라 프리지아 리시안셔스 스토크 백합 작약 라넌큘러스 튤립 카라 해바라기 수국 스타티스 안개 델피니움 ' +
-  '카네이션 다알리아 유칼립투스 루스커스 편백 조팝 포장지 리본 플로랄폼 꽃바구니 화병'
-).split(' ');
 
 const MAX_OFFERS = 6;
 
@@ -27,10 +22,20 @@ function offersFor<Option extends Findable>(typed: string, options: Option[]): O
   return typed.trim() ? rankedSearch(options, typed).slice(0, MAX_OFFERS) : [];
 }
 
-/** Completes an item name, from what this wholesaler sold first. */
-export function completeItem(typed: string, sold: string[]): Completion<string> {
+export interface ItemNames {
+  /** What this wholesaler sold lately, the likeliest first. */
+  sold: string[];
+  /** The names that have joined the catalogue from receipts. */
+  bought?: string[];
+}
+
+/** Completes an item name from what this wholesaler sold, and then from the catalogue. */
+export function completeItem(typed: string, { sold, bought = [] }: ItemNames): Completion<string> {
   const soldKeys = new Set(sold.map(matchKey));
-  const items = [...sold, ...COMMON_ITEMS.filter((name) => !soldKeys.has(name))].map((name) => ({ name }));
+  // An alias's initials would bring up names that do not have them: ㄹ would offer 장미, for 로즈.
+  const listed = CATALOGUE.map(({ name, aliases }) => ({ name, formerNames: hasInitials(typed) ? [] : aliases }));
+  const unsold = [...listed, ...bought.map((name) => ({ name }))].filter(({ name }) => !soldKeys.has(matchKey(name)));
+  const items = [...[...new Set(sold)].map((name) => ({ name })), ...unsold];
   const found = offersFor(typed, items);
   const offers = found.map(({ name }) => name);
   const [first] = found;

@@ -3,7 +3,7 @@ import { seoulDate, shiftDate } from './dates';
 import { entrySchema, priceEntry, type Entry } from './entry';
 import { amountsFromSupply, amountsFromTotal, groupDigits, roundWon, sum, taxTypeSchema, type Amounts } from './money';
 import { EVIDENCE_KINDS, isCounted, type ReceiptDetail, type ReceiptLine } from './receipts';
-import { readAmount, readDate, readQuantity, roundQuantity } from './typed';
+import { readAmount, readDate, readQuantity, readUnit, roundQuantity } from './typed';
 import { isUndated } from './undated';
 
 // An entry as the operator types it, every figure still text, and its way to and from the API's entry.
@@ -13,6 +13,8 @@ const draftLineSchema = z.object({
   quantity: z.string(),
   unitPrice: z.string(),
   amount: z.string(),
+  /** Its cells as they were when a saved receipt was opened. */
+  saved: z.array(z.string()).optional(),
 });
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
@@ -49,6 +51,10 @@ export const BLANK_LINE: DraftLine = { itemName: '', quantity: '', unitPrice: ''
 
 export function isBlankLine({ itemName, quantity, unitPrice, amount }: DraftLine): boolean {
   return !(itemName + quantity + unitPrice + amount).trim();
+}
+
+export function isAsSaved(line: DraftLine): boolean {
+  return COLUMNS.every((column, at) => line[column] === line.saved?.[at]);
 }
 
 export const FIGURE_READERS = { quantity: readQuantity, unitPrice: readAmount, amount: readAmount };
@@ -139,12 +145,13 @@ function draftLineOf(line: ReceiptLine): DraftLine {
   const unitPrice = line.printedUnitPrice ?? line.unitPrice;
   // A unit price that follows from the rest stays blank, so that it follows a correction too.
   const follows = unitPrice === completeFigures({ quantity: line.quantity ?? undefined, amount }).unitPrice;
-  return {
+  const cells = {
     itemName: line.itemName,
-    quantity: String(line.quantity ?? ''),
+    quantity: line.quantity === null ? '' : groupDigits(line.quantity) + (line.unit ?? '').replace(/^[\d.,]/, ' $&'),
     unitPrice: unitPrice === null || follows ? '' : groupDigits(unitPrice),
     amount: groupDigits(amount),
   };
+  return { ...cells, saved: COLUMNS.map((column) => cells[column]) };
 }
 
 const HALF_A_YEAR = 182;
@@ -196,8 +203,14 @@ export function restOf(receipt: ReceiptDetail, first: Entry, id: string): Receip
   };
 }
 
-/** Whether a receipt is saved just as a draft says. */
+/** Whether a receipt is saved just as a draft says. A unit that the draft does not name may have been filled in. */
 export function holdsDraft(receipt: ReceiptDetail, draft: EntryDraft): boolean {
   const [saved, typed] = [draftOf(receipt), draft].map((each) => JSON.stringify(entryDraftSchema.safeParse(each).data));
-  return typed !== undefined && saved === typed && Boolean(receipt.paperId) === Boolean(draft.split || draft.paperId);
+  const units = draft.lines.filter((line) => !isBlankLine(line)).map(({ quantity }) => readUnit(quantity));
+  return (
+    typed !== undefined &&
+    saved === typed &&
+    units.every((unit, at) => !unit || unit === receipt.lines[at]?.unit) &&
+    Boolean(receipt.paperId) === Boolean(draft.split || draft.paperId)
+  );
 }

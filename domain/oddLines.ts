@@ -1,5 +1,8 @@
 import { hasInitials } from './completion';
-import { completeFigures, lineFigures, type DraftLine, type EntryDraft } from './entryDraft';
+import { completeFigures, isAsSaved, lineFigures, tallyDraft, type DraftLine, type EntryDraft } from './entryDraft';
+import { doubtedPrice, type UsualItem } from './items';
+import { lineUnit, type UsualOf } from './lineUnits';
+import { roundWon } from './money';
 
 // Lines that may be saved, since paper does say such things, but that are more often slips of the keys.
 
@@ -7,7 +10,9 @@ export type Oddity =
   | { kind: 'initials' }
   /** A negative quantity with a positive amount. */
   | { kind: 'sign'; quantity: number; amount: number }
-  | { kind: 'product'; quantity: number; unitPrice: number; product: number; amount: number };
+  | { kind: 'product'; quantity: number; unitPrice: number; product: number; amount: number }
+  /** Both prices are with any VAT. */
+  | { kind: 'price'; unit: string | undefined; price: number; usualPrice: number };
 
 export type OddLine = Oddity & {
   index: number;
@@ -29,14 +34,23 @@ function odditiesOf(line: DraftLine): Oddity[] {
   return found;
 }
 
+function priceOddities(line: DraftLine, draft: EntryDraft, usual: UsualItem | undefined): Oddity[] {
+  const { quantity, amount } = lineFigures(line);
+  if (!usual || !quantity || amount === undefined) return [];
+  const unit = lineUnit(line, usual);
+  const paid = tallyDraft({ ...draft, lines: [line], stated: '' }).totalAmount;
+  const usualPrice = doubtedPrice({ quantity, unit, paid }, usual);
+  return usualPrice === undefined ? [] : [{ kind: 'price', unit, price: roundWon(paid / quantity), usualPrice }];
+}
+
 /** The first line to ask about before saving, of those that she has not confirmed. */
-export function firstOddLine({ lines, confirmed = [] }: EntryDraft): OddLine | undefined {
-  return lines
-    .flatMap((line, index) =>
-      odditiesOf(line).map((oddity) => {
-        const { itemName } = line;
-        return { ...oddity, index, itemName, key: JSON.stringify([itemName, oddity]) };
-      }),
-    )
-    .find(({ key }) => !confirmed.includes(key));
+export function firstOddLine(draft: EntryDraft, usualOf: UsualOf): OddLine | undefined {
+  return draft.lines
+    .flatMap((line, index) => {
+      if (isAsSaved(line)) return [];
+      const { itemName } = line;
+      const oddities = [...odditiesOf(line), ...priceOddities(line, draft, usualOf(itemName))];
+      return oddities.map((oddity) => ({ ...oddity, index, itemName, key: JSON.stringify([itemName, oddity]) }));
+    })
+    .find(({ key }) => !draft.confirmed?.includes(key));
 }

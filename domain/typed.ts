@@ -1,5 +1,6 @@
 import { dateSchema, seoulDate, shiftDate } from './dates';
 import { MAX_WON } from './money';
+import { standardUnit } from './units';
 
 // Reads figures as they are written on market receipts. Each reader gives undefined where it would have to guess.
 
@@ -53,13 +54,23 @@ export function readAmount(typed: string): number | undefined {
 
 export const MAX_QUANTITY = 1_000_000;
 
-const UNITS = '단|속|박스|상자|대|송이|개|묶음|롤|장|봉|팩|판|본|분|세트|ea|box|kg|m';
-const QUANTITY = whole(String.raw`(-)?\s*(?:(${NUMBER})|(\d)/([1-9])|반)\s*(?:${UNITS})?`);
+const QUANTITY = whole(String.raw`(-)?\s*(?:(${NUMBER})|(\d)/([1-9])|반)\s*([a-z가-힣]+)?`);
+
+/** `2만` and `1단반` say more of the number, and `3eks` is 3단 on the wrong keyboard layout. */
+function isUnit(written: string): boolean {
+  const unit = standardUnit(written);
+  return /[a-z]/.test(unit) ? /^(k?g|c?m|m?l|pcs?)$/.test(unit) : !/^[십백천만]|반$/.test(unit);
+}
+
+/** The unit that is typed after a quantity, as it is written: 단 in `3단`. */
+export function readUnit(typed: string): string | undefined {
+  return QUANTITY.exec(fold(typed))?.[5];
+}
 
 /** `2`, `2단`, `1.5`, `1/2` or `반단`. */
 export function readQuantity(typed: string): number | undefined {
   const match = QUANTITY.exec(fold(typed));
-  if (!match) return undefined;
+  if (!match || !isUnit(readUnit(typed) ?? '')) return undefined;
   const [, minus, digits, numerator = '1', denominator = '2'] = match;
   const quantity = roundQuantity(digits ? toNumber(digits) : Number(numerator) / Number(denominator));
   if (quantity > MAX_QUANTITY) return undefined;

@@ -1,4 +1,4 @@
-import { addWholesaler } from '../server/__tests__/support/client';
+import { addWholesaler, enteredReceipt } from '../server/__tests__/support/client';
 import { LAPTOP, notice, photoAhead, test, typeEntry } from './support/entry';
 import { button, expect, field } from './support/fixtures';
 
@@ -89,4 +89,16 @@ test('her tax type and whole names stand, and odd lines are put to her before sa
       totalAmount: 106_000,
       lines: [{ itemName: '화병' }, { itemName: '국화' }],
     });
+});
+
+test('a price three times the usual is questioned, and typing its unit answers that', async ({ open, desk }) => {
+  const lines = [11_000, 12_000, 13_000].map((amount) => ({ itemName: '작약', quantity: 1, unit: '속', amount }));
+  await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.wholesaler.id, lines });
+  const receipt = await desk.waiting();
+  const page = await open(desk.operator, '/entry/next', LAPTOP);
+  await typeEntry(page, 'ㅈ⏎2⏎24-⏎ㅈ⏎1⏎150-⏎⏎174-⏎');
+  await expect(page.getByRole('alert')).toContainText('₩150,000/속, where ₩12,000 is usual');
+  await page.keyboard.type('1박스');
+  await page.keyboard.press('Control+Enter');
+  await expect.poll(() => desk.read(receipt)).toMatchObject({ lines: [{ unit: '속' }, { unit: '박스' }] });
 });

@@ -5,7 +5,11 @@ const taken = ({ offers, confident }) => (confident ? offers[0] : undefined);
 
 describe('an item', () => {
   const sold = ['장미 스프레이', '수국', '리본', '미니 거베라', '리시안셔스', '미니장미 스프레이'];
+  const names = { sold, bought: ['핑크뮬리'] };
   test.each([
+    ['ㅍㅋㅁ', '핑크뮬리'],
+    ['ㅇㅅㅌㄹ', '알스트로메리아'],
+    ['후리지아', undefined],
     ['ㅅ', '수국'],
     ['수', '수국'],
     ['ㅅㄱ', '수국'],
@@ -21,11 +25,15 @@ describe('an item', () => {
     ['유칼', undefined],
     ['', undefined],
   ])('Enter after "%s" takes %s', (typed, name) => {
-    expect(taken(completeItem(typed, sold))).toBe(name);
+    expect(taken(completeItem(typed, names))).toBe(name);
+  });
+
+  test("another name for an item offers the catalogue's", () => {
+    expect(completeItem('후리지아', names).offers).toEqual(['프리지아']);
   });
 
   test('a syllable on its way to the next one keeps the offer up', () => {
-    expect(completeItem('숙', sold).offers).toEqual(['수국']);
+    expect(completeItem('숙', names).offers).toEqual(['수국']);
   });
 });
 

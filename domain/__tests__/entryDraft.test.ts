@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { priceEntry } from '../entry';
 import { BLANK_LINE, completeFigures, draftOf, entryDraftSchema, holdsDraft } from '../entryDraft';
+import { withUnits } from '../lineUnits';
 import { sum } from '../money';
 import { firstOddLine } from '../oddLines';
 import { sameDayInBatch } from '../undated';
@@ -18,6 +19,8 @@ const RECEIPT = {
   evidence: 'none',
   lines: [],
 };
+const ROSES = { unit: '속', prices: [{ unit: '속', unitPrice: 11_000 }] };
+const oddLine = (draft, usual?) => firstOddLine(draft, () => usual);
 const line = (fields) => ({ ...BLANK_LINE, itemName: '장미', ...fields });
 const read = (fields, receipt = {}) =>
   entryDraftSchema.safeParse({ ...draftOf({ ...RECEIPT, ...receipt }), ...fields });
@@ -134,14 +137,14 @@ test.each([
   [{ unitPrice: '7-', amount: '10-' }, undefined],
   [{ quantity: '2', unitPrice: '3-', amount: '-6-' }, undefined],
 ])('the line %j is questioned for: %s', (fields, kind) => {
-  expect(firstOddLine({ ...draftOf(RECEIPT), lines: [line(fields)] })?.kind).toBe(kind);
+  expect(oddLine({ ...draftOf(RECEIPT), lines: [line(fields)] })?.kind).toBe(kind);
 });
 
 test('a confirmed line is questioned again only once it changes', () => {
   const draft = { ...draftOf(RECEIPT), lines: [line({ quantity: '-2', amount: '6-' })] };
-  const confirmed = [firstOddLine(draft).key];
-  expect(firstOddLine({ ...draft, confirmed })).toBeUndefined();
-  expect(firstOddLine({ ...draft, confirmed, lines: [line({ quantity: '-2', amount: '7-' })] })).toBeDefined();
+  const confirmed = [oddLine(draft).key];
+  expect(oddLine({ ...draft, confirmed })).toBeUndefined();
+  expect(oddLine({ ...draft, confirmed, lines: [line({ quantity: '-2', amount: '7-' })] })).toBeDefined();
 });
 
 test('a saved receipt holds the draft that it came from, and no other', () => {
@@ -151,4 +154,38 @@ test('a saved receipt holds the draft that it came from, and no other', () => {
   expect(holdsDraft(RECEIPT, draft)).toBe(false);
   expect(holdsDraft(saved, { ...draft, evidence: 'card' })).toBe(false);
   expect(holdsDraft({ ...saved, paperId: 'split' }, draft)).toBe(false);
+});
+
+test("a bare quantity takes the shop's usual unit, or the catalogue's, unless it was saved without one", () => {
+  const units = (draft) =>
+    withUnits(entryDraftSchema.parse(draft), draft, (name) => (name === '장미' ? ROSES : undefined)).lines.map(
+      ({ unit }) => unit,
+    );
+  const typed = [
+    { quantity: '3박스' },
+    { quantity: '3' },
+    {},
+    { itemName: '수국', quantity: '3' },
+    { itemName: '새것', quantity: '3' },
+  ];
+  const draft = {
+    ...draftOf(RECEIPT),
+    lines: [BLANK_LINE, ...typed.map((fields) => line({ amount: '1-', ...fields }))],
+    stated: '5-',
+  };
+  expect(units(draft)).toEqual(['박스', '속', undefined, '대', undefined]);
+
+  const lines = [null, '다발'].map((unit) => ({ itemName: '장미', quantity: 3, unit, amount: 1000 }));
+  const saved = { ...RECEIPT, ...priceEntry({ taxType: 'exempt', supplyAmount: 2000, lines }), status: 'entered' };
+  expect(units(draftOf(saved))).toEqual([undefined, '다발']);
+});
+
+test.each([
+  ['1', '33-', 'exempt', 'price'],
+  ['10', '33-', 'exempt', 'price'],
+  ['1', '30-', 'exempt', undefined],
+  ['1', '30-', 'taxable', 'price'],
+  ['1박스', '150-', 'exempt', undefined],
+])('%s at %s, %s, against a usual 11,000 is questioned for: %s', (quantity, amount, taxType, kind) => {
+  expect(oddLine({ ...draftOf(RECEIPT), taxType, lines: [line({ quantity, amount })] }, ROSES)?.kind).toBe(kind);
 });

@@ -57,6 +57,7 @@ describe('quantities', () => {
     ['반단', 0.5],
     ['1/2', 0.5],
     ['1,000송이', 1000],
+    ['1단반', undefined],
     ['2만', undefined],
     ['단', undefined],
     ['', undefined],

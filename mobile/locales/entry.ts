@@ -79,6 +79,8 @@ export const entry = wording({
       initials: 'Line {{number}}: “{{item}}” looks like initials, not a name.',
       sign: 'Line {{number}}, {{item}}: the quantity is {{quantity}}, but {{amount}} is added. A return needs a minus on its amount.',
       product: 'Line {{number}}, {{item}}: {{quantity}} × {{unitPrice}} is {{product}}, not {{amount}}.',
+      price:
+        'Line {{number}}, {{item}}: {{price}}{{per}}, where {{usual}} is usual. Check the quantity, unit and amount.',
       mend: 'Correct it',
       confirm: 'Save as it is',
     },
@@ -236,6 +238,8 @@ export const entry = wording({
       initials: '{{number}}번째 줄: 품목 “{{item}}”에 초성이 남아 있어요.',
       sign: '{{number}}번째 줄 {{item}}: 수량은 {{quantity}}인데 {{amount}}이 더해져요. 반품은 금액에도 −를 붙여 주세요.',
       product: '{{number}}번째 줄 {{item}}: {{quantity}} × {{unitPrice}}은 {{product}}인데 금액은 {{amount}}이에요.',
+      price:
+        '{{number}}번째 줄 {{item}}: 단가 {{price}}{{per}}, 평소에는 {{usual}}이에요. 수량, 단위, 금액을 확인해 주세요.',
       mend: '고치기',
       confirm: '그대로 저장',
     },

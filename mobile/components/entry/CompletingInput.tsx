@@ -15,6 +15,8 @@ interface Props<Option> extends Omit<EntryInputProps, 'onEnter' | 'onBlur'> {
   mustChoose?: boolean;
   /** There may be offers for it before she types. */
   openOnFocus?: boolean;
+  /** She has begun to type in it, or has finished. */
+  onOpenChange?: (open: boolean) => void;
   /** After Enter or a tap on an offer. */
   onDone: () => void;
 }
@@ -29,6 +31,7 @@ export function CompletingInput<Option>({
   onChoose,
   mustChoose,
   openOnFocus,
+  onOpenChange,
   onDone,
   onChangeText,
   keys,
@@ -46,6 +49,7 @@ export function CompletingInput<Option>({
   function offer(): void {
     undecided.current = true;
     setOpen(true);
+    onOpenChange?.(true);
     setMoved(undefined);
   }
 
@@ -53,6 +57,7 @@ export function CompletingInput<Option>({
     if (!undecided.current) return;
     undecided.current = false;
     setOpen(false);
+    onOpenChange?.(false);
     if (option !== undefined) onChoose(option);
   }
 

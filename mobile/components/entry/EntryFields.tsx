@@ -41,7 +41,7 @@ export const EntryFields = memo(function EntryFields({ form, receipt, adding, op
       </View>
       {isUndated(receipt) && <YearHint receipt={receipt} />}
       {wide && tax}
-      <LinesSection />
+      <LinesSection receipt={receipt} />
       {/* It is seldom changed, and on a phone would push the lines out of sight. */}
       {!wide && tax}
       {receipt.complaint ? (

@@ -1,4 +1,4 @@
-import { completeItem } from '@flower/domain/completion';
+import { completeItem, type ItemNames } from '@flower/domain/completion';
 import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import {
   BLANK_LINE,
@@ -10,13 +10,15 @@ import {
   type EntryDraft,
   type Figure,
 } from '@flower/domain/entryDraft';
+import { presumedUnit } from '@flower/domain/lineUnits';
 import { groupDigits } from '@flower/domain/money';
-import { memo, useContext, type ReactElement } from 'react';
+import { memo, useContext, useState, type ReactElement } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useUsualItem } from '@/hooks/entry/useUsualItem';
 import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { CompletingInput } from './CompletingInput';
@@ -24,15 +26,21 @@ import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { FigureInput } from './FigureInput';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 
-export const COLUMN_WIDTHS = { itemName: 'flex-[5]', quantity: 'flex-[2]', unitPrice: 'flex-[3]', amount: 'flex-[3]' };
+export const COLUMN_WIDTHS = {
+  itemName: 'flex-[4]',
+  quantity: 'flex-[2.5]',
+  unitPrice: 'flex-[3]',
+  amount: 'flex-[3]',
+};
 
 interface Props {
   index: number;
-  sold: string[];
+  shopId: string;
+  names: ItemNames;
   onRemove: (index: number) => void;
 }
 
-export const LineRow = memo(function LineRow({ index, sold, onRemove }: Props) {
+export const LineRow = memo(function LineRow({ index, shopId, names, onRemove }: Props) {
   const { t } = useTranslation('entry');
   const wide = useIsWide();
   const focus = useContext(FieldFocusContext);
@@ -44,6 +52,8 @@ export const LineRow = memo(function LineRow({ index, sold, onRemove }: Props) {
   const faulty = COLUMNS.find((column) => errors?.[column]);
   const fault = useFieldMessage(faulty && errors?.[faulty]);
   const figures = lineFigures(line);
+  const [naming, setNaming] = useState(false);
+  const unit = presumedUnit(line, useUsualItem(shopId, line.itemName, !naming));
   const number = index + 1;
 
   function markUnreadable(): void {
@@ -77,6 +87,7 @@ export const LineRow = memo(function LineRow({ index, sold, onRemove }: Props) {
           {...common(figure)}
           read={FIGURE_READERS[figure]}
           placeholder={derived === undefined ? emptyHint : `= ${groupDigits(derived)}`}
+          {...(figure === 'quantity' && { withUnit: true, suffix: unit })}
           onEnter={onEnter}
         />
       </View>
@@ -90,9 +101,10 @@ export const LineRow = memo(function LineRow({ index, sold, onRemove }: Props) {
         value={name.value}
         placeholder={wide ? undefined : t('line.itemName')}
         onChangeText={name.onChange}
-        complete={(typed) => completeItem(typed, sold)}
+        complete={(typed) => completeItem(typed, names)}
         describe={(item) => item}
         onChoose={name.onChange}
+        onOpenChange={setNaming}
         onDone={() => focus.moveTo(isBlankLine(line) ? 'stated' : cell('quantity'))}
       />
     </View>

@@ -1,25 +1,26 @@
 import { MAX_LINES } from '@flower/domain/entry';
 import { BLANK_LINE, COLUMNS, isBlankLine, type DraftLine, type EntryDraft } from '@flower/domain/entryDraft';
+import type { Receipt } from '@flower/domain/receipts';
 import { useCallback, useContext, useLayoutEffect, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import { useSoldItems } from '@/hooks/entry/useReceiptEntry';
+import { useItemNames } from '@/hooks/entry/useItemNames';
 import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { COLUMN_WIDTHS, LineRow } from './LineRow';
 
 const isFull = (lines: DraftLine[]): boolean => lines.length < MAX_LINES && !lines.slice(-1).some(isBlankLine);
 
 /** The receipt's lines. A blank one always waits at the end, so there is no button to add one. */
-export function LinesSection(): ReactElement {
+export function LinesSection({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation('entry');
   const wide = useIsWide();
   const focus = useContext(FieldFocusContext);
   const { control, getValues } = useFormContext<EntryDraft>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const sold = useSoldItems(useWatch({ control, name: 'wholesalerId' }));
+  const names = useItemNames(useWatch({ control, name: 'wholesalerId' }));
   const needsBlank = useWatch({ control, name: 'lines', compute: isFull });
 
   useLayoutEffect(() => {
@@ -53,7 +54,7 @@ export function LinesSection(): ReactElement {
       {fields.map(({ id }, index) => (
         // Each line lies over the next, so that its offers do.
         <View key={id} style={{ zIndex: fields.length - index }}>
-          <LineRow index={index} sold={sold} onRemove={removeLine} />
+          <LineRow index={index} shopId={receipt.shopId} names={names} onRemove={removeLine} />
         </View>
       ))}
     </View>

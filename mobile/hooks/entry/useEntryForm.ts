@@ -1,6 +1,7 @@
 import type { Lookalike } from '@flower/domain/duplicates';
 import type { Entry } from '@flower/domain/entry';
 import { draftOf, entryDraftSchema, holdsDraft, restOf } from '@flower/domain/entryDraft';
+import { withUnits } from '@flower/domain/lineUnits';
 import type { EntryTask } from '@flower/domain/queue';
 import { isUnderReview, type ReceiptDetail } from '@flower/domain/receipts';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -13,6 +14,7 @@ import type { EntryRun } from '@/store/entryRun';
 import { sendEntry, wasRefused } from '@/store/sendEntry';
 import { showToast } from '@/store/toast';
 import { keepDraft, useUnsavedEntries } from '@/store/unsavedEntries';
+import { isSameData } from '@/utils/api/isSameData';
 import { FieldFocus } from '@/utils/entry/fieldFocus';
 import type { Question } from '@/utils/entry/question';
 import type { DraftForm } from './draftForm';
@@ -21,6 +23,7 @@ import { useDuplicateCheck } from './useDuplicateCheck';
 import { useKeptDraft } from './useKeptDraft';
 import { useOddLine } from './useOddLine';
 import { refreshSoldItems } from './useReceiptEntry';
+import { awaitUsuals, knownUsuals } from './useUsualItem';
 
 export type EntrySheet = 'reject' | 'history' | 'ask' | 'join' | 'part' | 'addWholesaler' | 'skip' | 'restart';
 
@@ -82,7 +85,7 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
     onTakeTheirs: reopen,
     onArrived: finish,
   });
-  const oddLine = useOddLine(form, focus, () => submission.submit());
+  const oddLine = useOddLine(form, focus, receipt.shopId, () => submission.submit());
   const duplicates = useDuplicateCheck(receipt, form, () => openSheet('reject'));
   const question = conflict ?? oddLine.question ?? duplicates.question;
 
@@ -98,9 +101,12 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
   );
 
   /** Where there is a next form, it opens before the server replies, so that no key of hers is lost. */
-  async function save(entry: Entry): Promise<void> {
-    if (conflict || oddLine.raise() || duplicates.question?.blocking) return;
+  async function save(typed: Entry): Promise<void> {
     const draft = structuredClone(form.getValues());
+    if (!draft.split) await awaitUsuals(receipt.shopId, draft.lines);
+    if (!isSameData(draft, form.getValues())) return;
+    if (conflict || oddLine.raise() || duplicates.question?.blocking) return;
+    const entry = withUnits(typed, draft, knownUsuals(receipt.shopId));
     if (draft.split) draft.restId ??= uuid.v4();
     const settles = isUnderReview(receipt) && holdsDraft(receipt, draft) && version === receipt.version;
     const saving = sendEntry({ ...typedFor, draft }, { ...entry, distinctFrom: duplicates.distinctFrom }, settles).then(

@@ -9,12 +9,22 @@ import type { Question } from '@/utils/entry/question';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 import { formatWon } from '@/utils/format/format';
 import type { DraftForm } from './draftForm';
+import { knownUsuals } from './useUsualItem';
 
-const TO_MEND: Record<OddLine['kind'], Column> = { initials: 'itemName', sign: 'amount', product: 'amount' };
+const TO_MEND: Record<OddLine['kind'], Column> = {
+  initials: 'itemName',
+  sign: 'amount',
+  product: 'amount',
+  price: 'quantity',
+};
 
 function describe(odd: OddLine, t: TFunction<'entry'>): string {
   const line = { number: odd.index + 1, item: odd.itemName };
   if (odd.kind === 'initials') return t('odd.initials', line);
+  if (odd.kind === 'price') {
+    const prices = { price: formatWon(odd.price), usual: formatWon(odd.usualPrice) };
+    return t('odd.price', { ...line, ...prices, per: odd.unit ? `/${odd.unit}` : '' });
+  }
   const figures = { ...line, quantity: odd.quantity, amount: formatWon(odd.amount) };
   if (odd.kind === 'sign') return t('odd.sign', figures);
   return t('odd.product', { ...figures, unitPrice: formatWon(odd.unitPrice), product: formatWon(odd.product) });
@@ -27,12 +37,13 @@ export interface OddLineCheck {
 }
 
 /** A line is questioned only when she saves, since every line is odd while it is half typed. */
-export function useOddLine(form: DraftForm, focus: FieldFocus, onConfirmed: () => void): OddLineCheck {
+export function useOddLine(form: DraftForm, focus: FieldFocus, shopId: string, onConfirmed: () => void): OddLineCheck {
   const { t } = useTranslation('entry');
   const [raisedKey, setRaisedKey] = useState<string>();
-  const find = (draft: EntryDraft): OddLine | undefined => firstOddLine(draft);
-  useWatch({ control: form.control, compute: (draft: EntryDraft) => find(draft)?.key });
-  const odd = find(form.getValues());
+  const find = (draft: EntryDraft): OddLine | undefined => firstOddLine(draft, knownUsuals(shopId));
+  // Once a line has been questioned, each key may be the one that mends it.
+  useWatch({ control: form.control, disabled: raisedKey === undefined });
+  const odd = raisedKey === undefined ? undefined : find(form.getValues());
   const goTo = ({ index, kind }: OddLine): void => focus.moveTo(`lines.${index}.${TO_MEND[kind]}`);
 
   function raise(): boolean {

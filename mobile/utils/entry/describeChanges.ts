@@ -21,9 +21,9 @@ const wordingOf = (t: Words): Wording => ({
   rejectReason: [t('reject.reason'), (reason) => rejectReasonIn(reason, currentLanguage())],
 });
 
-function sayLine({ itemName, quantity, unitPrice, amount }: Line, t: Words): string {
+function sayLine({ itemName, quantity, unit, unitPrice, amount }: Line, t: Words): string {
   const figures = [
-    quantity !== null && `${t('line.quantity')} ${quantity}`,
+    quantity !== null && `${t('line.quantity')} ${quantity}${unit ?? ''}`,
     unitPrice !== null && `${t('line.unitPrice')} ${formatWon(unitPrice)}`,
   ].filter(Boolean);
   return `${itemName} ${formatWon(amount)}${figures.length > 0 ? ` (${figures.join(', ')})` : ''}`;
