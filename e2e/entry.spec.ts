@@ -237,6 +237,6 @@ test('a saved receipt is found by shop and month and corrected, and the history 
   await page.getByTestId('receipt-row').click();
   await button(page, 'History').click();
   await expect(text(page, 'Total: ₩24,000 → ₩42,000')).toBeVisible();
-  await expect(text(page, 'Line added: 장미 ₩42,000 (Quantity 2, Unit price ₩21,000)')).toBeVisible();
+  await expect(text(page, 'Line added: 장미 ₩42,000 (Quantity 2단, Unit price ₩21,000)')).toBeVisible();
   await expect(notice(page, OPERATOR.email)).toBeVisible();
 });

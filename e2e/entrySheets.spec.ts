@@ -65,7 +65,7 @@ test('"This is wrong" reaches the queue, and settling it tells the owner what ch
 });
 
 test("a merge's probable duplicate is put to the operator beside its original", async ({ open, desk }) => {
-  const spellings = [desk.wholesaler, await addWholesaler(desk.operator)];
+  const spellings = [desk.wholesaler, await addWholesaler(desk.operator, { isPartner: false, bizRegNo: null })];
   for (const { id } of spellings) await enteredReceipt(desk.operator, desk.owner, { wholesalerId: id, amount: 77_000 });
   await desk.operator.post(`/wholesalers/${spellings[1].id}/merge`, { intoId: spellings[0].id });
   const page = await open(desk.operator, '/queue', LAPTOP);

@@ -65,7 +65,9 @@ test('her tax type and whole names stand, and odd lines are put to her before sa
   const { keyboard } = page;
   await typeEntry(page, '화병⏎2');
   await keyboard.press('Tab');
-  await keyboard.type('5-\n100-\n반품\n-2\n6-\n\n106-');
+  await keyboard.type('5-');
+  await keyboard.press('Tab');
+  await keyboard.type('100-\n반품\n-2\n6-\n\n106-');
   for (const key of ['Alt+T', 'Alt+T', 'Alt+W']) await keyboard.press(key);
   await keyboard.type('서울농원');
   await expect(page.getByRole('option')).toHaveCount(2);
@@ -96,7 +98,7 @@ test('a price three times the usual is questioned, and typing its unit answers t
   await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.wholesaler.id, lines });
   const receipt = await desk.waiting();
   const page = await open(desk.operator, '/entry/next', LAPTOP);
-  await typeEntry(page, 'ㅈ⏎2⏎24-⏎ㅈ⏎1⏎150-⏎⏎174-⏎');
+  await typeEntry(page, '작약⏎2⏎24-⏎작약⏎1⏎150-⏎⏎174-⏎');
   await expect(page.getByRole('alert')).toContainText('₩150,000/속, where ₩12,000 is usual');
   await page.keyboard.type('1박스');
   await page.keyboard.press('Control+Enter');

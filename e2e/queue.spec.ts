@@ -130,7 +130,7 @@ test('on a phone, the offers and the mismatch sentence scroll into view', async 
   await desk.waiting();
   const page = await open(desk.operator, '/entry/next', { viewport: { width: 360, height: 480 } });
   await field(page, 'Item 1').fill('ㅈㅁ');
-  await expect(page.getByRole('option', { name: '장미' })).toBeInViewport({ ratio: 0.95 });
+  await expect(page.getByRole('option', { name: '장미', exact: true })).toBeInViewport({ ratio: 0.95 });
   await page.keyboard.type('\n\n48-\n\n50-\n');
   await expect(notice(page, 'The lines add up to 48,000')).toBeInViewport({ ratio: 0.95 });
 });
