@@ -1,7 +1,8 @@
 import { monthPeriod } from '@flower/domain/dates';
+import { sum } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
 import type { ReceiptPage, ReceiptQuery } from '@flower/domain/receipts';
-import { and, between, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { inScope, scopedShopId } from '../../core/access';
 import type { Caller } from '../../core/actors';
 import { keyset, pageRows } from '../../core/http/paging';
@@ -46,12 +47,38 @@ const rowFields = {
   lineCount: sql`(select count(*) from ${linesOfRow})`.mapWith(Number),
 };
 
-const totalFields = {
-  count: countOf(),
-  totalAmount: sumOf(receipts.totalAmount, isCountedReceipt),
-  receiptCount: countOf(isCountedReceipt),
-  processingCount: countOf(isWaitingReceipt),
-};
+/** One pass sums each day of the page and, as one more group, all the rest of the list if that is wanted. */
+async function sumList(
+  db: Db,
+  listed: SQL | undefined,
+  items: ReceiptPage['items'],
+  withTotals: boolean,
+): Promise<Pick<ReceiptPage, 'days' | 'totals'>> {
+  const [newest, oldest] = [items[0], items.at(-1)];
+  const onPage = newest && oldest ? between(receipts.purchaseDate, oldest.purchaseDate, newest.purchaseDate) : sql`false`;
+  const groups = await db
+    .select({
+      purchaseDate: sql<string | null>`case when ${onPage} then ${receipts.purchaseDate}::text end`.as('day'),
+      count: countOf(),
+      totalAmount: sumOf(receipts.totalAmount, isCountedReceipt),
+      receiptCount: countOf(isCountedReceipt),
+      processingCount: countOf(isWaitingReceipt),
+    })
+    .from(receipts)
+    .where(and(listed, withTotals ? undefined : onPage))
+    .groupBy(({ purchaseDate }) => purchaseDate)
+    .orderBy(({ purchaseDate }) => desc(purchaseDate));
+  const days = groups.flatMap(({ purchaseDate, ...figures }) => (purchaseDate ? { purchaseDate, ...figures } : []));
+  if (!withTotals) return { days };
+  const all = (figure: keyof NonNullable<ReceiptPage['totals']>): number => sum(groups.map((group) => group[figure]));
+  const totals = {
+    count: all('count'),
+    totalAmount: all('totalAmount'),
+    receiptCount: all('receiptCount'),
+    processingCount: all('processingCount'),
+  };
+  return { days, totals };
+}
 
 async function searched(db: Db, caller: Caller, { q, shopId: requested }: ReceiptQuery): Promise<SQL | undefined> {
   if (!q) return undefined;
@@ -74,15 +101,5 @@ export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery):
     .orderBy(...newestFirst.orderBy)
     .limit(pageRows(query));
   const page = newestFirst.page(rows, query);
-  if (!query.totals) return page;
-
-  const dates = [...new Set(page.items.map(({ purchaseDate }) => purchaseDate))];
-  const days = await db
-    .select({ purchaseDate: receipts.purchaseDate, ...totalFields })
-    .from(receipts)
-    .where(and(listed, inArray(receipts.purchaseDate, dates)))
-    .groupBy(receipts.purchaseDate)
-    .orderBy(desc(receipts.purchaseDate));
-  const [totals] = query.cursor ? [] : await db.select(totalFields).from(receipts).where(listed);
-  return { ...page, days, totals };
+  return query.totals ? { ...page, ...(await sumList(db, listed, page.items, !query.cursor)) } : page;
 }

@@ -1,6 +1,6 @@
 import { matchesSearch } from '@flower/domain/search';
 import { readAmount } from '@flower/domain/typed';
-import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { boughtLines } from '../../db/schema/items';
 import { receiptLines, receipts } from '../../db/schema/receipts';
@@ -31,38 +31,38 @@ async function byWholesaler(db: Db, shopId: string, matches: Matches): Promise<S
   return ids.length > 0 ? inArray(receipts.wholesalerId, ids) : undefined;
 }
 
+function among(rows: { id: string }[]): SQL | undefined {
+  return rows.length > 0 ? isAnyOf(receipts.id, rows.map(({ id }) => id)) : undefined;
+}
+
 async function byOwnWords(db: Db, shopId: string, matches: Matches): Promise<SQL | undefined> {
-  const words = sql<string>`concat_ws('/', ${receipts.unlistedWholesaler}, ${receipts.note})`;
-  const hasWords = or(isNotNull(receipts.note), isNotNull(receipts.unlistedWholesaler));
+  const { id, note, unlistedWholesaler } = receipts;
   const written = await db
-    .selectDistinct({ name: words })
+    .select({ id, name: sql<string>`concat_ws('/', ${unlistedWholesaler}, ${note})` })
     .from(receipts)
-    .where(and(eq(receipts.shopId, shopId), hasWords));
-  const texts = written.filter(matches).map(({ name }) => name);
-  return texts.length > 0 ? and(hasWords, sql`${words} = any(${sql.param(texts)}::text[])`) : undefined;
+    .where(and(eq(receipts.shopId, shopId), or(isNotNull(note), isNotNull(unlistedWholesaler))));
+  return among(written.filter(matches));
 }
 
 /** A total, a split paper's total or a line's amount as printed, whether spent or returned. */
-function byAmount(db: Db, shopId: string, q: string): SQL | undefined {
-  const amount = readAmount(q);
-  if (!amount) return undefined;
-  const won = sql`${Math.abs(amount)}::bigint`;
-  const papers = db
-    .select({ id: receipts.paperId })
+async function byAmount(db: Db, shopId: string, q: string): Promise<SQL | undefined> {
+  const won = readAmount(q);
+  if (!won) return undefined;
+  const isIt = (amount: SQLWrapper): SQL => inArray(amount, [won, -won]);
+  const { id, paperId, totalAmount } = receipts;
+  const ofShop = eq(receipts.shopId, shopId);
+  const totals = db.select({ id }).from(receipts).where(and(ofShop, isIt(totalAmount)));
+  const halves = db
+    .select({ id: sql<string>`unnest(array_agg(${id}))` })
     .from(receipts)
-    .where(and(eq(receipts.shopId, shopId), isNotNull(receipts.paperId)))
-    .groupBy(receipts.paperId)
-    .having(sql`abs(sum(${receipts.totalAmount})) = ${won}`);
+    .where(and(ofShop, isNotNull(paperId)))
+    .groupBy(paperId)
+    .having(isIt(sum(totalAmount)));
   const lines = db
     .select({ id: receiptLines.receiptId })
     .from(receiptLines)
-    .where(
-      and(
-        eq(receiptLines.shopId, shopId),
-        sql`abs(coalesce(${receiptLines.printedAmount}, ${receiptLines.amount})) = ${won}`,
-      ),
-    );
-  return or(sql`abs(${receipts.totalAmount}) = ${won}`, inArray(receipts.paperId, papers), inArray(receipts.id, lines));
+    .where(and(eq(receiptLines.shopId, shopId), isIt(sql`coalesce(${receiptLines.printedAmount}, ${receiptLines.amount})`)));
+  return among(await totals.union(halves).union(lines));
 }
 
 /** The condition for a shop's receipts that a search finds by item, wholesaler, note or amount. */
@@ -72,7 +72,7 @@ export async function foundBy(db: Db, shopId: string, q: string): Promise<SQL> {
     await byWholesaler(db, shopId, matches),
     await byOwnWords(db, shopId, matches),
     await byItem(db, shopId, q, matches),
-    byAmount(db, shopId, q),
+    await byAmount(db, shopId, q),
   ];
   return or(...ways) ?? sql`false`;
 }

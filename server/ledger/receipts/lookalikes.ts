@@ -6,7 +6,7 @@ import {
 } from '@flower/domain/duplicates';
 import { Refusal } from '@flower/domain/problems';
 import { sheetsOf, type Receipt } from '@flower/domain/receipts';
-import { and, eq, inArray, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../core/change';
 import type { Db } from '../../db/database';
 import { photos } from '../../db/schema/media';
@@ -18,38 +18,18 @@ import { isCountedReceipt } from './states';
 
 type Visit = LookalikeQuery | Pick<Receipt, 'wholesalerId' | 'purchaseDate'>;
 
-const MAX_OF_A_KIND = 100;
+const MAX_LOOKALIKES = 200;
 
-/** Rejected receipts count nowhere, and the other half of a split is no copy. */
-function othersAlike(db: Db, receipt: Receipt, alike: SQL | undefined) {
-  const isAnotherPaper = sql`coalesce(${receipts.paperId}, ${receipts.id}) <> ${receipt.paperId ?? receipt.id}`;
-  const toldApart = sql<boolean>`coalesce(${receipts.paperId}, ${receipts.id}) in (
-    select coalesce(told.paper_id, told.id) from ${distinctReceipts} join ${receipts} told on told.id = ${distinctReceipts.otherId}
-    where ${inArray(distinctReceipts.receiptId, paperIds(receipt))})`;
-  return db
-    .select({ ...receiptFields, shopName: shops.name, toldApart })
-    .from(receipts)
-    .innerJoin(shops, eq(shops.id, receipts.shopId))
-    .where(and(alike, ne(receipts.status, 'rejected'), isAnotherPaper))
-    .orderBy(sql`${isCountedReceipt} desc`, receipts.createdAt)
-    .limit(MAX_OF_A_KIND);
+async function sharesPhoto(db: Db, receipt: Receipt): Promise<SQL<boolean>> {
+  const hashes = db.select({ sha256: photos.sha256 }).from(photos).where(inArray(photos.url, sheetsOf(receipt)));
+  const same = await db.select({ url: photos.url }).from(photos).where(inArray(photos.sha256, hashes));
+  const urls = sql.param(same.map(({ url }) => url));
+  return sql`(${receipts.photoUrl} = any(${urls})
+    or ${receipts.id} = any(array(select receipt_id from ${receiptSheets} where photo_url = any(${urls}))))`;
 }
 
-function hasSamePhoto(db: Db, receipt: Receipt): SQL {
-  const hashes = db
-    .select({ sha256: photos.sha256 })
-    .from(photos)
-    .where(inArray(photos.url, sheetsOf(receipt)));
-  const urls = db.select({ url: photos.url }).from(photos).where(inArray(photos.sha256, hashes));
-  const asFirstSheet = db.select({ id: receipts.id }).from(receipts).where(inArray(receipts.photoUrl, urls));
-  const asLaterSheet = db
-    .select({ id: receiptSheets.receiptId })
-    .from(receiptSheets)
-    .where(inArray(receiptSheets.photoUrl, urls));
-  return inArray(receipts.id, asFirstSheet.unionAll(asLaterSheet));
-}
-
-function isOfVisit(shopId: string, wholesalerId: string, purchaseDate: string): SQL | undefined {
+function isOfVisit(shopId: string, { wholesalerId, purchaseDate }: Visit): SQL | undefined {
+  if (!wholesalerId || !purchaseDate) return undefined;
   return and(
     eq(receipts.shopId, shopId),
     eq(receipts.purchaseDate, purchaseDate),
@@ -58,20 +38,21 @@ function isOfVisit(shopId: string, wholesalerId: string, purchaseDate: string): 
   );
 }
 
-/** The receipts that this one may duplicate. */
+/** The receipts that this one may duplicate. Rejected ones count nowhere, and its other half is no copy. */
 export async function findLookalikes(db: Db, receipt: Receipt, visit: Visit): Promise<Lookalike[]> {
-  const { wholesalerId, purchaseDate } = visit;
-  const byPhoto = await othersAlike(db, receipt, hasSamePhoto(db, receipt));
-  const byVisit =
-    wholesalerId && purchaseDate
-      ? await othersAlike(db, receipt, isOfVisit(receipt.shopId, wholesalerId, purchaseDate))
-      : [];
-  return [
-    ...byPhoto.map((row) => ({ ...row, samePhoto: true })),
-    ...byVisit
-      .filter(({ id }) => !byPhoto.some((other) => other.id === id))
-      .map((row) => ({ ...row, samePhoto: false })),
-  ];
+  const samePhoto = await sharesPhoto(db, receipt);
+  const paper = sql`coalesce(${receipts.paperId}, ${receipts.id})`;
+  const toldApart = sql<boolean>`${paper} in (
+    select coalesce(told.paper_id, told.id) from ${distinctReceipts} join ${receipts} told on told.id = ${distinctReceipts.otherId}
+    where ${inArray(distinctReceipts.receiptId, paperIds(receipt))})`;
+  const isAlike = or(samePhoto, isOfVisit(receipt.shopId, visit));
+  return db
+    .select({ ...receiptFields, shopName: shops.name, samePhoto: samePhoto.as('same_photo'), toldApart })
+    .from(receipts)
+    .innerJoin(shops, eq(shops.id, receipts.shopId))
+    .where(and(isAlike, ne(receipts.status, 'rejected'), ne(paper, receipt.paperId ?? receipt.id)))
+    .orderBy((row) => [desc(row.samePhoto), desc(isCountedReceipt), receipts.createdAt])
+    .limit(MAX_LOOKALIKES);
 }
 
 /** Remembers that these are other papers than this receipt's. An id that is no receipt's is passed over. */
