@@ -55,7 +55,8 @@ async function sumList(
   withTotals: boolean,
 ): Promise<Pick<ReceiptPage, 'days' | 'totals'>> {
   const [newest, oldest] = [items[0], items.at(-1)];
-  const onPage = newest && oldest ? between(receipts.purchaseDate, oldest.purchaseDate, newest.purchaseDate) : sql`false`;
+  const onPage =
+    newest && oldest ? between(receipts.purchaseDate, oldest.purchaseDate, newest.purchaseDate) : sql`false`;
   const groups = await db
     .select({
       purchaseDate: sql<string | null>`case when ${onPage} then ${receipts.purchaseDate}::text end`.as('day'),

@@ -32,7 +32,12 @@ async function byWholesaler(db: Db, shopId: string, matches: Matches): Promise<S
 }
 
 function among(rows: { id: string }[]): SQL | undefined {
-  return rows.length > 0 ? isAnyOf(receipts.id, rows.map(({ id }) => id)) : undefined;
+  return rows.length > 0
+    ? isAnyOf(
+        receipts.id,
+        rows.map(({ id }) => id),
+      )
+    : undefined;
 }
 
 async function byOwnWords(db: Db, shopId: string, matches: Matches): Promise<SQL | undefined> {
@@ -51,7 +56,10 @@ async function byAmount(db: Db, shopId: string, q: string): Promise<SQL | undefi
   const isIt = (amount: SQLWrapper): SQL => inArray(amount, [won, -won]);
   const { id, paperId, totalAmount } = receipts;
   const ofShop = eq(receipts.shopId, shopId);
-  const totals = db.select({ id }).from(receipts).where(and(ofShop, isIt(totalAmount)));
+  const totals = db
+    .select({ id })
+    .from(receipts)
+    .where(and(ofShop, isIt(totalAmount)));
   const halves = db
     .select({ id: sql<string>`unnest(array_agg(${id}))` })
     .from(receipts)
@@ -61,7 +69,9 @@ async function byAmount(db: Db, shopId: string, q: string): Promise<SQL | undefi
   const lines = db
     .select({ id: receiptLines.receiptId })
     .from(receiptLines)
-    .where(and(eq(receiptLines.shopId, shopId), isIt(sql`coalesce(${receiptLines.printedAmount}, ${receiptLines.amount})`)));
+    .where(
+      and(eq(receiptLines.shopId, shopId), isIt(sql`coalesce(${receiptLines.printedAmount}, ${receiptLines.amount})`)),
+    );
   return among(await totals.union(halves).union(lines));
 }
 

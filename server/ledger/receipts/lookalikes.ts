@@ -21,7 +21,10 @@ type Visit = LookalikeQuery | Pick<Receipt, 'wholesalerId' | 'purchaseDate'>;
 const MAX_LOOKALIKES = 200;
 
 async function sharesPhoto(db: Db, receipt: Receipt): Promise<SQL<boolean>> {
-  const hashes = db.select({ sha256: photos.sha256 }).from(photos).where(inArray(photos.url, sheetsOf(receipt)));
+  const hashes = db
+    .select({ sha256: photos.sha256 })
+    .from(photos)
+    .where(inArray(photos.url, sheetsOf(receipt)));
   const same = await db.select({ url: photos.url }).from(photos).where(inArray(photos.sha256, hashes));
   const urls = sql.param(same.map(({ url }) => url));
   return sql`(${receipts.photoUrl} = any(${urls})
