@@ -204,6 +204,10 @@ describe('issuing', () => {
     });
     expect((await mailsTo(a.owner.email, 1))[0].subject).toContain('60,000원');
     expect(await month.send()).toBeUndefined();
+    expect(await pdfText(await a.owner.get((await a.act('self-issue')).pdfUrl))).toContain(
+      '앞서 60,000원으로 발행하신',
+    );
+    await a.act('request');
     await correction.page.issuedAll();
     await month.issueConfirmed();
     expect((await mailsTo(a.owner.email, 2))[1].subject).toMatch(/^\[수정\].*65,000원/);

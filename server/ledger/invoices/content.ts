@@ -1,16 +1,11 @@
 import type { Invoice, ListedReceipt, Party } from '@flower/domain/invoices';
 import { and, asc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { perDatabase, type Db } from '../../db/database';
-import {
-  invoiceHandouts,
-  invoiceRevisions,
-  invoices,
-  REVISION_COLUMNS,
-  type RevisionColumn,
-} from '../../db/schema/invoices';
+import { invoiceRevisions, invoices, REVISION_COLUMNS, type RevisionColumn } from '../../db/schema/invoices';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
+import { earlierAmount } from './standing';
 
 /** Everything that a PDF or a Hometax row says of one revision. */
 export interface InvoiceContent
@@ -71,9 +66,7 @@ function contentsQuery(db: Db, which: SQL | undefined) {
       ...parties,
       receipts: sql<ListedReceipt[]>`coalesce(${receiptList}, ${liveContent.receiptList})`,
       replaced: sql<boolean>`false`,
-      earlierAmount: sql<number | null>`coalesce(${invoices}.asked -> 'totalAmount', (
-        select to_jsonb(h.total_amount) from ${invoiceHandouts} h
-        where h.invoice_id = ${invoices}.id and h.total_amount <> ${invoices}.total_amount order by h.at desc limit 1))`,
+      earlierAmount,
     })
     .from(invoices)
     .where(which)

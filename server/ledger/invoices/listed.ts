@@ -2,7 +2,7 @@ import { isOpen } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
 import { billOf, type Word } from '@flower/domain/invoiceWord';
 import type { Refusal } from '@flower/domain/problems';
-import { and, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../../core/actors';
 import type { Tx } from '../../core/change';
 import type { Services } from '../../core/services';
@@ -36,6 +36,26 @@ function isNews({ word, approvalNo }: Invoice, row: Listed): boolean {
   return (
     word?.by !== 'hometax' || word.amount !== row.totalAmount || (!approvalNo && !word.differs && !!row.approvalNo)
   );
+}
+
+/** The list answers these invoices' current rows, so that nobody waits for the wholesaler to. */
+async function answerRows(tx: Tx, heard: Invoice[], amount: SQL): Promise<void> {
+  if (heard.length === 0) return;
+  const { invoiceId, isCurrent, answer, totalAmount } = invoiceAsks;
+  await tx
+    .update(invoiceAsks)
+    .set({
+      answer: sql`${invoices.word} || jsonb_build_object('amount', ${amount}, 'differs', ${amount} <> ${totalAmount})`,
+    })
+    .from(invoices)
+    .where(
+      and(
+        eq(invoices.id, invoiceId),
+        inArray(invoiceId, idsOf(heard)),
+        isCurrent,
+        sql`${answer} @> '{"isIssued": false}' is not true`,
+      ),
+    );
 }
 
 /** Takes Hometax's word for each of these. Returns them as that leaves them. */
@@ -74,18 +94,6 @@ async function hearHometax(tx: Tx, heard: Invoice[], rowOf: (invoice: Invoice) =
     return { ...after, word, isAsAsked, isBehind };
   });
 
-  const answered = idsOf(outcomes.filter(({ isAsAsked }) => isAsAsked));
-  const asAsked: Omit<Word, 'amount'> = { by: 'hometax', isIssued: true, differs: false, note: null };
-  await tx
-    .update(invoiceAsks)
-    .set({
-      answer: sql`${JSON.stringify(asAsked)}::text::jsonb || jsonb_build_object('amount', ${invoiceAsks.totalAmount})`,
-    })
-    .where(and(inArray(invoiceId, answered), isCurrent, isNull(answer)));
-  await overtakeAsks(
-    tx,
-    outcomes.filter(({ isAsAsked, isBehind }) => !isAsAsked && !isBehind),
-  );
   // Issued as it stands today, though that never went out: its receipts are kept in case it changes before it closes.
   const unseen = outcomes.filter(
     (invoice) =>
@@ -95,6 +103,14 @@ async function hearHometax(tx: Tx, heard: Invoice[], rowOf: (invoice: Invoice) =
   );
   if (unseen.length > 0) await recordHandouts(tx, await loadInvoiceContents(tx, inArray(invoices.id, idsOf(unseen))));
   await saveStandings(tx, outcomes);
+  const otherwise = outcomes.filter(({ isAsAsked, isBehind }) => !isAsAsked && !isBehind);
+  await answerRows(
+    tx,
+    outcomes.filter(({ isAsAsked }) => isAsAsked),
+    sql`coalesce((${answer} ->> 'amount')::bigint, ${invoiceAsks.totalAmount})`,
+  );
+  await answerRows(tx, otherwise, sql`(${invoices.word} ->> 'amount')::bigint`);
+  await overtakeAsks(tx, otherwise);
   await recordInvoiceEvents(
     tx,
     outcomes.map((invoice) => ({

@@ -1,6 +1,6 @@
 import type { AskState, Bill } from '@flower/domain/invoiceWord';
 import { sql, type SQL } from 'drizzle-orm';
-import { invoiceHandouts, invoices } from '../../db/schema/invoices';
+import { invoiceHandouts, invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { invoiceAsks, invoiceRequests } from '../../db/schema/requests';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
@@ -28,6 +28,14 @@ export const closedBill = sql<Bill>`jsonb_build_object('totalAmount', ${total},
 
 const itsAwaitedAsks = sql`from ${invoiceAsks} a left join ${invoiceRequests} q on q.id = a.request_id
   where a.invoice_id = ${invoices}.id and a.is_current and a.answer is null`;
+
+/** What a form tells the wholesaler to start from. A correction that has only been asked for is not yet issued. */
+export const earlierAmount = sql<number | null>`to_jsonb(coalesce(
+  (select r.total_amount from ${invoiceRevisions} r
+    where r.invoice_id = ${invoices}.id and r.revision = ${invoices}.revision - 1 and exists (select ${itsAwaitedAsks})),
+  ${askedAmount},
+  (select h.total_amount from ${invoiceHandouts} h
+    where h.invoice_id = ${invoices}.id and h.total_amount <> ${total} order by h.at desc limit 1)))`;
 
 /** Whether the wholesaler has opened each request that waits for its answer on this invoice. */
 export const isRequestOpened = sql<boolean | null>`case when ${invoices}.status = 'requested'

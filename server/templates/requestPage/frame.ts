@@ -26,7 +26,7 @@ legend,label,summary{padding:0;font-weight:700}
 summary{padding:12px 0;cursor:pointer}
 label{display:block;margin:12px 0}
 fieldset label{display:flex;align-items:center;gap:12px;min-height:56px;margin:8px 0;padding:8px 12px;border-radius:12px;background:var(--page);font-weight:400}
-input,textarea{width:100%;min-height:56px;padding:12px;border:2px solid var(--brand);border-radius:12px;background:var(--page);color:inherit;font:inherit;font-weight:400}
+input{width:100%;min-height:56px;margin-top:6px;padding:12px;border:2px solid var(--brand);border-radius:12px;background:var(--page);color:inherit;font:inherit;font-weight:400}
 input[type=radio]{flex:none;width:28px;min-height:28px;margin:0;accent-color:var(--brand)}
 ::file-selector-button{min-height:48px;font:inherit}
 :focus-visible,:target .card{outline:3px solid var(--link);outline-offset:2px}

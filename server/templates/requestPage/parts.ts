@@ -20,7 +20,7 @@ export function rowSummary(row: AskHead): Html {
   return html`<small>${formatBizRegNo(row.buyer.bizRegNo ?? '')} · ${FORM_TITLES[row.taxType]}</small>
     ${pair(KIND_NAMES[row.kind], amountChange(row))}
     ${[vatSplit(row), ...instructions(row)].map((line) => line && html`<small>${line}</small>`)}
-    ${!row.isCurrent && html`<small class="bad">이 요청 뒤에 내용이 바뀌었어요. 나중에 받으신 안내를 따라 주세요.</small>`}
+    ${!row.isCurrent && row.answer?.by !== 'hometax' && html`<small class="bad">이 요청 뒤에 내용이 바뀌었어요. 나중에 받으신 안내를 따라 주세요.</small>`}
     ${answerLine(row)}`;
 }
 
