@@ -14,8 +14,10 @@ import { mail } from './mail';
 import { queue } from './queue';
 import { receipts } from './receipts';
 import { reports } from './reports';
+import { requests } from './requests';
 import { scans } from './scans';
 import { settings } from './settings';
+import { settling } from './settling';
 import { wholesalers } from './wholesalers';
 
 /** The text of each feature, by its i18next namespace. */
@@ -36,8 +38,10 @@ export const WORDING = {
   queue,
   receipts,
   reports,
+  requests,
   scans,
   settings,
+  settling,
   wholesalers,
 };
 

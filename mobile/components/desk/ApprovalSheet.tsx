@@ -10,7 +10,7 @@ import { useRecordApprovalNo } from '@/hooks/invoices/useInvoices';
 import { useSubmit } from '@/hooks/ui/useSubmit';
 
 export function ApprovalSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['desk', 'invoiceState', 'common']);
+  const { t } = useTranslation(['desk', 'settling', 'common']);
   const record = useRecordApprovalNo(invoice.id);
   const form = useForm({
     resolver: zodResolver(closingSchema),
@@ -23,7 +23,7 @@ export function ApprovalSheet({ invoice, onClose }: { invoice: Invoice; onClose:
         control={form.control}
         name="approvalNo"
         label={t('approvalNo')}
-        hint={t('invoiceState:close.approvalHint')}
+        hint={t('settling:issue.approvalHint')}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

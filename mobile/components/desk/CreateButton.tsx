@@ -2,7 +2,7 @@ import type { DeskTally } from '@flower/domain/desk';
 import type { InvoiceScope } from '@flower/domain/invoices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +13,7 @@ import { errorMessage } from '@/utils/api/errors';
 
 interface Props {
   label: string;
+  variant?: ButtonProps['variant'];
   scope: InvoiceScope;
   counts: DeskTally['counts'];
   /** A key that presses it. */
@@ -21,14 +22,14 @@ interface Props {
 }
 
 /** Creating is safe to repeat, so it asks nothing first. It shows only while some receipt waits for an invoice. */
-export function CreateButton({ label, scope, counts, shortcut, onCreated }: Props): ReactElement | null {
+export function CreateButton({ label, variant, scope, counts, shortcut, onCreated }: Props): ReactElement | null {
   const { t } = useTranslation('desk');
   const [includeScanProxy, setIncludeScanProxy] = useState(false);
   const create = useCreateInvoices();
   const receiptCount = counts.ready + (includeScanProxy ? counts.scanned : 0);
 
   function onSuccess(count: number): void {
-    showToast(t('create.done', { count }), 'good');
+    showToast(count > 0 ? t('create.done', { count }) : t('create.unchanged'), 'good');
     setIncludeScanProxy(false);
     onCreated?.();
   }
@@ -52,7 +53,7 @@ export function CreateButton({ label, scope, counts, shortcut, onCreated }: Prop
       <Notice tone="bad" message={create.error && errorMessage(create.error)} />
       {(receiptCount > 0 || create.isPending) && (
         <>
-          <Button icon="add" label={label} busy={create.isPending} onPress={start} />
+          <Button variant={variant} label={label} busy={create.isPending} onPress={start} />
           {counts.unprocessed > 0 && (
             <Text variant="caption">{t('create.unprocessed', { count: counts.unprocessed })}</Text>
           )}

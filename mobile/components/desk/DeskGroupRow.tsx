@@ -1,4 +1,4 @@
-import { DESK_COUNTS, type DeskGroup } from '@flower/domain/desk';
+import { DESK_COUNTS, type DeskCount, type DeskGroup } from '@flower/domain/desk';
 import { groupDigits } from '@flower/domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { shownInvoiceCount, type DeskView } from '@/utils/desk/deskView';
 import { formatWon } from '@/utils/format/format';
-import { COUNT_LOOKS } from './countLooks';
+import { COUNT_LOOKS, PARTNER_LOOKS } from './countLooks';
 import { TickBox } from './TickBox';
 
 interface Props {
@@ -19,6 +19,14 @@ interface Props {
   open: boolean;
   selection: DeskSelection;
   onToggle: () => void;
+}
+
+/** The counts that add something to the partner's state. Those to issue are all counted under another name too. */
+function tellingCounts({ counts, invoiceCount, partnerState }: DeskGroup): DeskCount[] {
+  const isImplied = (kind: DeskCount): boolean =>
+    partnerState !== null &&
+    (kind === 'differing' || kind === 'to_ask' || (kind === 'asked' && counts.asked === invoiceCount));
+  return DESK_COUNTS.filter((kind) => counts[kind] > 0 && kind !== 'to_issue' && !isImplied(kind));
 }
 
 export function DeskGroupRow({ group, view, open, selection, onToggle }: Props): ReactElement {
@@ -34,7 +42,7 @@ export function DeskGroupRow({ group, view, open, selection, onToggle }: Props):
     </Text>
   );
   return (
-    <View className="flex-row border-t border-ink/20 pb-2 pr-3">
+    <View testID="desk-group" className="flex-row border-t border-ink/20 pb-2 pr-3">
       <TickBox
         label={t('select', { name })}
         ticked={selection.covers([group])}
@@ -50,7 +58,10 @@ export function DeskGroupRow({ group, view, open, selection, onToggle }: Props):
             </Text>
           )}
           {!wide && total}
-          {DESK_COUNTS.filter((kind) => group.counts[kind] > 0).map((kind) => (
+          {group.partnerState && (
+            <StatusTag label={t(`partnerState.${group.partnerState}`)} {...PARTNER_LOOKS[group.partnerState]} />
+          )}
+          {tellingCounts(group).map((kind) => (
             <StatusTag
               key={kind}
               label={`${t(`count.${kind}`)} ${groupDigits(group.counts[kind])}`}

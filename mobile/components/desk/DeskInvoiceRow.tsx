@@ -28,6 +28,7 @@ export function DeskInvoiceRow({ invoice, title, ticked, onTick, onOpen }: Props
       {form} · {t('invoiceState:receipts', { count: invoice.receiptCount })}
     </Text>
   );
+  const tags = <InvoiceTags invoice={invoice} />;
   const total = (
     <Text bold tabular className="text-right">
       {formatWon(invoice.totalAmount)}
@@ -47,9 +48,7 @@ export function DeskInvoiceRow({ invoice, title, ticked, onTick, onOpen }: Props
           <>
             <Text className="flex-1">{title}</Text>
             {facts}
-            <View className="flex-1">
-              <InvoiceTags invoice={invoice} />
-            </View>
+            <View className="flex-1">{tags}</View>
             <View className="min-w-28">{total}</View>
             <Icon name="ellipsis-vertical" size={18} />
           </>
@@ -60,7 +59,7 @@ export function DeskInvoiceRow({ invoice, title, ticked, onTick, onOpen }: Props
               {total}
             </View>
             {facts}
-            <InvoiceTags invoice={invoice} />
+            {tags}
           </View>
         )}
       </Tappable>

@@ -1,11 +1,12 @@
 import type { DeskGroup } from '@flower/domain/desk';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDesk } from '@/hooks/desk/useDesk';
 import { useDeskRows } from '@/hooks/desk/useDeskRows';
 import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import { useRowCursor } from '@/hooks/ui/useRowCursor';
-import { otherParty, type DeskRow, type DeskView } from '@/utils/desk/deskView';
+import { namesakeDetails, otherParty, type DeskRow, type DeskView } from '@/utils/desk/deskView';
 import { RecyclingList } from '@/components/ui/RecyclingList';
 import { DeskGroupRow } from './DeskGroupRow';
 import { DeskInvoiceRow } from './DeskInvoiceRow';
@@ -27,6 +28,11 @@ const UNANCHORED = { disabled: true };
 export function DeskList({ view, groups, selection, header, empty, onOpen }: Props): ReactElement {
   const list = useRef<FlashListRef<DeskRow>>(null);
   const { rows, toggle } = useDeskRows(view, groups);
+  const wholesalers = useDesk({ yearMonth: view.yearMonth, by: 'wholesaler' }).data?.groups;
+  const namesakes = useMemo(
+    () => namesakeDetails(view.by === 'shop' ? (wholesalers ?? []) : []),
+    [view.by, wholesalers],
+  );
 
   function open(row: DeskRow): void {
     if (row.kind === 'invoice') onOpen({ kind: 'invoice', id: row.invoice.id });
@@ -55,7 +61,9 @@ export function DeskList({ view, groups, selection, header, empty, onOpen }: Pro
         return (
           <DeskInvoiceRow
             invoice={row.invoice}
-            title={otherParty(row.invoice, view.by)}
+            title={[otherParty(row.invoice, view.by), namesakes.get(row.invoice.wholesalerId)]
+              .filter(Boolean)
+              .join(' · ')}
             ticked={selection.has(row.invoice)}
             onTick={() => tick(row)}
             onOpen={() => open(row)}

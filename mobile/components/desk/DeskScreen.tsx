@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { HometaxListButton } from '@/components/hometax/HometaxListButton';
+import { MailNotice } from '@/components/mail/MailNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,12 +19,13 @@ import { useDeskView } from '@/hooks/desk/useDeskView';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { notTyping, useKeys } from '@/hooks/ui/useKeys';
 import { shownGroups } from '@/utils/desk/deskView';
-import { subjectsOf, fullestAction } from '@/utils/desk/selectionActions';
 import { DeskFilters } from './DeskFilters';
 import { DeskList } from './DeskList';
 import { DeskSheets, type DeskSheet } from './DeskSheets';
 import { DeskToolbar } from './DeskToolbar';
+import { MonthSteps } from './MonthSteps';
 import { MonthSummary } from './MonthSummary';
+import { OtherMonths } from './OtherMonths';
 import { SelectionBar } from './SelectionBar';
 
 export function DeskScreen(): ReactElement {
@@ -36,10 +38,10 @@ export function DeskScreen(): ReactElement {
   const query = useDesk({ yearMonth, by });
   const desk = query.data;
   const groups = shownGroups(desk?.groups ?? [], view);
-  const selection = useDeskSelection(view);
+  const selection = useDeskSelection(view, desk?.groups);
   const [sheet, setSheet] = useState<DeskSheet>();
-  // Other sheets come back when she returns to the desk; a selection's would ask to run again.
-  if (!focused && sheet?.kind === 'selection') setSheet(undefined);
+  // Other sheets come back when she returns to the desk; these would ask to run again.
+  if (!focused && (sheet?.kind === 'selection' || sheet?.kind === 'send')) setSheet(undefined);
 
   useKeys(
     {
@@ -47,10 +49,7 @@ export function DeskScreen(): ReactElement {
       BracketLeft: () => change({ yearMonth: shiftMonth(yearMonth, -1) }),
       BracketRight: () => yearMonth < thisMonth() && change({ yearMonth: shiftMonth(yearMonth, 1) }),
       A: () => selection.toggleGroups(groups),
-      E() {
-        const action = fullestAction(selection.invoices);
-        if (subjectsOf(selection.invoices, action).length > 0) setSheet({ kind: 'selection', action });
-      },
+      E: () => (selection.loading || selection.invoices.length > 0) && setSheet({ kind: 'selection' }),
     },
     notTyping,
   );
@@ -59,7 +58,18 @@ export function DeskScreen(): ReactElement {
     <View className="gap-3 pb-2">
       <MonthStepper value={yearMonth} onChange={(month) => change({ yearMonth: month })} />
       <OfflineTag query={query} />
-      {desk && <MonthSummary desk={desk} yearMonth={yearMonth} />}
+      <MailNotice />
+      {desk && (
+        <MonthSummary desk={desk}>
+          <MonthSteps
+            key={yearMonth}
+            yearMonth={yearMonth}
+            onOpen={setSheet}
+            onShow={(chosen) => change({ filter: chosen, search: '' })}
+          />
+        </MonthSummary>
+      )}
+      <OtherMonths shownMonth={yearMonth} onChange={change} />
       <HometaxListButton />
       {desk && <DeskFilters desk={desk} value={filter} onChange={(chosen) => change({ filter: chosen })} />}
     </View>

@@ -1,4 +1,5 @@
 import type { Desk, DeskGroup } from '@flower/domain/desk';
+import type { RequestScope } from '@flower/domain/requests';
 import type { ReactElement } from 'react';
 import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import type { DeskView } from '@/utils/desk/deskView';
@@ -8,11 +9,14 @@ import { CreateSheet } from './CreateSheet';
 import { HometaxSheet } from './HometaxSheet';
 import { InvoiceSheet } from './InvoiceSheet';
 import { OrphanedSheet } from './OrphanedSheet';
+import { RequestsSheet } from './RequestsSheet';
+import { SendRequestsSheet } from './SendRequestsSheet';
 
 export type DeskSheet =
   | { kind: 'invoice' | 'hometax'; id: string }
   | { kind: 'create'; group: DeskGroup }
-  | { kind: 'selection'; action: SelectionAction }
+  | { kind: 'send' | 'requests'; partner?: DeskGroup }
+  | { kind: 'selection'; action?: SelectionAction }
   | { kind: 'orphaned' };
 
 interface Props {
@@ -24,17 +28,26 @@ interface Props {
 }
 
 export function DeskSheets({ sheet, view, desk, selection, onClose }: Props): ReactElement | undefined {
+  const { yearMonth } = view;
+  const scopeOf = (partner?: DeskGroup): RequestScope => ({ yearMonth, wholesalerId: partner?.id ?? undefined });
   switch (sheet.kind) {
     case 'invoice':
       return <InvoiceSheet id={sheet.id} onClose={onClose} />;
     case 'hometax':
-      return <HometaxSheet yearMonth={view.yearMonth} wholesalerId={sheet.id} onClose={onClose} />;
+      return <HometaxSheet yearMonth={yearMonth} wholesalerId={sheet.id} onClose={onClose} />;
     case 'create':
       return <CreateSheet group={sheet.group} view={view} onClose={onClose} />;
-    case 'selection':
+    case 'send':
       return (
-        desk && <SelectionSheet action={sheet.action} selection={selection} counts={desk.counts} onClose={onClose} />
+        desk && (
+          <SendRequestsSheet scope={scopeOf(sheet.partner)} counts={(sheet.partner ?? desk).counts} onClose={onClose} />
+        )
       );
+    case 'requests':
+      return <RequestsSheet scope={scopeOf(sheet.partner)} onClose={onClose} />;
+    case 'selection':
+      if (!desk || selection.loading) return undefined;
+      return <SelectionSheet action={sheet.action} counts={desk.counts} {...{ yearMonth, selection, onClose }} />;
     case 'orphaned':
       return <OrphanedSheet onClose={onClose} />;
   }

@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { groupScope, type DeskRow, type DeskView } from '@/utils/desk/deskView';
+import { hasUnasked } from '@/utils/desk/monthSteps';
 import { errorMessage } from '@/utils/api/errors';
 import type { DeskSheet } from './DeskSheets';
 
@@ -17,7 +18,7 @@ interface Props {
 
 /** What can be done for an open group as a whole, and how the loading of its invoices is going. */
 export function GroupTools({ row: { group, loading, error }, view, onOpen }: Props): ReactElement {
-  const { t } = useTranslation('desk');
+  const { t } = useTranslation(['desk', 'requests']);
   const { id, counts } = group;
 
   function showUnprocessed(): void {
@@ -26,6 +27,22 @@ export function GroupTools({ row: { group, loading, error }, view, onOpen }: Pro
   }
 
   const tools = [
+    hasUnasked(group) && (
+      <Chip
+        key="send"
+        icon="paper-plane-outline"
+        label={t('askPartner')}
+        onPress={() => onOpen({ kind: 'send', partner: group })}
+      />
+    ),
+    group.isPartner && group.invoiceCount > 0 && (
+      <Chip
+        key="requests"
+        icon="mail-outline"
+        label={t('requests:title')}
+        onPress={() => onOpen({ kind: 'requests', partner: group })}
+      />
+    ),
     counts.ready + counts.scanned > 0 && (
       <Chip key="create" icon="add" label={t('create.group')} onPress={() => onOpen({ kind: 'create', group })} />
     ),

@@ -1,31 +1,17 @@
 import type { HometaxPlan } from '@flower/domain/documents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui/Notice';
-import { OptionRow } from '@/components/ui/OptionRow';
-import { useSaveHometaxFile } from '@/hooks/desk/useDesk';
-import { errorMessage } from '@/utils/api/errors';
-import { formatWon } from '@/utils/format/format';
+import { formatDateTime, formatWon } from '@/utils/format/format';
+import { FileRow } from './FileRow';
 
-export function HometaxFileRow({
-  file,
-  disabled,
-}: {
+interface Props {
   file: HometaxPlan['files'][number];
-  disabled: boolean;
-}): ReactElement {
+  disabled?: boolean;
+}
+
+export function HometaxFileRow({ file: { url, name, rowCount, totalAmount, takenAt }, disabled }: Props): ReactElement {
   const { t } = useTranslation('desk');
-  const save = useSaveHometaxFile(file);
-  return (
-    <>
-      <OptionRow
-        icon={save.isSuccess ? 'checkmark-circle-outline' : 'download-outline'}
-        label={file.name}
-        hint={`${t('invoices', { count: file.rowCount })} · ${formatWon(file.totalAmount)}`}
-        disabled={disabled || save.isPending}
-        onPress={() => save.mutate()}
-      />
-      <Notice tone="bad" message={save.error && errorMessage(save.error)} />
-    </>
-  );
+  const size = `${t('invoices', { count: rowCount })} · ${formatWon(totalAmount)}`;
+  const hint = takenAt ? `${size}\n${t('hometax.taken', { at: formatDateTime(takenAt) })}` : size;
+  return <FileRow {...{ url, name, hint, disabled }} />;
 }

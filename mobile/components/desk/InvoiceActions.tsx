@@ -1,4 +1,4 @@
-import { canMove } from '@flower/domain/invoiceRules';
+import { canMove, isOpen } from '@flower/domain/invoiceRules';
 import type { InvoiceDetail } from '@flower/domain/invoices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,25 @@ import { useCreateInvoices, useEmailInvoice, useInvoicePdf } from '@/hooks/desk/
 import { usePdfDownload } from '@/hooks/invoices/useInvoiceFiles';
 import { useReassignInvoice } from '@/hooks/invoices/useInvoices';
 import { errorMessage } from '@/utils/api/errors';
+import { formatWon } from '@/utils/format/format';
 import { AddressSheet } from './AddressSheet';
 import { ApprovalSheet } from './ApprovalSheet';
+import { CancellationSheet } from './CancellationSheet';
+import { IssueSheet } from './IssueSheet';
+import { RemovePdfSheet } from './RemovePdfSheet';
 import { ReviseSheet } from './ReviseSheet';
+import { SettleSheet } from './SettleSheet';
 
-const FORMS = { close: CloseInvoiceSheet, revise: ReviseSheet, approval: ApprovalSheet, address: AddressSheet };
+const FORMS = {
+  issue: IssueSheet,
+  receive: CloseInvoiceSheet,
+  settle: SettleSheet,
+  cancel: CancellationSheet,
+  revise: ReviseSheet,
+  approval: ApprovalSheet,
+  address: AddressSheet,
+  removePdf: RemovePdfSheet,
+};
 
 interface Props {
   invoice: InvoiceDetail;
@@ -25,7 +39,7 @@ interface Props {
 
 /** The moves that the invoice allows now, the likeliest first. */
 export function InvoiceActions({ invoice, onShowDetail }: Props): ReactElement {
-  const { t } = useTranslation(['desk', 'invoiceState']);
+  const { t } = useTranslation(['desk', 'settling']);
   const { id, stage, pdfAttached, yearMonth, shopId, wholesalerId } = invoice;
   const [form, setForm] = useState<keyof typeof FORMS>();
   const Form = form && FORMS[form];
@@ -43,23 +57,38 @@ export function InvoiceActions({ invoice, onShowDetail }: Props): ReactElement {
     );
   const can = (move: Parameters<typeof canMove>[1]): boolean => canMove(invoice, move);
   const sending = stage === 'sending' ? 'tryNow' : stage === 'to_email' ? 'email' : 'resend';
+  const [replaced] = invoice.history;
+  // Until its correction is issued, the revision before is the invoice that the shop really has.
+  const standing = isOpen(invoice) && replaced?.status !== 'self_issue' && replaced;
 
   return (
     <View>
       <Notice tone="bad" message={running.error && errorMessage(running.error)} />
+      {row(invoice.askState === 'differing', 'git-compare-outline', t('settling:settle.title'), () =>
+        setForm('settle'),
+      )}
+      {row(stage === 'void', 'close-circle-outline', t('settling:void.action'), () => setForm('cancel'))}
       {row(invoice.waitingCount > 0, 'add-circle-outline', t('action.addWaiting'), () =>
         create.mutateAsync({ yearMonth, wholesalerId, shopId: shopId! }),
       )}
-      {row(can('issue'), 'checkmark-circle-outline', t('invoiceState:close.issue'), () => setForm('close'))}
-      {row(can('receive'), 'checkmark-circle-outline', t('action.receive'), () => setForm('close'))}
+      {row(can('issue') && stage !== 'void', 'checkmark-circle-outline', t('settling:issue.title'), () =>
+        setForm('issue'),
+      )}
+      {row(can('receive') && stage !== 'void', 'checkmark-circle-outline', t('action.receive'), () =>
+        setForm('receive'),
+      )}
       {row(can('email'), 'mail-outline', t(`action.${sending}`), () =>
         email.mutateAsync({ resend: sending !== 'email' }),
       )}
+      {standing &&
+        row(true, 'mail-outline', t('action.emailIssued', { total: formatWon(standing.totalAmount) }), () =>
+          email.mutateAsync({ resend: true, revision: standing.revision }),
+        )}
       {row(stage === 'undelivered', 'at-outline', t('action.changeAddress'), () => setForm('address'))}
       {row(can('attach'), 'attach-outline', t(pdfAttached ? 'action.replacePdf' : 'action.attachPdf'), () =>
         pdf.mutateAsync('attach'),
       )}
-      {row(can('attach') && pdfAttached, 'trash-outline', t('action.removePdf'), () => pdf.mutateAsync('remove'))}
+      {row(can('attach') && pdfAttached, 'trash-outline', t('action.removePdf'), () => setForm('removePdf'))}
       {row(true, 'download-outline', t('action.download'), () => download.run(invoice))}
       {row(can('approve'), 'barcode-outline', t('action.approval'), () => setForm('approval'))}
       {row(can('selfIssue'), 'hand-left-outline', t('action.selfIssue'), () => reassign.mutateAsync('self-issue'))}

@@ -1,17 +1,16 @@
 import { seoulDate } from '@flower/domain/dates';
 import type { Desk } from '@flower/domain/desk';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatWon } from '@/utils/format/format';
-import { CreateButton } from './CreateButton';
 
 const DAY_MS = 86_400_000;
 
-export function MonthSummary({ desk, yearMonth }: { desk: Desk; yearMonth: string }): ReactElement {
+export function MonthSummary({ desk, children }: { desk: Desk; children: ReactNode }): ReactElement {
   const { t } = useTranslation('desk');
   const { counts, dueDate, invoiceCount } = desk;
   const daysLeft = (Date.parse(dueDate) - Date.parse(seoulDate())) / DAY_MS;
@@ -39,7 +38,7 @@ export function MonthSummary({ desk, yearMonth }: { desk: Desk; yearMonth: strin
           <Text variant="caption">{progress}</Text>
         </>
       )}
-      <CreateButton key={yearMonth} label={t('create.month')} counts={counts} scope={{ yearMonth }} shortcut="C" />
+      {children}
     </Card>
   );
 }

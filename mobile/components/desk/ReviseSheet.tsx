@@ -1,4 +1,5 @@
 import { revisionInputSchema, type Invoice } from '@flower/domain/invoices';
+import { REVISION_REASONS } from '@flower/domain/revisionReasons';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,18 +8,20 @@ import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
-import { useDesk } from '@/hooks/desk/useDesk';
 import { useReviseInvoice } from '@/hooks/invoices/useInvoices';
 import { useSubmit } from '@/hooks/ui/useSubmit';
+import { currentLanguage } from '@/utils/format/i18n';
 
 export function ReviseSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }): ReactElement {
   const { t } = useTranslation('desk');
-  const { id, yearMonth, shopId, wholesalerId, lateCount } = invoice;
-  const scanned = useDesk({ yearMonth, by: 'shop', shopId: shopId!, wholesalerId }).data?.counts.scanned ?? 0;
+  const { id, lateCount, scannedCount } = invoice;
   const revise = useReviseInvoice(id);
   const form = useForm({
     resolver: zodResolver(revisionInputSchema),
-    defaultValues: { reason: lateCount > 0 ? t('revise.lateReason') : '', includeScanProxy: false },
+    defaultValues: {
+      reason: lateCount > 0 ? REVISION_REASONS.lateReceipts[currentLanguage()] : '',
+      includeScanProxy: false,
+    },
   });
   const submission = useSubmit(form, (input) => revise.mutateAsync(input).then(onClose));
   return (
@@ -32,11 +35,11 @@ export function ReviseSheet({ invoice, onClose }: { invoice: Invoice; onClose: (
         autoFocus
         onSubmitEditing={submission.submit}
       />
-      {scanned > 0 && (
+      {scannedCount > 0 && (
         <FormCheckbox
           control={form.control}
           name="includeScanProxy"
-          label={t('create.includeScanned', { count: scanned })}
+          label={t('create.includeScanned', { count: scannedCount })}
           hint={t('create.scannedHint')}
         />
       )}

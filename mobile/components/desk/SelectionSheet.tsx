@@ -1,10 +1,11 @@
 import type { Desk } from '@flower/domain/desk';
-import { earlierAmounts } from '@flower/domain/invoiceRules';
+import { earlierAmounts, vatDrift } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
 import { sum } from '@flower/domain/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { KeyHint } from '@/components/ui/KeyHint';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -16,26 +17,36 @@ import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { sortInvoices } from '@/utils/desk/deskView';
 import { formatWon } from '@/utils/format/format';
-import { subjectsOf, type SelectionAction } from '@/utils/desk/selectionActions';
+import { fullestAction, isUnconfirmed, subjectsOf, type SelectionAction } from '@/utils/desk/selectionActions';
+import { RunningMonthNotice } from './RunningMonthNotice';
 import { SelectionResults } from './SelectionResults';
 
 interface Props {
-  action: SelectionAction;
+  /** By default, whichever takes the selection furthest. */
+  action?: SelectionAction;
+  yearMonth: string;
   selection: DeskSelection;
   counts: Desk['counts'];
   onClose: () => void;
 }
 
 /** Says what an action will do, then shows its progress and a result for each invoice. */
-export function SelectionSheet({ action, selection, counts, onClose }: Props): ReactElement {
+export function SelectionSheet({ action: chosen, yearMonth, selection, counts, onClose }: Props): ReactElement {
   const { t } = useTranslation('desk');
   const [selected] = useState(() => sortInvoices(selection.invoices, 'wholesaler'));
-  const subjects = subjectsOf(selected, action);
+  const action = chosen ?? fullestAction(selected);
+  const [stated, setStated] = useState(false);
+  const candidates = subjectsOf(selected, action);
+  const unconfirmed = candidates.filter(isUnconfirmed).length;
+  const subjects = candidates.filter((invoice) => stated || !isUnconfirmed(invoice));
   const toIssue = subjectsOf(subjects, 'issue');
   const { run, done } = useSelectionAction(action);
   const title = t(`selection.${action}`);
   const start = (): void => run.mutate(subjects, { onSuccess: selection.clear });
-  useKeys({ 'Ctrl+Enter': run.isPending || run.data ? undefined : start }, ({ inSheet }) => inSheet);
+  useKeys(
+    { 'Ctrl+Enter': subjects.length > 0 ? start : undefined, X: () => setStated(!stated) },
+    ({ inSheet }) => inSheet && run.isIdle,
+  );
 
   if (run.data) {
     return (
@@ -47,11 +58,12 @@ export function SelectionSheet({ action, selection, counts, onClose }: Props): R
 
   const countOf = (test: (invoice: Invoice) => boolean): number => toIssue.filter(test).length;
   const warnings = [
-    ['changed', countOf((invoice) => earlierAmounts(invoice).length > 0)],
-    ['waiting', countOf(({ waitingCount }) => waitingCount > 0)],
-    ['unprocessed', toIssue.length && counts.unprocessed],
+    ['selection.changed', countOf((invoice) => earlierAmounts(invoice).length > 0)],
+    ['caution.drifting', countOf((invoice) => vatDrift(invoice) !== 0)],
+    ['selection.waiting', countOf(({ waitingCount }) => waitingCount > 0)],
+    ['caution.unprocessed', toIssue.length && counts.unprocessed],
   ] as const;
-  const skipped = selected.length - subjects.length;
+  const skipped = selected.length - candidates.length;
   const progress = t('selection.progress', { done, count: subjects.length });
 
   return (
@@ -61,20 +73,29 @@ export function SelectionSheet({ action, selection, counts, onClose }: Props): R
         label={t('invoices', { count: subjects.length })}
         value={formatWon(sum(subjects.map(({ totalAmount }) => totalAmount)))}
       />
+      {unconfirmed > 0 && (
+        <Notice tone="warning" message={t('selection.unconfirmed', { count: unconfirmed })}>
+          <Checkbox
+            label={t('selection.statement')}
+            hint={t('selection.statementHint')}
+            value={stated}
+            disabled={run.isPending}
+            onChange={setStated}
+          />
+        </Notice>
+      )}
+      {toIssue.length > 0 && <RunningMonthNotice yearMonth={yearMonth} />}
       {toIssue.length > 0 && <Text>{t('selection.closes', { count: toIssue.length })}</Text>}
       {skipped > 0 && <Text>{t('selection.skipped', { count: skipped })}</Text>}
-      {warnings.map(
-        ([name, count]) =>
-          count > 0 && <Notice key={name} tone="warning" message={t(`selection.${name}`, { count })} />,
-      )}
+      {warnings.map(([name, count]) => count > 0 && <Notice key={name} tone="warning" message={t(name, { count })} />)}
       {run.isPending && (
         <>
           <ProgressBar value={done / subjects.length} label={progress} />
           <Text variant="caption">{progress}</Text>
         </>
       )}
-      <Button label={title} busy={run.isPending} onPress={start} />
-      <KeyHint keys={t('selection.keys')} />
+      <Button label={title} busy={run.isPending} disabled={subjects.length === 0} onPress={start} />
+      <KeyHint keys={t(unconfirmed > 0 ? 'selection.statementKeys' : 'selection.keys')} />
     </Sheet>
   );
 }

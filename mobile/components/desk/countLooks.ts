@@ -1,4 +1,5 @@
 import type { DeskCount } from '@flower/domain/desk';
+import type { PartnerState } from '@flower/domain/requests';
 import { STAGE_LOOKS } from '@/components/invoices/stageLooks';
 import type { StatusLook } from '@/components/ui/statusLooks';
 
@@ -17,4 +18,13 @@ export const COUNT_LOOKS: Record<DeskCount, StatusLook> = {
   confirmed: { tone: 'good', icon: 'checkmark-circle-outline' },
   differing: { tone: 'bad', icon: 'alert-circle-outline' },
   changed: { tone: 'warning', icon: 'swap-horizontal-outline' },
+};
+
+export const PARTNER_LOOKS: Record<PartnerState, StatusLook> = {
+  not_asked: COUNT_LOOKS.to_ask,
+  asked: COUNT_LOOKS.asked,
+  opened: { tone: 'waiting', icon: 'eye-outline' },
+  answered: COUNT_LOOKS.confirmed,
+  differing: COUNT_LOOKS.differing,
+  closed: { tone: 'neutral', icon: 'person-outline' },
 };

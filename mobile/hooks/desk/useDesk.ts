@@ -1,8 +1,10 @@
-import type { Desk, DeskQuery } from '@flower/domain/desk';
+import type { Attention, Desk, DeskQuery } from '@flower/domain/desk';
 import type { HometaxPlan, HometaxQuery } from '@flower/domain/documents';
 import { type Invoice, type InvoiceScope } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
+import type { ConfirmedScope } from '@flower/domain/requests';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { api, download, upload } from '@/utils/api/client';
 import { actOnSelection, type SelectionAction, type SelectionResult } from '@/utils/desk/selectionActions';
@@ -11,17 +13,29 @@ import { saveFile } from '@/store/files';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
 
-const CREATE_TIMEOUT_MS = 120_000;
+/** For a call that works through thousands of invoices. */
+export const WHOLE_MONTH = { timeout: 120_000 };
+
+// A screen stays mounted behind the entry form, where each save would have it count again. So these rest while covered.
 
 export function useDesk(params: DeskQuery): UseQueryResult<Desk> {
-  return useApiQuery('invoices', '/invoices/desk', { params });
+  return useApiQuery('invoices', '/invoices/desk', { params, enabled: useIsFocused() });
 }
 
+export function useAttention(): UseQueryResult<Attention> {
+  return useApiQuery('invoices', '/invoices/attention', { enabled: useIsFocused() });
+}
+
+/** Resolves to the number of invoices that were made or gained a receipt. */
 export function useCreateInvoices(): ApiMutation<InvoiceScope, number> {
-  return useApiMutation(async (scope: InvoiceScope) => {
-    const { items } = await api.post('/invoices', scope, { timeout: CREATE_TIMEOUT_MS });
-    return items.length;
-  }, RECEIPT_TOPICS);
+  return useApiMutation(
+    async (scope: InvoiceScope) => (await api.post('/invoices', scope, WHOLE_MONTH)).filledCount,
+    RECEIPT_TOPICS,
+  );
+}
+
+export function useIssueConfirmed(): ApiMutation<ConfirmedScope, { issuedCount: number; queuedCount: number }> {
+  return useApiMutation((scope) => api.post('/invoices/issue-confirmed', scope, WHOLE_MONTH), RECEIPT_TOPICS);
 }
 
 export function useSelectionAction(action: SelectionAction): {
@@ -35,7 +49,7 @@ export function useSelectionAction(action: SelectionAction): {
   };
 }
 
-export function useEmailInvoice(id: string): ApiMutation<{ resend: boolean }> {
+export function useEmailInvoice(id: string): ApiMutation<{ resend: boolean; revision?: number }> {
   return useApiMutation((body) => api.post(`/invoices/${id}/email`, body), ['invoices']);
 }
 
@@ -60,6 +74,7 @@ export function useHometaxPlan(params: HometaxQuery): UseQueryResult<HometaxPlan
   return useApiQuery('invoices', '/invoices/hometax', { params });
 }
 
-export function useSaveHometaxFile({ url, name }: HometaxPlan['files'][number]): ApiMutation {
-  return useApiMutation(async () => saveFile(await download(url, name)));
+/** Taking a Hometax file fixes its rows, and counts as asking for them. */
+export function useSaveDeskFile(url: string, name: string): ApiMutation {
+  return useApiMutation(async () => saveFile(await download(url, name)), ['invoices']);
 }

@@ -1,5 +1,6 @@
 import type { DeskGroup } from '@flower/domain/desk';
 import { useQueries } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { getAllPages } from '@/utils/api/allPages';
 import {
@@ -22,11 +23,13 @@ export function useDeskRows(
   const [chosen, setChosen] = useState<Record<string, boolean>>({});
   const isOpen = (group: DeskGroup): boolean => chosen[groupKey(group)] ?? groups.length <= FEW_GROUPS;
 
+  const enabled = useIsFocused();
   const fetched = groups.filter((group) => isOpen(group) && shownInvoiceCount(group, view) > 0);
   const queries = useQueries({
     queries: fetched.map((group) => {
       const params = invoiceParams(view, group);
       return {
+        enabled,
         queryKey: ['invoices', '/invoices', params, 'all'],
         queryFn: async () => sortInvoices(await getAllPages('/invoices', { params }), view.by),
       };

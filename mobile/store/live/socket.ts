@@ -5,6 +5,8 @@ import { API_URL } from '@/utils/api/address';
 import { refreshTopics } from './queryClient';
 
 const REFRESH_EVERY_MS = 400;
+/** Every saved receipt announces `invoices`, and each open desk then reads a whole month's counts. */
+const INVOICES_EVERY_MS = 2000;
 const REJOIN_AFTER_MS = 3000;
 
 /** The app's one connection. It is open while someone is signed in. */
@@ -13,18 +15,25 @@ export const socket = io(API_URL, { autoConnect: false, transports: ['websocket'
 /** Connects as this sign-in and keeps queries current. Returns what disconnects it. */
 export function openSocket(token: string): () => void {
   const changed = new Set<Topic>();
-  let throttle: ReturnType<typeof setTimeout> | undefined;
+  const pauses = new Map<Topic, ReturnType<typeof setTimeout>>();
   let rejoin: ReturnType<typeof setTimeout> | undefined;
 
-  function flush(): void {
-    throttle = changed.size ? setTimeout(flush, REFRESH_EVERY_MS) : undefined;
-    void refreshTopics([...changed]);
-    changed.clear();
+  function flush(topic: Topic): void {
+    pauses.delete(topic);
+    if (!changed.delete(topic)) return;
+    const pause = topic === 'invoices' ? INVOICES_EVERY_MS : REFRESH_EVERY_MS;
+    pauses.set(
+      topic,
+      setTimeout(() => flush(topic), pause),
+    );
+    void refreshTopics([topic]);
   }
 
   function onChanged({ topics }: { topics: Topic[] }): void {
-    for (const topic of topics) changed.add(topic);
-    if (!throttle) flush();
+    for (const topic of topics) {
+      changed.add(topic);
+      if (!pauses.has(topic)) flush(topic);
+    }
   }
 
   // Socket.IO gives up when the server turns it away. If the token is the reason, asking for /me signs her out.
@@ -47,7 +56,7 @@ export function openSocket(token: string): () => void {
       .off('connect', onConnect)
       .off('disconnect', onLost)
       .off('connect_error', onLost);
-    clearTimeout(throttle);
+    for (const pause of pauses.values()) clearTimeout(pause);
     clearTimeout(rejoin);
     socket.disconnect();
     // What one account left unsent must not go out as the next.

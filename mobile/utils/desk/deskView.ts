@@ -26,6 +26,13 @@ export function otherParty(invoice: Invoice, by: DeskGrouping): string {
   return by === 'shop' ? invoice.wholesalerName : invoice.shopName;
 }
 
+/** What tells apart each group that shares its name with another, by id. */
+export function namesakeDetails(groups: DeskGroup[]): Map<string | null, string | null> {
+  const uses = new Map<string | null, number>();
+  for (const { name } of groups) uses.set(name, (uses.get(name) ?? 0) + 1);
+  return new Map(groups.filter(({ name }) => uses.get(name)! > 1).map(({ id, detail }) => [id, detail]));
+}
+
 /** A filter on receipts picks groups, and leaves their invoices whole. */
 function invoiceFilter({ filter }: DeskView): InvoiceFilter | undefined {
   return INVOICE_FILTERS.find((name) => name === filter);

@@ -1,3 +1,4 @@
+import { isOpen } from '@flower/domain/invoiceRules';
 import { MAX_SELECTION, type Invoice, type InvoiceOutcome } from '@flower/domain/invoices';
 import { api } from '@/utils/api/client';
 import { errorMessage } from '@/utils/api/errors';
@@ -17,11 +18,22 @@ const CALL_OPTIONS = { timeout: 60_000 };
 const needsIssuing = ({ stage }: Invoice): boolean => stage === 'to_issue';
 const needsEmailing = ({ stage }: Invoice): boolean => stage === 'to_email' || stage === 'undelivered';
 
+/** Issuing it would be the operator's own statement. */
+export function isUnconfirmed(invoice: Invoice): boolean {
+  return needsIssuing(invoice) && invoice.askState !== 'confirmed';
+}
+
 /** The part of a selection that an action has work to do on. */
 export function subjectsOf(selection: Invoice[], action: SelectionAction): Invoice[] {
   return selection.filter(
     (invoice) => (action !== 'email' && needsIssuing(invoice)) || (action !== 'issue' && needsEmailing(invoice)),
   );
+}
+
+/** Whether it was issued just as she saw it: by another desk, or by an earlier try whose reply was lost. */
+async function isIssuedAsShown({ id, revision, totalAmount }: Invoice): Promise<boolean> {
+  const now = await api.get(`/invoices/${id}`);
+  return !isOpen(now) && now.status !== 'self_issue' && now.revision === revision && now.totalAmount === totalAmount;
 }
 
 /** Makes one call for these results and notes what came of each. */
@@ -32,16 +44,20 @@ async function step(
 ): Promise<void> {
   if (results.length === 0) return;
   const reply = await call();
-  reply.results.forEach(({ ok, error }, index) => {
-    // Another desk got there first, or an earlier try whose reply was lost.
-    if (ok || error?.code === 'invoice_closed') results[index]![done] = true;
-    else results[index]!.problem = error?.message;
-  });
+  for (const [index, { ok, error }] of reply.results.entries()) {
+    const result = results[index]!;
+    if (ok || (error?.code === 'invoice_closed' && (await isIssuedAsShown(result.invoice)))) result[done] = true;
+    else result.problem = error?.message;
+  }
 }
 
 async function runChunk(chunk: SelectionResult[], action: SelectionAction): Promise<void> {
   const toIssue = chunk.filter(({ invoice }) => needsIssuing(invoice));
-  const items = toIssue.map(({ invoice }) => ({ id: invoice.id, shownAmount: invoice.totalAmount }));
+  const items = toIssue.map(({ invoice }) => ({
+    id: invoice.id,
+    shownAmount: invoice.totalAmount,
+    shownRevision: invoice.revision,
+  }));
   await step(toIssue, 'issued', () => api.post('/invoices/issue', { items }, CALL_OPTIONS));
   const toEmail = action === 'issue' ? [] : chunk.filter(({ problem }) => !problem);
   const ids = toEmail.map(({ invoice }) => invoice.id);

@@ -1,0 +1,19 @@
+import type { Invoice } from '@flower/domain/invoices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { formatWon } from '@/utils/format/format';
+
+/** What is said to be issued, and who says so. */
+export function WordNotice({ invoice: { word, askState, totalAmount } }: { invoice: Invoice }): ReactElement | null {
+  const { t } = useTranslation('settling', { keyPrefix: 'word' });
+  if (!word) return null;
+  const said = t(word.isIssued ? word.by : 'heldOff', { amount: formatWon(word.amount) });
+  const message = word.amount === totalAmount ? said : `${said} ${t('ours', { total: formatWon(totalAmount) })}`;
+  return (
+    <Notice tone={askState === 'differing' ? 'warning' : 'neutral'} message={message}>
+      {word.note ? <Text selectable>“{word.note}”</Text> : null}
+    </Notice>
+  );
+}
