@@ -27,15 +27,20 @@ export interface ItemNames {
   sold: string[];
   /** The names that have joined the catalogue from receipts. */
   bought?: string[];
+  /** What a reading takes this line for. They are offered before she types. */
+  likely?: string[];
 }
 
 /** Completes an item name from what this wholesaler sold, and then from the catalogue. */
-export function completeItem(typed: string, { sold, bought = [] }: ItemNames): Completion<string> {
+export function completeItem(typed: string, names: ItemNames): Completion<string> {
+  const { bought = [], likely = [] } = names;
+  if (!typed.trim()) return { offers: likely.slice(0, MAX_OFFERS), confident: false };
+  const sold = [...new Set([...likely, ...names.sold])];
   const soldKeys = new Set(sold.map(matchKey));
   // An alias's initials would bring up names that do not have them: ㄹ would offer 장미, for 로즈.
   const listed = CATALOGUE.map(({ name, aliases }) => ({ name, formerNames: hasInitials(typed) ? [] : aliases }));
   const unsold = [...listed, ...bought.map((name) => ({ name }))].filter(({ name }) => !soldKeys.has(matchKey(name)));
-  const items = [...[...new Set(sold)].map((name) => ({ name })), ...unsold];
+  const items = [...sold.map((name) => ({ name })), ...unsold];
   const found = offersFor(typed, items);
   const offers = found.map(({ name }) => name);
   const [first] = found;

@@ -1,7 +1,17 @@
 import { z } from 'zod';
 import { seoulDate, shiftDate } from './dates';
 import { entrySchema, priceEntry, type Entry } from './entry';
-import { amountsFromSupply, amountsFromTotal, groupDigits, roundWon, sum, taxTypeSchema, type Amounts } from './money';
+import {
+  amountsFromSupply,
+  amountsFromTotal,
+  groupDigits,
+  roundWon,
+  sum,
+  taxTypeSchema,
+  type Amounts,
+  type TaxType,
+} from './money';
+import type { Reading, ReadLine } from './reading/reading';
 import { EVIDENCE_KINDS, isCounted, type ReceiptDetail, type ReceiptLine } from './receipts';
 import { readAmount, readDate, readQuantity, readUnit, roundQuantity } from './typed';
 import { isUndated } from './undated';
@@ -15,11 +25,18 @@ const draftLineSchema = z.object({
   amount: z.string(),
   /** Its cells as they were when a saved receipt was opened. */
   saved: z.array(z.string()).optional(),
+  /** The row of a machine's reading that filled it in. */
+  read: z.custom<ReadLine & { row: number }>().optional(),
 });
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
 export const COLUMNS = ['itemName', 'quantity', 'unitPrice', 'amount'] as const;
 export type Column = (typeof COLUMNS)[number];
+
+/** A reading that has filled a draft in, with what the draft held before. */
+interface DraftReading extends Omit<Reading, 'lines'> {
+  given: { wholesalerId: string; purchaseDate: string; taxType: TaxType; vatIncluded: boolean };
+}
 
 const draftSchema = z.object({
   wholesalerId: z.string(),
@@ -40,6 +57,7 @@ const draftSchema = z.object({
   restId: z.string().optional(),
   /** The receipt's when the typing began: null if it was typed for a whole paper. */
   paperId: z.string().nullish(),
+  reading: z.custom<DraftReading>().nullish(),
   /** Words for the owner, if the save settles her complaint. */
   answer: z.string().optional(),
   /** The keys of the questions to which she has said that it is right as it stands. */
@@ -140,17 +158,28 @@ export const entryDraftSchema = draftSchema.transform((draft, context): Entry =>
   return entry.data ?? z.NEVER;
 });
 
-function draftLineOf(line: ReceiptLine): DraftLine {
-  const amount = line.printedAmount ?? line.amount;
-  const unitPrice = line.printedUnitPrice ?? line.unitPrice;
+type Figures = Record<Figure, number | null> & { itemName: string | null; unit: string | null };
+
+/** A line's values as the form's cells show them. */
+export function cellsOf({ itemName, quantity, unit, unitPrice, amount }: Figures): Record<Column, string> {
+  const written = (figure: number | null, suffix = ''): string => (figure === null ? '' : groupDigits(figure) + suffix);
   // A unit price that follows from the rest stays blank, so that it follows a correction too.
-  const follows = unitPrice === completeFigures({ quantity: line.quantity ?? undefined, amount }).unitPrice;
-  const cells = {
-    itemName: line.itemName,
-    quantity: line.quantity === null ? '' : groupDigits(line.quantity) + (line.unit ?? '').replace(/^[\d.,]/, ' $&'),
-    unitPrice: unitPrice === null || follows ? '' : groupDigits(unitPrice),
-    amount: groupDigits(amount),
+  const derived = completeFigures({ quantity: quantity ?? undefined, amount: amount ?? undefined }).unitPrice;
+  return {
+    itemName: itemName ?? '',
+    // A unit such as 10kg must not run into the quantity.
+    quantity: written(quantity, unit?.replace(/^[\d.,]/, ' $&')),
+    unitPrice: unitPrice === derived ? '' : written(unitPrice),
+    amount: written(amount),
   };
+}
+
+function draftLineOf({ printedAmount, printedUnitPrice, ...line }: ReceiptLine): DraftLine {
+  const cells = cellsOf({
+    ...line,
+    amount: printedAmount ?? line.amount,
+    unitPrice: printedUnitPrice ?? line.unitPrice,
+  });
   return { ...cells, saved: COLUMNS.map((column) => cells[column]) };
 }
 

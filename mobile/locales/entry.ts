@@ -1,9 +1,11 @@
 import { entryPapers } from './entryPapers';
+import { entryReading } from './entryReading';
 import { wording } from './wording';
 
 export const entry = wording({
   en: {
     ...entryPapers.en,
+    reading: entryReading.en,
     title: 'Receipt entry',
     photo: 'Receipt photo',
     left: '{{number}} left',
@@ -144,6 +146,8 @@ export const entry = wording({
     keys: {
       next: 'Next field; on an empty item, the sum',
       save: 'Save',
+      doubt: 'Next doubt',
+      reading: 'Clear or fill in the reading',
       wholesaler: 'Wholesaler name',
       addWholesaler: 'Add a wholesaler',
       date: 'Date',
@@ -167,6 +171,7 @@ export const entry = wording({
   },
   ko: {
     ...entryPapers.ko,
+    reading: entryReading.ko,
     title: '영수증 입력',
     photo: '영수증 사진',
     left: '{{number}}장 남음',
@@ -297,6 +302,8 @@ export const entry = wording({
     keys: {
       next: '다음 칸 (빈 품목에서는 합계로)',
       save: '저장',
+      doubt: '다음 의심 칸',
+      reading: '읽은 값 지우기·채우기',
       wholesaler: '도매상 찾기',
       addWholesaler: '도매상 추가',
       date: '날짜',

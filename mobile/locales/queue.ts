@@ -11,6 +11,20 @@ export const queue = wording({
     mailedIn: 'Mailed in',
     heldBy: 'With {{operator}}',
     batch: '{{status}} · about {{number}} receipts',
+    accuracy: {
+      title: 'Kept as read',
+      about: 'What the machine read and operators saved unchanged, in the last {{days}} days.',
+      none: 'No receipt that the machine read was entered in the last {{days}} days.',
+      counts: '{{kept}} of {{read}} read · {{entered}} entered',
+      fields: {
+        wholesalerId: 'Wholesaler',
+        purchaseDate: 'Date',
+        itemName: 'Item',
+        quantity: 'Quantity',
+        unitPrice: 'Unit price',
+        amount: 'Amount',
+      },
+    },
     find: {
       open: 'Find',
       title: 'Find a shop or receipt',
@@ -55,6 +69,20 @@ export const queue = wording({
     mailedIn: '우편 접수',
     heldBy: '{{operator}} 입력 중',
     batch: '{{status}} · 약 {{number}}장',
+    accuracy: {
+      title: '읽은 그대로 저장한 비율',
+      about: '최근 {{days}}일 동안 자동으로 읽은 값을 고치지 않고 저장한 비율이에요.',
+      none: '최근 {{days}}일 동안 자동으로 읽은 뒤 입력한 영수증이 없어요.',
+      counts: '읽은 {{read}}개 중 {{kept}}개 · 입력 {{entered}}개',
+      fields: {
+        wholesalerId: '도매상',
+        purchaseDate: '날짜',
+        itemName: '품목',
+        quantity: '수량',
+        unitPrice: '단가',
+        amount: '금액',
+      },
+    },
     find: {
       open: '찾기',
       title: '가게·영수증 찾기',

@@ -3,6 +3,8 @@ import { isUnderReview, isWaiting, type ReceiptDetail } from '@flower/domain/rec
 import { createStore, type StoreApi } from 'zustand';
 import { api } from '@/utils/api/client';
 import { TAB } from '@/utils/device/tab';
+import { queryClient } from './live/queryClient';
+import { readingQuery } from './readings';
 import { loadUnsavedEntries, useUnsavedEntries } from './unsavedEntries';
 
 /** In place of a receipt's id: whichever is next in the queue. */
@@ -78,6 +80,7 @@ export function createEntryRun(firstId: string): StoreApi<EntryRun> {
       while (!closed && !get().ahead && !get().single) {
         const task = await (wanted ? claim(wanted) : claimNext());
         if (!task) return;
+        if (!get().current) await queryClient.prefetchQuery(readingQuery(task.receipt));
         if (closed) return release(task);
         // The rest of a split is in the queue before it is on show, so a claim made meanwhile can be handed it.
         if (task.receipt.id === get().current?.receipt.id) continue;

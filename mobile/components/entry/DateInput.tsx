@@ -1,3 +1,4 @@
+import { nextStop } from '@flower/domain/checking';
 import type { EntryDraft } from '@flower/domain/entryDraft';
 import { readDate } from '@flower/domain/typed';
 import { useContext, type ReactElement } from 'react';
@@ -35,7 +36,7 @@ export function DateInput({ className }: { className?: string }): ReactElement {
         value={field.value}
         onChangeText={field.onChange}
         onBlur={writeOut}
-        onEnter={toLines}
+        onEnter={() => (getValues('reading') ? focus.moveTo(nextStop(getValues(), 'purchaseDate')) : toLines())}
         keys={{ ArrowDown: toLines, ArrowUp: () => focus.moveTo('wholesalerId') }}
       />
     </Field>

@@ -1,12 +1,12 @@
+import type { PlaceOnSheet } from '@flower/domain/checking';
 import type { Lookalike } from '@flower/domain/duplicates';
-import { COLUMNS } from '@flower/domain/entryDraft';
 import type { EntryTask } from '@flower/domain/queue';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { RevealingScroll } from '@/components/ui/RevealingScroll';
+import { useCursor } from '@/hooks/entry/useCursor';
 import { useEntryForm } from '@/hooks/entry/useEntryForm';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { EntryRun } from '@/store/entryRun';
@@ -14,7 +14,8 @@ import { EntryActions } from './EntryActions';
 import { EntryFields } from './EntryFields';
 import { EntryQuestion } from './EntryQuestion';
 import { EntrySheets } from './EntrySheets';
-import { FieldFocusContext, type FieldName } from '@/utils/entry/fieldFocus';
+import { FieldFocusContext } from '@/utils/entry/fieldFocus';
+import { ReadingTools } from './ReadingTools';
 import { TotalsSection } from './TotalsSection';
 import { UnsavedEntries } from './UnsavedEntries';
 
@@ -23,39 +24,26 @@ interface Props {
   run: EntryRun;
   /** Asks for another receipt's photo beside this one's. */
   onCompare: (other: Lookalike | undefined) => void;
+  /** Asks for a place on the photo to be lit. */
+  onPlace: (place: PlaceOnSheet | undefined) => void;
 }
 
-export function EntryForm({ task, run, onCompare }: Props): ReactElement {
+export function EntryForm({ task, run, onCompare, onPlace }: Props): ReactElement {
   const { receipt } = task;
   const wide = useIsWide();
   const editor = useEntryForm(task, run);
   const { form, focus, submission, suspect } = editor;
-  const { getValues } = form;
+  useCursor(form, focus, onPlace);
 
   useLayoutEffect(() => {
     onCompare(suspect);
     return () => onCompare(undefined);
   }, [suspect, onCompare]);
 
-  // She starts at the first thing that the owner did not give. On a phone the keyboard would hide the photo.
-  const inFront = useIsFocused();
-  useEffect(() => {
-    const missing = (['wholesalerId', 'purchaseDate'] as const).filter((name) => !getValues(name));
-    if (wide && inFront) focus.moveTo(...missing, 'lines.0.itemName');
-  }, [focus, getValues, wide, inFront]);
-
-  const { submitCount } = form.formState;
-  useEffect(() => {
-    if (submitCount === 0) return;
-    const cells = getValues('lines').flatMap((_, row) => COLUMNS.map((column) => `lines.${row}.${column}` as const));
-    const inOrder: FieldName[] = ['wholesalerId', 'purchaseDate', ...cells, 'stated'];
-    focus.moveTo(...inOrder.filter((name) => form.getFieldState(name).invalid));
-  }, [submitCount, focus, form, getValues]);
-
   const ending = (
     <View className={`gap-2 ${wide ? 'px-4 pb-3 pt-1' : ''}`}>
       <FormProvider {...form}>
-        <TotalsSection onSave={submission.submit} />
+        <TotalsSection onSave={submission.submit} tools={<ReadingTools editor={editor} />} />
       </FormProvider>
       <EntryQuestion editor={editor} />
       <EntryActions receipt={receipt} editor={editor} run={run} />

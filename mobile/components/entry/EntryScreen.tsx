@@ -1,3 +1,4 @@
+import type { PlaceOnSheet } from '@flower/domain/checking';
 import type { Lookalike } from '@flower/domain/duplicates';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Activity, useEffect, useState, type ReactElement } from 'react';
@@ -43,6 +44,7 @@ export function EntryScreen(): ReactElement {
   const { current, ahead, single } = run;
   const hasKeyboard = useHasKeyboard();
   const [other, setOther] = useState<Lookalike>();
+  const [place, setPlace] = useState<PlaceOnSheet>();
 
   const finished = single && !current;
   useEffect(() => {
@@ -63,7 +65,7 @@ export function EntryScreen(): ReactElement {
           key={`${task.receipt.id} ${task.receipt.version} ${run.restarts}`}
           mode={task === current ? 'visible' : 'hidden'}
         >
-          <EntryForm task={task} run={run} onCompare={setOther} />
+          <EntryForm task={task} run={run} onCompare={setOther} onPlace={setPlace} />
         </Activity>
       ),
   );
@@ -71,7 +73,10 @@ export function EntryScreen(): ReactElement {
   return (
     <Screen title={current?.shopName ?? t('title')} scroll={false} width="full" actions={!single && <WaitingCount />}>
       {current ? (
-        <TwoPanes first={<PhotoPane task={current} ahead={ahead?.receipt} other={other} />} second={forms} />
+        <TwoPanes
+          first={<PhotoPane task={current} ahead={ahead?.receipt} other={other} place={place} />}
+          second={forms}
+        />
       ) : (
         <NothingOpen run={run} />
       )}

@@ -1,3 +1,4 @@
+import { nextStop, type FieldName } from '@flower/domain/checking';
 import { completeItem, type ItemNames } from '@flower/domain/completion';
 import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import {
@@ -12,6 +13,7 @@ import {
 } from '@flower/domain/entryDraft';
 import { presumedUnit } from '@flower/domain/lineUnits';
 import { groupDigits } from '@flower/domain/money';
+import type { Reading } from '@flower/domain/reading/reading';
 import { memo, useContext, useState, type ReactElement } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -37,14 +39,16 @@ interface Props {
   index: number;
   shopId: string;
   names: ItemNames;
+  /** The reading, with its items named from the sales of the wholesaler that is now chosen. */
+  reading: Reading | undefined;
   onRemove: (index: number) => void;
 }
 
-export const LineRow = memo(function LineRow({ index, shopId, names, onRemove }: Props) {
+export const LineRow = memo(function LineRow({ index, shopId, names, reading, onRemove }: Props) {
   const { t } = useTranslation('entry');
   const wide = useIsWide();
   const focus = useContext(FieldFocusContext);
-  const { control } = useFormContext<EntryDraft>();
+  const { control, getValues } = useFormContext<EntryDraft>();
   const cell = (column: Column, row = index) => `lines.${row}.${column}` as const;
   const line = useWatch({ control, name: `lines.${index}` }) ?? BLANK_LINE;
   const { field: name } = useController({ control, name: cell('itemName') });
@@ -54,6 +58,8 @@ export const LineRow = memo(function LineRow({ index, shopId, names, onRemove }:
   const figures = lineFigures(line);
   const [naming, setNaming] = useState(false);
   const unit = presumedUnit(line, useUsualItem(shopId, line.itemName, !naming));
+  const read = line.read && (reading?.lines[line.read.row] ?? line.read);
+  const likely = [read?.itemName ?? [], read?.marks.itemName?.others ?? []].flat();
   const number = index + 1;
 
   function markUnreadable(): void {
@@ -73,12 +79,14 @@ export const LineRow = memo(function LineRow({ index, shopId, names, onRemove }:
     },
   });
 
+  const enter = (from: Column, ...usually: FieldName[]): void =>
+    line.read && !isBlankLine(line) ? focus.moveTo(nextStop(getValues(), cell(from))) : focus.moveTo(...usually);
   // The unit price is seldom written, so Enter passes over it; Tab stops there.
-  const toAmount = (): void => focus.moveTo(cell('amount'));
-  const toNextLine = (): void => focus.moveTo(cell('itemName', index + 1), 'stated');
+  const toAmount = (from: Column): void => enter(from, cell('amount'));
+  const toNextLine = (from: Column): void => enter(from, cell('itemName', index + 1), 'stated');
   const afterUnitPrice = figures.amount !== undefined && !line.amount ? toNextLine : toAmount;
 
-  function figureCell(figure: Figure, onEnter: () => void): ReactElement {
+  function figureCell(figure: Figure, onEnter: (from: Column) => void): ReactElement {
     const derived = figures[figure];
     const emptyHint = wide ? undefined : t(`line.${figure}`);
     return (
@@ -88,7 +96,7 @@ export const LineRow = memo(function LineRow({ index, shopId, names, onRemove }:
           read={FIGURE_READERS[figure]}
           placeholder={derived === undefined ? emptyHint : `= ${groupDigits(derived)}`}
           {...(figure === 'quantity' && { withUnit: true, suffix: unit })}
-          onEnter={onEnter}
+          onEnter={() => onEnter(figure)}
         />
       </View>
     );
@@ -101,11 +109,12 @@ export const LineRow = memo(function LineRow({ index, shopId, names, onRemove }:
         value={name.value}
         placeholder={wide ? undefined : t('line.itemName')}
         onChangeText={name.onChange}
-        complete={(typed) => completeItem(typed, names)}
+        complete={(typed) => completeItem(typed, { ...names, likely })}
+        openOnFocus={!line.itemName && likely.length > 0}
         describe={(item) => item}
         onChoose={name.onChange}
         onOpenChange={setNaming}
-        onDone={() => focus.moveTo(isBlankLine(line) ? 'stated' : cell('quantity'))}
+        onDone={() => enter('itemName', isBlankLine(line) ? 'stated' : cell('quantity'))}
       />
     </View>
   );

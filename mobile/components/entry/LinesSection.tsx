@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useItemNames } from '@/hooks/entry/useItemNames';
+import { useReading } from '@/hooks/entry/useReading';
 import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { COLUMN_WIDTHS, LineRow } from './LineRow';
 
@@ -20,7 +21,11 @@ export function LinesSection({ receipt }: { receipt: Receipt }): ReactElement {
   const focus = useContext(FieldFocusContext);
   const { control, getValues } = useFormContext<EntryDraft>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const names = useItemNames(useWatch({ control, name: 'wholesalerId' }));
+  const wholesalerId = useWatch({ control, name: 'wholesalerId' });
+  const names = useItemNames(wholesalerId);
+  const filledBy = getValues('reading');
+  const isOther = filledBy && wholesalerId && wholesalerId !== (filledBy.wholesalerId ?? receipt.wholesalerId);
+  const reading = useReading(isOther ? receipt : undefined, wholesalerId);
   const needsBlank = useWatch({ control, name: 'lines', compute: isFull });
 
   useLayoutEffect(() => {
@@ -54,7 +59,7 @@ export function LinesSection({ receipt }: { receipt: Receipt }): ReactElement {
       {fields.map(({ id }, index) => (
         // Each line lies over the next, so that its offers do.
         <View key={id} style={{ zIndex: fields.length - index }}>
-          <LineRow index={index} shopId={receipt.shopId} names={names} onRemove={removeLine} />
+          <LineRow index={index} shopId={receipt.shopId} names={names} reading={reading} onRemove={removeLine} />
         </View>
       ))}
     </View>

@@ -1,3 +1,4 @@
+import type { PlaceOnSheet } from '@flower/domain/checking';
 import type { Lookalike } from '@flower/domain/duplicates';
 import type { EntryTask } from '@flower/domain/queue';
 import type { ReceiptDetail } from '@flower/domain/receipts';
@@ -15,16 +16,17 @@ interface Props {
   ahead: ReceiptDetail | undefined;
   /** A probable duplicate, shown alongside. */
   other: Lookalike | undefined;
+  place: PlaceOnSheet | undefined;
 }
 
-export function PhotoPane({ task, ahead, other }: Props): ReactElement {
+export function PhotoPane({ task, ahead, other, place }: Props): ReactElement {
   const wide = useIsWide();
   const hasKeyboard = useHasKeyboard();
   return (
     <View className={`flex-1 gap-2 ${wide ? 'pb-3 pl-4' : 'px-4 pb-1'}`}>
       <EntryNotices task={task} />
       <View className="flex-1 flex-row gap-2">
-        <SheetPhotos receipt={task.receipt} ahead={ahead} />
+        <SheetPhotos receipt={task.receipt} ahead={ahead} lit={place} />
         {other && <OtherPhoto key={other.id} receipt={other} />}
       </View>
       {hasKeyboard && <ShortcutLegend />}

@@ -1,6 +1,8 @@
+import type { PlaceOnSheet } from '@flower/domain/checking';
 import { sheetsOf, type ReceiptDetail } from '@flower/domain/receipts';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReading } from '@/hooks/entry/useReading';
 import { useTurns } from '@/hooks/entry/useTurns';
 import { Pager } from './Pager';
 import { PhotoSlide } from './PhotoSlide';
@@ -8,16 +10,23 @@ import { PhotoSlide } from './PhotoSlide';
 interface Props {
   receipt: ReceiptDetail;
   ahead: ReceiptDetail | undefined;
+  /** Where the field in focus was read. Its sheet comes to the front. */
+  lit: PlaceOnSheet | undefined;
 }
 
-/** One sheet of the open receipt at a time, each the way up that it was last read. */
-export function SheetPhotos({ receipt, ahead }: Props): ReactElement {
+/** One sheet of the open receipt at a time, turned as an operator left it, or else as the machine found it upright. */
+export function SheetPhotos({ receipt, ahead, lit }: Props): ReactElement {
   const { turnOf, turn } = useTurns();
   const [chosen, setChosen] = useState('');
+  useEffect(() => lit && setChosen(lit.url), [lit]);
+  const readSheets = [useReading(receipt), useReading(ahead)].flatMap((reading) => reading?.sheets ?? []);
   const sheets = sheetsOf(receipt);
   const index = Math.max(0, sheets.indexOf(chosen));
   const [open = receipt.photoUrl, next] = sheets.slice(index);
-  const photo = (of: ReceiptDetail, url: string) => ({ url, turns: turnOf(of, url) ?? 0 });
+  const photo = (of: ReceiptDetail, url: string) => ({
+    url,
+    turns: turnOf(of, url) ?? readSheets.find((sheet) => sheet.url === url)?.turn ?? 0,
+  });
 
   // One keyed list, so that a slide keeps its loaded photo when its place changes.
   const slides = [
@@ -25,6 +34,7 @@ export function SheetPhotos({ receipt, ahead }: Props): ReactElement {
       key={open}
       place="open"
       {...photo(receipt, open)}
+      spot={lit?.url === open ? lit : undefined}
       onTurn={(quarters) => turn(receipt, open, quarters)}
       actions={
         <Pager

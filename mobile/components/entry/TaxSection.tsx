@@ -1,5 +1,6 @@
 import type { EntryDraft } from '@flower/domain/entryDraft';
 import { EVIDENCE_KINDS } from '@flower/domain/receipts';
+import { isTaxSuggested } from '@flower/domain/suggestions';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { EDIT } from '@/hooks/entry/draftForm';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
+import { SuggestionMark } from './SuggestionMark';
 
 const MODES = ['exempt', 'taxable', 'vatIncluded'] as const;
 type Mode = (typeof MODES)[number];
@@ -27,6 +29,7 @@ export function TaxSection({ half }: { half: boolean }): ReactElement {
     control,
     name: ['taxType', 'vatIncluded', 'evidence', 'split'],
   });
+  const suggested = useWatch({ control, compute: (draft: EntryDraft) => isTaxSuggested(draft) });
   const mode = taxType === 'taxable' && vatIncluded ? 'vatIncluded' : taxType;
   const modes = MODES.filter((each) => !half || taxTypeOf(each) === taxType);
 
@@ -54,6 +57,7 @@ export function TaxSection({ half }: { half: boolean }): ReactElement {
             value={mode}
             onChange={setMode}
           />
+          {suggested && <SuggestionMark standing="suggested" />}
         </View>
         <View className="max-w-full grow">
           <Segmented

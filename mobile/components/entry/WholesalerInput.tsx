@@ -2,6 +2,7 @@ import { completeWholesaler, type Completion } from '@flower/domain/completion';
 import type { EntryDraft } from '@flower/domain/entryDraft';
 import type { Receipt } from '@flower/domain/receipts';
 import { isNamed } from '@flower/domain/search';
+import { isTaxOpen } from '@flower/domain/suggestions';
 import { useContext, useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +57,7 @@ export function WholesalerInput({ receipt, adding, setAdding, className }: Props
   }
 
   function choose(wholesaler: ListedWholesaler): void {
-    if (!getValues('taxChosen')) setValue('taxType', wholesaler.defaultTaxType);
+    if (isTaxOpen(getValues())) setValue('taxType', wholesaler.defaultTaxType);
     setPicked(wholesaler);
     field.onChange(wholesaler.id);
   }

@@ -1,4 +1,5 @@
 import { QUEUE_KINDS, type QueueKind } from '@flower/domain/queue';
+import type { FieldScore } from '@flower/domain/reading/reading';
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +14,17 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { notTyping, useKeys } from '@/hooks/ui/useKeys';
 import { MINUTE_MS, useMinuteClock } from '@/hooks/ui/useMinuteClock';
-import { useQueued, useQueueSummary } from '@/hooks/queue/useQueue';
+import { useQueued, useQueueSummary, useReadingAccuracy } from '@/hooks/queue/useQueue';
 import { NEXT_IN_QUEUE } from '@/store/entryRun';
 import { formatWaiting } from '@/utils/format/format';
+import { AccuracyCard } from './AccuracyCard';
 import { QueueRow, type QueueItem } from './QueueRow';
 
-type Row = QueueItem | { id: string; heading: QueueKind } | { id: string; more: QueueKind };
+type Row =
+  | QueueItem
+  | { id: string; heading: QueueKind }
+  | { id: string; more: QueueKind }
+  | { id: string; scores: FieldScore[] };
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation(['queue', 'common']);
@@ -36,7 +42,7 @@ export function QueueScreen(): ReactElement {
   const find = (): void => router.push('/find');
   useKeys({ S: start, Slash: find }, notTyping);
 
-  const rows = QUEUE_KINDS.flatMap((kind): Row[] => {
+  const waiting = QUEUE_KINDS.flatMap((kind): Row[] => {
     const { items, hasNextPage } = lanes[kind];
     const heading = { id: kind, heading: kind };
     if (items.length === 0) return [];
@@ -44,7 +50,12 @@ export function QueueScreen(): ReactElement {
     return [heading, ...items, ...(hasNextPage ? [{ id: `more ${kind}`, more: kind }] : [])];
   });
 
+  const accuracy = useReadingAccuracy(inFront);
+  const scores = accuracy?.enabled ? accuracy.fields : undefined;
+  const rows: Row[] = scores && waiting.length > 0 ? [{ id: 'accuracy', scores }, ...waiting] : waiting;
+
   function renderRow(row: Row): ReactElement {
+    if ('scores' in row) return <AccuracyCard scores={row.scores} />;
     if ('more' in row) return <Button variant="quiet" label={t('more')} onPress={lanes[row.more].loadMore} />;
     if (!('heading' in row)) return <QueueRow item={row} now={now} />;
     const kind = row.heading;
@@ -85,7 +96,12 @@ export function QueueScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         getItemType={(row) => Object.keys(row).join()}
         onEndReached={folded.receipts ? undefined : lanes.receipts.loadMore}
-        empty={<EmptyState icon="checkmark-done" message={t('empty')} />}
+        empty={
+          <>
+            {scores && <AccuracyCard scores={scores} />}
+            <EmptyState icon="checkmark-done" message={t('empty')} />
+          </>
+        }
       />
       <KeyHint keys={t('keys')} />
     </Screen>

@@ -5,7 +5,7 @@ import { withUnits } from '@flower/domain/lineUnits';
 import type { EntryTask } from '@flower/domain/queue';
 import { isUnderReview, type ReceiptDetail } from '@flower/domain/receipts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
@@ -18,10 +18,12 @@ import { isSameData } from '@/utils/api/isSameData';
 import { FieldFocus } from '@/utils/entry/fieldFocus';
 import type { Question } from '@/utils/entry/question';
 import type { DraftForm } from './draftForm';
+import { useChecking } from './useChecking';
 import { useConflict } from './useConflict';
 import { useDuplicateCheck } from './useDuplicateCheck';
 import { useKeptDraft } from './useKeptDraft';
 import { useOddLine } from './useOddLine';
+import { useFillIn, type FillIn } from './useReading';
 import { refreshSoldItems } from './useReceiptEntry';
 import { awaitUsuals, knownUsuals } from './useUsualItem';
 
@@ -30,6 +32,7 @@ export type EntrySheet = 'reject' | 'history' | 'ask' | 'join' | 'part' | 'addWh
 export interface EntryEditor {
   form: DraftForm;
   focus: FieldFocus;
+  fillIn: FillIn | undefined;
   submission: Submission;
   /** The version of the receipt that she is working from. */
   version: number;
@@ -56,7 +59,8 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
   const [earlier] = useState(() => useUnsavedEntries.getState()[receipt.id]);
   const [version, setVersion] = useState(earlier?.version ?? receipt.version);
   const [sent, setSent] = useState(earlier?.halfTyped ? undefined : earlier?.draft);
-  const [defaultValues] = useState(() => earlier?.draft ?? draftOf(receipt));
+  const fillIn = useFillIn(receipt);
+  const [defaultValues] = useState(() => earlier?.draft ?? fillIn?.(draftOf(receipt)) ?? draftOf(receipt));
   const form = useForm({ resolver: zodResolver(entryDraftSchema), defaultValues, shouldFocusError: false });
   const { isDirty, isSubmitted } = form.formState;
   const recovered = earlier !== undefined;
@@ -87,7 +91,15 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
   });
   const oddLine = useOddLine(form, focus, receipt.shopId, () => submission.submit());
   const duplicates = useDuplicateCheck(receipt, form, () => openSheet('reject'));
-  const question = conflict ?? oddLine.question ?? duplicates.question;
+  const checking = useChecking(form, focus, receipt);
+  const question = conflict ?? checking ?? oddLine.question ?? duplicates.question;
+
+  // A reading that comes late opens only in a form that she has not touched.
+  const isRead = fillIn !== undefined;
+  const onRead = useEffectEvent(() => defaultValues.reading || unsaved || sheet || run.show(receipt));
+  useEffect(() => {
+    if (isRead) onRead();
+  }, [isRead]);
 
   const { touch } = run;
   useEffect(
@@ -105,7 +117,7 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
     const draft = structuredClone(form.getValues());
     if (!draft.split) await awaitUsuals(receipt.shopId, draft.lines);
     if (!isSameData(draft, form.getValues())) return;
-    if (conflict || oddLine.raise() || duplicates.question?.blocking) return;
+    if (conflict || checking?.blocking || oddLine.raise() || duplicates.question?.blocking) return;
     const entry = withUnits(typed, draft, knownUsuals(receipt.shopId));
     if (draft.split) draft.restId ??= uuid.v4();
     const settles = isUnderReview(receipt) && holdsDraft(receipt, draft) && version === receipt.version;
@@ -138,6 +150,7 @@ export function useEntryForm({ receipt, shopName }: EntryTask, run: EntryRun): E
   return {
     form,
     focus,
+    fillIn,
     submission,
     version,
     recovered,

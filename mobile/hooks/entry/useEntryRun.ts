@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createEntryRun, type EntryRun } from '@/store/entryRun';
 import { useQueueSummary } from '@/hooks/queue/useQueue';
+import { useWholesalerDirectory } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { useSoldItems } from './useReceiptEntry';
 
 export function useEntryRun(firstId: string): EntryRun {
@@ -12,6 +13,7 @@ export function useEntryRun(firstId: string): EntryRun {
   const { dataUpdatedAt } = useQueueSummary();
   useEffect(fill, [fill, dataUpdatedAt]);
   useEffect(() => close, [close]);
+  useWholesalerDirectory();
   useSoldItems(run.ahead?.receipt.wholesalerId);
   return run;
 }

@@ -8,7 +8,7 @@ import type { FieldFocus } from '@/utils/entry/fieldFocus';
 import type { Question } from '@/utils/entry/question';
 import { SHORTCUTS } from '@/utils/entry/shortcuts';
 import { formatWon } from '@/utils/format/format';
-import type { DraftForm } from './draftForm';
+import { confirm, type DraftForm } from './draftForm';
 import { knownUsuals } from './useUsualItem';
 
 const TO_MEND: Record<OddLine['kind'], Column> = {
@@ -53,15 +53,15 @@ export function useOddLine(form: DraftForm, focus: FieldFocus, shopId: string, o
     return found !== undefined;
   }
 
-  function confirm({ key }: OddLine): void {
-    form.setValue('confirmed', [...(form.getValues('confirmed') ?? []), key]);
+  function keep({ key }: OddLine): void {
+    confirm(form, key);
     onConfirmed();
   }
 
   if (!odd || odd.key !== raisedKey) return { raise, question: undefined };
   const answers = [
     { label: t('odd.mend'), give: () => goTo(odd) },
-    { label: t('odd.confirm'), keys: SHORTCUTS.keep, give: () => confirm(odd) },
+    { label: t('odd.confirm'), keys: SHORTCUTS.keep, give: () => keep(odd) },
   ];
   return { raise, question: { message: describe(odd, t), answers, blocking: true } };
 }

@@ -1,18 +1,28 @@
-import type { EntryDraft } from '@flower/domain/entryDraft';
+import type { FieldName } from '@flower/domain/checking';
 import { createContext } from 'react';
-import type { Path } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-
-export type FieldName = Path<EntryDraft>;
 
 /** Moves between the form's inputs at once. react-hook-form's own `setFocus` waits a tick, which a fast typist outruns. */
 export class FieldFocus {
   private readonly inputs = new Map<FieldName, TextInput | null>();
   private readonly undecided = new Set<() => void>();
+  private follower?: (name: FieldName) => void;
+  /** The input that last had the cursor. */
+  current?: FieldName;
 
   register(name: FieldName, input: TextInput | null): () => void {
     this.inputs.set(name, input);
     return () => void this.inputs.delete(name);
+  }
+
+  follow(follower: (name: FieldName) => void): () => void {
+    this.follower = follower;
+    return () => (this.follower = undefined);
+  }
+
+  arrivedAt(name: FieldName): void {
+    this.current = name;
+    this.follower?.(name);
   }
 
   onSettle(decide: () => void): () => void {

@@ -1,6 +1,8 @@
 /** The entry screen's keys. */
 export const SHORTCUTS = {
   save: 'Ctrl+Enter',
+  doubt: 'F2',
+  reading: 'F4',
   wholesaler: 'Alt+W',
   addWholesaler: 'Alt+A',
   date: 'Alt+Q',
