@@ -1,4 +1,4 @@
-import { COLUMNS, isBlankLine, lineFigures, tallyDraft, type Column, type EntryDraft } from './entryDraft';
+import { COLUMNS, isAsSaved, isBlankLine, lineFigures, tallyDraft, type Column, type EntryDraft } from './entryDraft';
 import { likeliestWrongLine, runnerUpThatAddsUp, type RunnerUp } from './reading/misreading';
 import type { Mark, Place } from './reading/reading';
 import { contradicts, HEAD_FIELDS, isSuggested, type HeadField } from './suggestions';
@@ -77,10 +77,12 @@ export function placeAt(draft: EntryDraft, name: FieldName): PlaceOnSheet | unde
   return sheet ? { ...place, url: sheet.url } : undefined;
 }
 
-/** Where she starts: at the first thing that nobody gave, or at the sum if all was read. */
+/** Where she starts: at the first thing that nobody gave, at the sum if all was read, or else where she left off. */
 export function firstStop(draft: EntryDraft): FieldName {
   const { name } = fieldsAfter(draft).find(({ needed }) => needed)!;
-  return name === 'stated' && !draft.reading ? 'lines.0.itemName' : name;
+  if (name !== 'stated' || draft.reading) return name;
+  if (draft.lines.some(isAsSaved)) return 'lines.0.itemName';
+  return draft.stated ? name : `lines.${draft.lines.length - 1}.itemName`;
 }
 
 /** Where Enter leads in a reading: past what was read with confidence, and past doubts too once the lines add up. */

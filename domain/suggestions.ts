@@ -1,7 +1,7 @@
 import { monthOf } from './dates';
 import { BLANK_LINE, cellsOf, COLUMNS, isBlankLine, type Column, type DraftLine, type EntryDraft } from './entryDraft';
 import type { TaxType } from './money';
-import type { Reading, ReadLine } from './reading/reading';
+import type { Reading } from './reading/reading';
 
 // A machine's reading inside a draft. A value is a suggestion for as long as it stands as it was read.
 

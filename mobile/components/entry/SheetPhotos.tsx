@@ -2,7 +2,7 @@ import type { PlaceOnSheet } from '@flower/domain/checking';
 import { sheetsOf, type ReceiptDetail } from '@flower/domain/receipts';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReading } from '@/hooks/entry/useReading';
+import { useReadSheets } from '@/hooks/entry/useReading';
 import { useTurns } from '@/hooks/entry/useTurns';
 import { Pager } from './Pager';
 import { PhotoSlide } from './PhotoSlide';
@@ -19,7 +19,7 @@ export function SheetPhotos({ receipt, ahead, lit }: Props): ReactElement {
   const { turnOf, turn } = useTurns();
   const [chosen, setChosen] = useState('');
   useEffect(() => lit && setChosen(lit.url), [lit]);
-  const readSheets = [useReading(receipt), useReading(ahead)].flatMap((reading) => reading?.sheets ?? []);
+  const readSheets = [...useReadSheets(receipt), ...useReadSheets(ahead)];
   const sheets = sheetsOf(receipt);
   const index = Math.max(0, sheets.indexOf(chosen));
   const [open = receipt.photoUrl, next] = sheets.slice(index);
