@@ -8,15 +8,18 @@ import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useLatestReceipt } from '@/hooks/entry/useLatestReceipt';
 import { useLastExchange } from '@/hooks/entry/useRemarks';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
 type Fact = [icon: IconName, words: string | false | null];
 
 /** What to know about a receipt before typing, the owner's own words first. */
-export function EntryNotices({ task: { receipt, heldBy } }: { task: EntryTask }): ReactElement | null {
+export function EntryNotices({ task }: { task: EntryTask }): ReactElement | null {
   const { t } = useTranslation('entry');
   const language = useLanguage();
+  const { heldBy } = task;
+  const { now: receipt } = useLatestReceipt(task.receipt);
   const exchange = useLastExchange(receipt);
   const { status, paperId, taxType, rejectReason, complaint, recheck, note, unlistedWholesaler } = receipt;
   const reason = rejectReasonIn(rejectReason ?? '', language);

@@ -7,7 +7,7 @@ import { QuestionBar } from './QuestionBar';
 /** The one thing that stands between her and a save: a question, a failure, or else typing that was never saved. */
 export function EntryQuestion({ editor }: { editor: EntryEditor }): ReactElement | null {
   const { t } = useTranslation('entry');
-  const { question, submission, recovered, openSheet, form } = editor;
+  const { question, submission, earlier, openSheet, form } = editor;
   // A stopped save is out of date once she has answered the question that stopped it.
   const { submitCount, errors } = form.formState;
   const [answeredAfter, setAnsweredAfter] = useState(0);
@@ -27,7 +27,7 @@ export function EntryQuestion({ editor }: { editor: EntryEditor }): ReactElement
       return <QuestionBar bad={stopped && question.blocking} message={question.message} answers={answers} />;
     }
     const discard = { label: t('unsaved.discard'), give: () => openSheet('restart') };
-    return recovered ? <QuestionBar message={t('unsaved.recovered')} answers={[discard]} /> : undefined;
+    return earlier ? <QuestionBar message={t('unsaved.recovered')} answers={[discard]} /> : undefined;
   }
 
   const shown = bar();

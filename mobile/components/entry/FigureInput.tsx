@@ -29,7 +29,7 @@ export function FigureInput({ read, withUnit, ...input }: Props): ReactElement {
       value={typed}
       onChangeText={field.onChange}
       onBlur={writeOut}
-      className="text-right"
+      className="!pl-1 text-right"
     />
   );
 }

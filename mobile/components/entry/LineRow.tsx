@@ -22,7 +22,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useUsualItem } from '@/hooks/entry/useUsualItem';
 import { useFieldMessage } from '@/hooks/ui/useFieldMessage';
-import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useTableLines } from '@/hooks/entry/useTableLines';
 import { CompletingInput } from './CompletingInput';
 import { FieldFocusContext } from '@/utils/entry/fieldFocus';
 import { FigureInput } from './FigureInput';
@@ -46,7 +46,7 @@ interface Props {
 
 export const LineRow = memo(function LineRow({ index, shopId, names, reading, onRemove }: Props) {
   const { t } = useTranslation('entry');
-  const wide = useIsWide();
+  const table = useTableLines();
   const focus = useContext(FieldFocusContext);
   const { control, getValues } = useFormContext<EntryDraft>();
   const cell = (column: Column, row = index) => `lines.${row}.${column}` as const;
@@ -88,7 +88,7 @@ export const LineRow = memo(function LineRow({ index, shopId, names, reading, on
 
   function figureCell(figure: Figure, onEnter: (from: Column) => void): ReactElement {
     const derived = figures[figure];
-    const emptyHint = wide ? undefined : t(`line.${figure}`);
+    const emptyHint = table ? undefined : t(`line.${figure}`);
     return (
       <View className={COLUMN_WIDTHS[figure]}>
         <FigureInput
@@ -107,7 +107,7 @@ export const LineRow = memo(function LineRow({ index, shopId, names, reading, on
       <CompletingInput
         {...common('itemName')}
         value={name.value}
-        placeholder={wide ? undefined : t('line.itemName')}
+        placeholder={table ? undefined : t('line.itemName')}
         onChangeText={name.onChange}
         complete={(typed) => completeItem(typed, { ...names, likely })}
         openOnFocus={!line.itemName && likely.length > 0}
@@ -143,13 +143,13 @@ export const LineRow = memo(function LineRow({ index, shopId, names, reading, on
   );
 
   return (
-    <View className={wide ? 'gap-1' : 'gap-1.5 rounded-2xl bg-card p-2'}>
+    <View className={table ? 'gap-1' : 'gap-1.5 rounded-2xl bg-card p-2'}>
       <View className="z-10 flex-row gap-1.5">
         {nameCell}
-        {wide && figureCells}
+        {table && figureCells}
         {buttons}
       </View>
-      {!wide && <View className="flex-row gap-1.5">{figureCells}</View>}
+      {!table && <View className="flex-row gap-1.5">{figureCells}</View>}
       {faulty && (
         <Text role="alert" variant="caption" tone="bad">
           {t(`line.${faulty}`)}: {fault}

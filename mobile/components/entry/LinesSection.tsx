@@ -6,7 +6,7 @@ import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useTableLines } from '@/hooks/entry/useTableLines';
 import { useItemNames } from '@/hooks/entry/useItemNames';
 import { useReading } from '@/hooks/entry/useReading';
 import { FieldFocusContext } from '@/utils/entry/fieldFocus';
@@ -17,7 +17,7 @@ const isFull = (lines: DraftLine[]): boolean => lines.length < MAX_LINES && !lin
 /** The receipt's lines. A blank one always waits at the end, so there is no button to add one. */
 export function LinesSection({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation('entry');
-  const wide = useIsWide();
+  const table = useTableLines();
   const focus = useContext(FieldFocusContext);
   const { control, getValues } = useFormContext<EntryDraft>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
@@ -45,7 +45,7 @@ export function LinesSection({ receipt }: { receipt: Receipt }): ReactElement {
   return (
     <View className="z-10 gap-1">
       <View className="flex-row gap-1.5 pr-[102px]">
-        {(wide ? COLUMNS : COLUMNS.slice(0, 1)).map((column) => (
+        {(table ? COLUMNS : COLUMNS.slice(0, 1)).map((column) => (
           <Text
             key={column}
             variant="caption"

@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatWon } from '@/utils/format/format';
 
-const FIGURES = ['linesTotal', 'supplyAmount', 'vatAmount', 'totalAmount'] as const;
-
 export function TallyFigures({ tally }: { tally: Tally }): ReactElement {
   const { t } = useTranslation('entry');
+  const figures = [tally.vatIncluded ? 'supplyAmount' : 'linesTotal', 'vatAmount', 'totalAmount'] as const;
   return (
     <View className="max-w-full flex-row flex-wrap justify-end gap-x-4">
-      {FIGURES.filter((figure) => figure !== 'supplyAmount' || tally.vatIncluded).map((figure) => (
+      {figures.map((figure) => (
         <View key={figure} className="items-end">
           <Text variant="caption">{t(`totals.${figure}`)}</Text>
           <Text tabular bold={figure === 'totalAmount'}>

@@ -1,7 +1,7 @@
-import type { Column, EntryDraft } from '@flower/domain/entryDraft';
+import type { Column } from '@flower/domain/entryDraft';
 import { firstOddLine, type OddLine } from '@flower/domain/oddLines';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldFocus } from '@/utils/entry/fieldFocus';
@@ -17,6 +17,8 @@ const TO_MEND: Record<OddLine['kind'], Column> = {
   product: 'amount',
   price: 'quantity',
 };
+
+const goTo = (focus: FieldFocus, { index, kind }: OddLine): void => focus.moveTo(`lines.${index}.${TO_MEND[kind]}`);
 
 function describe(odd: OddLine, t: TFunction<'entry'>): string {
   const line = { number: odd.index + 1, item: odd.itemName };
@@ -39,17 +41,17 @@ export interface OddLineCheck {
 /** A line is questioned only when she saves, since every line is odd while it is half typed. */
 export function useOddLine(form: DraftForm, focus: FieldFocus, shopId: string, onConfirmed: () => void): OddLineCheck {
   const { t } = useTranslation('entry');
-  const [raisedKey, setRaisedKey] = useState<string>();
-  const find = (draft: EntryDraft): OddLine | undefined => firstOddLine(draft, knownUsuals(shopId));
+  const [raised, setRaised] = useState<OddLine>();
+  const find = (): OddLine | undefined => firstOddLine(form.getValues(), knownUsuals(shopId));
   // Once a line has been questioned, each key may be the one that mends it.
-  useWatch({ control: form.control, disabled: raisedKey === undefined });
-  const odd = raisedKey === undefined ? undefined : find(form.getValues());
-  const goTo = ({ index, kind }: OddLine): void => focus.moveTo(`lines.${index}.${TO_MEND[kind]}`);
+  useWatch({ control: form.control, disabled: !raised });
+  const odd = raised && find();
+  // Only once the question has taken its room can the line be scrolled clear of it.
+  useEffect(() => raised && goTo(focus, raised), [focus, raised]);
 
   function raise(): boolean {
-    const found = find(form.getValues());
-    setRaisedKey(found?.key);
-    if (found) goTo(found);
+    const found = find();
+    setRaised(found);
     return found !== undefined;
   }
 
@@ -58,9 +60,9 @@ export function useOddLine(form: DraftForm, focus: FieldFocus, shopId: string, o
     onConfirmed();
   }
 
-  if (!odd || odd.key !== raisedKey) return { raise, question: undefined };
+  if (!odd || odd.key !== raised.key) return { raise, question: undefined };
   const answers = [
-    { label: t('odd.mend'), give: () => goTo(odd) },
+    { label: t('odd.mend'), give: () => goTo(focus, odd) },
     { label: t('odd.confirm'), keys: SHORTCUTS.keep, give: () => keep(odd) },
   ];
   return { raise, question: { message: describe(odd, t), answers, blocking: true } };

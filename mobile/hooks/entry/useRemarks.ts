@@ -8,7 +8,7 @@ import { api } from '@/utils/api/client';
 
 export function useAskOwner(receiptId: string): ApiMutation<string> {
   const [id] = useState(() => uuid.v4());
-  return useApiMutation((text) => api.post(`/receipts/${receiptId}/question`, { id, text }), ['messages']);
+  return useApiMutation((text) => api.post(`/receipts/${receiptId}/question`, { id, text }), ['messages', 'receipts']);
 }
 
 /** The team's last question about a receipt, and what has been said about it since, oldest first. */
