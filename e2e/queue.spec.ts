@@ -148,6 +148,7 @@ test('a resubmitted shop opens as it is now, and can be rejected after it was ve
   }
   await text(page, '처음꽃집').click();
   await reject();
+  await expect(notice(await open(owner, '/', { locale: 'ko-KR' }), '사업자등록증과 달라요')).toBeVisible();
   await owner.patch(`/shops/${id}`, { name: '고친꽃집' });
   await text(page, '고친꽃집').click();
   await button(page, 'Verify').click();

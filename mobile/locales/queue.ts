@@ -51,11 +51,6 @@ export const queue = wording({
       note: 'Note to the owner',
       quick: 'Common reasons',
       short: { unreadable: 'Unreadable', mismatch: 'Details differ', notCertificate: 'Wrong document' },
-      reasons: {
-        unreadable: 'We cannot read the certificate. Please photograph it again.',
-        mismatch: 'The details differ from the certificate. Please check them.',
-        notCertificate: 'Please attach the business registration certificate.',
-      },
       done: { verified: '{{shop}} is verified.', rejected: '{{shop}} was rejected.' },
     },
   },
@@ -109,11 +104,6 @@ export const queue = wording({
       note: '사장님께 보낼 사유',
       quick: '자주 쓰는 사유',
       short: { unreadable: '사진 흐림', mismatch: '정보 불일치', notCertificate: '다른 서류' },
-      reasons: {
-        unreadable: '사업자등록증 글씨가 잘 보이지 않아요. 다시 찍어 주세요.',
-        mismatch: '입력하신 정보가 사업자등록증과 달라요. 확인해 주세요.',
-        notCertificate: '사업자등록증 사진을 첨부해 주세요.',
-      },
       done: { verified: '{{shop}} 가입을 승인했어요.', rejected: '{{shop}} 가입을 반려했어요.' },
     },
   },

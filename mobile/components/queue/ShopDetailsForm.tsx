@@ -1,3 +1,4 @@
+import { rejectReasonIn } from '@flower/domain/rejections';
 import type { Shop } from '@flower/domain/shops';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useShopCorrection } from '@/hooks/queue/useShops';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
 import { shopFormSchema, typedShop } from '@/utils/account/shopForm';
@@ -28,6 +30,7 @@ interface Props {
 /** What the owner entered, open to correction from the certificate beside it. */
 export function ShopDetailsForm({ shop, onSaved, notice }: Props): ReactElement {
   const { t } = useTranslation(['queue', 'settings', 'common']);
+  const language = useLanguage();
   const form = useForm({ resolver: zodResolver(shopFormSchema), defaultValues: typedShop(shop) });
   const { isDirty } = form.formState;
   const correction = useShopCorrection(shop.id);
@@ -39,7 +42,7 @@ export function ShopDetailsForm({ shop, onSaved, notice }: Props): ReactElement 
   return (
     <FormProvider {...form}>
       <StatusTag tone={STATUS_TONES[shop.status]} label={t(`review.status.${shop.status}`)} />
-      <Notice message={shop.rejectNote && t('review.noted', { note: shop.rejectNote })} />
+      <Notice message={shop.rejectNote && t('review.noted', { note: rejectReasonIn(shop.rejectNote, language) })} />
       <ShopFields />
       {DETAILS.map((name) => (
         <FormTextField key={name} control={form.control} name={name} label={t(`settings:shop.${name}`)} />

@@ -1,3 +1,4 @@
+import { SHOP_PRESET_REASONS, SHOP_PRESETS } from '@flower/domain/rejections';
 import type { Shop, ShopReview } from '@flower/domain/shops';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +11,14 @@ import { Notice } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useKeys } from '@/hooks/ui/useKeys';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useShopReview } from '@/hooks/queue/useShops';
 import { showToast } from '@/store/toast';
 import { errorMessage } from '@/utils/api/errors';
 
-const REASONS = ['unreadable', 'mismatch', 'notCertificate'] as const;
-
 export function ShopVerdict({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('queue');
+  const language = useLanguage();
   const review = useShopReview(shop.id);
   const [rejecting, setRejecting] = useState(false);
   const verified = shop.status === 'verified';
@@ -61,8 +62,8 @@ export function ShopVerdict({ shop }: { shop: Shop }): ReactElement {
       >
         <Chips<string>
           label={t('review.quick')}
-          options={REASONS.map((reason) => ({
-            value: t(`review.reasons.${reason}`),
+          options={SHOP_PRESETS.map((reason) => ({
+            value: SHOP_PRESET_REASONS[reason][language],
             label: t(`review.short.${reason}`),
           }))}
           value={note}
