@@ -1,13 +1,6 @@
 import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
-import {
-  addWholesaler,
-  PASSWORD,
-  signIn,
-  addWholesaler,
-  uploadedReceipt,
-  verifiedOwner,
-} from '../server/__tests__/support/client';
+import { addWholesaler, PASSWORD, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
 import {
   cutApi,
   loseReplies,

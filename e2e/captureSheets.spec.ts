@@ -117,6 +117,7 @@ test('a retake can have several sheets, and keeps her note', async ({ open, owne
   const { id } = await uploadedReceipt(owner, { note: '카드' });
   await operator.post(`/receipts/${id}/reject`, { rejectReason: '뒷장이 없어요' });
   const page = await open(owner, `/retake/${id}`);
+  await expect(button(page, 'Take photo')).toBeEnabled();
   await loseSignal(page);
   await press(page, 'Take photo', 'Add a sheet', 'Take photo', 'Keep');
   await page.context().setOffline(false);
@@ -151,7 +152,7 @@ test('a deleted receipt leaves the strip, and the photo under review outlasts he
 });
 
 test('each page of a scan is a receipt, once, even if a reply is lost', async ({ open, owner, operator }) => {
-  const { id } = await owner.post('/scan-requests', { fromDate: '2025-01-01', estCount: 3, returnOption: 'discard' });
+  const { id } = await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 3, returnOption: 'discard' });
   await operator.patch(`/scan-requests/${id}`, { status: 'received', receivedCount: 3 });
   const page = await open(operator, `/batch/${id}`);
   const lost = await loseReplies(page, 'POST', `/scan-requests/${id}/receipts`);

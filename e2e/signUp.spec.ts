@@ -169,3 +169,19 @@ test('a number that another shop has verified is pointed out', async ({ open, ow
   const page = await open(await pendingOwner(owner.url, { bizRegNo: owner.shop.bizRegNo }));
   await expect(page.getByText(/^Another verified shop has this/)).toBeVisible();
 });
+
+test('a rejection shows in her open form, and an approval leaves it open to be saved', async ({ open, operator }) => {
+  const owner = await pendingOwner(operator.url);
+  const review = (body) => operator.post(`/shops/${owner.shop.id}/review`, body);
+  const page = await open(owner);
+  await button(page, 'Change details or photo').click();
+  await field(page, 'Representative').fill('김장미');
+  await field(page, 'Business registration number').fill(newBizRegNo());
+  await review({ status: 'rejected', rejectNote: '대표자가 달라요' });
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('대표자가 달라요');
+  await review({ status: 'verified' });
+  await expect(page).toHaveURL(/home$/);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await owner.get('/me')).shop).toMatchObject({ representative: '김장미', bizRegNo: owner.shop.bizRegNo });
+});

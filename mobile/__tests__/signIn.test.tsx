@@ -88,7 +88,7 @@ test('sign-up explains a denied camera and a photo over 5 MB, then uploads a 48 
   ImagePicker.requestCameraPermissionsAsync
     .mockResolvedValueOnce({ granted: false })
     .mockResolvedValue({ granted: true });
-  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: cachedPhoto('shot') }] });
+  ImagePicker.launchCameraAsync.mockImplementation(async () => ({ assets: [{ uri: cachedPhoto('shot') }] }));
   await press('Take photo');
   await screen.findByText(/camera is turned off/);
   jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(5_000_001).mockReturnValue(5_000_000);

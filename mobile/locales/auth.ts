@@ -41,7 +41,8 @@ export const auth = wording({
       correct: 'Change details or photo',
       resubmit: 'Submit again',
       resubmitted: 'Sent to the care team.',
-      verifiedMeanwhile: 'Your shop has just been verified. You can still save your changes, except to the number.',
+      verifiedMeanwhile:
+        'Your shop has just been verified. You can still save your changes, except to the number and the certificate.',
       numberTaken:
         'Another verified shop has this registration number. Check the number. If that shop is yours, sign in with its e-mail or ask the care team.',
       chat: 'Ask the care team',
@@ -97,7 +98,8 @@ export const auth = wording({
       correct: '정보·사진 수정',
       resubmit: '다시 신청',
       resubmitted: '고객센터에 보냈어요.',
-      verifiedMeanwhile: '방금 사업자 확인이 끝났어요. 사업자등록번호 말고는 고치던 내용을 그대로 저장할 수 있어요.',
+      verifiedMeanwhile:
+        '방금 사업자 확인이 끝났어요. 사업자등록번호와 등록증 말고는 고치던 내용을 그대로 저장할 수 있어요.',
       numberTaken:
         '같은 사업자등록번호로 확인된 가게가 이미 있어요. 번호를 다시 확인해 주세요. 내 가게가 맞다면 처음 가입한 이메일로 로그인하거나 고객센터에 문의해 주세요.',
       chat: '고객센터에 문의',

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { photos } from '../db/schema/media';
 import { drawPages } from '../features/media/pages';
-import { fileForm, newPhoto, uploadedReceipt, verifiedOwner } from './support/client';
+import { fileForm, newPhoto, pendingOwner, uploadedReceipt, verifiedOwner } from './support/client';
 import { pdfOf, tiffOf } from './support/pagedFiles';
 import { useServer } from './support/server';
 
@@ -132,7 +132,8 @@ test('a photo can be seen and attached only by its shop', async () => {
   const other = await verifiedOwner(server.operator);
   expect((await other.send('GET', photoUrl)).status).toBe(404);
   await expect(uploadedReceipt(other, { photoUrl })).rejects.toThrow('photo_missing');
-  expect((await other.send('PATCH', `/shops/${other.shop.id}`, { certPhotoUrl: photoUrl })).body.code).toBe(
+  const pending = await pendingOwner(server.url);
+  expect((await pending.send('PATCH', `/shops/${pending.shop.id}`, { certPhotoUrl: photoUrl })).body.code).toBe(
     'photo_missing',
   );
   expect((await server.operator.send('GET', photoUrl)).status).toBe(200);

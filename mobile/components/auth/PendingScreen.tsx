@@ -1,5 +1,4 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
-import { rejectReasonIn } from '@flower/domain/rejections';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { Photo } from '@/components/ui/Photo';
 import { Screen } from '@/components/ui/Screen';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
-import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useRejection } from '@/hooks/account/useRejection';
 import { useMeQuery } from '@/hooks/api/useLiveSession';
 import { useIsNumberTaken } from '@/hooks/account/useOwnShop';
 import { useMe } from '@/hooks/account/useMe';
@@ -22,7 +21,7 @@ import { correctShop } from './ShopCorrection';
 export function PendingScreen(): ReactElement | null {
   const { t } = useTranslation('auth');
   const shop = useMe()?.shop;
-  const language = useLanguage();
+  const rejection = useRejection(shop);
   const numberTaken = useIsNumberTaken(shop?.id);
   const query = useMeQuery();
   const ownerId = shop?.ownerId;
@@ -40,10 +39,7 @@ export function PendingScreen(): ReactElement | null {
       >
         <StatusTag tone={rejected ? 'bad' : 'waiting'} label={t(`pending.status.${shop.status}`)} />
         <Text>{t(rejected ? 'pending.rejected' : 'pending.waiting')}</Text>
-        <Notice
-          tone="bad"
-          message={shop.rejectNote && t('pending.note', { note: rejectReasonIn(shop.rejectNote, language) })}
-        />
+        <Notice tone="bad" message={shop.rejectNote && rejection} />
         <Notice tone="warning" message={numberTaken ? t('pending.numberTaken') : null} />
         <Photo url={shop.certPhotoUrl} label={t('certificate.label')} className="h-44 rounded-xl bg-ink/10" />
         <Button

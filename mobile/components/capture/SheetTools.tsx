@@ -22,7 +22,7 @@ export function SheetTools({ session, shot, index, onShow }: Props): ReactElemen
   const total = shot.sheets.length;
   const sheet = shot.sheets[index]!;
   return (
-    <View className="absolute inset-x-1 bottom-2 items-center gap-2">
+    <View className="items-center py-1">
       {total > 1 && (
         <OverlayButton
           icon="copy-outline"

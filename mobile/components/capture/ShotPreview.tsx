@@ -10,7 +10,7 @@ import { FileTile } from './FileTile';
 interface Props {
   sheet: ShotSheet;
   className: string;
-  /** Controls that lie on it. */
+  /** Controls go under it, so that they never hide the total. */
   children?: ReactNode;
 }
 

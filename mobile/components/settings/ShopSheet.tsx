@@ -1,6 +1,6 @@
 import type { Shop } from '@flower/domain/shops';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CertificateField } from '@/components/auth/CertificateField';
@@ -8,7 +8,9 @@ import { EmailField } from '@/components/auth/EmailField';
 import { ShopFields } from '@/components/auth/ShopFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
 import { useOwnShop } from '@/hooks/account/useOwnShop';
+import { useRejection } from '@/hooks/account/useRejection';
 import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
 import { shopFormSchema, typedShop } from '@/utils/account/shopForm';
@@ -25,13 +27,25 @@ export function ShopSheet({ shop, onClose }: { shop: Shop; onClose: () => void }
     onClose();
   });
 
+  // The team may decide while she types. A rejection then shows by the button, wherever she has scrolled to.
+  const [opened] = useState(shop);
+  const rejection = useRejection(shop);
+  const decided = opened.status !== shop.status || opened.rejectNote !== shop.rejectNote;
+  const { setValue } = form;
+  useEffect(() => {
+    if (!verified) return;
+    for (const locked of ['bizRegNo', 'certPhotoUrl'] as const) setValue(locked, typedShop(opened)[locked]);
+  }, [verified, opened, setValue]);
+
   return (
     <FormSheet
       title={t('shop.edit')}
       submitLabel={shop.status === 'rejected' ? t('auth:pending.resubmit') : t('common:save')}
-      {...{ submission, onClose }}
+      submission={decided ? { ...submission, error: submission.error ?? rejection } : submission}
+      onClose={onClose}
     >
       <FormProvider {...form}>
+        <Notice tone="good" message={decided && verified ? t('auth:pending.verifiedMeanwhile') : null} />
         {!verified && <CertificateField progress={progress} />}
         <ShopFields verified={verified} />
         <EmailField

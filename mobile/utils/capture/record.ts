@@ -51,6 +51,8 @@ const onePhotoSchema = captureSchema
   .transform(({ sized, photoUrl, ...rest }) => ({
     ...rest,
     note: '',
+    // Some of what was refused then is now accepted or settled without her.
+    refusal: null,
     sheets: [{ sized, fileName: null, urls: photoUrl ? [photoUrl] : null }],
   }));
 const storedSchema = z.union([captureSchema.extend({ format: z.literal(FORMAT) }), onePhotoSchema]);
