@@ -40,7 +40,7 @@ test('a double tap on the shutter keeps nothing unseen, and one on Skip drops on
   const photos = await Promise.all([1, 2, 3].map(async () => jpegFile(await newPhoto())));
   await chooseFiles(button(page, 'Choose from library'), ...photos);
   await expect(button(page, 'Keep all 3')).toBeVisible();
-  await doubleTap(button(page, 'Skip'));
+  await doubleTap(button(page, 'Skip').first());
   await expect(button(page, 'Keep all 2')).toBeVisible();
 });
 

@@ -28,8 +28,8 @@ WebAssembly.Memory.prototype.grow = function (pages: number): number {
   return grow.call(this, pages);
 };
 
-// libheif prints its complaints, which would break the server's log of JSON lines.
-console.log = () => undefined;
+// The decoders print their complaints, which would break the server's log of JSON lines.
+console.log = console.warn = console.error = () => undefined;
 
 /** Memory that the server's thread reads without a copy. */
 function shared(data: ArrayLike<number>): Uint8Array {
