@@ -32,6 +32,9 @@ export const homeReportSchema = spendSchema.extend({
   formCount: z.number(),
   /** The earliest due date among the forms that she has yet to get back from a wholesaler. */
   formsDueDate: z.string().nullable(),
+  formsOverdueCount: z.number(),
+  /** The earliest that has not passed. */
+  formsNextDueDate: z.string().nullable(),
 });
 export type HomeReport = z.infer<typeof homeReportSchema>;
 

@@ -49,6 +49,7 @@ const settingsSchema = z.object({
     .optional(),
   MAIL_PER_MINUTE: wholeNumber(1, 1_000_000).optional(),
   IMAP_URL: address(/^imaps?$/, 'imaps://user:password@mail.example.com'),
+  MONTHLY_FORMS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   READER_MODELS: z.string().optional(),
   MODEL_HUB_URL: address(/^https?$/, 'https://mirror.example.com').default('https://huggingface.co'),
   OPERATOR_EMAIL: emailSchema.optional(),

@@ -26,6 +26,7 @@ export async function launchServer(env = {}) {
         env: {
           PATH: process.env.PATH,
           READER_MODELS: 'off',
+          MONTHLY_FORMS: 'off',
           PORT: server.url ? new URL(server.url).port : '0',
           DATA_DIR: dataDir,
           OPERATOR_EMAIL: OPERATOR.email,

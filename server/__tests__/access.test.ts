@@ -31,6 +31,8 @@ const FOR_OWNERS = [
   ...BEFORE_VERIFICATION,
   'GET /receipts',
   'GET /invoices',
+  'GET /invoices/to-collect',
+  'PUT /invoice-reminders',
   'POST /hometax-lists',
   'GET /scan-requests',
   'POST /scan-requests',

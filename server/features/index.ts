@@ -1,6 +1,7 @@
 import type { Feature } from '../core/feature';
 import { accounts } from './accounts';
 import { chat } from './chat';
+import { collecting } from './collecting';
 import { documents } from './documents';
 import { entry } from './entry';
 import { exporting } from './export';
@@ -30,6 +31,7 @@ const FEATURES: Feature[] = [
   hometax,
   mail,
   requests,
+  collecting,
   items,
   reports,
   exporting,

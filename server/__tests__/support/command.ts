@@ -29,7 +29,10 @@ export async function freePort() {
 
 /** Starts a process. `output` is all that it has printed, and `exited` resolves to its exit code. */
 export function launch([program, ...args], env = {}, options = {}) {
-  const child = spawn(program, args, { env: { PATH: process.env.PATH, READER_MODELS: 'off', ...env }, ...options });
+  const child = spawn(program, args, {
+    env: { PATH: process.env.PATH, READER_MODELS: 'off', MONTHLY_FORMS: 'off', ...env },
+    ...options,
+  });
   const running = {
     child,
     output: '',

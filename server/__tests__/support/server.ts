@@ -9,6 +9,7 @@ export const TEST_ENV = {
   PORT: '0',
   LOG_LEVEL: 'error',
   READER_MODELS: 'off',
+  MONTHLY_FORMS: 'off',
   OPERATOR_EMAIL: OPERATOR.email,
   OPERATOR_PASSWORD: OPERATOR.password,
 };

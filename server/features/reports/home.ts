@@ -1,18 +1,22 @@
 import { monthOf, monthPeriod, seoulDate, shiftMonth, type Period } from '@flower/domain/dates';
-import { invoiceDueDate } from '@flower/domain/dueDate';
+import { firstUndueMonth, invoiceDueDate } from '@flower/domain/dueDate';
 import { periodBefore } from '@flower/domain/periods';
 import type { HomeReport } from '@flower/domain/reports';
-import { and, eq, gte, isNull, lt, lte, not, or, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import { countOf, sumOf } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
+import { hasDeadline, isToCollect } from '../../ledger/invoices/uncollected';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { inShopPeriod, type ShopPeriod } from './scope';
 
 const awaitsRetake = and(eq(receipts.status, 'rejected'), not(receipts.duplicate), eq(receipts.source, 'camera'));
 
-function homeFigures(db: Db, { shopId, from, to }: ShopPeriod, sameDays: Period) {
+const firstMonthOf = (which: SQL | undefined): SQL<string | null> =>
+  sql`min(${invoices.yearMonth}) filter (where ${which})`;
+
+function homeFigures(db: Db, { shopId, from, to }: ShopPeriod, sameDays: Period, undueMonth: string) {
   const { purchaseDate, totalAmount } = receipts;
   const spent = db
     .select({
@@ -35,13 +39,12 @@ function homeFigures(db: Db, { shopId, from, to }: ShopPeriod, sameDays: Period)
   const forms = db
     .select({
       formCount: countOf().as('form_count'),
-      // Only a first revision has a due date to miss.
-      firstMonth: sql<string | null>`min(${invoices.yearMonth}) filter (where ${invoices.revision} = 1)`.as(
-        'first_month',
-      ),
+      overdueCount: countOf(and(hasDeadline, lt(invoices.yearMonth, undueMonth))).as('overdue_count'),
+      firstMonth: firstMonthOf(hasDeadline).as('first_month'),
+      nextMonth: firstMonthOf(and(hasDeadline, gte(invoices.yearMonth, undueMonth))).as('next_month'),
     })
     .from(invoices)
-    .where(and(eq(invoices.shopId, shopId), eq(invoices.status, 'self_issue'), isNull(invoices.closedAt)))
+    .where(and(eq(invoices.shopId, shopId), isToCollect))
     .as('forms');
   return db.select().from(spent).crossJoin(uncounted).crossJoin(forms);
 }
@@ -51,7 +54,7 @@ export async function homeReport(db: Db, shopId: string, today = seoulDate()): P
   const period = monthPeriod(yearMonth);
   const lastMonth = monthPeriod(shiftMonth(yearMonth, -1));
   const sameDays = periodBefore(period, today);
-  const [row] = await homeFigures(db, { shopId, ...period }, sameDays);
+  const [row] = await homeFigures(db, { shopId, ...period }, sameDays, firstUndueMonth(today));
   const { spent, uncounted, forms } = row!;
   return {
     yearMonth,
@@ -62,5 +65,7 @@ export async function homeReport(db: Db, shopId: string, today = seoulDate()): P
     ...uncounted,
     formCount: forms.formCount,
     formsDueDate: forms.firstMonth && invoiceDueDate(forms.firstMonth),
+    formsOverdueCount: forms.overdueCount,
+    formsNextDueDate: forms.nextMonth && invoiceDueDate(forms.nextMonth),
   };
 }

@@ -47,8 +47,16 @@ async function createForShops(
   return filled.length;
 }
 
-/** Puts a month's waiting receipts on invoices, making those that are missing. Resolves to how many were made or grew. */
-export async function createInvoices(services: Services, actor: Actor, scope: InvoiceScope): Promise<number> {
+/**
+ * Puts a month's waiting receipts, or those of them that `only` picks, on invoices, making those that are missing.
+ * Resolves to how many were made or grew.
+ */
+export async function createInvoices(
+  services: Services,
+  actor: Actor,
+  scope: InvoiceScope,
+  only?: SQL,
+): Promise<number> {
   const { db, giveWay, settings } = services;
   const { yearMonth, shopId } = scope;
   const wholesalerId = scope.wholesalerId && (await resolveWholesaler(db, scope.wholesalerId)).id;
@@ -57,6 +65,7 @@ export async function createInvoices(services: Services, actor: Actor, scope: In
     between(receipts.purchaseDate, from, to),
     ofWholesaler(receipts.wholesalerId, wholesalerId),
     fromSources(scope.includeScanProxy),
+    only,
   );
 
   if (shopId && !(await db.$count(shops, eq(shops.id, shopId)))) throw new Refusal('not_found');
