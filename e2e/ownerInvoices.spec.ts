@@ -1,9 +1,9 @@
 import JSZip from 'jszip';
 import { readFile } from 'node:fs/promises';
-import { addWholesaler } from '../server/__tests__/support/client';
+import { addWholesaler, newPhoto } from '../server/__tests__/support/client';
 import { tradingPair } from '../server/__tests__/support/invoices';
 import { pdfText } from '../server/__tests__/support/pdf';
-import { button, expect, test, text } from './support/fixtures';
+import { button, chooseFiles, expect, field, test, text } from './support/fixtures';
 
 const NON_PARTNER = { wholesaler: { name: '장미상회', isPartner: false } };
 const containing = (page, words) => page.getByRole('button', { name: words }).filter({ visible: true });
@@ -67,9 +67,9 @@ test('"Download all" zips the period under distinct Korean names, or saves nothi
   const all = await downloadBy(button(page, 'Download all'));
   const zip = await JSZip.loadAsync(all.bytes);
   expect(Object.keys(zip.files).sort().slice(0, 3)).toEqual([
-    '2025-05_가동 12호_계산서.pdf',
-    '2025-05_장미상회_계산서 (2).pdf',
-    '2025-05_장미상회_계산서.pdf',
+    '2025-05_가동 12호_계산서_발행전.pdf',
+    '2025-05_장미상회(남대문)_계산서.pdf',
+    '2025-05_장미상회(양재)_계산서.pdf',
   ]);
   const texts = await Promise.all(zip.file(/./).map(async (file) => pdfText(await file.async('uint8array'))));
   expect(texts.map((pdf) => /합계금액\s+(\S+)/.exec(pdf)[1]).sort()).toEqual(['11,000', '22,000', '33,000', '44,000']);
@@ -98,4 +98,68 @@ test('the owner sees why an invoice was revised, and can still get the earlier P
   await expect(text(page, '늦게 온 영수증')).toBeVisible();
   const earlier = await downloadBy(button(page, 'Earlier PDF (₩50,000)'));
   expect(await pdfText(earlier.bytes)).toMatch(/수정 전 사본[^]*합계금액\s+50,000/);
+});
+
+test('from Home she sends a form, receives it at another amount with a photo, and undoes that', async ({
+  open,
+  operator,
+}) => {
+  const { owner, invoice } = await tradingPair(operator, NON_PARTNER);
+  const path = `/invoices/${(await invoice(75_000)).id}`;
+  const page = await open(owner, '/home', { permissions: ['clipboard-read', 'clipboard-write'] });
+  const sheet = page.getByRole('dialog');
+  await containing(page, '1 invoice to collect').click();
+  expect((await downloadBy(button(page, 'Send the form'))).name).toBe('2025-05_장미상회_계산서.pdf');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('합계 75,000원');
+  await expect(page.getByText('You tapped Send on')).toBeVisible();
+
+  await button(page, 'Mark received').click();
+  await sheet.getByRole('checkbox', { name: 'It shows another amount' }).click();
+  await button(sheet, 'Mark received').click();
+  await expect(sheet.getByText('Enter a whole amount')).toBeVisible();
+  await field(page, 'Total on the invoice').fill('30,000');
+  await chooseFiles(button(sheet, 'Choose a photo'), {
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await newPhoto(),
+  });
+  await expect(button(sheet, 'Remove the photo')).toBeVisible();
+  await button(sheet, 'Mark received').click();
+  await expect(page.getByText(/on record at ₩30,000.*correct it to ₩75,000/)).toBeVisible();
+  expect((await owner.get(path)).history).toMatchObject([
+    { totalAmount: 30_000, medium: 'paper', stampedPhotoUrl: expect.any(String) },
+  ]);
+
+  await containing(page, 'May 2025').click();
+  await button(page, 'Undo Received').click();
+  await button(sheet, 'Undo').click();
+  await expect.poll(() => owner.get(path)).toMatchObject({ revision: 1, closedAt: null, history: [] });
+});
+
+test('on the checklist she takes back a slip, settles a void form and turns the e-mail off', async ({
+  open,
+  operator,
+}) => {
+  const { owner, buy, invoice, correct } = await tradingPair(operator, NON_PARTNER);
+  const receipt = await buy(10_000);
+  const { id, pdfUrl } = await invoice();
+  await owner.get(pdfUrl);
+  const page = await open(owner, '/collect');
+  const sheet = page.getByRole('dialog');
+  await button(page, 'Mark received').click();
+  await button(sheet, 'Mark received').click();
+  await expect(page.getByText('Nothing to collect.')).toBeVisible();
+  await button(page, 'Undo Received').click();
+  await button(sheet, 'Undo').click();
+  await expect(button(page, 'Send the form')).toBeVisible();
+
+  await correct(receipt, 10_000, { purchaseDate: '2025-06-02' });
+  await button(page, 'Mark cancelled').click();
+  await button(sheet, 'Mark cancelled').click();
+  await expect.poll(() => owner.get(`/invoices/${id}`)).toMatchObject({ stage: 'cancelled' });
+
+  const byEmail = page.getByRole('checkbox', { name: 'Remind me by e-mail too' });
+  await byEmail.click();
+  await expect(byEmail).not.toBeChecked();
+  expect(await owner.get('/invoices/to-collect')).toEqual({ items: [], remindsByEmail: false });
 });

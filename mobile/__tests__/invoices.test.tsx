@@ -1,12 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { groupInvoices, invoiceRows, monthsOfPeriod, periodChoices } from '@/utils/invoices/invoiceGroups';
+import { standingOf } from '@/utils/invoices/standing';
+import { zipEntries } from '@/utils/invoices/zipEntries';
 import { answer, openApp, OWNER } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const invoice = (id, fields = {}) => ({
   id,
@@ -43,9 +47,43 @@ test('a group with something to do is open, and shows its newest and its unfinis
   expect(keys({ lily: 'newest', rose: 'all' })).toEqual(['lily', 'f', 'rose', 'a', 'b', 'c', 'd', 'e']);
 });
 
-test('the periods are all time, then each year with its recent months', () => {
+test('the periods are all time, then each year with its months', () => {
   expect(periodChoices('2027-01').slice(0, 5)).toEqual(['', '2027', '2027-01', '2026', '2026-12']);
+  expect(periodChoices('2027-01').at(-1)).toBe('2022-01');
   expect(monthsOfPeriod('2026')).toEqual({ from: '2026-01', to: '2026-12' });
+});
+
+test('the zip holds what was issued beside the draft that corrects it', () => {
+  expect(zipEntries([invoice('a', { ...AWAITED, revision: 2 })], () => '양재')).toEqual([
+    { name: '2026-05_장미상회_계산서.pdf', url: '/invoices/a/pdf?revision=1' },
+    { name: '2026-05_장미상회_계산서_수정1_발행전.pdf', url: '/invoices/a/pdf' },
+  ]);
+});
+
+test.each([
+  [null, 'operator'],
+  [{ by: 'operator', amount: 1000, isIssued: true }, 'operator'],
+  [{ by: 'wholesaler', amount: 900, isIssued: true }, 'operator'],
+  [{ by: 'wholesaler', amount: 1000, isIssued: true }, 'wholesaler'],
+])('with the word %j, it is issued on the word of the %s', (word, witness) => {
+  expect(standingOf(invoice('a', { word }))).toBe(witness);
+});
+
+test('on a phone, Call dials the wholesaler and the row remembers it', async () => {
+  const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  let calledAt = null;
+  answer({
+    'GET /me': OWNER,
+    'GET /invoices/to-collect': () => ({
+      items: [invoice('a', { ...AWAITED, phone: '02-535-1234~5', calledAt })],
+      remindsByEmail: true,
+    }),
+    'POST /invoices/a/call': () => ({ calledAt: (calledAt = '2026-06-01T19:05:00.000Z') }),
+  });
+  await openApp('/collect', OWNER);
+  fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+  await screen.findByText(/You tapped Call on .*04:05/);
+  expect(dial).toHaveBeenCalledWith('tel:025351234');
 });
 
 test('on a phone, a form goes to the share sheet, and the groups count every page of the list', async () => {
@@ -56,14 +94,16 @@ test('on a phone, a form goes to the share sheet, and the groups count every pag
   answer({
     'GET /me': OWNER,
     'GET /invoices': ({ params }) => pages[params.cursor ?? 'first'],
+    'POST /invoices/a/share': { message: '부탁드립니다', totalAmount: 1000, revision: 1 },
     'GET /invoices/a/pdf': new Uint8Array([1]).buffer,
   });
   await openApp('/invoices', OWNER);
-  fireEvent.press(await screen.findByRole('button', { name: 'Send to the wholesaler' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Send the form' }));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [uri] = shareAsync.mock.lastCall;
   expect(decodeURIComponent(uri)).toMatch(/\/2026-05_장미상회_계산서\.pdf$/);
   expect([...(await new File(uri).bytes())]).toEqual([1]);
+  expect(setStringAsync).toHaveBeenCalledWith('부탁드립니다');
 
   await screen.findByText('E-mailed 1');
 });

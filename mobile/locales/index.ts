@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { capture } from './capture';
 import { chat } from './chat';
+import { collect } from './collect';
 import { common } from './common';
 import { desk } from './desk';
 import { entry } from './entry';
@@ -23,6 +24,7 @@ import { wholesalers } from './wholesalers';
 /** The text of each feature, by its i18next namespace. */
 export const WORDING = {
   common,
+  collect,
   auth,
   capture,
   chat,

@@ -23,7 +23,13 @@ export function DeliveryHistory({ invoiceId }: { invoiceId: string }): ReactElem
           {unanswered(state) && <HistoryEntry title={t(state)} at={nextAttemptAt} who={recipient} />}
           {attempts
             .map(({ outcome, at, recipient, detail }, index) => (
-              <HistoryEntry key={index} title={t(outcome)} at={at} who={recipient} note={detail} />
+              <HistoryEntry
+                key={index}
+                title={t(outcome)}
+                at={at}
+                who={recipient}
+                note={outcome === 'accepted' ? null : detail}
+              />
             ))
             .reverse()}
         </Fragment>

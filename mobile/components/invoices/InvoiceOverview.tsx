@@ -1,4 +1,4 @@
-import { isOpen } from '@flower/domain/invoiceRules';
+import { isOpen, isVoid } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,15 +14,19 @@ interface Props {
   invoice: Invoice;
   /** The invoice's month, unless the list needs something else to tell its cards apart. */
   title?: string;
+  subtitle?: string;
+  /** Stands in place of its stage's tag. */
+  status?: ReactNode;
   onPress: () => void;
   /** Buttons below the summary. */
   children?: ReactNode;
 }
 
-export function InvoiceOverview({ invoice, title, onPress, children }: Props): ReactElement {
+export function InvoiceOverview({ invoice, title, subtitle, status, onPress, children }: Props): ReactElement {
   const { t } = useTranslation('invoiceState');
   const facts: string[] = [t(`form.${invoice.taxType}`), t('receipts', { count: invoice.receiptCount })];
-  if (isOpen(invoice) && invoice.revision === 1) facts.push(t('due', { date: formatDay(invoice.dueDate) }));
+  if (isOpen(invoice) && invoice.revision === 1 && !isVoid(invoice))
+    facts.push(t('due', { date: formatDay(invoice.dueDate) }));
   return (
     <Card>
       <Tappable role="button" onPress={onPress} className="gap-2 active:opacity-70">
@@ -37,10 +41,11 @@ export function InvoiceOverview({ invoice, title, onPress, children }: Props): R
                 {formatWon(invoice.totalAmount)}
               </Text>
             </View>
+            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
             <Text variant="caption">{facts.join(' · ')}</Text>
           </View>
         </View>
-        <InvoiceTags invoice={invoice} />
+        <InvoiceTags invoice={invoice} status={status} />
       </Tappable>
       {children}
     </Card>

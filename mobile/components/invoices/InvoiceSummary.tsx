@@ -1,5 +1,6 @@
 import { formatApprovalNo } from '@flower/domain/approvalNo';
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import { canMove } from '@flower/domain/invoiceRules';
 import type { InvoiceDetail } from '@flower/domain/invoices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,8 @@ import { InvoiceTags } from './InvoiceTags';
 
 export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { t } = useTranslation('invoices', { keyPrefix: 'summary' });
-  const { supplier, buyer, approvalNo } = invoice;
+  const { t: nameOf } = useTranslation('collect', { keyPrefix: 'medium' });
+  const { supplier, buyer, approvalNo, medium } = invoice;
   return (
     <Card icon="document-text-outline" title={supplier.name} subtitle={formatMonth(invoice.yearMonth)}>
       <Text variant="display" tabular>
@@ -29,10 +31,12 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }): ReactEl
         <ValueRow label={t('supplierNo')} value={supplier.bizRegNo && formatBizRegNo(supplier.bizRegNo)} />
         <ValueRow label={t('buyer')} value={buyer.name} />
         {approvalNo && <ValueRow label={t('approvalNo')} value={formatApprovalNo(approvalNo)} />}
+        {medium && <ValueRow label={t('medium')} value={nameOf(medium)} />}
         <ValueRow
           label="PDF"
-          value={t(invoice.pdfAttached ? 'attached' : invoice.status === 'self_issue' ? 'form' : 'copy')}
+          value={t(invoice.pdfAttached ? 'attached' : canMove(invoice, 'receive') ? 'form' : 'copy')}
         />
+        {invoice.pdfLocked && <Text variant="caption">{t('locked')}</Text>}
       </View>
     </Card>
   );

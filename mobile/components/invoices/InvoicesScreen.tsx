@@ -1,3 +1,4 @@
+import { canMove } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -7,8 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useOwnInvoices } from '@/hooks/invoices/useOwnInvoices';
+import { useHomeReport } from '@/hooks/reports/useReports';
 import { groupInvoices, invoiceRows, type GroupView, type InvoiceRow } from '@/utils/invoices/invoiceGroups';
-import { CloseInvoiceSheet } from './CloseInvoiceSheet';
+import { CollectLink } from './CollectLink';
+import { FinishFormSheet } from './FinishFormSheet';
 import { InvoiceOverview } from './InvoiceOverview';
 import { InvoiceGroupHeader } from './InvoiceGroupHeader';
 import { InvoicesToolbar } from './InvoicesToolbar';
@@ -18,17 +21,18 @@ export function InvoicesScreen(): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const [period, setPeriod] = useState('');
   const [views, setViews] = useState<Record<string, GroupView>>({});
-  const [receivingId, setReceivingId] = useState<string>();
+  const [finishingId, setFinishingId] = useState<string>();
   const list = useOwnInvoices(period);
+  const report = useHomeReport().data;
   const rows = useMemo(() => invoiceRows(groupInvoices(list.data ?? []), views), [list.data, views]);
-  const receiving = list.data?.find(({ id }) => id === receivingId);
+  const finishing = list.data?.find(({ id }) => id === finishingId);
 
   const setView = (wholesalerId: string, view: GroupView): void => setViews({ ...views, [wholesalerId]: view });
 
-  function startReceiving({ id, wholesalerId }: Invoice): void {
+  function startFinishing({ id, wholesalerId }: Invoice): void {
     // The group would otherwise fold as soon as nothing in it is left to do.
     setView(wholesalerId, views[wholesalerId] ?? 'newest');
-    setReceivingId(id);
+    setFinishingId(id);
   }
 
   function renderRow(row: InvoiceRow): ReactElement {
@@ -43,8 +47,8 @@ export function InvoicesScreen(): ReactElement {
     const { invoice } = row;
     return (
       <InvoiceOverview invoice={invoice} onPress={() => router.push(`/invoice/${invoice.id}`)}>
-        {invoice.stage === 'self_issue' && (
-          <PdfButtons key={invoice.id} invoice={invoice} onReceive={() => startReceiving(invoice)} />
+        {canMove(invoice, 'receive') && (
+          <PdfButtons key={invoice.id} invoice={invoice} onFinish={() => startFinishing(invoice)} />
         )}
       </InvoiceOverview>
     );
@@ -55,13 +59,14 @@ export function InvoicesScreen(): ReactElement {
       <InvoicesToolbar period={period} onPeriod={setPeriod} invoices={list.data ?? []} />
       <PagedList
         list={list}
+        ListHeaderComponent={<CollectLink report={report} className="mx-4 mb-2" />}
         rows={rows}
         renderRow={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         empty={<EmptyState icon="document-text-outline" message={t(period ? 'emptyPeriod' : 'empty')} />}
       />
-      {receiving && <CloseInvoiceSheet invoice={receiving} onClose={() => setReceivingId(undefined)} />}
+      {finishing && <FinishFormSheet invoice={finishing} onClose={() => setFinishingId(undefined)} />}
     </Screen>
   );
 }

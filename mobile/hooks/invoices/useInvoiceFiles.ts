@@ -1,4 +1,4 @@
-import { distinctFileNames, invoiceFileName } from '@flower/domain/documents';
+import { invoiceFileName } from '@flower/domain/documents';
 import type { Invoice } from '@flower/domain/invoices';
 import JSZip from 'jszip';
 import { useState } from 'react';
@@ -7,15 +7,18 @@ import { download } from '@/utils/api/client';
 import { errorMessage } from '@/utils/api/errors';
 import { saveFile } from '@/store/files';
 import { shareFile } from '@/utils/device/saveFile';
+import { zipEntries } from '@/utils/invoices/zipEntries';
+import { useIsOperator } from '@/hooks/account/useMe';
+import { useWholesalerDirectory } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 
 /** An invoice, or one of its earlier revisions. */
-type InvoicePdf = Pick<Invoice, 'pdfUrl' | 'yearMonth' | 'wholesalerName' | 'taxType' | 'revision'>;
+type InvoicePdf = Pick<Invoice, 'pdfUrl' | 'yearMonth' | 'wholesalerName' | 'shopName' | 'taxType' | 'revision'>;
 
 const WAYS = { save: saveFile, share: shareFile };
 const DOWNLOADS_AT_ONCE = 4;
 
-const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
+export const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
 
 interface PdfDownload {
   /** Shows its own failure. */
@@ -26,7 +29,10 @@ interface PdfDownload {
 }
 
 export function usePdfDownload(way: keyof typeof WAYS): PdfDownload {
-  const saving = useApiMutation(async (pdf: InvoicePdf) => WAYS[way](await download(pdf.pdfUrl, invoiceFileName(pdf))));
+  const isOperator = useIsOperator();
+  const saving = useApiMutation(async (pdf: InvoicePdf) =>
+    WAYS[way](await download(pdf.pdfUrl, invoiceFileName(pdf, isOperator ? pdf.shopName : undefined))),
+  );
   return {
     start: (pdf) => void saving.mutateAsync(pdf).catch(showFailure),
     run: saving.mutateAsync,
@@ -35,7 +41,7 @@ export function usePdfDownload(way: keyof typeof WAYS): PdfDownload {
 }
 
 interface ZipDownload {
-  start: (name: string, pdfs: InvoicePdf[]) => void;
+  start: (name: string, invoices: Invoice[]) => void;
   /** From 0 to 1 while it runs. */
   progress: number | undefined;
 }
@@ -43,14 +49,15 @@ interface ZipDownload {
 /** If one PDF cannot be fetched nothing is saved, so a zip never lacks an invoice. */
 export function useZipDownload(): ZipDownload {
   const [progress, setProgress] = useState<number>();
+  const directory = useWholesalerDirectory().data;
 
-  async function saveZip(name: string, pdfs: InvoicePdf[]): Promise<void> {
-    const names = distinctFileNames(pdfs.map((pdf) => invoiceFileName(pdf)));
+  async function saveZip(name: string, invoices: Invoice[]): Promise<void> {
+    const pdfs = zipEntries(invoices, (wholesalerId) => directory?.find(({ id }) => id === wholesalerId)?.marketName);
     const zip = new JSZip();
     for (let done = 0; done < pdfs.length; done += DOWNLOADS_AT_ONCE) {
       setProgress(done / pdfs.length);
       const next = pdfs.slice(done, done + DOWNLOADS_AT_ONCE);
-      const files = await Promise.all(next.map(({ pdfUrl }, index) => download(pdfUrl, names[done + index]!)));
+      const files = await Promise.all(next.map((pdf) => download(pdf.url, pdf.name)));
       for (const file of files) zip.file(file.name, file.bytes);
     }
     setProgress(1);
@@ -60,8 +67,8 @@ export function useZipDownload(): ZipDownload {
 
   return {
     progress,
-    start: (name, pdfs) =>
-      void saveZip(name, pdfs)
+    start: (name, invoices) =>
+      void saveZip(name, invoices)
         .catch(showFailure)
         .finally(() => setProgress(undefined)),
   };

@@ -1,5 +1,5 @@
 import { isOpen } from '@flower/domain/invoiceRules';
-import type { Closing, Invoice, InvoiceDetail, InvoiceQuery, RevisionInput } from '@flower/domain/invoices';
+import type { Invoice, InvoiceDetail, InvoiceQuery, Receiving, RevisionInput } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -8,6 +8,8 @@ import { isUnreachable } from '@/utils/api/errors';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/useApiMutation';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
+
+const OPTIONAL_FACTS = ['approvalNo', 'medium', 'stampedPhotoUrl'] as const;
 
 export function useInvoiceList(params: Partial<InvoiceQuery> = {}): PagedResult<Invoice> {
   return usePagedList('invoices', '/invoices', { params });
@@ -33,16 +35,29 @@ async function moveInvoice(
   }
 }
 
-/** A repeat is judged by the revision that was open at mount: closing on an earlier amount opens the next. */
-export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): ApiMutation<Closing, Invoice> {
+/** It closes the revision that was open at mount, unless told another: closing on an earlier amount opens the next. */
+export function useCloseInvoice(invoice: Invoice, move: 'issue' | 'receive'): ApiMutation<Receiving, Invoice> {
   const [revision] = useState(invoice.revision);
   return useApiMutation((closing) => {
-    const { shownAmount, issuedAmount = shownAmount, approvalNo = null } = closing;
-    return moveInvoice(invoice.id, api.post(`/invoices/${invoice.id}/${move}`, closing), (now) => {
-      const closed = [now, ...now.history].find((each) => each.revision === revision && !isOpen(each));
-      return closed !== undefined && closed.totalAmount === issuedAmount && closed.approvalNo === approvalNo;
+    const { shownAmount, issuedAmount = shownAmount, shownRevision = revision } = closing;
+    const sent = api.post(`/invoices/${invoice.id}/${move}`, { ...closing, shownRevision });
+    return moveInvoice(invoice.id, sent, (now) => {
+      const closed = [now, ...now.history].find((each) => each.revision === shownRevision && !isOpen(each));
+      return (
+        closed !== undefined &&
+        closed.totalAmount === issuedAmount &&
+        OPTIONAL_FACTS.every((fact) => !closing[fact] || closing[fact] === closed[fact])
+      );
     });
   }, RECEIPT_TOPICS);
+}
+
+export function useUndoReceived(id: string): ApiMutation<number, Invoice> {
+  return useApiMutation((revision) => api.post(`/invoices/${id}/unreceive`, { revision }), RECEIPT_TOPICS);
+}
+
+export function useCancelForm({ id, revision }: Invoice): ApiMutation<void, Invoice> {
+  return useApiMutation(() => api.post(`/invoices/${id}/cancel`, { shownRevision: revision }), RECEIPT_TOPICS);
 }
 
 export function useReviseInvoice(id: string): ApiMutation<RevisionInput, Invoice> {

@@ -1,5 +1,5 @@
 import { shiftMonth } from '@flower/domain/dates';
-import { isOpen } from '@flower/domain/invoiceRules';
+import { canMove, isOpen } from '@flower/domain/invoiceRules';
 import { INVOICE_STAGES, type Invoice, type InvoiceStage } from '@flower/domain/invoices';
 import { sum } from '@flower/domain/money';
 
@@ -24,7 +24,8 @@ export type InvoiceRow =
   | { kind: 'invoice'; key: string; invoice: Invoice }
   | { kind: 'older'; key: string; wholesalerId: string; count: number };
 
-const needsOwner = ({ stage }: Invoice): boolean => stage === 'self_issue' || stage === 'undelivered';
+const needsOwner = (invoice: Invoice): boolean =>
+  canMove(invoice, 'receive') || invoice.stage === 'undelivered' || invoice.lateCount > 0;
 
 /** By the wholesaler's name. Each group keeps the order that its invoices came in. */
 export function groupInvoices(all: readonly Invoice[]): InvoiceGroup[] {
@@ -64,7 +65,7 @@ export function invoiceRows(groups: InvoiceGroup[], chosen: Record<string, Group
 
 /** A period is a year such as `2026`, a month such as `2026-05`, or empty for all time. */
 export function periodChoices(thisMonth: string): string[] {
-  const months = Array.from({ length: 12 }, (_, back) => shiftMonth(thisMonth, -back));
+  const months = Array.from({ length: 12 * (PAST_YEARS + 1) }, (_, back) => shiftMonth(thisMonth, -back));
   const years = Array.from({ length: PAST_YEARS + 1 }, (_, back) => String(Number(thisMonth.slice(0, 4)) - back));
   return ['', ...years.flatMap((year) => [year, ...months.filter((month) => month.startsWith(year))])];
 }
