@@ -1,2 +1,3 @@
+export { hometaxSheet } from './hometaxSheet';
 export { drawInvoicePdf } from './invoicePdf';
 export { drawStatement } from './statement';

@@ -7,6 +7,7 @@ import type { Ask } from '../ledger/invoices/asks';
 import { byShop, invoiceDate, itemSummary } from './wording';
 
 type Value = (invoice: Ask) => string | number | null;
+type SheetContent = { taxType: TaxType; payment: Payment; invoices: Ask[] };
 type Column = [header: string, value?: Value];
 
 const KINDS: Record<TaxType, Column> = {
@@ -91,7 +92,7 @@ function columnsOf(taxType: TaxType, payment: Payment): Column[] {
 }
 
 /** One supplier's invoices of one tax type, as the workbook that Hometax's bulk issue takes. Every cell is text. */
-export function hometaxSheet(taxType: TaxType, payment: Payment, invoices: Ask[]): Promise<Buffer> {
+export function hometaxSheet({ taxType, payment, invoices }: SheetContent): Promise<Buffer> {
   const columns = columnsOf(taxType, payment);
   const text = (value: ReturnType<Value> = null) => ({ value: String(value ?? ''), type: String, format: '@' });
   const rows = [

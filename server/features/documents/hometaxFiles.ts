@@ -21,7 +21,7 @@ import { hometaxFiles, invoiceAsks, invoiceRequests } from '../../db/schema/requ
 import { loadAskHeads, loadAsks } from '../../ledger/invoices/asks';
 import { idsOf } from '../../ledger/invoices/words';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
-import { hometaxSheet } from '../../templates/hometaxSheet';
+import { drawInWorker } from './drawing';
 
 export type HometaxFile = typeof hometaxFiles.$inferSelect;
 export type FileFacts = HometaxPlan['files'][number];
@@ -128,5 +128,9 @@ export async function fileRequest(
 export async function writeHometaxFile(db: Db, file: HometaxFile, payment = file.payment): Promise<Download> {
   const rows = await loadAsks(db, inArray(invoiceAsks.id, file.askIds));
   const { name } = describeFile(file, found(rows[0]).supplier, rows);
-  return { name, type: XLSX_TYPE, body: await hometaxSheet(file.taxType, payment, rows) };
+  return {
+    name,
+    type: XLSX_TYPE,
+    body: await drawInWorker('hometaxSheet', { taxType: file.taxType, payment, invoices: rows }),
+  };
 }

@@ -1,8 +1,6 @@
 import { invoiceFileName } from '@flower/domain/documents';
 import { isOpen } from '@flower/domain/invoiceRules';
 import { and, eq } from 'drizzle-orm';
-import { availableParallelism } from 'node:os';
-import { Piscina } from 'piscina';
 import type { Caller } from '../../core/actors';
 import type { Services } from '../../core/services';
 import { found } from '../../db/results';
@@ -10,9 +8,8 @@ import { invoiceEvents } from '../../db/schema/invoices';
 import { loadInvoiceContent, type InvoiceContent } from '../../ledger/invoices/content';
 import { takeForm } from '../../ledger/invoices/pdfs';
 import { readInvoice } from '../../ledger/invoices/read';
-import { packagePath } from '../../paths';
 import type { Store } from '../../storage/store';
-import type * as documents from '../../templates/drawing.worker';
+import { drawInWorker } from './drawing';
 
 export interface PdfFile {
   name: string;
@@ -20,30 +17,12 @@ export interface PdfFile {
   body: Buffer;
 }
 
-type Documents = typeof documents;
-
-/** Threads start on demand and leave a core to the requests. */
-const drawing = new Piscina<unknown, Uint8Array>({
-  filename: packagePath('dist/drawing.worker.js'),
-  name: 'drawInvoicePdf',
-  minThreads: 0,
-  maxThreads: Math.min(2, Math.max(1, availableParallelism() - 1)),
-  idleTimeout: 10 * 60_000,
-});
-
-export async function drawPdf<Name extends keyof Documents>(
-  name: Name,
-  subject: Parameters<Documents[Name]>[0],
-): Promise<Buffer> {
-  return Buffer.from(await drawing.run(subject, { name }));
-}
-
 /** The PDF that was attached to this revision, or else one drawn now. */
 export async function invoicePdf(store: Store, invoice: InvoiceContent): Promise<PdfFile> {
   return {
     name: invoiceFileName({ ...invoice, wholesalerName: invoice.supplier.name }),
     type: 'application/pdf',
-    body: await (invoice.pdfKey ? store.get(invoice.pdfKey) : drawPdf('drawInvoicePdf', invoice)),
+    body: await (invoice.pdfKey ? store.get(invoice.pdfKey) : drawInWorker('drawInvoicePdf', invoice)),
   };
 }
 

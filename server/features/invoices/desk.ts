@@ -58,11 +58,11 @@ async function describeGroups(db: Db, by: DeskQuery['by'], ids: (string | null)[
   return rows.sort((a, b) => byName.compare(a.name, b.name) || a.id.localeCompare(b.id));
 }
 
-export async function readDesk(db: Db, readCounts: ReadCounts, query: DeskQuery): Promise<Desk> {
+export async function readDesk(db: Db, counted: Counted[], query: DeskQuery): Promise<Desk> {
   const { yearMonth, by, shopId } = query;
   const wholesalerId =
     query.wholesalerId && ((await findWholesaler(db, query.wholesalerId))?.mergedInto ?? query.wholesalerId);
-  const rows = (await readCounts(yearMonth)).filter(
+  const rows = counted.filter(
     (row) => (!shopId || row.shopId === shopId) && (!wholesalerId || row.wholesalerId === wholesalerId),
   );
   const sums = sumBy(rows, by === 'shop' ? (row) => row.shopId : (row) => row.wholesalerId);

@@ -14,7 +14,7 @@ import {
   type InvoiceOutcome,
 } from '@flower/domain/invoices';
 import type { Refusal } from '@flower/domain/problems';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
 import { languageOf, refusalBody } from '../../core/http/errors';
@@ -24,7 +24,7 @@ import { inInvoiceScope, listInvoices, readInvoiceDetail, selectManyInvoices } f
 import { reassignInvoice, recordApprovalNo, reviseInvoice } from '../../ledger/invoices/revise';
 import { settleInvoice } from '../../ledger/invoices/settle';
 import { unreceiveInvoice } from '../../ledger/invoices/unreceive';
-import { keepCounts } from './counts';
+import { keepCounts, type Counted } from './counts';
 import { readAttention, readDesk } from './desk';
 
 export const oneInvoice = { params: idParamsSchema, response: { 200: invoiceSchema } };
@@ -42,6 +42,8 @@ const verified = { access: 'verified' } as const;
 
 export const invoiceRoutes: Routes = (api, services) => {
   const readCounts = keepCounts(services);
+  // Open desks all ask at the same moment, and share one reply for as long as the counts stay the same.
+  const deskReplies = new WeakMap<Counted[], Map<string, Promise<string>>>();
 
   api.post(
     '/invoices',
@@ -87,7 +89,17 @@ export const invoiceRoutes: Routes = (api, services) => {
         response: { 200: deskSchema },
       },
     },
-    ({ query }) => readDesk(services.db, readCounts, query),
+    async ({ query }, reply) => {
+      const counted = await readCounts(query.yearMonth);
+      const written = deskReplies.get(counted) ?? deskReplies.set(counted, new Map()).get(counted)!;
+      const key = JSON.stringify(query);
+      if (!written.has(key)) {
+        const writing = readDesk(services.db, counted, query).then((desk) => String(reply.serialize(desk)));
+        written.set(key, writing);
+        writing.catch(() => written.delete(key));
+      }
+      return (reply as FastifyReply).type('application/json; charset=utf-8').send(await written.get(key));
+    },
   );
 
   api.get(

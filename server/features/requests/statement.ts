@@ -1,8 +1,9 @@
 import type { Services } from '../../core/services';
 import { found } from '../../db/results';
 import { loadAsks } from '../../ledger/invoices/asks';
+import { drawInWorker } from '../documents/drawing';
 import { fileStem } from '../documents/hometaxFiles';
-import { drawPdf, type PdfFile } from '../documents/pdfs';
+import type { PdfFile } from '../documents/pdfs';
 import { rowsOf } from './read';
 
 export async function statementPdf(services: Services, requestId: string): Promise<PdfFile> {
@@ -11,6 +12,6 @@ export async function statementPdf(services: Services, requestId: string): Promi
   return {
     name: `${fileStem(yearMonth, supplier)}_거래내역_${requestId.slice(0, 6)}.pdf`,
     type: 'application/pdf',
-    body: await drawPdf('drawStatement', rows),
+    body: await drawInWorker('drawStatement', rows),
   };
 }
