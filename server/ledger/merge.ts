@@ -1,4 +1,4 @@
-// A merge takes effect in the directory at once, and moves records a few shops at a time. Any change to a shop first
+// A merge takes effect in the directory at once, and moves records one shop at a time. Any change to a shop first
 // moves that shop's, so nothing is ever written to half-merged records.
 import type { ReceiptAction } from '@flower/domain/history';
 import { Refusal } from '@flower/domain/problems';
@@ -23,7 +23,6 @@ import { flagMergeDuplicates } from './receipts/rechecks';
 import { changeWholesalers, findWholesaler, nextDirectoryVersion, resolveWholesaler } from './wholesalers/directory';
 
 const RECORDED_AS: ReceiptAction = 'merged';
-const SHOPS_AT_ONCE = 2;
 /** A merge of up to this many shops is complete when its call returns. */
 const SHOPS_WITHIN_CALL = 50;
 
@@ -66,15 +65,10 @@ export const mergeLockedShops = on(shopsLocked, async (tx) => {
 });
 
 async function mergeStep(services: Services, { fromId }: { fromId: string }): Promise<TaskResult> {
-  const next = await services.db
-    .select()
-    .from(pendingMerges)
-    .where(eq(pendingMerges.fromId, fromId))
-    .limit(SHOPS_AT_ONCE);
-  if (next.length === 0) return;
-  const shopIds = next.map(({ shopId }) => shopId);
-  // Locking them is what moves them.
-  await change(services, SYSTEM, shopIds, async () => undefined);
+  const [next] = await services.db.select().from(pendingMerges).where(eq(pendingMerges.fromId, fromId)).limit(1);
+  if (!next) return;
+  // Locking the shop is what moves its records.
+  await change(services, SYSTEM, [next.shopId], async () => undefined);
   return 'continue';
 }
 
