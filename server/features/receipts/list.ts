@@ -8,13 +8,15 @@ import type { Caller } from '../../core/actors';
 import { keyset, pageRows } from '../../core/http/paging';
 import { countOf, sumOf } from '../../db/columns';
 import type { Db } from '../../db/database';
+import { boughtLines } from '../../db/schema/items';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { receiptFields } from '../../ledger/receipts/read';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
 import { itemFilter } from '../items/receiptFilter';
+import { isAnyOf } from '../items/shopItems';
 import { hasCoverage } from '../reports/coverage';
-import { foundBy } from './search';
+import { foundBy, type Found } from './search';
 
 const newestFirst = keyset('desc', {
   purchaseDate: receipts.purchaseDate,
@@ -41,11 +43,20 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
 }
 
 const linesOfRow = sql`${receiptLines} line where line.receipt_id = ${receipts}.id`;
-const rowFields = {
-  ...receiptFields,
-  firstItem: sql<string | null>`(select line.item_name from ${linesOfRow} and line.position = 0)`,
-  lineCount: sql`(select count(*) from ${linesOfRow})`.mapWith(Number),
-};
+
+/** A row names its first line, or the first with one of the `sought` spellings. */
+function rowFields(sought: string[] = []) {
+  const position =
+    sought.length > 0
+      ? sql`(select coalesce(min(${boughtLines.position}), 0) from ${boughtLines}
+          where ${boughtLines.receiptId} = ${receipts}.id and ${isAnyOf(boughtLines.spelling, sought)})`
+      : sql`0`;
+  return {
+    ...receiptFields,
+    firstItem: sql<string | null>`(select line.item_name from ${linesOfRow} and line.position = ${position})`,
+    lineCount: sql`(select count(*) from ${linesOfRow})`.mapWith(Number),
+  };
+}
 
 /** One pass sums each day of the page and, as one more group, all the rest of the list if that is wanted. */
 async function sumList(
@@ -81,7 +92,7 @@ async function sumList(
   return { days, totals };
 }
 
-async function searched(db: Db, caller: Caller, { q, shopId: requested }: ReceiptQuery): Promise<SQL | undefined> {
+async function searched(db: Db, caller: Caller, { q, shopId: requested }: ReceiptQuery): Promise<Found | undefined> {
   if (!q) return undefined;
   const shopId = scopedShopId(caller, requested);
   if (!shopId) throw new Refusal('required', { field: 'shopId' });
@@ -89,14 +100,15 @@ async function searched(db: Db, caller: Caller, { q, shopId: requested }: Receip
 }
 
 export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery): Promise<ReceiptPage> {
+  const found = await searched(db, caller, query);
   const listed = and(
     inScope(receipts.shopId, caller, query.shopId),
     ...filters(query),
     await itemFilter(db, scopedShopId(caller, query.shopId), query),
-    await searched(db, caller, query),
+    found?.condition,
   );
   const rows = await db
-    .select(rowFields)
+    .select(rowFields(found?.spellings))
     .from(receipts)
     .where(and(listed, newestFirst.after(query.cursor)))
     .orderBy(...newestFirst.orderBy)

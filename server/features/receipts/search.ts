@@ -13,10 +13,13 @@ import { isAnyOf, loadShopItems, narrowTo } from '../items/shopItems';
 type Matches = ReturnType<typeof matchesSearch>;
 
 /** An item's other names count too: 리시안셔스 finds 리시안. */
-async function byItem(db: Db, shopId: string, q: string, matches: Matches): Promise<SQL | undefined> {
+async function itemSpellings(db: Db, shopId: string, q: string, matches: Matches): Promise<string[]> {
   const items = await loadShopItems(db, shopId);
   const sameItem = narrowTo(items, q).bySpelling;
-  const spellings = [...items.bySpelling.keys()].filter((name) => sameItem.has(name) || matches({ name }));
+  return [...items.bySpelling.keys()].filter((name) => sameItem.has(name) || matches({ name }));
+}
+
+function byItem(db: Db, shopId: string, spellings: string[]): SQL | undefined {
   if (spellings.length === 0) return undefined;
   const bought = and(eq(boughtLines.shopId, shopId), isAnyOf(boughtLines.spelling, spellings));
   return inArray(receipts.id, db.select({ id: boughtLines.receiptId }).from(boughtLines).where(bought));
@@ -75,14 +78,21 @@ async function byAmount(db: Db, shopId: string, q: string): Promise<SQL | undefi
   return among(await totals.union(halves).union(lines));
 }
 
-/** The condition for a shop's receipts that a search finds by item, wholesaler, note or amount. */
-export async function foundBy(db: Db, shopId: string, q: string): Promise<SQL> {
+export interface Found {
+  condition: SQL;
+  /** Of the items that fit. */
+  spellings: string[];
+}
+
+/** A shop's receipts that a search finds by item, wholesaler, note or amount. */
+export async function foundBy(db: Db, shopId: string, q: string): Promise<Found> {
   const matches = matchesSearch(q);
+  const spellings = await itemSpellings(db, shopId, q, matches);
   const ways = [
     await byWholesaler(db, shopId, matches),
     await byOwnWords(db, shopId, matches),
-    await byItem(db, shopId, q, matches),
+    byItem(db, shopId, spellings),
     await byAmount(db, shopId, q),
   ];
-  return or(...ways) ?? sql`false`;
+  return { condition: or(...ways) ?? sql`false`, spellings };
 }
