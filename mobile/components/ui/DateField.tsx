@@ -14,11 +14,13 @@ import { PickerField } from './PickerField';
 export interface DateFieldProps extends FieldProps {
   value: string;
   onChange: (date: string) => void;
+  /** In a browser, what is typed when it is not a date of this century. Unless it becomes `value`, it is put back. */
+  onUnfinished?: (typed: string) => void;
   min?: string;
   max?: string;
 }
 
-export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, onUnfinished, min, max, ...field }: DateFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
   const language = useLanguage();
   const scheme = useScheme();

@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import type { DateFieldProps } from './DateField';
 import { Field, inputBox } from './Field';
 
-export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, onUnfinished, min, max, ...field }: DateFieldProps): ReactElement {
   // While a year is being typed, the input passes through dates such as 0002-05-01.
   const [unfinished, setUnfinished] = useState<string>();
   function change(typed: string): void {
     const whole = dateSchema.safeParse(typed).success;
     setUnfinished(whole ? undefined : typed);
     if (whole) onChange(typed);
+    else onUnfinished?.(typed);
   }
   return (
     <Field {...field}>
