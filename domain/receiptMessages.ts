@@ -130,17 +130,22 @@ function sayChanges({ before = {}, after = {} }: AboutReceipt, words: typeof EN)
   return [changes.length > 0 ? words.corrected : words.unchanged, ...changes];
 }
 
+/** How a complaint was settled, or why a receipt was rejected. */
+export function noticeSentences(about: AboutReceipt, language: Language): string[] {
+  const words = WORDS[language];
+  const sentences =
+    about.kind === 'settled'
+      ? [...sayChanges(about, words), about.answer]
+      : [rejectReasonIn(about.reason ?? '', language), words.rejected, about.needsRetake && words.retake];
+  return sentences.flatMap((sentence) => sentence || []);
+}
+
 /** A message as it is shown: a notice about a receipt in the reader's language, and anything else as it was written. */
 export function messageText(
   { body, about }: { body: string; about?: AboutReceipt | null },
   language: Language,
 ): string {
   if (about?.kind !== 'settled' && about?.kind !== 'rejected') return body;
-  const words = WORDS[language];
-  const sentences =
-    about.kind === 'settled'
-      ? [...sayChanges(about, words), about.answer]
-      : [rejectReasonIn(about.reason ?? '', language), words.rejected, about.needsRetake && words.retake];
   const name = [about.purchaseDate, about.wholesalerName].filter(Boolean).join(' ');
-  return [words.receipt(name), ...sentences].filter(Boolean).join('\n');
+  return [WORDS[language].receipt(name), ...noticeSentences(about, language)].join('\n');
 }

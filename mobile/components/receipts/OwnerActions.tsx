@@ -1,33 +1,31 @@
-import { ownerCanDelete, ownerCanEdit } from '@flower/domain/receipts';
+import { ownerCanComplain, ownerCanDelete, ownerCanEdit } from '@flower/domain/receipts';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { goBack } from '@/components/ui/ScreenHeader';
-import { useDeleteReceipt } from '@/hooks/receipts/useReceiptActions';
 import { sendAsNewReceipt } from '@/store/captures/queue';
 import { retryUploads } from '@/store/captures/uploader';
-import { showToast } from '@/store/toast';
 import type { ReceiptItem } from '@/utils/receipts/receiptRows';
+import { ComplaintSheet } from './ComplaintSheet';
+import { DeleteReceiptSheet } from './DeleteReceiptSheet';
 import { EditReceiptSheet } from './EditReceiptSheet';
+import { ReceiptNoteSheet } from './ReceiptNoteSheet';
+
+interface Props {
+  receipt: ReceiptItem;
+  copyCount: number;
+  /** The way to the chat about it. */
+  chat: ReactNode;
+}
 
 /** What an owner may do with a receipt as it now stands. */
-export function OwnerActions({ receipt }: { receipt: ReceiptItem }): ReactElement {
-  const { t } = useTranslation(['receipts', 'common']);
-  const [open, setOpen] = useState<'edit' | 'delete' | 'discard'>();
-  const remove = useDeleteReceipt(receipt);
+export function OwnerActions({ receipt, copyCount, chat }: Props): ReactElement {
+  const { t } = useTranslation('receipts');
+  const [open, setOpen] = useState<'complaint' | 'edit' | 'note' | 'delete'>();
   const queued = receipt.status === 'uploading';
   // A retake whose receipt has been deleted.
   const orphaned = queued && receipt.capture.refusal === 'not_found';
-  const removal = queued ? 'discard' : 'delete';
   const close = (): void => setOpen(undefined);
-
-  async function confirmRemoval(): Promise<void> {
-    await remove.mutateAsync();
-    showToast(t(queued ? 'detail.discarded' : 'detail.deleted'));
-    if (!queued || !receipt.capture.retake) goBack();
-  }
 
   return (
     <>
@@ -42,23 +40,36 @@ export function OwnerActions({ receipt }: { receipt: ReceiptItem }): ReactElemen
         />
       )}
       {queued && !orphaned && <Button label={t('queue.retry')} icon="refresh" onPress={retryUploads} />}
+      {!queued && ownerCanComplain(receipt) && (
+        <Button
+          label={t(receipt.complaint ? 'complaint.more' : 'complaint.start')}
+          variant="secondary"
+          icon="flag-outline"
+          onPress={() => setOpen('complaint')}
+        />
+      )}
       {(queued || ownerCanEdit(receipt)) && (
-        <Button label={t('detail.edit')} variant="secondary" icon="create-outline" onPress={() => setOpen('edit')} />
+        <Button label={t('detail.edit')} variant="secondary" icon="calendar-outline" onPress={() => setOpen('edit')} />
       )}
-      {(queued || ownerCanDelete(receipt)) && (
-        <Button label={t(`detail.${removal}`)} variant="danger" icon="trash-outline" onPress={() => setOpen(removal)} />
-      )}
-      {open === 'edit' && <EditReceiptSheet receipt={receipt} onClose={close} />}
-      {/* If the photo uploads while she is asked, the question is no longer the same one, and closes. */}
-      <ConfirmSheet
-        visible={open === removal}
-        title={t(`detail.${removal}Title`)}
-        message={t(`detail.${removal}Message`)}
-        confirmLabel={t('common:delete')}
-        danger
-        onConfirm={confirmRemoval}
-        onClose={close}
+      <Button
+        label={t(receipt.note ? 'note.change' : 'note.add')}
+        variant="secondary"
+        icon="create-outline"
+        onPress={() => setOpen('note')}
       />
+      {chat}
+      {(queued || ownerCanDelete(receipt)) && (
+        <Button
+          label={t(queued ? 'detail.discard' : 'detail.delete')}
+          variant="danger"
+          icon="trash-outline"
+          onPress={() => setOpen('delete')}
+        />
+      )}
+      {open === 'complaint' && <ComplaintSheet receiptId={receipt.id} onClose={close} />}
+      {open === 'edit' && <EditReceiptSheet receipt={receipt} onClose={close} />}
+      {open === 'note' && <ReceiptNoteSheet receipt={receipt} onClose={close} />}
+      {open === 'delete' && <DeleteReceiptSheet receipt={receipt} copyCount={copyCount} onClose={close} />}
     </>
   );
 }

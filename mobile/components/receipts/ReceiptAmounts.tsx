@@ -1,4 +1,3 @@
-import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import type { Receipt, ReceiptLine } from '@flower/domain/receipts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,24 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { formatWon } from '@/utils/format/format';
-
-function Line({ line }: { line: ReceiptLine }): ReactElement {
-  const { t } = useTranslation('receipts');
-  const { itemName, quantity, unitPrice, amount, printedAmount } = line;
-  const facts = [
-    quantity !== null && t('detail.quantity', { quantity }),
-    unitPrice !== null && t('detail.unitPrice', { price: formatWon(unitPrice) }),
-  ].filter(Boolean);
-  return (
-    <View>
-      <ValueRow label={itemName === UNREADABLE_ITEM ? t('detail.unnamedItem') : itemName} value={formatWon(amount)} />
-      {facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
-      {printedAmount !== null && (
-        <Text variant="caption">{t('detail.printed', { amount: formatWon(printedAmount) })}</Text>
-      )}
-    </View>
-  );
-}
+import { PrintedLine } from './PrintedLine';
 
 interface Props {
   receipt: Receipt;
@@ -37,8 +19,12 @@ export function ReceiptAmounts({ receipt, lines, offline }: Props): ReactElement
   const { t } = useTranslation(['receipts', 'common']);
   const { evidence, source, taxType } = receipt;
   return (
-    <Card icon="flower-outline" title={t('detail.items')}>
-      {lines?.map((line) => <Line key={line.id} line={line} />) ?? (
+    <Card
+      icon="flower-outline"
+      title={t('detail.items')}
+      subtitle={receipt.vatIncluded ? t('detail.vatIncluded') : undefined}
+    >
+      {lines?.map((line) => <PrintedLine key={line.id} line={line} />) ?? (
         <Text variant="caption">{offline ? t('detail.itemsOffline') : t('common:loading')}</Text>
       )}
       <View className="gap-2 border-t border-ink/20 pt-3">

@@ -9,33 +9,40 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatWon } from '@/utils/format/format';
-import { photoOf, type ReceiptItem } from '@/utils/receipts/receiptRows';
+import { describeItems } from '@/utils/receipts/describeItems';
+import { photoOf, sellerOf, type ReceiptItem } from '@/utils/receipts/receiptRows';
 import { ReceiptStatusTag } from './ReceiptStatusTag';
 import { RejectionNote } from './RejectionNote';
+import { RowMarks } from './RowMarks';
 import { UploadState } from './UploadState';
 
 interface Props {
   receipt: ReceiptItem;
+  /** A heading above it gives its date. */
+  underDay?: boolean;
   /** Opens the receipt's detail unless given. */
   onPress?: () => void;
 }
 
-export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props): ReactElement {
+export const ReceiptRow = memo(function ReceiptRow({ receipt, underDay, onPress }: Props): ReactElement {
   const { t } = useTranslation('receipts');
   const queued = receipt.status === 'uploading';
   const photo = photoOf(receipt);
+  const seller = sellerOf(receipt);
+  const date = !queued && isUndated(receipt) ? t('undated') : !underDay && formatDay(receipt.purchaseDate);
+  const bought = !queued && receipt.firstItem && describeItems(receipt.firstItem, receipt.lineCount);
   return (
     <Card testID="receipt-row" onPress={onPress ?? (() => router.push(`/receipt/${receipt.id}`))}>
       <View className="flex-row items-center gap-3">
         {photo ? (
           <Photo url={photo} label={t('photo.label')} thumbnail className="h-14 w-14 rounded-xl" />
         ) : (
-          <IconTile icon="image-outline" size={56} />
+          <IconTile icon="document-text-outline" size={56} />
         )}
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text bold={receipt.wholesalerName !== null} numberOfLines={1} className="shrink">
-              {receipt.wholesalerName ?? t('noWholesaler')}
+            <Text bold={Boolean(seller)} numberOfLines={1} className="shrink">
+              {seller ?? t('noWholesaler')}
             </Text>
             {!queued && isCounted(receipt) && (
               <Text bold tabular className="shrink-0">
@@ -44,11 +51,12 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, onPress }: Props):
             )}
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Text variant="caption">
-              {!queued && isUndated(receipt) ? t('undated') : formatDay(receipt.purchaseDate)}
+            <Text variant="caption" numberOfLines={2} className="shrink">
+              {[date, bought].filter(Boolean).join(' · ')}
             </Text>
             <ReceiptStatusTag receipt={receipt} />
           </View>
+          <RowMarks receipt={receipt} />
         </View>
       </View>
       {queued && <UploadState capture={receipt.capture} />}

@@ -1,5 +1,5 @@
 import { isCounted, isUnreadable, needsRescan } from '@flower/domain/receipts';
-import { rejectReasonIn } from '@flower/domain/rejections';
+import { PRESET_REASONS, rejectReasonIn } from '@flower/domain/rejections';
 import { isUndated } from '@flower/domain/undated';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOperator } from '@/hooks/account/useMe';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { formatDate, formatWon } from '@/utils/format/format';
-import type { ReceiptItem } from '@/utils/receipts/receiptRows';
+import { sellerOf, type ReceiptItem } from '@/utils/receipts/receiptRows';
 import { ReceiptStatusTag } from './ReceiptStatusTag';
 import { UploadState } from './UploadState';
 
@@ -21,7 +21,14 @@ function Explanation({ receipt }: { receipt: ReceiptItem }): ReactElement | null
   if (isCounted(receipt)) return null;
   if (receipt.status === 'uploaded') return owner ? <Text variant="caption">{t('detail.processing')}</Text> : null;
   const reason = rejectReasonIn(receipt.rejectReason ?? '', language);
-  if (!isUnreadable(receipt)) return <Text>{t('detail.duplicate', { reason })}</Text>;
+  if (!isUnreadable(receipt)) {
+    return (
+      <>
+        <Text>{t('detail.duplicate')}</Text>
+        {reason !== PRESET_REASONS.duplicate[language] && <Text>{reason}</Text>}
+      </>
+    );
+  }
   return (
     <>
       <Text tone="bad">{t('detail.rejected', { reason })}</Text>
@@ -30,13 +37,13 @@ function Explanation({ receipt }: { receipt: ReceiptItem }): ReactElement | null
   );
 }
 
-/** Whose receipt it is, from when, and where it stands. */
+/** Whose receipt it is, from when, where it stands, and what she wrote on it. */
 export function ReceiptSummary({ receipt }: { receipt: ReceiptItem }): ReactElement {
   const { t } = useTranslation('receipts');
   return (
     <Card
       icon="storefront-outline"
-      title={receipt.wholesalerName ?? t('noWholesaler')}
+      title={sellerOf(receipt) ?? t('noWholesaler')}
       subtitle={receipt.status !== 'uploading' && isUndated(receipt) ? t('undated') : formatDate(receipt.purchaseDate)}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -48,6 +55,19 @@ export function ReceiptSummary({ receipt }: { receipt: ReceiptItem }): ReactElem
         )}
       </View>
       <Explanation receipt={receipt} />
+      {receipt.unlistedWholesaler ? (
+        <Text variant="caption">
+          {receipt.wholesalerName ? t('detail.writtenAs', { name: receipt.unlistedWholesaler }) : t('detail.unlisted')}
+        </Text>
+      ) : null}
+      {receipt.note ? (
+        <View className="border-t border-ink/20 pt-3">
+          <Text variant="caption" bold>
+            {t('note.label')}
+          </Text>
+          <Text selectable>{receipt.note}</Text>
+        </View>
+      ) : null}
     </Card>
   );
 }

@@ -15,7 +15,8 @@ const SHOWN = 5;
 /** Home's latest receipts, queued captures first, with their heading and empty state. */
 export function RecentReceipts(): ReactElement {
   const { t } = useTranslation('receipts');
-  const { list, rows } = useReceiptRows();
+  const { list, groups } = useReceiptRows();
+  const rows = [...groups.added, ...groups.dated];
   return (
     <View className="gap-3">
       <View className="min-h-12 flex-row items-center justify-between">

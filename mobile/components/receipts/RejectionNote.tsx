@@ -14,7 +14,7 @@ export function RejectionNote({ receipt }: { receipt: Receipt }): ReactElement {
   const remedy = needsRescan(receipt) ? 'rescan' : 'retake';
   const herTurn = (reader === 'operator') === (remedy === 'rescan');
   return (
-    <Text variant="caption" tone={herTurn ? 'bad' : 'ink'} numberOfLines={3}>
+    <Text variant="caption" tone={herTurn ? 'bad' : 'ink'}>
       {t(`${remedy}.${reader}`, { reason: rejectReasonIn(receipt.rejectReason ?? '', language) })}
     </Text>
   );

@@ -1,25 +1,16 @@
-import type { Page } from '@flower/domain/api';
-import type { Receipt, ReceiptLine } from '@flower/domain/receipts';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { Receipt, ReceiptDetail } from '@flower/domain/receipts';
 import { useCaptureQueueStore } from '@/store/captures/queue';
-import { queryClient } from '@/store/live/queryClient';
 import { uploadingReceipt, type ReceiptItem } from '@/utils/receipts/receiptRows';
 import { useQueuedCaptures } from '@/hooks/capture/useCaptureQueue';
 import { useIsOperator } from '@/hooks/account/useMe';
-import { useReceipt, useReceipts } from './useReceipts';
+import { listedReceipts, useReceipt, useReceipts } from './useReceipts';
 import type { QueryLike } from '@/hooks/api/useShowsOldData';
 
-/** `lines` are missing while only a list's copy of the receipt is at hand. */
-export type ReceiptView = QueryLike<ReceiptItem> & { lines?: ReceiptLine[] };
+/** `detail` is missing, or older than `data`, while only a list's copy of the receipt is at hand. */
+export type ReceiptView = QueryLike<ReceiptItem> & { detail?: ReceiptDetail };
 
 const newest = (copies: (Receipt | undefined)[]): Receipt | undefined =>
   copies.reduce((best, copy) => (copy && copy.version > (best?.version ?? -1) ? copy : best), undefined);
-
-function listedCopies(id: string): Receipt[] {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Receipt>>>({ queryKey: ['receipts', '/receipts'] })
-    .flatMap(([, list]) => list?.pages?.flatMap(({ items }) => items.filter((item) => item.id === id)) ?? []);
-}
 
 /** One receipt from wherever it is: the queue, the server, or a list that the device already has. */
 export function useReceiptView(id: string): ReceiptView {
@@ -30,11 +21,11 @@ export function useReceiptView(id: string): ReceiptView {
   const latestList = useReceipts({}, owner);
   const { data, error, isFetching, dataUpdatedAt, refetch } = useReceipt(id, queueRead && !capture);
   if (capture) return { data: uploadingReceipt(capture), error: null, isFetching: false, dataUpdatedAt: 0, refetch };
-  const receipt = newest([data, arrived?.receipt, ...listedCopies(id)]);
+  const receipt = newest([data, arrived?.receipt, ...listedReceipts().filter((row) => row.id === id)]);
   const detailed = receipt === data;
   return {
     data: receipt,
-    lines: detailed ? data?.lines : undefined,
+    detail: data,
     error,
     isFetching,
     dataUpdatedAt: detailed ? dataUpdatedAt : latestList.dataUpdatedAt,

@@ -1,42 +1,75 @@
 import { monthOf } from '@flower/domain/dates';
-import { isCounted, type Receipt, type ReceiptQuery } from '@flower/domain/receipts';
-import type { QueuedCapture } from '@/utils/capture/record';
+import { isCounted, type ListedReceipt, type Receipt, type ReceiptQuery } from '@flower/domain/receipts';
+import type { CaptureDetails, QueuedCapture } from '@/utils/capture/record';
 
 /** A line of a receipt list: a receipt on the server, or a capture that is still on the device. */
-export type ReceiptItem = Receipt | UploadingReceipt;
+export type ReceiptItem = (Receipt & Partial<Pick<ListedReceipt, 'firstItem' | 'lineCount'>>) | UploadingReceipt;
 
-export interface UploadingReceipt extends Pick<Receipt, 'id' | 'purchaseDate' | 'wholesalerId' | 'wholesalerName'> {
+type Described = Pick<
+  Receipt,
+  'id' | 'purchaseDate' | 'wholesalerId' | 'wholesalerName' | 'unlistedWholesaler' | 'note'
+>;
+
+export interface UploadingReceipt extends Described {
   status: 'uploading';
   capture: QueuedCapture;
 }
 
-/** The three filters of the Receipts tab. */
-export interface TabFilter extends Pick<ReceiptQuery, 'month' | 'wholesalerId'> {
+/** The search and the three filters of the Receipts tab. */
+export interface TabFilter extends Pick<ReceiptQuery, 'q' | 'month' | 'wholesalerId'> {
   status?: ReceiptQuery['status'] | 'uploading';
 }
 
+/** A capture has one name for its wholesaler, listed or not. A receipt tells the two apart. */
 export function uploadingReceipt(capture: QueuedCapture): UploadingReceipt {
-  const { receiptId: id, purchaseDate, wholesalerId, wholesalerName } = capture;
-  return { id, purchaseDate, wholesalerId, wholesalerName, status: 'uploading', capture };
+  const { receiptId: id, purchaseDate, wholesalerId, wholesalerName, note } = capture;
+  return {
+    ...{ id, purchaseDate, wholesalerId, capture },
+    wholesalerName: wholesalerId ? wholesalerName : null,
+    unlistedWholesaler: wholesalerId ? null : wholesalerName,
+    note: note || null,
+    status: 'uploading',
+  };
 }
 
-/** Null for a capture whose photo has gone from the device. */
+/** The listed wholesaler's name, or else her own name for it. */
+export function sellerOf({ wholesalerName, unlistedWholesaler }: Described): string | null {
+  return wholesalerName ?? unlistedWholesaler;
+}
+
+/** When and where she bought, as she edits it. */
+export function visitOf(receipt: Described): CaptureDetails {
+  return { purchaseDate: receipt.purchaseDate, wholesalerId: receipt.wholesalerId, wholesalerName: sellerOf(receipt) };
+}
+
+/** Null for a capture that has no photo to show. */
 export function photoOf(item: ReceiptItem): string | null {
   return item.status === 'uploading' ? item.capture.localUri : item.photoUrl;
+}
+
+/** What a split paper comes to, once both its halves count. */
+export function paperTotal(receipt: Receipt): number | undefined {
+  const { otherHalf, totalAmount } = receipt;
+  return otherHalf && isCounted(receipt) && isCounted(otherHalf) ? totalAmount + otherHalf.totalAmount : undefined;
+}
+
+export function isEntered(item: ReceiptItem): boolean {
+  return item.status !== 'uploading' && isCounted(item);
+}
+
+export function isFiltering(filter: TabFilter): boolean {
+  return Object.values(filter).some(Boolean);
 }
 
 export function matchesFilter(item: ReceiptItem, { month, wholesalerId, status }: TabFilter): boolean {
   if (month && monthOf(item.purchaseDate) !== month) return false;
   if (wholesalerId && item.wholesalerId !== wholesalerId) return false;
-  if (status === 'counted') return item.status !== 'uploading' && isCounted(item);
+  if (status === 'counted') return isEntered(item);
   return !status || item.status === status;
 }
 
-/**
- * Puts queued captures, then receipts that have just arrived, above the fetched ones. Each receipt shows once, and one
- * that she has deleted on the device not at all.
- */
-export function mergeReceipts(captures: QueuedCapture[], arrived: Receipt[], fetched: Receipt[]): ReceiptItem[] {
-  const seen = new Set(captures.filter(({ withdrawn }) => withdrawn).map(({ receiptId }) => receiptId));
-  return [...captures.map(uploadingReceipt), ...arrived, ...fetched].filter(({ id }) => !seen.has(id) && seen.add(id));
+/** A filter that lets each receipt through once, and those that are `gone` not at all. */
+export function onceEach(gone: string[]): (item: ReceiptItem) => boolean {
+  const seen = new Set(gone);
+  return ({ id }) => !seen.has(id) && Boolean(seen.add(id));
 }

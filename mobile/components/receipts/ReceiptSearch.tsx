@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+
+interface Props {
+  /** Exactly as it came from `onChange`: any other text would break the syllable that is being composed. */
+  typed: string;
+  onChange: (typed: string) => void;
+}
+
+export function ReceiptSearch({ typed, onChange }: Props): ReactElement {
+  const { t } = useTranslation('receipts');
+  return (
+    <TextField
+      label={t('search.label')}
+      hideLabel
+      placeholder={t('search.hint')}
+      value={typed}
+      onChangeText={onChange}
+      maxLength={100}
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      className="px-4 py-1"
+      trailing={
+        typed ? (
+          <IconButton icon="close-circle" label={t('search.clear')} onPress={() => onChange('')} />
+        ) : (
+          <View className="w-12 items-center">
+            <Icon name="search" />
+          </View>
+        )
+      }
+    />
+  );
+}
