@@ -16,7 +16,7 @@ export function DayHeading({ heading: { day, totals } }: { heading: Heading }): 
       {totals && totals.receiptCount > 0 && (
         <>
           {totals.processingCount > 0 && (
-            <Text variant="caption">{t('list.processing', { number: totals.processingCount })}</Text>
+            <Text variant="caption">{t('list.without', { number: totals.processingCount })}</Text>
           )}
           <Text bold tabular>
             {formatWon(totals.totalAmount)}

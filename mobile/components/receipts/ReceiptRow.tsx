@@ -31,6 +31,8 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, underDay, onPress 
   const seller = sellerOf(receipt);
   const date = !queued && isUndated(receipt) ? t('undated') : !underDay && formatDay(receipt.purchaseDate);
   const bought = !queued && receipt.firstItem && describeItems(receipt.firstItem, receipt.lineCount);
+  const caption = [date, bought].filter(Boolean).join(' · ');
+  const tag = <ReceiptStatusTag receipt={receipt} />;
   return (
     <Card testID="receipt-row" onPress={onPress ?? (() => router.push(`/receipt/${receipt.id}`))}>
       <View className="flex-row items-center gap-3">
@@ -49,13 +51,16 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, underDay, onPress 
                 {formatWon(receipt.totalAmount)}
               </Text>
             )}
+            {!caption && tag}
           </View>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Text variant="caption" numberOfLines={2} className="shrink">
-              {[date, bought].filter(Boolean).join(' · ')}
-            </Text>
-            <ReceiptStatusTag receipt={receipt} />
-          </View>
+          {caption ? (
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+              <Text variant="caption" numberOfLines={2} className="shrink">
+                {caption}
+              </Text>
+              {tag}
+            </View>
+          ) : null}
           <RowMarks receipt={receipt} />
         </View>
       </View>
