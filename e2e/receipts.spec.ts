@@ -33,9 +33,16 @@ test('the list filters by month, wholesaler and status, also with no signal', as
   await button(page, 'Status').click();
   await radio(page, 'Entered').click();
   await expect(rows(page)).toHaveText([/₩22,000/, /₩11,000/]);
+  await expect(page.getByText(/^You are offline.*There may be more/)).toBeVisible();
   await rows(page).first().click();
   await expect(text(page, 'The items will show when you are back online.')).toBeVisible();
   await expect(text(page, '₩22,000')).toHaveCount(3);
+
+  await button(page, 'Back').click();
+  await button(page, 'Month').click();
+  await page.getByRole('radio').nth(5).click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(text(page, 'No receipts match.')).toHaveCount(0);
 });
 
 test('the list loads further pages as she scrolls, and back at the top a change reads only two', async ({
@@ -90,13 +97,16 @@ test('an open receipt shows its amounts as soon as it is entered', async ({ open
   const page = await open(owner, `/receipt/${id}`);
   await expect(button(page, 'Change date or wholesaler')).toBeVisible();
   await operator.put(`/receipts/${id}/entry`, {
-    ...entryBody({ wholesalerId: wholesaler.id, lines: [{ itemName: '<b>리본</b>', quantity: 2, amount: 50_000 }] }),
+    ...entryBody({
+      wholesalerId: wholesaler.id,
+      lines: [{ itemName: '<b>리본</b>', quantity: 2, unitPrice: 25_000, amount: 50_000 }],
+    }),
     taxType: 'taxable',
     vatIncluded: true,
     supplyAmount: undefined,
     totalAmount: 50_000,
   });
-  for (const words of [wholesaler.name, '<b>리본</b>', '₩50,000 on the receipt, VAT included', '₩4,545', 'Taxable'])
+  for (const words of [wholesaler.name, '<b>리본</b>', 'Quantity 2 · ₩25,000 each', '₩4,545', 'Taxable'])
     await expect(text(page, words)).toBeVisible();
   await expect(button(page, 'Change date or wholesaler')).toBeHidden();
   await expect(button(page, 'Delete receipt')).toBeVisible();
@@ -107,14 +117,24 @@ test('an edit shows in the list, and deleting removes the receipt and its photo'
   const page = await open(owner, '/receipts');
   await rows(page).click();
   await button(page, 'Change date or wholesaler').click();
+  for (const typed of ['', '1999-03-05']) {
+    await field(page, 'Purchase date').fill(typed);
+    await field(page, 'Purchase date').blur();
+    await expect(text(page, 'Check the date.')).toBeVisible();
+    await expect(button(page, 'Save')).toBeDisabled();
+  }
   await field(page, 'Purchase date').fill('2024-03-05');
+  await button(page, 'Wholesaler: No wholesaler yet').click();
+  await field(page, 'Search wholesalers').fill('골목 끝 할머니');
+  await page.getByRole('button', { name: /골목 끝 할머니/ }).click();
   await page.context().setOffline(true);
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('could not be reached');
   await page.context().setOffline(false);
   await button(page, 'Save').click();
   await button(page, 'Back').click();
-  await rowsSaying(page, '5 Mar 2024').click();
+  await expect(page.getByRole('heading', { name: '5 Mar 2024' })).toBeVisible();
+  await rowsSaying(page, '골목 끝 할머니').click();
   await button(page, 'Delete receipt').click();
   await button(page, 'Delete').click();
   await expect(text(page, 'No receipts yet — tap Capture.')).toBeVisible();

@@ -118,7 +118,7 @@ test('a toast shows on the sheet that is still open', async ({ open, operator })
 test('a filtered list keeps her place when she comes back from a receipt, or deletes it', async ({ open, owner }) => {
   const photoUrl = await owner.upload();
   const days = Array.from({ length: 40 }, (_, back) => shiftDate(seoulDate(), -back));
-  await Promise.all(days.map((purchaseDate) => uploadedReceipt(owner, { photoUrl, purchaseDate })));
+  await Promise.all(days.map((purchaseDate) => uploadedReceipt(owner, { photoUrl, purchaseDate, note: purchaseDate })));
   const page = await open(owner, '/receipts');
   await button(page, 'Status').click();
   await radio(page, 'Processing').click();
@@ -128,8 +128,9 @@ test('a filtered list keeps her place when she comes back from a receipt, or del
   const middleRow = () =>
     page.evaluate(
       () =>
-        [360, 380].map((y) => document.elementFromPoint(180, y).closest('[data-testid="receipt-row"]')).find(Boolean)
-          ?.textContent,
+        [360, 400, 440]
+          .map((y) => document.elementFromPoint(180, y).closest('[data-testid="receipt-row"]'))
+          .find(Boolean)?.textContent,
     );
   await expect.poll(middleRow).toBeTruthy();
   const chosen = await middleRow();

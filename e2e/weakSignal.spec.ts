@@ -5,6 +5,7 @@ import {
   signIn,
   uploadedReceipt,
   addWholesaler,
+  enteredReceipt,
   entryBody,
   verifiedOwner,
 } from '../server/__tests__/support/client';
@@ -98,6 +99,18 @@ test('a deletion that lost its reply ends as a deletion', async ({ open, link, o
   await button(page, 'Delete receipt').click();
   await pressTwice(link, /^DELETE/, button(page, 'Delete'));
   await expect(text(page, 'The receipt was deleted.')).toBeVisible();
+});
+
+test('"This is wrong" is said once after a lost reply', async ({ open, link, owner, operator }) => {
+  const { id } = await enteredReceipt(operator, owner, { wholesalerId: (await addWholesaler(operator)).id });
+  const page = await open({ ...owner, url: link.url }, `/receipt/${id}`);
+  await withoutSocket(page);
+  await enlargeText(page);
+  await button(page, 'This is wrong').click();
+  await field(page, 'What is wrong?').fill('5만 5천 원이에요');
+  await pressTwice(link, /^POST \/receipts/, button(page, 'Send'));
+  await expect(text(page, 'Sent to the care team.')).toBeVisible();
+  expect(await owner.get(`/receipts/${id}`)).toMatchObject({ complaint: '5만 5천 원이에요', messageCount: 1 });
 });
 
 test('marking an invoice received succeeds after a lost reply', async ({ open, link, operator }) => {
