@@ -51,7 +51,8 @@ async function perform(
   if (kind === 'handOut') return owner.send('GET', invoice.pdfUrl);
   if (kind === 'close') {
     const issuedAmount = pick([...invoice.seenAmounts, invoice.totalAmount]);
-    return post(invoice.status === 'self_issue' ? 'receive' : 'issue', { issuedAmount });
+    const shown = { shownAmount: invoice.totalAmount, shownRevision: invoice.revision };
+    return post(invoice.status === 'self_issue' ? 'receive' : 'issue', { issuedAmount, ...shown });
   }
   if (kind === 'bounce') smtp.refuse(owner.email, '550 No such user');
   else smtp.accept(owner.email);
