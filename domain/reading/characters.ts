@@ -18,6 +18,7 @@ export const FIGURE_LOOKALIKES = {
 
 const FIGURE_CHARACTERS = new Set(Object.entries(FIGURE_LOOKALIKES).flat().join(''));
 
+export const digitsOf = (text: string): string => text.replace(/\D/g, '');
 export const isFigureCharacter = (character: string): boolean => FIGURE_CHARACTERS.has(character);
 
 /** At least half of it is digits, their punctuation or their lookalikes; or it is as short as a digit and its unit. */

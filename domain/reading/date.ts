@@ -12,7 +12,7 @@ const SHAPES = [
   { weight: 2, pattern: /(?<![\d-])(20\d\d)(\d\d)(\d\d)/g },
   { weight: 1.5, pattern: /(?<![\d,.-])(\d\d) ?[-./년] ?(\d\d?) ?[-./월] ?(\d\d?)(?![\d-])/g },
   { weight: 1, pattern: /(?<!\d)()(\d\d?) ?월 ?(\d\d?) ?일/g },
-  { weight: 0, pattern: /(?<![\d/])()(\d\d?) ?\/ ?(\d\d?)(?![\d/.,:])/g },
+  { weight: 0, days: 190, pattern: /(?<![\d/-])()(\d\d?) ?\/ ?(\d\d?)(?![\d/.,:])/g },
   { weight: 0, days: 45, pattern: /(?<!\S)(\d\d)[^\d,:]{1,3}(\d\d?)[^\d,:]{1,3}(\d\d?)(?![\d,])/g },
   { weight: -1, days: 7, pattern: /(?<!\S)()(\d\d?)\. ?(\d\d?)\.?(?!\S)/g, needsPlainText: true },
 ];
@@ -34,10 +34,10 @@ export function findDate(rows: Row[], near: string, latest: string): { date: str
     .filter(({ hasYear, date }) => hasYear || !dated.has(date.slice(5)))
     .sort((a, b) => b.rank - a.rank);
   if (!ranked[0]) return undefined;
-  const { date, place, score } = ranked[0];
+  const { date, place, score, hasYear } = ranked[0];
   const others = [...new Set(ranked.map((one) => one.date))].slice(1, 4);
   return {
     date,
-    mark: { place, confidence: score, doubtful: date !== near && (score < 1 || others.length > 0), others },
+    mark: { place, confidence: score, doubtful: date !== near && (!hasYear || score < 1 || others.length > 0), others },
   };
 }

@@ -46,18 +46,21 @@ function explain(figure: Figure, row: Figure[]): Figures {
     consider({ proof: 'none', amount });
     for (const quantity of quantities) {
       const each = size / quantity.value;
-      if (Math.abs(each) >= 10 && Number.isInteger(each))
+      if (size % 10 === 0 && Math.abs(each) >= 10 && Number.isInteger(each))
         consider({ proof: 'quantity', amount, quantity }, roundness(each) / roundness(size));
     }
     for (const unitPrice of prices) {
       const count = size / Math.abs(unitPrice.value);
-      if (Number.isInteger(count) && count <= 200) consider({ proof: 'price', amount, unitPrice });
+      // In shorthand a lone 3 could be 3,000, but it is a quantity.
+      const isCount = /^\d\d?$/.test(unitPrice.figure?.cell.guesses[0]?.text ?? '');
+      if (Number.isInteger(count) && count <= 200 && !isCount) consider({ proof: 'price', amount, unitPrice });
       for (const quantity of quantities.filter((one) => one.figure !== unitPrice.figure)) {
         const product = productOf(quantity, unitPrice);
         // A minus is easily missed, so one on any of the three counts.
         const signed = { ...amount, value: Math.min(product, amount.value) };
         if (Math.abs(product) === size) consider({ proof: 'product', amount: signed, quantity, unitPrice });
-        else consider({ proof: 'mismatch', amount, quantity, unitPrice });
+        else if (size % 10 === 0 && unitPrice.value % 10 === 0)
+          consider({ proof: 'mismatch', amount, quantity, unitPrice });
       }
     }
   }

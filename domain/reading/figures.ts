@@ -31,7 +31,7 @@ export function roundness(won: number): number {
 }
 
 /** Times, codes, and masked card numbers. */
-const NO_MONEY = /\d:\d\d|\d-\d\d+-|\*\*|\d{8}|\d(ml?|k?g|[cm]m)\)?$/i;
+const NO_MONEY = /\d:\d\d(?!\d)|\d-\d\d+-|\*\*|\d{8}|\d(ml?|k?g|[cm]m)\)?$/i;
 const DASHED = /^\d{1,3}([.,]\d)?[.,]?-+$/;
 
 /** A model that knows Hangul and signs spells `1.5만`, `2단` or `△3,000` better than any guess over digits. */
@@ -53,10 +53,11 @@ function amountsIn({ text, score }: Guess, inThousands: boolean): Option[] {
     return [...option(readAmount(`${written}-`), score * 0.7), ...option(readAmount(written), score * 0.05)];
   const value = readAmount(written);
   if (value !== undefined) return option(value, !inThousands && /[-,]$/.test(written) ? score * 0.02 : score);
-  // A comma out of place is a speck, or shows that a nought was lost or doubled.
+  // A comma out of place is a speck, or shows that a nought was lost or doubled, or that 원 was taken for a digit.
   return [
     ...option(readAmount(written.replace(/[.,]/g, '')), score * 0.1),
     ...option(readAmount(written.replace(/[.,](\d)0(00)?$/, ',$100')), score * 0.3),
+    ...option(readAmount(written.replace(/[.,](\d{3})\d\d?$/, ',$1')), score * 0.3),
   ];
 }
 
@@ -76,14 +77,14 @@ function amountsOf(cell: Cell, inThousands: boolean): Option[] {
 const MOST_QUANTITY = 999;
 
 function quantitiesOf(cell: Cell): Option[] {
-  if (!/\d|^반/.test(cell.text) && cell.text.length > 2) return [];
+  if (!/\d|^반/.test(cell.text) && !isFigureCharacter(cell.text)) return [];
   const hasUnit = /^\d+[^\d.,/-]/.test(cell.text);
   const read = spellings(cell).flatMap(({ text, score }) => {
     if (/^0\d|[.,]\d{3}/.test(text)) return [];
     // A model with no Hangul takes a unit for one more digit or two.
     const shorter = /^\d{2,4}$/.test(text) ? [text.slice(0, -1), text.slice(0, -2)] : [];
     return [
-      ...option(readQuantity(text.replace(/^[.,]|[.,-]$/g, '')), score),
+      ...option(readQuantity(text.replace(/^[.,]|[.,-]$/g, '')), text.endsWith('-') ? score * 0.2 : score),
       ...shorter.flatMap((digits) => option(readQuantity(digits), score * (hasUnit ? 0.5 : 0.05))),
     ];
   });

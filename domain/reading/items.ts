@@ -71,7 +71,11 @@ function byPrice(line: ReadLine, sales: Sale[], taken: Set<string | null>): Read
     line.quantity !== null &&
     !taken.has(sale.itemName) &&
     exact.every(({ itemName }) => itemName === sale.itemName);
-  const offered = near.map(({ itemName }) => itemName);
+  // With no quantity read, the amount may be any whole number of something.
+  const dividing = sales.filter(
+    ({ unitPrice }) => line.quantity === null && unitPrice && price > 0 && price % unitPrice === 0,
+  );
+  const offered = [...near, ...dividing].map(({ itemName }) => itemName);
   return {
     ...named(line, sale?.itemName ?? null, !isOnly, offered),
     itemFromPrice: !!sale,

@@ -51,6 +51,7 @@ function lineOf(entry: Entry, rowAbove: Row | undefined, { addsUp, lines }: Tabl
   const isProven = proof === 'product' || (addsUp && !standsOut);
   const isSure = ({ score }: Choice): boolean => !clash && (unitPrice ? isProven : score > SURE);
 
+  const asDiscount = proof === 'none' ? [{ value: -amount.value, score: 0 }] : [];
   const name = nameCells(entry, rowAbove);
   const itemName = textOf(name)
     .replace(/^[^\p{L}\d(]+/u, '')
@@ -73,7 +74,7 @@ function lineOf(entry: Entry, rowAbove: Row | undefined, { addsUp, lines }: Tabl
       },
       quantity: quantity ? markOf(row, quantity, quantity.figure?.quantities, !isSure(quantity)) : null,
       unitPrice: unitPrice ? markOf(row, unitPrice, unitPrice.figure?.amounts, !isSure(unitPrice)) : null,
-      amount: markOf(row, amount, otherAmounts(entry), !isProven),
+      amount: markOf(row, amount, [...otherAmounts(entry).slice(0, MAX_OTHERS - 1), ...asDiscount], !isProven),
     },
   };
 }

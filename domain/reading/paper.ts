@@ -27,19 +27,21 @@ export interface Paper {
 /** `pages` are the receipt's sheets in order. */
 export function readPaper(pages: Page[], { shop, near, latest }: Capture): Paper {
   const lines: ReadLine[] = [];
-  const [allRows, besideLines]: [Row[], Row[]] = [[], []];
+  const [dateRows, besideLines]: [Row[], Row[]] = [[], []];
   let vatIncluded: boolean | null = null;
   for (const [sheet, page] of pages.entries()) {
     const rows = rowsOf(page, sheet);
     const table = findTable(rows, sum(lines.map(({ amount }) => amount ?? 0)));
     lines.push(...linesOf(rows, table));
-    allRows.push(...rows);
+    // Half a bunch is written like the second of January.
+    const quantities = new Set(table.lines.map(({ quantity }) => quantity?.figure?.cell));
+    dateRows.push(...rows.map((row) => ({ ...row, cells: row.cells.filter((cell) => !quantities.has(cell)) })));
     besideLines.push(...rows.filter((row) => !table.lines.some((line) => line.row === row)));
     vatIncluded = table.vatIncluded ?? vatIncluded;
   }
   return {
     clues: findClues(besideLines, shop),
-    dated: findDate(allRows, near, latest),
+    dated: findDate(dateRows, near, latest),
     lines: lines.slice(0, MAX_LINES),
     vatIncluded,
   };

@@ -72,9 +72,14 @@ function lineUp(cells: Cell[]): Cell[] {
   return cells.map((cell) => ({ ...cell, level: levelAt(cell, tilt) })).sort((a, b) => a.level - b.level);
 }
 
-/** `15,` and `000`, `15` and `-`, or `-` and `700`. */
-const BROKEN_FIGURE =
-  /^(-?\d{1,3}([,.]\d{3})*([,.] \d{3}| [,.]\d{3}| 0\d\d)|\d{1,3}\.? -|- [\d,.]{3,}|\d\d? \/\d*|\d\d?\/ \d\d?)$/;
+/** Two words that are one figure: `15, 000`, `10,5 00`, `15 000`, `15 -`, `- 700` and `1 /6`. */
+const BROKEN_FIGURES = [
+  /^-?\d{1,3}([,.]\d{3})*( [,.]\d{3}|[,.]( \d{3}|\d \d\d|\d\d \d))$/,
+  /^-?\d{1,4} 0\d\d?$/,
+  /^\d{1,3}\.? -$/,
+  /^- [\d,.]{3,}$/,
+  /^\d\d?( \/\d*|\/ \d\d?)$/,
+];
 
 function mendFigures(cells: Cell[]): Cell[] {
   const guessesOf = ({ guesses, text }: Cell) =>
@@ -83,7 +88,9 @@ function mendFigures(cells: Cell[]): Cell[] {
   for (const cell of cells) {
     const last = mended.at(-1);
     const isNear = last && cell.left - last.right < cell.height / 2;
-    if (!isNear || !BROKEN_FIGURE.test(`${guessesOf(last)[0]?.text} ${guessesOf(cell)[0]?.text}`)) {
+    const isHalf = (pattern: RegExp): boolean =>
+      pattern.test(`${guessesOf(last!)[0]?.text} ${guessesOf(cell)[0]?.text}`);
+    if (!isNear || !BROKEN_FIGURES.some(isHalf)) {
       mended.push(cell);
       continue;
     }
@@ -132,6 +139,7 @@ export const textOf = (cells: Cell[]): string => cells.map(({ text }) => text).j
 export interface Sighting {
   match: RegExpMatchArray;
   score: number;
+  cells: Cell[];
   place: Place | null;
 }
 
@@ -144,7 +152,7 @@ export function search(rows: Row[], pattern: RegExp): Sighting[] {
           const end = textOf(some.slice(0, index + 1)).length;
           return end > match.index && end - text.length < match.index + match[0].length;
         });
-        return { match, score, place: placeOf(touched) };
+        return { match, score, cells: touched, place: placeOf(touched) };
       });
     const figures = cells.flatMap((cell) => cell.guesses.slice(0, 1).map(({ text }) => ({ ...cell, text })));
     return [

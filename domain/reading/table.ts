@@ -4,7 +4,7 @@ import { captionOf, type Caption } from './captions';
 import { findEntries, productOf, supportOf, type Entry } from './entries';
 import { isVatOn, roundness, worthOf, type Option } from './figures';
 import { bestBy } from './measures';
-import type { Row } from './rows';
+import { textOf, type Row } from './rows';
 
 // Tells a sheet's lines from its totals. They are consecutive entries; a sum on the paper only confirms the layout.
 
@@ -21,7 +21,7 @@ export interface Table {
 
 /** So many stray figures of the heading may come before the first line. */
 const LATEST_START = 12;
-/** An uncaptioned last row with no quantity is a carried balance above this, and may be a delivery fee below. */
+/** An uncaptioned first or last row with no quantity is a carried balance above this, and may be a delivery fee below. */
 const MOST_FEE = 30_000;
 const MOST_ADJUSTMENTS = 5;
 
@@ -42,7 +42,9 @@ function fit(entry: Captioned, above: Entry[], running: number[], bareList: bool
   const last = above.at(-1);
   if (isSummary(entry)) return -20;
   if (entry.proof === 'product') return supportOf(entry);
-  if (running.includes(value) && (isBare(entry) || above.length > 1)) {
+  if (running.includes(value)) {
+    // Two equal lines are common, and then the paper has their sum.
+    if (above.length === 1) return isBare(entry) ? -2 : -0.5;
     const countsAll = entry.quantity?.value === sum(above.map(({ quantity }) => quantity?.value ?? 1));
     return isBare(entry) || countsAll ? -6 : supportOf(entry) - 2.5;
   }
@@ -50,12 +52,21 @@ function fit(entry: Captioned, above: Entry[], running: number[], bareList: bool
   const gap = lastCell && cell.level - lastCell.level > 4 * Math.max(cell.height, lastCell.height) ? -1.5 : 0;
   if (!isBare(entry)) return supportOf(entry) + gap;
 
-  const followsSupply = last && isBare(last) && isVatOn(last.amount.value, value) && value % 100 !== 0;
-  if (followsSupply || running.some((supply) => isVatOn(supply, value))) return -6;
+  const supply = last && isBare(last) ? last.amount.value : 0;
+  const followsSupply = isVatOn(supply, value) && (value % 100 !== 0 || running.includes(2 * supply + value));
+  if (followsSupply || running.some((total) => isVatOn(total, value))) return -6;
   if (value < 0 || isAdjustment(entry)) return 0.5 + gap;
   if (value % 10 !== 0) return -1 + gap;
   const mayBeTotal = above.length > 1 && value > 0.8 * running[0]!;
   return (bareList && !mayBeTotal ? roundness(value) / 2 : -0.3) + gap;
+}
+
+/** Whether an entry only sums up some of those above it. */
+function restates(entry: Entry, above: Entry[]): boolean {
+  const sums = above.flatMap((_, from) =>
+    above.slice(from).map((__, more) => totalOf(above.slice(from, from + more + 1))),
+  );
+  return supportOf(entry) < 2 && sums.includes(entry.amount.value);
 }
 
 function bestRun(
@@ -63,11 +74,11 @@ function bestRun(
   carried: number,
   isStated: (total: number, run: Entry[]) => boolean,
 ): Captioned[] {
-  const bareList = entries.every((entry) => supportOf(entry) < 2);
+  const bareList = sum(entries.map(supportOf)) < 2;
   let best = { run: [] as Captioned[], score: 0 };
   for (let start = 0; start < Math.min(entries.length, LATEST_START); start++) {
     const run: Captioned[] = [];
-    let [fitness, total] = [0, 0];
+    let [fitness, total] = [restates(entries[start]!, entries.slice(0, start)) ? -3 : 0, 0];
     for (const entry of entries.slice(start)) {
       fitness += fit(entry, run, [total, total + carried], bareList);
       run.push(entry);
@@ -80,10 +91,12 @@ function bestRun(
 }
 
 function withoutBalance(run: Captioned[]): Captioned[] {
-  const [goods, last] = [run.slice(0, -1), run.at(-1)];
-  const isUnnamed = last && !last.row.cells.some(({ text }) => /[가-힣]{2}/.test(text));
-  const isBalance = isUnnamed && isBare(last) && last.amount.value > MOST_FEE && last.row.cells.length <= 2;
-  return isBalance && goods.length > 0 && goods.every(({ unitPrice }) => unitPrice) ? goods : run;
+  const [odd, ...more] = run.filter(({ unitPrice, amount }) => !unitPrice && amount.value > 0);
+  if (!odd || more.length > 0 || ![run[0], run.at(-1)].includes(odd)) return run;
+  const { cells } = odd.row;
+  const isBalance =
+    isBare(odd) && odd.amount.value > MOST_FEE && cells.length <= 2 && !/[가-힣]{2}/.test(textOf(cells));
+  return isBalance && run.some(({ unitPrice }) => unitPrice) ? run.filter((entry) => entry !== odd) : run;
 }
 
 /** Discounts and fees below a subtotal are lines too, if a later figure shows that they were applied. */
@@ -98,16 +111,16 @@ function adjustments(subtotal: number, below: Captioned[]): Entry[] {
       if (totalOf(tried) !== 0 && later.some(({ amount }) => amount.value === subtotal + totalOf(tried))) return tried;
     }
   }
-  return [];
+  // A carried balance may hide the proof. Then captions will do, unless the subtotal comes again, unchanged.
+  return below.slice(below.findLastIndex(({ amount }) => amount.value === subtotal) + 1).filter(isAdjustment);
 }
 
 /** What else a line's amount may be, the likeliest first. */
-export function otherAmounts({ amount, quantity, unitPrice, proof }: Entry): Option[] {
+export function otherAmounts({ amount, quantity, unitPrice }: Entry): Option[] {
   const sign = Math.sign(amount.value);
   return [
     ...(quantity && unitPrice ? [{ value: sign * Math.abs(productOf(quantity, unitPrice)), score: 0.5 }] : []),
     ...(amount.figure?.amounts ?? []),
-    ...(proof === 'none' ? [{ value: -amount.value, score: 0.02 }] : []),
   ].filter(({ value }) => value !== amount.value);
 }
 
@@ -151,7 +164,12 @@ export function findTable(rows: Row[], carried: number): Table {
   if (run.length === 0) return { lines: [], addsUp: false, vatIncluded: null };
   const below = entries.slice(entries.indexOf(run.at(-1)!) + 1);
   const next = below.slice(0, 1).filter((entry) => !isSummary(entry));
-  const adjusted = adjustments(totalOf(run) + carried, below);
+  // A till repeats the sum of the discounts that it has listed among the lines.
+  const reduced = totalOf(run.filter(({ amount }) => amount.value < 0));
+  const adjusted = adjustments(
+    totalOf(run) + carried,
+    below.filter(({ amount }) => amount.value !== reduced),
+  );
   const agreed =
     adjusted.length > 0 || isStated(totalOf(run), run)
       ? run

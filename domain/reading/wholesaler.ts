@@ -1,6 +1,9 @@
 import { isBizRegNo } from '../bizRegNo';
+import { sum } from '../money';
 import { matchKey } from '../text';
+import type { Guess } from './page';
 import type { Mark, Place } from './reading';
+import { digitsOf } from './characters';
 import { search, textOf, type Row, type Sighting } from './rows';
 
 export interface KnownWholesaler {
@@ -23,13 +26,22 @@ const BIZ_REG_NO =
   /\d{3} ?[-.] ?\d\d ?[-.] ?\d{5}|(?<!\d)\d{3}[-. ]{0,3}\d\d[-. ]{0,3}\d{5}(?!\d)|(?<!\d ?)\d(?:[- ]{1,3}\d){9}(?! ?\d)/g;
 const PHONE = /(?<!\d)0\d{1,2}[-.) ]{0,3}\d{3,4}[-. ]{0,3}\d{4}(?![\d-])|(?<![\d).-] ?)\d{3,4}-\d{4}(?![\d-])/g;
 /** A runner-up this unlikely could be made to spell someone else's number. */
-const LEAST_SCORE = { bizRegNo: 0.05, phone: 0.5 };
+const LEAST_SCORE = 0.05;
+const SURE = 0.85;
 const LONGEST_NAME_WORDS = 6;
-
-const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
 function numbersIn(sightings: Sighting[], leastScore: number): [string, Place | null][] {
   return sightings.filter(({ score }) => score >= leastScore).map(({ match, place }) => [digitsOf(match[0]), place]);
+}
+
+/** A phone has no check digit and neighbours' differ by one, so the guesses must agree on every digit. */
+function isSurelyRead({ match, cells }: Sighting): boolean {
+  const number = digitsOf(match[0]);
+  const agrees = ({ text }: Guess): boolean => digitsOf(text).includes(number) || number.includes(digitsOf(text));
+  return cells.every(
+    ({ guesses, confidence }) =>
+      (guesses.length > 0 ? sum(guesses.filter(agrees).map(({ score }) => score)) : confidence) > SURE,
+  );
 }
 
 /** Runs of whole words, so that 새장미상회 is never taken for 장미상회. Whoever is addressed is the buyer. */
@@ -55,9 +67,12 @@ export function findClues(rows: Row[], shop: { name: string; bizRegNo: string })
   // Seoul's markets often leave out their area code. Nationwide numbers begin with 1 and have none.
   const withAreaCode = (digits: string): string => (/^[01]/.test(digits) ? digits : `02${digits}`);
   return {
-    bizRegNos: new Map(numbersIn(numbers, LEAST_SCORE.bizRegNo).filter(([digits]) => isSellers(digits))),
+    bizRegNos: new Map(numbersIn(numbers, LEAST_SCORE).filter(([digits]) => isSellers(digits))),
     phones: new Map(
-      numbersIn(search(rows, PHONE), LEAST_SCORE.phone).map(([digits, place]) => [withAreaCode(digits), place]),
+      numbersIn(search(rows, PHONE).filter(isSurelyRead), LEAST_SCORE).map(([digits, place]) => [
+        withAreaCode(digits),
+        place,
+      ]),
     ),
     names: new Map(rows.flatMap(namesIn).filter(([key]) => key !== matchKey(shop.name))),
     printedNos: numbersIn(printed, 1)
