@@ -1,7 +1,7 @@
 import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { ACCURACY_DAYS, READ_FIELDS, type FieldScore } from '@flower/domain/reading/reading';
 import { scoreReading } from '@flower/domain/reading/score';
-import { isCounted, isWaiting } from '@flower/domain/receipts';
+import { isCounted, isWaiting, type ReceiptDetail } from '@flower/domain/receipts';
 import { gt, sql } from 'drizzle-orm';
 import { on } from '../../core/events';
 import { sumOf } from '../../db/columns';
@@ -12,12 +12,10 @@ import { suggestEntry } from './suggestion';
 
 const { day, field, entered, read, kept } = readingScores;
 
-/** Compares a first entry with its reading. Half of a split paper is left out, since the reading is of the whole. */
-export const scoreEntry = on(receiptChanged, async (tx, { before, after }) => {
-  if (!isWaiting(before) || !isCounted(after) || after.paperId) return;
-  const reading = await suggestEntry(tx, before, after.wholesalerId ?? undefined);
+async function addScores(db: Db, before: ReceiptDetail, after: ReceiptDetail): Promise<void> {
+  const reading = await suggestEntry(db, before, after.wholesalerId ?? undefined);
   if (reading.status !== 'done') return;
-  await tx
+  await db
     .insert(readingScores)
     .values(scoreReading(reading, after).map((score) => ({ ...score, day: seoulDate() })))
     .onConflictDoUpdate({
@@ -28,6 +26,15 @@ export const scoreEntry = on(receiptChanged, async (tx, { before, after }) => {
         kept: sql`${kept} + excluded.kept`,
       },
     });
+}
+
+/** Compares a first entry with its reading. Half of a split paper is left out, since the reading is of the whole. */
+export const scoreEntry = on(receiptChanged, async (tx, { before, after }) => {
+  if (!isWaiting(before) || !isCounted(after) || after.paperId) return;
+  // Behind a savepoint, so that nothing on a photo can keep its entry from being saved.
+  await tx
+    .transaction((db) => addScores(db, before, after))
+    .catch((err: unknown) => tx.afterCommit(({ log }) => log.error({ err }, 'a reading was not scored')));
 });
 
 export async function recentScores(db: Db): Promise<FieldScore[]> {

@@ -5,7 +5,7 @@ import type { ModelFiles } from './engine/networks';
 
 /** Far more than a photo needs, because on a busy machine the thread gets only what time is left over. */
 const PATIENCE_MS = 120_000;
-const IDLE_MS = 30_000;
+const IDLE_MS = 60_000;
 
 /** Rejects if the photo cannot be read, takes too long, or `stopping` fires. */
 export type Reader = (photo: Uint8Array, stopping?: AbortSignal) => Promise<Page>;

@@ -48,7 +48,9 @@ export function splitWords(letters: Letter[]): Letter[][] {
       inFigure: [before.text, letter.text].every(isFigureCharacter),
     };
   });
-  const figureGaps = steps.filter(({ inFigure }) => inFigure).map(({ gap }) => gap);
+  const figureGaps = steps
+    .filter(({ inFigure, before, letter }) => inFigure && !/[,.]/.test(before.text + letter.text))
+    .map(({ gap }) => gap);
   const pitch = figureGaps.length > 2 ? Math.max(median(figureGaps), 2) : 3.5;
 
   const words = inked.slice(0, 1).map((first) => [first]);

@@ -2,10 +2,11 @@ import type { Guess } from '@flower/domain/reading/page';
 import { readFile } from 'node:fs/promises';
 import * as ort from 'onnxruntime-web';
 import { DetectionService, Image, type Box, type OrtInferenceSession, type OrtModule } from 'paddleocr';
-import sharp from 'sharp';
+import sharp, { type Region } from 'sharp';
 import { parse } from 'yaml';
 import { figureDecoder, type Frame } from './decoding';
-import { clamp, cutOut, STRIP_HEIGHT, type Pixels, type Strip, type View } from './strips';
+import { cutOut, STRIP_HEIGHT, type Pixels, type Strip, type View } from './strips';
+import { tilesOf } from './tiles';
 
 export interface ModelFiles {
   detector: string;
@@ -23,7 +24,7 @@ export interface Networks {
   decodeFigure: (frames: Frame[]) => Guess[];
 }
 
-/** By area, so that a long till roll keeps its print legible. */
+/** More finds no more, and takes far more memory. */
 const DETECTED_PIXELS = 960 * 704;
 
 async function readAlphabet(file: string): Promise<string[]> {
@@ -55,20 +56,28 @@ export async function loadNetworks(files: ModelFiles): Promise<Networks> {
   const recogniser = await open(files.recogniser);
   const alphabet = await readAlphabet(files.dictionary);
 
+  async function detectIn({ data, ...size }: Pixels, area: Region): Promise<Strip[]> {
+    const scale = Math.min(Math.sqrt(DETECTED_PIXELS / (area.width * area.height)), 2);
+    const fit = (side: number): number => Math.max(Math.round((side * scale) / 32), 1) * 32;
+    const [width, height] = [fit(area.width), fit(area.height)];
+    const small = await sharp(data, { raw: { ...size, channels: 3 } })
+      .extract(area)
+      .resize(width, height, { fit: 'fill' })
+      .raw()
+      .toBuffer();
+    return (await detector.run(new Image(width, height, 3, small)))
+      .map((box) => stripOf(box, area.width / width, area.height / height))
+      .map((strip) => ({ ...strip, x: strip.x + area.left, y: strip.y + area.top }));
+  }
+
   return {
     alphabet,
     decodeFigure: figureDecoder(alphabet),
 
-    async detect({ data, ...size }) {
-      const scale = Math.min(Math.sqrt(DETECTED_PIXELS / (size.width * size.height)), 2);
-      const fit = (side: number): number => clamp(Math.round((side * scale) / 32), 1, 120) * 32;
-      const [width, height] = [fit(size.width), fit(size.height)];
-      const small = await sharp(data, { raw: { ...size, channels: 3 } })
-        .resize(width, height, { fit: 'fill' })
-        .raw()
-        .toBuffer();
-      const boxes = await detector.run(new Image(width, height, 3, small));
-      return boxes.map((box) => stripOf(box, size.width / width, size.height / height));
+    async detect(pixels) {
+      const strips: Strip[] = [];
+      for (const { area, owns } of tilesOf(pixels)) strips.push(...(await detectIn(pixels, area)).filter(owns));
+      return strips;
     },
 
     async recognise(pixels, strip, view) {

@@ -21,8 +21,8 @@ export interface View {
   stretch: number;
   /** Above 1 it takes in paper above and below. */
   zoomOut: number;
-  /** Sees only red light, in which a red stamp fades. */
-  throughRed?: boolean;
+  /** Keeps a red stamp, which is otherwise faded where it covers darker ink. */
+  keepsRed?: boolean;
 }
 
 export const STRIP_HEIGHT = 48;
@@ -55,35 +55,37 @@ function sample({ data, width, height }: Pixels, atX: number, atY: number, chann
   return top + (bottom - top) * (y % 1);
 }
 
+const brightestOf = (plane: Float32Array): number => plane.reduce((a, b) => Math.max(a, b));
+const contrastOf = (plane: Float32Array): number => brightestOf(plane) - plane.reduce((a, b) => Math.min(a, b));
+
 /** The recogniser's input: blue, green and red planes from -1 to 1, whose first `filled` columns hold the strip. */
 export function cutOut(
   pixels: Pixels,
   strip: Strip,
-  { stretch, zoomOut, throughRed }: View,
+  { stretch, zoomOut, keepsRed }: View,
 ): { planes: Float32Array; width: number; filled: number } {
   const thickness = strip.thickness * zoomOut;
   const filled = clamp(Math.round((STRIP_HEIGHT * stretch * strip.length) / thickness), 8, MAX_STRIP_WIDTH);
   const width = Math.ceil((filled + PADDING) / 8) * 8;
   const [cos, sin] = [Math.cos(strip.angle), Math.sin(strip.angle)];
 
-  const light = new Float32Array(3 * STRIP_HEIGHT * filled);
-  let [darkest, brightest] = [255, 0];
-  for (let index = 0; index < light.length; index++) {
-    const row = Math.floor(index / filled);
-    const along = (((index % filled) + 0.5) / filled - 0.5) * strip.length;
-    const across = (((row % STRIP_HEIGHT) + 0.5) / STRIP_HEIGHT - 0.5) * thickness;
-    const channel = throughRed ? 0 : 2 - Math.floor(row / STRIP_HEIGHT);
-    const value = sample(pixels, strip.x + along * cos - across * sin, strip.y + along * sin + across * cos, channel);
-    light[index] = value;
-    darkest = Math.min(darkest, value);
-    brightest = Math.max(brightest, value);
-  }
+  const [blue, green, red] = [2, 1, 0].map((channel) =>
+    new Float32Array(STRIP_HEIGHT * filled).map((_, index) => {
+      const along = (((index % filled) + 0.5) / filled - 0.5) * strip.length;
+      const across = ((Math.floor(index / filled) + 0.5) / STRIP_HEIGHT - 0.5) * thickness;
+      return sample(pixels, strip.x + along * cos - across * sin, strip.y + along * sin + across * cos, channel);
+    }),
+  ) as [Float32Array, Float32Array, Float32Array];
+  const colours = !keepsRed && contrastOf(red) > 0.8 * contrastOf(green) ? [red, red, red] : [blue, green, red];
 
-  // Full contrast, so that shadow and faded ink look like the rest.
-  const range = Math.max(brightest - darkest, 40);
   const planes = new Float32Array(3 * STRIP_HEIGHT * width);
-  light.forEach((value, index) => {
-    planes[Math.floor(index / filled) * width + (index % filled)] = 1 - (2 * (brightest - value)) / range;
-  });
+  for (const [plane, colour] of colours.entries()) {
+    // Full contrast, so that shadow and faded ink look like the rest.
+    const [brightest, range] = [brightestOf(colour), Math.max(contrastOf(colour), 40)];
+    colour.forEach((value, index) => {
+      const row = plane * STRIP_HEIGHT + Math.floor(index / filled);
+      planes[row * width + (index % filled)] = 1 - (2 * (brightest - value)) / range;
+    });
+  }
   return { planes, width, filled };
 }

@@ -8,8 +8,8 @@ import { partOf, rectangleOf, type Pixels, type Strip, type View } from './strip
 export const PLAIN_VIEW: View = { stretch: 1, zoomOut: 1 };
 /** The recogniser errs differently in each, so their votes beat any one of them. */
 const OTHER_VIEWS: View[] = [
-  { stretch: 0.75, zoomOut: 1.15, throughRed: true },
-  { stretch: 1.3, zoomOut: 1, throughRed: true },
+  { stretch: 0.75, zoomOut: 1.15 },
+  { stretch: 1.3, zoomOut: 1, keepsRed: true },
 ];
 /** In frames, from the middle of a word's outer letters. */
 const WORD_MARGIN = 4;
@@ -61,4 +61,16 @@ export async function lookAgain(networks: Networks, pixels: Pixels, { word, stri
     votes.push(...networks.decodeFigure(frames).filter(({ text }) => text));
   }
   return worthKeeping(poolGuesses(votes));
+}
+
+/** A model with no Hangul makes nothing of `2단`, so this reads it again with its last syllable covered. */
+export async function readBeforeUnit(networks: Networks, pixels: Pixels, { word, strip }: FoundWord): Promise<Word> {
+  const digits = partOf(strip, 0, Math.max(0.42, 1 - (0.9 * strip.thickness) / strip.length));
+  const guesses = worthKeeping(networks.decodeFigure((await networks.recognise(pixels, digits, PLAIN_VIEW)).frames));
+  if (!guesses[0] || guesses[0].score < 0.3) return word;
+  return {
+    ...word,
+    text: guesses[0].text,
+    guesses: guesses.map(({ text, score }) => ({ text, score: brief(score * 0.8) })),
+  };
 }
