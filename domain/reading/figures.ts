@@ -1,5 +1,6 @@
 import { sum } from '../money';
-import { readAmount, readQuantity } from '../typed';
+import { readAmount, readQuantity, readUnit } from '../typed';
+import { standardUnit, UNITS, type Unit } from '../units';
 import { isFigureCharacter } from './characters';
 import type { Guess } from './page';
 import type { Cell } from './rows';
@@ -34,9 +35,14 @@ export function roundness(won: number): number {
 const NO_MONEY = /\d:\d\d(?!\d)|\d-\d\d+-|\*\*|\d{8}|\d(ml?|k?g|[cm]m)\)?$/i;
 const DASHED = /^\d{1,3}([.,]\d)?[.,]?-+$/;
 
+/** Typing takes any word for a unit. Here only the market's count, or 반품 would be half a 품. */
+export function unitIn(text: string): Unit | undefined {
+  return UNITS.find((unit) => unit === standardUnit(readUnit(text) ?? text));
+}
+
 /** A model that knows Hangul and signs spells `1.5만`, `2단` or `△3,000` better than any guess over digits. */
 function spellings({ text, guesses, confidence }: Cell): Guess[] {
-  const isSpeltOut = /[가-힣△▲]/.test(text) && (readAmount(text) ?? readQuantity(text)) !== undefined;
+  const isSpeltOut = /[가-힣△▲]/.test(text) && (readAmount(text) ?? unitIn(text)) !== undefined;
   return isSpeltOut || guesses.length === 0 ? [{ text, score: confidence }] : guesses;
 }
 
@@ -80,7 +86,7 @@ function quantitiesOf(cell: Cell): Option[] {
   if (!/\d|^반/.test(cell.text) && !isFigureCharacter(cell.text)) return [];
   const hasUnit = /^\d+[^\d.,/-]/.test(cell.text);
   const read = spellings(cell).flatMap(({ text, score }) => {
-    if (/^0\d|[.,]\d{3}/.test(text)) return [];
+    if (/^0\d|[.,]\d{3}/.test(text) || (readUnit(text) && !unitIn(text))) return [];
     // A model with no Hangul takes a unit for one more digit or two.
     const shorter = /^\d{2,4}$/.test(text) ? [text.slice(0, -1), text.slice(0, -2)] : [];
     return [

@@ -1,6 +1,5 @@
-import { standardUnit, UNITS } from '../units';
 import type { Choice, Entry } from './entries';
-import type { Option } from './figures';
+import { unitIn, type Option } from './figures';
 import { mean } from './measures';
 import type { Mark, ReadLine } from './reading';
 import { textOf, type Cell, type Row } from './rows';
@@ -34,8 +33,7 @@ function nameCells({ row, amount, quantity, unitPrice }: Entry, rowAbove: Row | 
 function unitOf({ row: { cells }, quantity }: Entry): string | null {
   if (!quantity?.figure) return null;
   const at = cells.indexOf(quantity.figure.cell);
-  const written = cells.slice(at, at + 2).map(({ text }) => standardUnit(text.replace(/^[-\d./반]+/, '')));
-  return UNITS.find((unit) => written.includes(unit)) ?? null;
+  return unitIn(cells[at]!.text) ?? unitIn(cells[at + 1]?.text ?? '') ?? null;
 }
 
 function lineOf(entry: Entry, rowAbove: Row | undefined, { addsUp, lines }: Table): ReadLine {
