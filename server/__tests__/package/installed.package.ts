@@ -6,10 +6,11 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { packagePath } from '../../paths';
-import { client, fileForm, signIn } from '../support/client';
+import { client, fileForm, signIn, uploadedReceipt } from '../support/client';
 import { mailServer, runCommand, scratchFolder, serverProcess } from '../support/command';
 import { pdfText } from '../support/pdf';
 import { readSheets } from '../support/reports';
+import { finishedReading, printedSlip } from '../support/slip';
 import { readStory, tellStory } from '../support/story';
 
 /** Keeps the machine's npm settings, and drops what `npm run` says about this checkout. */
@@ -30,7 +31,7 @@ test('the package, installed outside the checkout, runs the main job and backs i
   const cli = [join(folder, 'node_modules/.bin/flower-receipts')];
   expect(await runCommand(['--help'], {}, cli)).toMatchObject({ code: 0, output: expect.stringMatching('serve') });
 
-  const env = { DATA_DIR: join(folder, 'data'), ...smtp.env };
+  const env = { DATA_DIR: join(folder, 'data'), READER_MODELS: '', ...smtp.env };
   const server = await serverProcess(env, cli);
   const visitor = client(server.url);
   const [, bundle] = /<script src="([^"]+)"/.exec(await visitor.get('/'));
@@ -51,6 +52,10 @@ test('the package, installed outside the checkout, runs the main job and backs i
   expect(await operator.post('/wholesalers/import', fileForm(wholesalers, 'wholesalers.xlsx'))).toMatchObject({
     created: 1,
   });
+
+  const lines = [{ itemName: '장미', quantity: 2, unitPrice: 12_000, amount: 24_000 }];
+  const slip = await uploadedReceipt(owner, { photoUrl: await owner.upload(await printedSlip({ lines })) });
+  expect(await finishedReading(operator, slip.id)).toMatchObject({ lines: [{ amount: 24_000 }] });
 
   const story = await readStory(server.url, owner.credentials);
   const [backup, restored] = [join(folder, 'backup'), { DATA_DIR: join(folder, 'restored') }];
