@@ -42,6 +42,8 @@ export const receiptSchema = z.object({
   ...amountsSchema.shape,
   vatIncluded: z.boolean(),
   evidence: z.enum(EVIDENCE_KINDS),
+  /** What stands behind it for tax. Null unless it is counted. */
+  coverage: z.enum(COVERAGE_FILTERS).nullable(),
   invoiceId: z.string().nullable(),
   scanRequestId: z.string().nullable(),
   /** Shared by the two halves of a split receipt. */

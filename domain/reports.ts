@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './api';
-import { COVERAGE_FILTERS } from './coverage';
+import { COVERAGE_FILTERS, COVERAGES } from './coverage';
 import { dateSchema, monthOf, monthPeriod, monthSchema, seoulDate, thisMonth, type Period } from './dates';
 import { amountsSchema, taxTypeSchema } from './money';
 import { FIRST_YEAR, monthsPeriod } from './periods';
@@ -72,6 +72,12 @@ export type WholesalerReport = z.infer<typeof wholesalerReportSchema>;
 export const taxReportSchema = spendSchema.extend({
   taxTypes: z.record(taxTypeSchema, amountsSchema.extend(spendSchema.shape)),
   coverage: z.record(z.enum(COVERAGE_FILTERS), spendSchema),
+  /** Of the receipts above zero, so that a return cannot hide a purchase with no evidence. */
+  beforeReturns: z.record(z.enum(COVERAGES), z.number()),
+  processingCount: z.number(),
+  unreadableCount: z.number(),
+  /** Of every month that the period touches. */
+  openInvoiceCount: z.number(),
 });
 export type TaxReport = z.infer<typeof taxReportSchema>;
 

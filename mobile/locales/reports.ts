@@ -97,6 +97,13 @@ export const reports = wording({
         '{{count}} receipt over {{limit}} has no evidence ({{amount}}). That can cost a 2% penalty. Ask the wholesaler for an invoice, or mark its form received.',
       risk_other:
         '{{count}} receipts over {{limit}} have no evidence ({{amount}}). That can cost a 2% penalty. Ask the wholesalers for invoices, or mark their forms received.',
+      tags: {
+        invoiced: 'Has an invoice',
+        waiting: 'Invoice awaited',
+        none: 'No evidence',
+        card: 'Card slip',
+        cash_receipt: 'Cash receipt',
+      },
       seeRisk: 'See these receipts',
     },
     export: {
@@ -211,6 +218,13 @@ export const reports = wording({
         '{{limit}}이 넘는 영수증 {{count}}장, {{amount}}어치에 증빙이 없어요. 가산세 2%가 붙을 수 있으니 도매상에 계산서를 요청하고, 이미 받았다면 받았다고 표시해 주세요.',
       risk_other:
         '{{limit}}이 넘는 영수증 {{count}}장, {{amount}}어치에 증빙이 없어요. 가산세 2%가 붙을 수 있으니 도매상에 계산서를 요청하고, 이미 받았다면 받았다고 표시해 주세요.',
+      tags: {
+        invoiced: '계산서 있음',
+        waiting: '계산서 대기',
+        none: '증빙 없음',
+        card: '카드 전표',
+        cash_receipt: '현금영수증',
+      },
       seeRisk: '해당 영수증 보기',
     },
     export: {

@@ -1,7 +1,7 @@
 import { seoulDate, thisMonth } from '@flower/domain/dates';
 import { UNREADABLE_ITEM } from '@flower/domain/entry';
 import { beforeEach, expect, test } from 'vitest';
-import { firstUndueDate } from '../features/reports/coverage';
+import { firstUndueDate } from '../ledger/receipts/coverage';
 import { homeReport } from '../features/reports/home';
 import { addWholesaler, enteredReceipt, pendingOwner, uploadedReceipt, verifiedOwner } from './support/client';
 import { allReceipts, query } from './support/reports';
@@ -90,12 +90,12 @@ test('a purchase is covered, waiting or bare according to its invoice and the du
 
   const invoices = await invoiceMonth('2025-05');
   const [requested, form] = ['requested', 'self_issue'].map((status) => invoices.find((one) => one.status === status));
-  expect(await totals()).toEqual([0, 100_005, 70_000, 60_001, 30_001]);
+  expect(await totals()).toEqual([0, 5, 70_000, 160_001, 130_001]);
   await server.operator.post(`/invoices/${requested.id}/issue`);
   await owner.post(`/invoices/${form.id}/receive`);
   expect(await totals()).toEqual([160_001, 5, 70_000, 0, 0]);
   await server.operator.post(`/invoices/${form.id}/revise`, { reason: '금액 정정' });
-  expect(await totals()).toEqual([100_000, 60_006, 70_000, 0, 0]);
+  expect(await totals()).toEqual([160_001, 5, 70_000, 0, 0]);
 });
 
 test('last month stays undue through its due date, which a weekend moves', () => {

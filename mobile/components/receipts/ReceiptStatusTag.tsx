@@ -1,4 +1,4 @@
-import type { ReceiptStatus } from '@flower/domain/receipts';
+import type { Receipt, ReceiptStatus } from '@flower/domain/receipts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusTag } from '@/components/ui/StatusTag';
@@ -8,17 +8,34 @@ const LOOKS = {
   refused: { tone: 'bad', icon: 'alert-circle-outline' },
   uploaded: { tone: 'waiting', icon: 'time-outline' },
   entered: { tone: 'good', icon: 'checkmark-circle-outline' },
-  invoiced: { tone: 'good', icon: 'document-text-outline' },
+  invoiced: { tone: 'neutral', icon: 'document-text-outline' },
   rejected: { tone: 'bad', icon: 'alert-circle-outline' },
   duplicate: { tone: 'neutral', icon: 'copy-outline' },
 } as const;
 
+const EVIDENCE_LOOKS = {
+  invoiced: { tone: 'good', icon: 'document-text-outline' },
+  waiting: { tone: 'neutral', icon: 'hourglass-outline' },
+  card: { tone: 'good', icon: 'card-outline' },
+  cash_receipt: { tone: 'good', icon: 'cash-outline' },
+  none: { tone: 'bad', icon: 'alert-circle-outline' },
+} as const;
+
 interface Props {
-  receipt: { status: ReceiptStatus | 'uploading'; duplicate?: boolean; capture?: { refusal: string | null } };
+  receipt: Partial<Pick<Receipt, 'duplicate' | 'coverage' | 'evidence'>> & {
+    status: ReceiptStatus | 'uploading';
+    capture?: { refusal: string | null };
+  };
 }
 
-export function ReceiptStatusTag({ receipt: { status, duplicate, capture } }: Props): ReactElement {
-  const { t } = useTranslation('receipts');
+/** How far a receipt has come and, once it counts, the evidence behind it. */
+export function ReceiptStatusTag({ receipt }: Props): ReactElement {
+  const { t } = useTranslation(['receipts', 'reports']);
+  const { status, duplicate, capture, coverage, evidence = 'none' } = receipt;
+  if (coverage && !capture) {
+    const kind = coverage === 'invoiced' || coverage === 'waiting' ? coverage : evidence;
+    return <StatusTag {...EVIDENCE_LOOKS[kind]} label={t(`reports:coverage.tags.${kind}`)} />;
+  }
   const shown = capture?.refusal ? 'refused' : status === 'rejected' && duplicate ? 'duplicate' : status;
   return <StatusTag {...LOOKS[shown]} label={t(`status.${shown}`)} />;
 }

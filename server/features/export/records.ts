@@ -1,4 +1,4 @@
-import type { Coverage } from '@flower/domain/coverage';
+import type { CoverageFilter } from '@flower/domain/coverage';
 import { monthOf } from '@flower/domain/dates';
 import type { Party } from '@flower/domain/invoices';
 import type { Amounts, TaxType } from '@flower/domain/money';
@@ -11,7 +11,7 @@ import { receiptLines, receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { receiptFields } from '../../ledger/receipts/read';
-import { coverageOf, isUndueReceipt } from '../reports/coverage';
+import { coverageField } from '../../ledger/receipts/coverage';
 import type { ShopPeriod } from '../reports/scope';
 
 export type LedgerLine = [itemName: string, quantity: number | null, unitPrice: number | null, amount: number];
@@ -32,7 +32,7 @@ export interface ExportedReceipt
       | 'pageUrls'
     > {
   bizRegNo: string | null;
-  coverage: Coverage;
+  coverage: CoverageFilter | null;
   /** Null until it is entered. */
   lines: LedgerLine[] | null;
 }
@@ -66,14 +66,13 @@ function readReceipts(tx: Db, { shopId, from, to }: ShopPeriod): Promise<Exporte
       pageUrls: receiptFields.pageUrls,
       wholesalerName: wholesalers.name,
       bizRegNo: wholesalers.bizRegNo,
-      coverage: coverageOf(evidence, isUndueReceipt()),
+      coverage: coverageField,
       lines: sql<LedgerLine[] | null>`(
         select json_agg(json_build_array(${itemName}, ${quantity}, ${unitPrice}, ${amount}) order by ${position})
         from ${receiptLines} where ${receiptLines.receiptId} = ${id})`,
     })
     .from(receipts)
     .leftJoin(wholesalers, eq(wholesalers.id, wholesalerId))
-    .leftJoin(invoices, eq(invoices.id, receipts.invoiceId))
     .where(and(eq(receipts.shopId, shopId), between(purchaseDate, from, to)))
     .orderBy(purchaseDate, receipts.createdAt, id);
 }

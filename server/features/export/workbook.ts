@@ -1,5 +1,4 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
-import { PLAIN_RECEIPT_LIMIT } from '@flower/domain/coverage';
 import { seoulDate, type Period } from '@flower/domain/dates';
 import { sum, type Amounts } from '@flower/domain/money';
 import { isCounted, isWaiting } from '@flower/domain/receipts';
@@ -69,7 +68,9 @@ function supplierRows(words: ExportWording, totals: SupplierTotal[]): Row[] {
 function receiptCells(words: ExportWording, receipt: ExportedReceipt): Cell[] {
   const { purchaseDate, bizRegNo, wholesalerName, taxType, coverage, evidence } = receipt;
   const proof =
-    coverage === 'other' ? words.evidence[evidence as keyof typeof words.evidence] : words.coverage[coverage];
+    coverage === 'other'
+      ? words.evidence[evidence as keyof typeof words.evidence]
+      : words.coverage[coverage === 'atRisk' ? 'none' : coverage!];
   return [day(purchaseDate), receiptNumber(receipt), regNo(bizRegNo), wholesalerName, words.taxTypes[taxType], proof];
 }
 
@@ -83,7 +84,7 @@ function ledgerRows(words: ExportWording, receipt: ExportedReceipt): Row[] {
 }
 
 function uncoveredRow(words: ExportWording, receipt: ExportedReceipt): Row {
-  const atRisk = receipt.coverage === 'none' && receipt.totalAmount > PLAIN_RECEIPT_LIMIT;
+  const atRisk = receipt.coverage === 'atRisk';
   return [...receiptCells(words, receipt), ...summed([receipt]), atRisk ? words.yes : null];
 }
 

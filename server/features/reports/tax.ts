@@ -1,44 +1,29 @@
-import { sum, type TaxType } from '@flower/domain/money';
+import { COVERAGE_FILTERS, COVERAGES, fallsUnder, type CoverageFilter } from '@flower/domain/coverage';
+import { sum, TAX_TYPES } from '@flower/domain/money';
+import { isCounted, isUnreadable, isWaiting } from '@flower/domain/receipts';
 import type { Spend, TaxReport } from '@flower/domain/reports';
-import { and, eq, sql } from 'drizzle-orm';
-import { sumOf } from '../../db/columns';
+import { and, gt, isNull, sql } from 'drizzle-orm';
+import { countOf, sumOf } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
-import { isCountedReceipt } from '../../ledger/receipts/states';
-import { coverageOf, isOverPlainLimit, isUndueReceipt } from './coverage';
-import { inShopPeriod, type ShopPeriod } from './scope';
+import { coverageNow, coverageWhenDue } from '../../ledger/receipts/coverage';
+import { isUndueReceipt } from './coverage';
+import { inShopMonths, inShopPeriod, type ShopPeriod } from './scope';
 
-/** Sums first and joins after, so that each invoice is looked up once and not once for each of its receipts. */
 function taxGroups(db: Db, scope: ShopPeriod) {
-  const { invoiceId, taxType, evidence } = receipts;
-  const alike = db
-    .select({
-      invoiceId,
-      taxType,
-      evidence,
-      undue: isUndueReceipt().as('undue'),
-      overLimit: sql<boolean>`${isOverPlainLimit}`.as('over_limit'),
-      total: sql`sum(${receipts.totalAmount})`.as('total'),
-      vat: sql`sum(${receipts.vatAmount})`.as('vat'),
-      receipts: sql`count(*)`.as('receipts'),
-    })
-    .from(receipts)
-    .where(and(inShopPeriod(scope), isCountedReceipt))
-    .groupBy(sql`1, 2, 3, 4, 5`)
-    .as('alike');
+  const { taxType, status, duplicate, source, totalAmount, vatAmount } = receipts;
   return db
     .select({
-      taxType: alike.taxType,
-      coverage: coverageOf(alike.evidence, alike.undue),
-      overLimit: alike.overLimit,
-      totalAmount: sumOf(alike.total),
-      vatAmount: sumOf(alike.vat),
-      receiptCount: sumOf(alike.receipts),
+      ...{ taxType, status, duplicate, source, whenDue: coverageWhenDue, isUndue: isUndueReceipt() },
+      totalAmount: sumOf(totalAmount),
+      beforeReturns: sumOf(totalAmount, gt(totalAmount, 0)),
+      vatAmount: sumOf(vatAmount),
+      receiptCount: countOf(),
     })
-    .from(alike)
-    .leftJoin(invoices, and(eq(invoices.id, alike.invoiceId), eq(invoices.shopId, scope.shopId)))
-    .groupBy(sql`1, 2, 3`);
+    .from(receipts)
+    .where(inShopPeriod(scope))
+    .groupBy(sql`1, 2, 3, 4, 5, 6`);
 }
 
 const spendOf = (groups: Spend[]): Spend => ({
@@ -46,25 +31,28 @@ const spendOf = (groups: Spend[]): Spend => ({
   receiptCount: sum(groups.map((group) => group.receiptCount)),
 });
 
-/** A period's spending by tax type, and by the evidence behind it. */
+function byKey<Key extends string, Value>(keys: readonly Key[], valueOf: (key: Key) => Value): Record<Key, Value> {
+  return Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
+}
+
+/** A period's spending by tax type and by the evidence behind it, and what it still lacks. */
 export async function taxReport(db: Db, scope: ShopPeriod): Promise<TaxReport> {
   const groups = await taxGroups(db, scope);
-  const covered = (coverage: string): typeof groups => groups.filter((group) => group.coverage === coverage);
-  const amountsOf = (taxType: TaxType): TaxReport['taxTypes'][TaxType] => {
-    const ofType = groups.filter((group) => group.taxType === taxType);
-    const spend = spendOf(ofType);
-    const vatAmount = sum(ofType.map((group) => group.vatAmount));
-    return { ...spend, supplyAmount: spend.totalAmount - vatAmount, vatAmount };
-  };
+  const counted = groups.filter(isCounted);
+  const under = (filter: CoverageFilter): typeof groups =>
+    counted.filter(({ whenDue, isUndue }) => fallsUnder(coverageNow(whenDue!, isUndue), filter));
   return {
-    ...spendOf(groups),
-    taxTypes: { exempt: amountsOf('exempt'), taxable: amountsOf('taxable') },
-    coverage: {
-      invoiced: spendOf(covered('invoiced')),
-      waiting: spendOf(covered('waiting')),
-      other: spendOf(covered('other')),
-      none: spendOf(covered('none')),
-      atRisk: spendOf(covered('none').filter((group) => group.overLimit)),
-    },
+    ...spendOf(counted),
+    taxTypes: byKey(TAX_TYPES, (taxType) => {
+      const ofType = counted.filter((group) => group.taxType === taxType);
+      const spend = spendOf(ofType);
+      const vatAmount = sum(ofType.map((group) => group.vatAmount));
+      return { ...spend, supplyAmount: spend.totalAmount - vatAmount, vatAmount };
+    }),
+    coverage: byKey(COVERAGE_FILTERS, (filter) => spendOf(under(filter))),
+    beforeReturns: byKey(COVERAGES, (kind) => sum(under(kind).map((group) => group.beforeReturns))),
+    processingCount: spendOf(groups.filter(isWaiting)).receiptCount,
+    unreadableCount: spendOf(groups.filter(isUnreadable)).receiptCount,
+    openInvoiceCount: await db.$count(invoices, and(inShopMonths(scope), isNull(invoices.closedAt))),
   };
 }

@@ -7,6 +7,7 @@ import { found } from '../../db/results';
 import { messages } from '../../db/schema/chat';
 import { photoTurns, receiptLines, receipts, receiptSheets } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
+import { coverageField } from './coverage';
 
 const laterSheets = sql`array(select sheet.photo_url from ${receiptSheets} sheet
   where sheet.receipt_id = ${receipts}.id order by sheet.position)`;
@@ -17,6 +18,7 @@ export const receiptFields = {
   wholesalerName: sql<
     string | null
   >`(select wholesaler.name from ${wholesalers} wholesaler where wholesaler.id = ${receipts}.wholesaler_id)`,
+  coverage: coverageField,
   pageUrls: sql<string[]>`to_json(${laterSheets})`,
   otherHalf: sql<Receipt['otherHalf']>`case when ${receipts}.paper_id is not null then (
     select json_build_object('id', half.id, 'status', half.status, 'taxType', half.tax_type, 'totalAmount', half.total_amount)
