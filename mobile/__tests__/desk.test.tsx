@@ -1,3 +1,4 @@
+import { thisMonth } from '@flower/domain/dates';
 import { DESK_COUNTS } from '@flower/domain/desk';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { actOnSelection } from '@/utils/desk/selectionActions';
@@ -19,26 +20,63 @@ const requested = (id) => ({
 });
 const allDone = (ids) => ({ results: ids.map((id) => ({ id, ok: true })) });
 
-test('on a phone, a selection is issued on the totals shown and then e-mailed', async () => {
-  const counts = { ...Object.fromEntries(DESK_COUNTS.map((name) => [name, 0])), to_issue: 1 };
-  const tally = { invoiceCount: 1, totalAmount: 1000, counts };
-  const requests = answer({
+function monthOf(invoices, counts) {
+  const tally = {
+    invoiceCount: invoices.length,
+    totalAmount: 1000 * invoices.length,
+    counts: { ...Object.fromEntries(DESK_COUNTS.map((name) => [name, 0])), ...counts },
+  };
+  return {
     'GET /me': OPERATOR,
     'GET /invoices/desk': { ...tally, dueDate: '2025-06-10', groups: [{ id: 'rose', name: '장미상회', ...tally }] },
-    'GET /invoices': { items: [requested('a')], nextCursor: null },
+    'GET /invoices': { items: invoices, nextCursor: null },
+  };
+}
+const posted = (requests) => requests.filter(({ method }) => method === 'post').map(({ data }) => data);
+
+test('without her statement, only the confirmed part of a selection is issued, on the totals shown', async () => {
+  const requests = answer({
+    ...monthOf([{ ...requested('a'), askState: 'confirmed' }, requested('b')], { to_issue: 2 }),
     'POST /invoices/issue': allDone(['a']),
     'POST /invoices/email': allDone(['a']),
   });
   await openApp('/desk?month=2025-05', OPERATOR);
-  await screen.findByText('Select all · 1 invoice');
+  await screen.findByText('Select all · 2 invoices');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Select all' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Issue and e-mail' }));
+  await screen.findByText(/^Not confirmed by the wholesaler: 1/);
   fireEvent.press(screen.getAllByRole('button', { name: 'Issue and e-mail' }).at(-1));
   await screen.findByText('1 done.');
-  expect(requests.filter(({ method }) => method === 'post').map(({ data }) => data)).toEqual([
-    { items: [{ id: 'a', shownAmount: 1000 }] },
-    { ids: ['a'] },
-  ]);
+  expect(posted(requests)).toEqual([{ items: [{ id: 'a', shownAmount: 1000, shownRevision: 1 }] }, { ids: ['a'] }]);
+});
+
+test('a running month is issued only after a question, and without e-mail where there is no mail server', async () => {
+  const requests = answer({
+    ...monthOf([requested('a')], { confirmed: 1 }),
+    'GET /mail/status': { held: 0, sending: { state: 'off' }, bounceReader: { state: 'off' } },
+    'POST /invoices/issue-confirmed': { issuedCount: 1, queuedCount: 0 },
+  });
+  await openApp(`/desk?month=${thisMonth()}`, OPERATOR);
+  fireEvent.press(await screen.findByRole('button', { name: 'Issue 1 confirmed' }));
+  await screen.findByText('Issue before the month ends?');
+  expect(posted(requests)).toEqual([]);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Issue 1 confirmed' }).at(-1));
+  await screen.findByText('1 issued, 0 queued for e-mail.');
+  expect(posted(requests)).toEqual([{ yearMonth: thisMonth(), email: false }]);
+});
+
+test('an invoice that was closed meanwhile counts as done only if it was issued as she saw it', async () => {
+  const changes = { same: {}, received: { status: 'self_issue' }, revised: { revision: 2 } };
+  const ids = Object.keys(changes);
+  const closed = (id) => ({ ...requested(id), status: 'issued', closedAt: '2025-06-02T00:00:00Z', ...changes[id] });
+  answer({
+    'POST /invoices/issue': {
+      results: ids.map((id) => ({ id, ok: false, error: { code: 'invoice_closed', message: 'Closed' } })),
+    },
+    ...Object.fromEntries(ids.map((id) => [`GET /invoices/${id}`, closed(id)])),
+  });
+  const results = await actOnSelection(ids.map(requested), 'issue', () => undefined);
+  expect(results.map(({ issued, problem }) => issued || problem)).toEqual([true, 'Closed', 'Closed']);
 });
 
 test('a selection goes 200 at a time, and a call that fails leaves its reason on all that were left', async () => {

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useOneLineRows } from '@/hooks/ui/useOneLineRows';
 import { formatWon } from '@/utils/format/format';
 import { Tappable } from '@/components/ui/Tappable';
+import { DeskStatusTag } from './DeskStatusTag';
 import { TickBox } from './TickBox';
 
 interface Props {
@@ -28,7 +29,7 @@ export function DeskInvoiceRow({ invoice, title, ticked, onTick, onOpen }: Props
       {form} · {t('invoiceState:receipts', { count: invoice.receiptCount })}
     </Text>
   );
-  const tags = <InvoiceTags invoice={invoice} />;
+  const tags = <InvoiceTags invoice={invoice} status={<DeskStatusTag invoice={invoice} />} />;
   const total = (
     <Text bold tabular className="text-right">
       {formatWon(invoice.totalAmount)}

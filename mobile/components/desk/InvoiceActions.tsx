@@ -3,7 +3,7 @@ import type { InvoiceDetail } from '@flower/domain/invoices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CloseInvoiceSheet } from '@/components/invoices/CloseInvoiceSheet';
+import { ReceiveSheet } from '@/components/invoices/ReceiveSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
@@ -23,7 +23,7 @@ import { SettleSheet } from './SettleSheet';
 
 const FORMS = {
   issue: IssueSheet,
-  receive: CloseInvoiceSheet,
+  receive: ReceiveSheet,
   settle: SettleSheet,
   cancel: CancellationSheet,
   revise: ReviseSheet,

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useInvoiceDetail } from '@/hooks/invoices/useInvoices';
 import { formatMonth } from '@/utils/format/format';
+import { DeskStatusTag } from './DeskStatusTag';
 import { InvoiceActions } from './InvoiceActions';
 import { WordNotice } from './WordNotice';
 
@@ -26,6 +27,7 @@ export function InvoiceSheet({ id, onClose }: { id: string; onClose: () => void 
             <InvoiceOverview
               invoice={invoice}
               title={`${invoice.wholesalerName} · ${formatMonth(invoice.yearMonth)}`}
+              status={<DeskStatusTag invoice={invoice} />}
               onPress={showDetail}
             >
               {invoice.approvalNo && <ValueRow label={t('approvalNo')} value={formatApprovalNo(invoice.approvalNo)} />}

@@ -43,7 +43,9 @@ export function IssueSheet({ invoice, onClose }: { invoice: Invoice; onClose: ()
   const form = useForm({ resolver: zodResolver(closingSchema), defaultValues: { approvalNo: '' } });
   const { submit, busy, dirty, error } = useSubmit(form, async ({ approvalNo }) => {
     const shown = { shownAmount: totalAmount, shownRevision: opened.revision };
-    const after = await close.mutateAsync({ approvalNo, issuedAmount, issuedUnder, ...shown });
+    // An amount is given only as an answer, so that the server still refuses a difference that she has not seen.
+    const answered = earlier.length > 0 || askState === 'differing' ? issuedAmount : undefined;
+    const after = await close.mutateAsync({ approvalNo, issuedAmount: answered, issuedUnder, ...shown });
     onClose();
     showToast(t(isOpen(after) ? 'reopened' : 'done'), 'good');
   });

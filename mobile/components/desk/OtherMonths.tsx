@@ -1,10 +1,10 @@
 import { ATTENTION_COUNTS } from '@flower/domain/desk';
-import { groupDigits } from '@flower/domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FoldingList } from '@/components/ui/FoldingList';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { useAttention } from '@/hooks/desk/useDesk';
+import { describeAttention } from '@/utils/desk/describeAttention';
 import type { DeskView } from '@/utils/desk/deskView';
 import { formatMonth } from '@/utils/format/format';
 import { COUNT_LOOKS } from './countLooks';
@@ -27,16 +27,17 @@ export function OtherMonths({ shownMonth, onChange }: Props): ReactElement | nul
       title={t('attention.otherMonths')}
       items={months}
       startsOpen={months.length <= FEW_MONTHS}
-      renderItem={({ yearMonth, counts }) => {
-        const kinds = ATTENTION_COUNTS.filter((kind) => counts[kind] > 0);
-        const { icon, tone } = COUNT_LOOKS[kinds[0]!];
+      renderItem={(month) => {
+        const { yearMonth, counts } = month;
+        const filter = ATTENTION_COUNTS.find((kind) => counts[kind] > 0)!;
+        const { icon, tone } = COUNT_LOOKS[filter];
         return (
           <OptionRow
             icon={icon}
             danger={tone === 'bad'}
             label={formatMonth(yearMonth)}
-            hint={kinds.map((kind) => `${t(`count.${kind}`)} ${groupDigits(counts[kind])}`).join(' · ')}
-            onPress={() => onChange({ yearMonth, filter: kinds[0], search: '' })}
+            hint={describeAttention([month])}
+            onPress={() => onChange({ yearMonth, filter, search: '' })}
           />
         );
       }}

@@ -4,7 +4,9 @@ import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AttentionCard } from '@/components/desk/AttentionCard';
 import { UnsavedEntries } from '@/components/entry/UnsavedEntries';
+import { MailNotice } from '@/components/mail/MailNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupHeader } from '@/components/ui/GroupHeader';
@@ -96,6 +98,12 @@ export function QueueScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         getItemType={(row) => Object.keys(row).join()}
         onEndReached={folded.receipts ? undefined : lanes.receipts.loadMore}
+        ListHeaderComponent={
+          <View className="gap-2 px-4">
+            <MailNotice />
+            <AttentionCard />
+          </View>
+        }
         empty={
           <>
             {scores && <AccuracyCard scores={scores} />}

@@ -1,3 +1,4 @@
+import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import {
   ATTENTION_COUNTS,
   DESK_COUNTS,
@@ -18,6 +19,7 @@ import type { Counted, Figure, ReadCounts } from './counts';
 
 type Sums = Map<Figure, number>;
 type Described = { id: string; name: string; detail: string; isPartner: boolean };
+type Numbered = Described & { bizRegNo: string | null };
 
 const byName = new Intl.Collator('ko', { numeric: true });
 
@@ -49,13 +51,28 @@ function partnerState(sums: Sums): PartnerState | null {
   return sums.has('handled') ? 'closed' : null;
 }
 
+/** Those whose name and detail are both alike are told apart by their registration numbers. */
+function tellApart(rows: Numbered[]): Described[] {
+  const uses = new Map<string, number>();
+  const labelOf = ({ name, detail }: Described): string => `${name}\n${detail}`;
+  for (const label of rows.map(labelOf)) uses.set(label, (uses.get(label) ?? 0) + 1);
+  return rows.map(({ bizRegNo, ...row }) =>
+    bizRegNo && uses.get(labelOf(row))! > 1
+      ? { ...row, detail: [row.detail, formatBizRegNo(bizRegNo)].filter(Boolean).join(' · ') }
+      : row,
+  );
+}
+
 async function describeGroups(db: Db, by: DeskQuery['by'], ids: (string | null)[]): Promise<Described[]> {
   const source =
     by === 'wholesaler'
       ? sql`market_name as detail, is_partner as "isPartner" from ${wholesalers}`
       : sql`representative as detail, false as "isPartner" from ${shops}`;
-  const rows = await rawRows<Described>(db, sql`select id, name, ${source} where id = any(${sql.param(ids)}::uuid[])`);
-  return rows.sort((a, b) => byName.compare(a.name, b.name) || a.id.localeCompare(b.id));
+  const rows = await rawRows<Numbered>(
+    db,
+    sql`select id, name, biz_reg_no as "bizRegNo", ${source} where id = any(${sql.param(ids)}::uuid[])`,
+  );
+  return tellApart(rows).sort((a, b) => byName.compare(a.name, b.name) || a.id.localeCompare(b.id));
 }
 
 export async function readDesk(db: Db, counted: Counted[], query: DeskQuery): Promise<Desk> {
