@@ -1,6 +1,7 @@
 import { shiftMonth, thisMonth } from '@flower/domain/dates';
 import { addWholesaler, signIn, uploadedReceipt, verifiedOwner } from '../server/__tests__/support/client';
-import { notice, test, typeEntry } from './support/entry';
+import { wholesalerPage } from '../server/__tests__/support/requests';
+import { test, typeEntry } from './support/entry';
 import { button, DESKTOP, expect, field, text } from './support/fixtures';
 
 const RECEIPTS = 30;
@@ -22,7 +23,11 @@ test('thirty receipts are entered and their month is closed with no mouse', asyn
   test.slow();
   const operator = await signIn((await ownServer({ SMTP_URL: smtp.url })).url);
   const owner = await verifiedOwner(operator);
-  const wholesaler = await addWholesaler(operator, { isPartner: true, representative: '김도매' });
+  const wholesaler = await addWholesaler(operator, {
+    isPartner: true,
+    representative: '김도매',
+    email: 'rose@example.com',
+  });
   const fields = { wholesalerId: wholesaler.id, purchaseDate: `${shiftMonth(thisMonth(), -1)}-15` };
   for (let count = 0; count < RECEIPTS; count++) await uploadedReceipt(owner, fields);
 
@@ -36,20 +41,20 @@ test('thirty receipts are entered and their month is closed with no mouse', asyn
   }
   await tabAndPress(button(page, 'Back to the queue'));
   await tabAndPress(page.getByRole('tab', { name: 'Invoice desk' }));
-  await expect(button(page, 'Create the month’s invoices')).toBeVisible();
-  await keyboard.press('c');
-
-  await tabAndPress(button(page, 'Hometax spreadsheets'));
-  await Promise.all([page.waitForEvent('download'), tabAndPress(page.getByRole('button', { name: '.xlsx' }))]);
-  await keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await keyboard.press('a');
-  await expect(text(page, '1 selected · ₩465,000')).toBeVisible();
-  await keyboard.press('e');
-  await expect(notice(page, 'will be marked issued')).toBeVisible();
+  await expect(button(page, 'Send requests')).toBeVisible();
+  await keyboard.press('r');
+  await expect(text(page, '1 partner')).toBeVisible();
   await keyboard.press('Control+Enter');
-  await expect(text(page, '1 done.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await tabAndPress(button(page, 'Requests'));
+  await tabAndPress(button(page, 'Copy the message'));
+  const [link] = (await page.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
   await keyboard.press('Escape');
+  await wholesalerPage(link).issuedAll();
+  await expect(button(page, 'Issue and e-mail 1 confirmed')).toBeVisible();
+  await expect(text(page, '1 invoice · ₩465,000')).toBeVisible();
+  await keyboard.press('i');
   await expect.poll(() => smtp.to(owner.email)).toHaveLength(1);
 
   for (const key of ['ArrowDown', 'ArrowDown', 'ArrowRight']) await keyboard.press(key);

@@ -8,6 +8,7 @@ import {
   uploadedReceipt,
 } from '../server/__tests__/support/client';
 import { tradingPair } from '../server/__tests__/support/invoices';
+import { wholesalerPage } from '../server/__tests__/support/requests';
 import { accessibilityFaults } from './support/accessibility';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
 
@@ -88,11 +89,23 @@ for (const device of [{ colorScheme: 'light', ...DESKTOP }, { colorScheme: 'dark
     await page.goto('/app/desk?month=2025-05');
     await page.getByRole('checkbox', { name: 'Select all' }).click();
     await check('desk', button(page, 'Issue only'));
-    await checkSheet('Issue only', page.getByText('will be marked issued'));
+    await checkSheet('Issue only', page.getByText('Not confirmed by the wholesaler'));
     await checkSheet('Hometax spreadsheets', row('2025-05_'));
     await row('새벽꽃집').click();
     await check('invoice', button(page, 'Mark issued'));
     await checkSheet('Mark issued', field(page, 'Approval number (optional)'));
+    await press('Close');
+    await press('Send requests');
+    await check('send requests', text(page, '1 partner'));
+    await press('Send requests');
+    await check('requests to pass on', button(page, 'I have passed it on'));
+    await checkSheet('What it asks for', page.getByText('No answer'));
+    await checkSheet('Revoke the link', text(page, 'Revoke this link?'));
+    await press('Close');
+    const theirs = wholesalerPage((await operator.get('/invoice-requests?yearMonth=2025-05')).items[0].url);
+    await theirs.post((await theirs.rowPaths())[0], { amount: '9,000', issued: 'no', note: '반품' });
+    await row('새벽꽃집').click();
+    await checkSheet('Settle the difference', field(page, 'Issued so far (won)'));
     await press('Close');
 
     await tab('Wholesalers');
