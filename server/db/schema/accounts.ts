@@ -1,5 +1,5 @@
 import { ROLES } from '@flower/domain/accounts';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns';
 
 export const users = pgTable('users', {
@@ -9,6 +9,26 @@ export const users = pgTable('users', {
   role: text({ enum: ROLES }).notNull(),
   disabledAt: instant(),
   createdAt: instant().notNull().default(NOW),
+});
+
+/** Each version of the terms and the privacy policy that an owner has agreed to, and when she first did. */
+export const agreements = pgTable(
+  'agreements',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    version: text().notNull(),
+    agreedAt: instant().notNull().default(NOW),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.version] })],
+);
+
+/** Accounts that their owners have deleted, and whose records are still being erased. */
+export const closedAccounts = pgTable('closed_accounts', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
 });
 
 export const sessions = pgTable(
