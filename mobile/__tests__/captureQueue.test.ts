@@ -221,6 +221,20 @@ test('an edit made while the receipt is being registered reaches the server', as
   expect(queue().captures).toEqual([]);
 });
 
+test('a note reaches a receipt that was entered before her edit, and its date stays', async () => {
+  await keep('noted');
+  const register = server.replies['POST /receipts'];
+  server.replies['POST /receipts'] = (request) => Object.assign(register(request), { status: 'entered' });
+  const release = hold('POST /receipts');
+  await upload();
+  const [capture] = queue().captures;
+  server.replies[`PATCH /receipts/${capture.id}`] = ({ data }) => Object.assign(server.receipts.get(capture.id), data);
+  await editCapture(capture, { ...DETAILS, purchaseDate: '2025-04-28', note: '카드' });
+  await release();
+  expect(server.receipts.get(capture.id)).toMatchObject({ purchaseDate: DETAILS.purchaseDate, note: '카드' });
+  expect(queue().captures).toEqual([]);
+});
+
 test.each([
   ['POST /media', 0],
   ['POST /receipts', 1],

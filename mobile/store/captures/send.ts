@@ -87,9 +87,11 @@ async function register(capture: Capture, { token }: Sending): Promise<Receipt> 
 
 /** A repeat or a retake is answered with the receipt as the server had it, without what she has changed since. */
 async function catchUp(receipt: Receipt, capture: Capture, { token }: Sending): Promise<Receipt> {
-  const details = detailsOf(capture);
+  const all = detailsOf(capture);
+  // Her note can still be changed once an operator has dealt with the receipt.
+  const details = ownerCanEdit(receipt) ? all : { note: all.note };
   const same = Object.entries(details).every(([field, value]) => receipt[field as keyof Receipt] === value);
-  if ((capture.edits === 0 && !capture.retake) || same || !ownerCanEdit(receipt)) return receipt;
+  if ((capture.edits === 0 && !capture.retake) || same) return receipt;
   return api.patch(`/receipts/${receipt.id}`, details, { token });
 }
 
