@@ -276,6 +276,7 @@ describe('the list', () => {
       items: [{ firstItem: '겹 작약', lineCount: 2 }],
       totals: { count: 1, totalAmount: 155_500 },
     });
+    expect((await list('q=수국')).items).toMatchObject([{ firstItem: '수국', lineCount: 2 }]);
   });
 
   test('a day that runs over two pages has its whole subtotal on both', async () => {
