@@ -155,7 +155,7 @@ test('acceptance 12: an invoiced receipt leads to its invoice and offers no dele
 
   const page = await open(owner, path);
   await expect(page.getByRole('heading', { name: 'January' })).toBeVisible();
-  await expect(rows(page)).toHaveText([/Invoiced/]);
+  await expect(rows(page)).toHaveText([/Invoice awaited/]);
   await rows(page).click();
   await expect(button(page, 'View invoice')).toBeVisible();
   await expect(page.getByRole('button', { name: /delete|discard/i })).toHaveCount(0);
