@@ -58,6 +58,7 @@ for (const colorScheme of ['light', 'dark']) {
       ['/reports', /^Prices$/, /^Tax$/, /^Period/],
       [`/report/compare?month=${thisMonth()}`],
       ['/invoices', 'Mark received'],
+      ['/collect'],
       [`/invoice/${invoice.id}`],
       ['/chat'],
       ['/scan', 'Apply'],

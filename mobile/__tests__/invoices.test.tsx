@@ -134,3 +134,14 @@ test('on a phone, "Download all" saves one zip with a PDF for each invoice', asy
   ).toEqual([[1], [2]]);
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
 });
+
+test('she is told to send the new form only until she has taken it', async () => {
+  const items = [
+    invoice('a', { ...AWAITED, seenAmounts: [700] }),
+    invoice('b', { ...AWAITED, seenAmounts: [800, 1000] }),
+  ];
+  answer({ 'GET /me': OWNER, 'GET /invoices/to-collect': { items, remindsByEmail: true } });
+  await openApp('/collect', OWNER);
+  expect(await screen.findByText(/₩700\. Send the new one/)).toBeTruthy();
+  expect(screen.getByText(/₩800\. Check which amount/)).toBeTruthy();
+});

@@ -25,6 +25,7 @@ export const collect = wording({
       correction:
         'It is on record at {{earlier}}. Ask the wholesaler to correct it to {{total}}, not to issue another.',
       details: 'Ask the wholesaler to correct its details, not to issue another.',
+      replaced: 'An earlier form said {{earlier}}. Check which amount the wholesaler issues.',
       changed: 'An earlier form said {{earlier}}. Send the new one: if that was issued, it asks for a correction.',
       renumbered: 'A registration number changed after the form went out. Send the new form.',
       waiting_one: '{{count}} newer receipt is added when you send or download the form.',
@@ -86,6 +87,7 @@ export const collect = wording({
     ask: {
       correction: '{{earlier}}으로 기록돼 있어요. 새로 발행하지 말고 {{total}}으로 수정 발행해 달라고 해 주세요.',
       details: '새로 발행하지 말고 내용을 수정 발행해 달라고 해 주세요.',
+      replaced: '이전 양식은 {{earlier}}이었어요. 어느 금액으로 발행됐는지 확인해 주세요.',
       changed: '이전 양식은 {{earlier}}이었어요. 새 양식을 보내 주세요. 이미 발행했다면 수정해 달라고 적혀 있어요.',
       renumbered: '양식을 내려받은 뒤에 사업자등록번호가 바뀌었어요. 새 양식을 보내 주세요.',
       waiting_one: '양식을 보내거나 내려받을 때 새 영수증 {{count}}장이 더해져요.',

@@ -19,7 +19,8 @@ export function FormNotices({ invoice }: { invoice: Invoice }): ReactElement {
         : t('details');
     }
     const earlier = earlierAmounts(invoice).at(-1);
-    if (earlier !== undefined) return t('changed', { earlier: formatWon(earlier) });
+    const hasNewForm = invoice.seenAmounts.at(-1) === totalAmount;
+    if (earlier !== undefined) return t(hasNewForm ? 'replaced' : 'changed', { earlier: formatWon(earlier) });
     return invoice.renumbered ? t('renumbered') : undefined;
   }
 
