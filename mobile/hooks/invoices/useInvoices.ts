@@ -56,10 +56,6 @@ export function useUndoReceived(id: string): ApiMutation<number, Invoice> {
   return useApiMutation((revision) => api.post(`/invoices/${id}/unreceive`, { revision }), RECEIPT_TOPICS);
 }
 
-export function useCancelForm({ id, revision }: Invoice): ApiMutation<void, Invoice> {
-  return useApiMutation(() => api.post(`/invoices/${id}/cancel`, { shownRevision: revision }), RECEIPT_TOPICS);
-}
-
 export function useReviseInvoice(id: string): ApiMutation<RevisionInput, Invoice> {
   return useApiMutation(
     (input) =>
