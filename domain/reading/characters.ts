@@ -1,6 +1,6 @@
 /** Each character of a figure, and what a recogniser takes it for in handwriting. */
 export const FIGURE_LOOKALIKES = {
-  '0': 'oODQ。〇○°０ㅇuUvc',
+  '0': 'oODQ。〇○°０ㅇuUvcC',
   '1': 'lIi|!丨１ㅣ',
   '2': 'zZ２',
   '3': '３了',
