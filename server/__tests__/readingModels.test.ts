@@ -67,5 +67,5 @@ test('the command keeps no file whose checksum is wrong', async () => {
 });
 
 test('a photo that takes too long is given up', async () => {
-  await expect(createReader(PACKAGED_MODELS, 1)(await slip())).rejects.toThrow('aborted');
+  await expect(createReader(PACKAGED_MODELS, { patienceMs: 1 })(await slip())).rejects.toThrow('aborted');
 });

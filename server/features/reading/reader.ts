@@ -11,14 +11,14 @@ const IDLE_MS = 60_000;
 export type Reader = (photo: Uint8Array, stopping?: AbortSignal) => Promise<Page>;
 
 /** One thread of low priority. It starts on demand and ends when idle, which is what frees WebAssembly's memory. */
-export function createReader(models: ModelFiles, patienceMs = PATIENCE_MS): Reader {
+export function createReader(models: ModelFiles, { patienceMs = PATIENCE_MS, niceIncrement = 10 } = {}): Reader {
   const pool = new Piscina<Uint8Array, Page>({
     filename: packagePath('dist/reading.worker.js'),
     workerData: models,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,
-    niceIncrement: 10,
+    niceIncrement,
     resourceLimits: { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 16 },
   });
   return async (photo, stopping) => {
