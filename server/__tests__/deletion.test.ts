@@ -3,7 +3,9 @@ import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import PDFDocument from 'pdfkit';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { invoiceNudges } from '../db/schema/collecting';
 import { scanRequests } from '../db/schema/scans';
+import { eraseAccounts } from '../features/accounts/erasure';
 import { storePhoto } from '../features/media/photos';
 import { removeFiles } from '../core/fileRemoval';
 import {
@@ -135,6 +137,54 @@ describe('deleting an account that has used everything', () => {
     expect((await successor.get('/invoices')).items).toEqual([]);
     expect((await successor.send('GET', `/invoices/${kept.id}/pdf`)).status).toBe(404);
   });
+});
+
+test('a large shop is closed at once, and erased by its task even after a failure', async () => {
+  const { operator, stranger, services } = server;
+  const run = (statement) => services.db.execute(sql.raw(statement));
+  const owner = await verifiedOwner(operator);
+  const { id: shopId, ownerId, bizRegNo } = owner.shop;
+  const original = await uploadedReceipt(owner);
+  await run(`insert into photos (url, owner_id, sha256)
+    select '/media/' || gen_random_uuid(), '${ownerId}', n from generate_series(1, 1500) n`);
+  // Older than their original, which therefore goes before them.
+  await run(`insert into receipts (id, shop_id, photo_url, purchase_date, status, duplicate, duplicate_of)
+    select gen_random_uuid(), '${shopId}', url, '${purchaseDate}', 'rejected', true, '${original.id}'
+    from photos where owner_id = '${ownerId}'`);
+  await run(`create table obstacle (id uuid references receipts)`);
+  await run(`insert into obstacle values ('${original.id}')`);
+  const logged = vi.spyOn(services.log, 'error').mockImplementation(() => undefined);
+
+  await owner.delete('/account');
+  await services.jobs.wake(eraseAccounts);
+  logged.mockRestore();
+  expect(await tablesHolding(shopId)).toContain('receipts');
+  expect(await tablesHolding(owner.email)).not.toContain('users');
+  expect((await owner.send('GET', '/me')).status).toBe(401);
+  expect((await stranger.send('POST', '/auth/login', { email: owner.email, password: PASSWORD })).status).toBe(401);
+  const successor = await verifiedOwner(operator, { bizRegNo });
+  await uploadedReceipt(successor);
+
+  await run('drop table obstacle');
+  await run(`update tasks set run_at = now() - interval '1 second' where kind = '${eraseAccounts.name}'`);
+  await services.jobs.wake(eraseAccounts);
+  for (const trace of [shopId, ownerId, owner.email]) expect(await tablesHolding(trace)).toEqual([]);
+  expect((await successor.get('/receipts')).items).toHaveLength(1);
+});
+
+test('a received invoice stays without her photo of it, or when she asked for it', async () => {
+  const { operator, services } = server;
+  const filesBefore = await storedFiles();
+  const owner = await verifiedOwner(operator);
+  await enteredReceipt(operator, owner, { wholesalerId: (await addWholesaler(operator)).id, purchaseDate });
+  const [{ id }] = (await operator.post('/invoices', { yearMonth: monthOf(purchaseDate), shopId: owner.shop.id }))
+    .items;
+  await services.db.insert(invoiceNudges).values({ invoiceId: id, revision: 1 });
+  await owner.post(`/invoices/${id}/receive`, { medium: 'paper', stampedPhotoUrl: await owner.upload() });
+  await owner.delete('/account');
+  expect(await tablesHolding(id)).not.toContain('invoice_nudges');
+  expect(await operator.get(`/invoices/${id}`)).toMatchObject({ orphaned: true, stampedPhotoUrl: null });
+  expect(await storedFiles()).toEqual(filesBefore);
 });
 
 test('an account that never submitted a shop can be deleted, with its upload', async () => {

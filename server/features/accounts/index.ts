@@ -2,6 +2,7 @@ import type { Feature } from '../../core/feature';
 import { closeExpiredSockets } from '../../core/live/expiry';
 import { forgetExpiredSessions } from '../../core/sessions';
 import { forgetOldAttempts } from '../../core/throttle';
+import { eraseAccounts } from './erasure';
 import { operatorRoutes } from './operatorRoutes';
 import { passwordRoutes } from './passwordRoutes';
 import { sendResetCodes } from './resetCodes';
@@ -9,5 +10,5 @@ import { accountRoutes } from './routes';
 
 export const accounts: Feature = {
   routes: [accountRoutes, passwordRoutes, operatorRoutes],
-  jobs: [sendResetCodes, forgetExpiredSessions, forgetOldAttempts, closeExpiredSockets],
+  jobs: [sendResetCodes, eraseAccounts, forgetExpiredSessions, forgetOldAttempts, closeExpiredSockets],
 };

@@ -1,5 +1,6 @@
-import { and, eq, gt, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../core/change';
+import { invoiceNudges } from '../../db/schema/collecting';
 import { invoiceEvents, invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { invoiceAsks } from '../../db/schema/requests';
@@ -8,23 +9,27 @@ import { revisionOf } from './content';
 import { dropHandouts } from './handouts';
 import { selectInvoices } from './read';
 
+/** For account deletion only: it leaves no record, and sums no invoice again. */
+export async function eraseReceipts(tx: Tx, which: SQL): Promise<void> {
+  const ids = (await tx.select({ id: receipts.id }).from(receipts).where(which)).map(({ id }) => id);
+  if (ids.length === 0) return;
+  await tx.update(receipts).set({ duplicateOf: null }).where(inArray(receipts.duplicateOf, ids));
+  await tx.delete(receipts).where(inArray(receipts.id, ids));
+}
+
 /**
- * For account deletion, before the shop's row goes. Its receipts go. Closed invoices stay, with their history and
- * PDFs, and belong to no shop. An open revision falls back to the last closed one; an invoice never closed is removed.
- * One that the wholesaler has confirmed is closed first, since it was issued.
+ * For account deletion, before the shop's row goes. These invoices' receipts go. Closed ones stay, with their history
+ * and PDFs, and belong to no shop. An open revision falls back to the last closed one; an invoice never closed is
+ * removed. One that the wholesaler has confirmed is closed first, since it was issued.
  */
-export async function orphanInvoices(tx: Tx, shopId: string): Promise<void> {
-  const ofShop = eq(invoices.shopId, shopId);
-  const open = and(ofShop, isNull(invoices.closedAt));
-  const shopsInvoices = tx.select({ id: invoices.id }).from(invoices).where(ofShop);
+export async function orphanInvoices(tx: Tx, ids: string[]): Promise<void> {
+  const named = inArray(invoices.id, ids);
+  const open = and(named, isNull(invoices.closedAt));
 
   await closeConfirmed(tx, await selectInvoices(tx, and(open, isNotNull(invoices.word))));
-  await tx
-    .update(receipts)
-    .set({ status: 'entered', invoiceId: null })
-    .where(and(eq(receipts.shopId, shopId), isNotNull(receipts.invoiceId)));
+  await eraseReceipts(tx, inArray(receipts.invoiceId, ids));
   await tx.update(invoices).set({ pdfKey: null }).where(open);
-  await dropHandouts(tx, shopsInvoices);
+  await dropHandouts(tx, ids);
   await tx.delete(invoices).where(and(open, eq(invoices.revision, 1)));
 
   await tx
@@ -40,24 +45,21 @@ export async function orphanInvoices(tx: Tx, shopId: string): Promise<void> {
     );
   await tx.execute(
     sql`delete from ${invoiceRevisions} using ${invoices} where ${and(
-      ofShop,
+      named,
       eq(invoiceRevisions.invoiceId, invoices.id),
       eq(invoiceRevisions.revision, invoices.revision),
     )}`,
   );
   for (const table of [invoiceEvents, invoiceAsks]) {
-    const ofDroppedRevision = and(ofShop, eq(table.invoiceId, invoices.id), gt(table.revision, invoices.revision));
+    const ofDroppedRevision = and(named, eq(table.invoiceId, invoices.id), gt(table.revision, invoices.revision));
     await tx.execute(sql`delete from ${table} using ${invoices} where ${ofDroppedRevision}`);
   }
 
   await tx
     .update(invoiceEvents)
     .set({ before: null })
-    .where(and(inArray(invoiceEvents.invoiceId, shopsInvoices), isNotNull(invoiceEvents.before)));
-  await tx
-    .update(invoiceRevisions)
-    .set({ stampedPhotoUrl: null })
-    .where(inArray(invoiceRevisions.invoiceId, shopsInvoices));
-  await tx.update(invoices).set({ shopId: null, stampedPhotoUrl: null }).where(ofShop);
-  await tx.delete(receipts).where(eq(receipts.shopId, shopId));
+    .where(and(inArray(invoiceEvents.invoiceId, ids), isNotNull(invoiceEvents.before)));
+  await tx.update(invoiceRevisions).set({ stampedPhotoUrl: null }).where(inArray(invoiceRevisions.invoiceId, ids));
+  await tx.update(invoices).set({ shopId: null, stampedPhotoUrl: null }).where(named);
+  await tx.delete(invoiceNudges).where(inArray(invoiceNudges.invoiceId, ids));
 }
