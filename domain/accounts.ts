@@ -13,6 +13,10 @@ export const signInSchema = z.object({ email: emailSchema, password: passwordSch
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 export type Credentials = z.infer<typeof signUpSchema>;
 
+/** `agreed` records her agreement to the present terms and privacy policy. Without it, the app asks her later. */
+export const ownerSignUpSchema = signUpSchema.extend({ agreed: z.literal(true, 'agreement_required').optional() });
+export type OwnerSignUp = z.infer<typeof ownerSignUpSchema>;
+
 /** `code` comes from the one-time link that the first start prints. */
 export const firstOperatorSchema = signUpSchema.extend({ code: z.string().max(100) });
 
@@ -27,7 +31,13 @@ const userSchema = z.object({
   createdAt: z.string(),
 });
 
-export const meSchema = z.object({ user: userSchema, shop: shopSchema.nullable() });
+export const meSchema = z.object({
+  user: userSchema,
+  shop: shopSchema.nullable(),
+  agreement: z.object({ version: z.string(), agreedAt: z.string() }).nullable(),
+  /** An owner has yet to agree to the present version. Nothing is withheld from her meanwhile. */
+  needsAgreement: z.boolean(),
+});
 export type Me = z.infer<typeof meSchema>;
 
 export const passwordChangeSchema = z.object({ currentPassword: passwordSchema, password: newPasswordSchema });

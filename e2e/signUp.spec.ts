@@ -12,6 +12,7 @@ async function fillShop(page, { bizRegNo = newBizRegNo(), photo = undefined } = 
   await field(page, 'Business registration number').fill(bizRegNo);
   await chooseFiles(button(page, 'Library'), jpeg(photo ?? (await newPhoto())));
   await expect(page.getByRole('img', { name: 'Business registration certificate' })).toBeVisible();
+  await page.getByRole('checkbox', { name: 'I agree' }).check();
 }
 
 async function fillSignUp(page, shop = {}, email = newEmail()) {
@@ -39,7 +40,8 @@ test('acceptance 1: signing up with a valid number and a certificate leads to Pe
   await expect(text(page, 'pending')).toBeVisible();
 
   const owner = await accountOf(sharedServer, email);
-  const { shop } = await owner.get('/me');
+  const { shop, needsAgreement } = await owner.get('/me');
+  expect(needsAgreement).toBe(false);
   expect(shop).toMatchObject({ status: 'pending', bizRegNo: '1234567891', invoiceEmail: email });
   expect(await sharp(await owner.get(shop.certPhotoUrl)).metadata()).toMatchObject({ width: 1500, height: 2000 });
 });
@@ -49,6 +51,15 @@ test('acceptance 2: a bad checksum shows the error and saves nothing', async ({ 
   const email = await fillSignUp(page, { bizRegNo: '1234567890' });
   await button(page, 'Submit').click();
   await expect(text(page, 'Check the registration number.')).toBeVisible();
+  expect((await logIn(sharedServer, email)).status).toBe(401);
+});
+
+test('nothing is saved without her agreement', async ({ open, sharedServer }) => {
+  const page = await open(sharedServer, '/sign-up');
+  const email = await fillSignUp(page);
+  await page.getByRole('checkbox', { name: 'I agree' }).uncheck();
+  await button(page, 'Submit').click();
+  await expect(text(page, 'Agree to the terms and the privacy policy to sign up.')).toBeVisible();
   expect((await logIn(sharedServer, email)).status).toBe(401);
 });
 
@@ -119,6 +130,7 @@ test('signing in to an account with no shop resumes sign-up', async ({ open, sha
   await fillShop(page);
   await button(page, 'Submit').click();
   await expect(text(page, 'pending')).toBeVisible();
+  expect((await (await accountOf(sharedServer, email)).get('/me')).needsAgreement).toBe(false);
 });
 
 test('a rejected shop sees the note, resubmits, and reaches Home when verified', async ({ open, operator }) => {

@@ -62,6 +62,7 @@ test('a florist with large text gets from sign-up to her report on a link that k
   for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value);
   await chooseFiles(button(page, '앨범'), jpegFile(await drawPad()));
   await expect(page.getByRole('img', { name: '사업자등록증' })).toBeVisible();
+  await page.getByRole('checkbox', { name: '동의해요' }).check();
 
   const submit = button(page, '가입 신청');
   await link.dropUpload(/^POST \/media/, () => submit.click());

@@ -1,4 +1,5 @@
 import { newPasswordSchema } from '@flower/domain/accounts';
+import { POLICY_VERSION } from '@flower/domain/policies';
 import { describeFieldError } from '@flower/domain/problems';
 import { emailSchema } from '@flower/domain/text';
 import { z } from 'zod';
@@ -52,6 +53,12 @@ const settingsSchema = z.object({
   MONTHLY_FORMS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   READER_MODELS: z.string().optional(),
   MODEL_HUB_URL: address(/^https?$/, 'https://mirror.example.com').default('https://huggingface.co'),
+  SERVICE_NAME: z.string().optional(),
+  SERVICE_CONTACT: z.string().optional(),
+  PRIVACY_OFFICER: z.string().optional(),
+  PRIVACY_PROCESSORS: z.string().optional(),
+  POLICY_DIR: z.string().optional(),
+  POLICY_VERSION: z.string().max(40, 'must be at most 40 characters').default(POLICY_VERSION),
   OPERATOR_EMAIL: emailSchema.optional(),
   OPERATOR_PASSWORD: newPasswordSchema.optional(),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(12_000),

@@ -8,6 +8,11 @@ export const accountProblems = {
     en: 'This e-mail already has an account. Sign in instead.',
     ko: '이미 가입된 이메일이에요. 로그인해 주세요.',
   },
+  agreement_required: {
+    status: 400,
+    en: 'Agree to the terms and the privacy policy to sign up.',
+    ko: '가입하려면 약관과 개인정보 처리에 동의해 주세요.',
+  },
   setup_link_spent: {
     status: 403,
     en: 'This set-up link is no longer valid. If an operator was created with it, sign in.',

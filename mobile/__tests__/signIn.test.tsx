@@ -96,6 +96,7 @@ test('sign-up explains a denied camera and a photo over 5 MB, then uploads a 48 
   await screen.findByText(/over 5 MB/);
   await press('Take photo');
   await screen.findByLabelText('Business registration certificate');
+  fireEvent.press(screen.getByRole('checkbox'));
   await press('Submit');
 
   await screen.findByText('pending');

@@ -17,6 +17,7 @@ import { receipts } from './receipts';
 import { reports } from './reports';
 import { requests } from './requests';
 import { scans } from './scans';
+import { service } from './service';
 import { settings } from './settings';
 import { settling } from './settling';
 import { wholesalers } from './wholesalers';
@@ -42,6 +43,7 @@ export const WORDING = {
   reports,
   requests,
   scans,
+  service,
   settings,
   settling,
   wholesalers,

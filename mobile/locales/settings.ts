@@ -25,6 +25,7 @@ export const settings = wording({
       bySheet: 'Files open in the share sheet, where “Save to Files” picks the folder.',
       byBrowser: 'Files go to this browser’s download folder.',
     },
+    version: 'Version {{version}}',
     account: 'Account',
     password: {
       change: 'Change password',
@@ -54,6 +55,7 @@ export const settings = wording({
       add: 'Add operator',
       firstPassword: 'First password',
       firstPasswordHint: 'At least 8 characters. They can change it in Settings.',
+      emailTaken: 'An operator or a shop already uses this e-mail. Check the list, or use another.',
       you: 'You',
       disabled: 'Disabled',
       disable: 'Disable',
@@ -87,6 +89,7 @@ export const settings = wording({
       bySheet: '공유 창이 열리면 ‘파일에 저장’에서 폴더를 고를 수 있어요.',
       byBrowser: '파일은 이 브라우저의 다운로드 폴더에 저장돼요.',
     },
+    version: '버전 {{version}}',
     account: '계정',
     password: {
       change: '비밀번호 변경',
@@ -114,6 +117,7 @@ export const settings = wording({
       add: '운영자 추가',
       firstPassword: '첫 비밀번호',
       firstPasswordHint: '8자 이상. 로그인한 뒤 설정에서 바꿀 수 있어요.',
+      emailTaken: '운영자나 가게가 이미 쓰는 이메일이에요. 목록을 확인하거나 다른 주소를 입력해 주세요.',
       you: '나',
       disabled: '중지됨',
       disable: '사용 중지',

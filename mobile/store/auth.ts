@@ -1,5 +1,5 @@
-import type { Credentials, Me, SignedIn } from '@flower/domain/accounts';
-import { beginSession, endSession, useSession } from './session';
+import type { Credentials, Me, OwnerSignUp, SignedIn } from '@flower/domain/accounts';
+import { beginSession, endSession, updateMe, useSession } from './session';
 import { hasCode } from '@/utils/api/errors';
 import { api } from '@/utils/api/client';
 
@@ -31,11 +31,17 @@ async function resumeAccount(credentials: Credentials, taken: unknown): Promise<
 }
 
 /** An earlier try may have made the account and lost the reply; the same password then signs in to it. */
-export function createAccount(credentials: Credentials): Promise<Me> {
-  return authenticate(api.post('/auth/signup', credentials, ANONYMOUS)).catch((error: unknown) => {
+export function createAccount({ agreed, ...credentials }: OwnerSignUp): Promise<Me> {
+  return authenticate(api.post('/auth/signup', { ...credentials, agreed }, ANONYMOUS)).catch((error: unknown) => {
     if (!hasCode(error, 'email_taken')) throw error;
     return resumeAccount(credentials, error);
   });
+}
+
+export async function agreeToPolicies(): Promise<Me> {
+  const me = await api.post('/account/agreement');
+  await updateMe(me);
+  return me;
 }
 
 /** Works with no signal too: the device forgets the token, which then expires unused. */

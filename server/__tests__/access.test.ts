@@ -7,6 +7,10 @@ import { useServer } from './support/server';
 const PUBLIC = [
   'GET /health',
   'GET /openapi.json',
+  'GET /terms',
+  'GET /privacy',
+  'GET /delete-account',
+  'POST /crash-reports',
   'POST /auth/signup',
   'POST /auth/login',
   'POST /auth/first-operator',
@@ -26,6 +30,7 @@ const BEFORE_VERIFICATION = [
   'GET /messages/unread',
   'GET /wholesalers/{id}',
   'POST /account/password',
+  'POST /account/agreement',
 ];
 const FOR_OWNERS = [
   ...BEFORE_VERIFICATION,

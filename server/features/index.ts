@@ -10,11 +10,13 @@ import { invoices } from './invoices';
 import { items } from './items';
 import { mail } from './mail';
 import { media } from './media';
+import { policies } from './policies';
 import { reading } from './reading';
 import { receipts } from './receipts';
 import { reports } from './reports';
 import { requests } from './requests';
 import { scans } from './scans';
+import { service } from './service';
 import { shops } from './shops';
 import { wholesalers } from './wholesalers';
 
@@ -37,6 +39,8 @@ const FEATURES: Feature[] = [
   exporting,
   chat,
   scans,
+  policies,
+  service,
 ];
 
 export const ROUTES = FEATURES.flatMap(({ routes = [] }) => routes);

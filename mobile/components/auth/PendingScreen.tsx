@@ -2,6 +2,7 @@ import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AgreementCard } from '@/components/policies/AgreementCard';
 import { AccountExits } from '@/components/settings/AccountExits';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -55,6 +56,7 @@ export function PendingScreen(): ReactElement | null {
         variant={rejected ? 'secondary' : 'primary'}
         onPress={() => router.push('/chat')}
       />
+      <AgreementCard />
       <Card>
         <AccountExits />
       </Card>

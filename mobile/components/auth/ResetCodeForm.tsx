@@ -12,7 +12,14 @@ import { useAuth } from '@/hooks/account/useAuth';
 import { useSubmit } from '@/hooks/ui/useSubmit';
 import { PasswordField } from './PasswordField';
 
-export function ResetCodeForm({ email, onStartOver }: { email: string; onStartOver: () => void }): ReactElement {
+interface Props {
+  email: string;
+  /** False for a code that she asked for earlier. */
+  justSent: boolean;
+  onStartOver: () => void;
+}
+
+export function ResetCodeForm({ email, justSent, onStartOver }: Props): ReactElement {
   const { t } = useTranslation('auth');
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
@@ -21,7 +28,7 @@ export function ResetCodeForm({ email, onStartOver }: { email: string; onStartOv
   const submission = useSubmit(form, useAuth().resetPassword);
   return (
     <Card>
-      <Text>{t('reset.sent', { email, minutes: RESET_CODE_MINUTES })}</Text>
+      <Text>{t(justSent ? 'reset.sent' : 'reset.earlier', { email, minutes: RESET_CODE_MINUTES })}</Text>
       <FormTextField
         control={form.control}
         name="code"

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AgreementField } from '@/components/policies/AgreementField';
 import { AccountExits } from '@/components/settings/AccountExits';
 import { Card } from '@/components/ui/Card';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
@@ -22,7 +23,7 @@ export function SignUpScreen(): ReactElement {
   const account = useMe()?.user;
   const form = useForm({
     resolver: zodResolver(account ? resumedSignUpSchema : signUpFormSchema),
-    defaultValues: { email: '', password: '', ...typedShop(), invoiceEmail: account?.email ?? '' },
+    defaultValues: { email: '', password: '', agreed: false, ...typedShop(), invoiceEmail: account?.email ?? '' },
   });
   const { signUp, progress } = useOwnShop();
   const submission = useSubmit(form, signUp);
@@ -62,6 +63,7 @@ export function SignUpScreen(): ReactElement {
           <ShopFields />
           <CertificateField progress={progress} />
         </Card>
+        <AgreementField />
         <SubmitButton label={t('submit')} submission={submission} />
         {resuming && (
           <Card>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/hooks/account/useMe';
 import { useHomeReport } from '@/hooks/reports/useReports';
+import { AgreementCard } from '../policies/AgreementCard';
 import { RecentReceipts } from '../receipts/RecentReceipts';
 import { Card } from '../ui/Card';
 import { QueryState } from '../ui/QueryState';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
         onPress={() => router.push('/price-book')}
       />
       {query.data && <ToDo report={query.data} />}
+      <AgreementCard />
       <RecentReceipts />
       <Card icon="mail-open-outline" title={t('scan')} subtitle={t('scanHint')} onPress={() => router.push('/scan')} />
     </Screen>

@@ -15,6 +15,7 @@ import { dressChrome } from '@/utils/device/chrome';
 import '@/utils/format/i18n';
 import { PALETTES } from '@/utils/ui/palette';
 import { GuardedRoutes } from './GuardedRoutes';
+import { ScreenTrail } from './ScreenTrail';
 import { SignedInWork } from './SignedInWork';
 
 export function AppRoot(): ReactElement | null {
@@ -41,6 +42,7 @@ export function AppRoot(): ReactElement | null {
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             {userId && <SignedInWork key={userId} />}
             <GuardedRoutes />
+            <ScreenTrail />
             {userId && <ShopCorrection />}
             <ToastHost />
             <TapShield />

@@ -8,12 +8,20 @@ import { PasswordField } from '@/components/auth/PasswordField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useAddOperator } from '@/hooks/account/useOperators';
 import { useSubmit } from '@/hooks/ui/useSubmit';
+import { hasCode } from '@/utils/api/errors';
 
 export function NewOperatorSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common']);
   const add = useAddOperator();
   const form = useForm({ resolver: zodResolver(signUpSchema), defaultValues: { email: '', password: '' } });
-  const submission = useSubmit(form, (credentials) => add.mutateAsync(credentials).then(onClose));
+
+  // The server's own wording is for someone who is signing up.
+  function sayIfTaken(error: unknown): void {
+    if (!hasCode(error, 'email_taken')) throw error;
+    form.setError('email', { type: 'server', message: t('operators.emailTaken') }, { shouldFocus: true });
+  }
+
+  const submission = useSubmit(form, (credentials) => add.mutateAsync(credentials).then(onClose, sayIfTaken));
   return (
     <FormSheet title={t('operators.add')} submitLabel={t('common:add')} {...{ submission, onClose }}>
       <EmailField

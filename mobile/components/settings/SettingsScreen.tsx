@@ -7,6 +7,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { useMeQuery } from '@/hooks/api/useLiveSession';
 import { useMe } from '@/hooks/account/useMe';
+import { AboutCard } from './AboutCard';
 import { AccountExits } from './AccountExits';
 import { OperatorsCard } from './OperatorsCard';
 import { PasswordSheet } from './PasswordSheet';
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement | null {
           <AccountExits />
         </View>
       </Card>
+      <AboutCard />
       {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { Shop, ShopInput, ShopPatch } from '@flower/domain/shops';
 import { useRef, useState } from 'react';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { updateMe, useSession } from '@/store/session';
-import { createAccount } from '@/store/auth';
+import { agreeToPolicies, createAccount } from '@/store/auth';
 import { api, uploadPhoto } from '@/utils/api/client';
 import { refreshTopics } from '@/store/live/queryClient';
 import { hasCode } from '@/utils/api/errors';
@@ -53,8 +53,9 @@ export function useOwnShop(): OwnShop {
     }
   }
 
-  async function signUp({ email, password, ...shop }: SignUpValues): Promise<void> {
-    const me = useSession.getState().me ?? (await createAccount({ email, password }));
+  async function signUp({ email, password, agreed, ...shop }: SignUpValues): Promise<void> {
+    const account = useSession.getState().me ?? (await createAccount({ email, password, agreed }));
+    const me = account.needsAgreement ? await agreeToPolicies() : account;
     const certPhotoUrl = await storedCertificate(shop.certPhotoUrl, me.user.id);
     await save(me, submitShop({ ...shop, certPhotoUrl }));
   }

@@ -1,4 +1,4 @@
-import { signUpSchema } from '@flower/domain/accounts';
+import { ownerSignUpSchema, signUpSchema } from '@flower/domain/accounts';
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { shopInputSchema, type Shop } from '@flower/domain/shops';
 import { z } from 'zod';
@@ -7,9 +7,12 @@ import { z } from 'zod';
 export const shopFormSchema = shopInputSchema.extend({ certPhotoUrl: z.string().min(1, 'certificate_required') });
 export type TypedShop = z.input<typeof shopFormSchema>;
 
-export const signUpFormSchema = shopFormSchema.extend(signUpSchema.shape);
+export const signUpFormSchema = shopFormSchema.extend({
+  ...signUpSchema.shape,
+  agreed: z.boolean().pipe(ownerSignUpSchema.shape.agreed.unwrap()),
+});
 /** For an account that exists already. */
-export const resumedSignUpSchema = shopFormSchema.extend({ email: z.string(), password: z.string() });
+export const resumedSignUpSchema = signUpFormSchema.extend({ email: z.string(), password: z.string() });
 export type SignUpValues = z.output<typeof signUpFormSchema>;
 
 export function typedShop(shop?: Shop): TypedShop {

@@ -65,7 +65,8 @@ export async function signIn(url, credentials = OPERATOR) {
 /** An owner's client with `email` and a pending `shop`. */
 export async function pendingOwner(url, shopFields = {}) {
   const email = newEmail();
-  const owner = client(url, (await client(url).post('/auth/signup', { email, password: PASSWORD })).token);
+  const { token } = await client(url).post('/auth/signup', { email, password: PASSWORD, agreed: true });
+  const owner = client(url, token);
   const shop = await owner.post('/shops', {
     name: '새벽꽃집',
     representative: '홍길동',

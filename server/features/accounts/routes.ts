@@ -1,10 +1,17 @@
-import { firstOperatorSchema, meSchema, signedInSchema, signInSchema, signUpSchema } from '@flower/domain/accounts';
+import {
+  firstOperatorSchema,
+  meSchema,
+  ownerSignUpSchema,
+  signedInSchema,
+  signInSchema,
+} from '@flower/domain/accounts';
 import { addressOf } from '../../core/http/address';
 import { DONE, doneSchema, type Routes } from '../../core/http/api';
-import { endSession, startSession } from '../../core/sessions';
+import { endSession } from '../../core/sessions';
+import { recordAgreement } from './agreements';
 import { deleteAccount } from './deletion';
 import { createFirstOperator } from './firstOperator';
-import { createUser, readMe, signIn } from './users';
+import { readMe, signIn, signUp } from './users';
 
 /** Has a browser drop the photos in its cache, which the app cannot reach. */
 const CLEAR_CACHE = { 'clear-site-data': '"cache"' };
@@ -16,9 +23,9 @@ export const accountRoutes: Routes = (api, services) => {
     '/auth/signup',
     {
       config: { access: 'anyone' },
-      schema: { summary: "Create an owner's account", body: signUpSchema, response: { 200: signedInSchema } },
+      schema: { summary: "Create an owner's account", body: ownerSignUpSchema, response: { 200: signedInSchema } },
     },
-    async ({ body }) => startSession(db, await createUser(db, body, 'owner')),
+    ({ body }) => signUp(services, body),
   );
 
   api.post(
@@ -54,6 +61,18 @@ export const accountRoutes: Routes = (api, services) => {
     },
   );
 
+  api.post(
+    '/account/agreement',
+    {
+      config: { access: 'owner' },
+      schema: { summary: 'Agree to the present terms and privacy policy', response: { 200: meSchema } },
+    },
+    async ({ caller }) => {
+      await recordAgreement(db, caller.userId, services.settings.POLICY_VERSION);
+      return readMe(services, caller.userId);
+    },
+  );
+
   api.delete(
     '/account',
     {
@@ -73,6 +92,6 @@ export const accountRoutes: Routes = (api, services) => {
       config: { access: 'signedIn' },
       schema: { summary: 'The signed-in user and her shop', response: { 200: meSchema } },
     },
-    ({ caller }) => readMe(db, caller.userId),
+    ({ caller }) => readMe(services, caller.userId),
   );
 };

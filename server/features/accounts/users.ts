@@ -1,13 +1,15 @@
-import type { Credentials, Me, Role, SignedIn } from '@flower/domain/accounts';
+import type { Credentials, Me, OwnerSignUp, Role, SignedIn } from '@flower/domain/accounts';
 import { Refusal } from '@flower/domain/problems';
 import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
+import type { Services } from '../../core/services';
 import { startSession } from '../../core/sessions';
 import { clearAttempts, countAttempt } from '../../core/throttle';
 import type { Db } from '../../db/database';
 import { found, onViolation } from '../../db/results';
 import { users } from '../../db/schema/accounts';
 import { shops } from '../../db/schema/shops';
+import { readAgreement, recordAgreement } from './agreements';
 
 // The tighter limit is per address, so that a stranger's guesses do not lock the owner out.
 const FAILURES_PER_ADDRESS = 10;
@@ -24,6 +26,13 @@ export async function createUser(
     .returning()
     .catch(onViolation('users_email', 'email_taken', 'email'));
   return user!;
+}
+
+/** If the agreement is not recorded after all, she is asked for it again. */
+export async function signUp({ db, settings }: Services, { agreed, ...credentials }: OwnerSignUp): Promise<SignedIn> {
+  const user = await createUser(db, credentials, 'owner');
+  if (agreed) await recordAgreement(db, user.id, settings.POLICY_VERSION);
+  return startSession(db, user);
 }
 
 /** The names under which failed sign-ins are counted: from one address, and from anywhere. */
@@ -43,7 +52,7 @@ export async function signIn(db: Db, { email, password }: Credentials, address: 
   return startSession(db, user);
 }
 
-export async function readMe(db: Db, userId: string): Promise<Me> {
+export async function readMe({ db, settings }: Services, userId: string): Promise<Me> {
   const [me] = await db
     .select({
       user: { id: users.id, authId: users.id, role: users.role, email: users.email, createdAt: users.createdAt },
@@ -52,5 +61,8 @@ export async function readMe(db: Db, userId: string): Promise<Me> {
     .from(users)
     .leftJoin(shops, eq(shops.ownerId, users.id))
     .where(eq(users.id, userId));
-  return found(me);
+  const { user, shop } = found(me);
+  const agreement = await readAgreement(db, userId, settings.POLICY_VERSION);
+  const needsAgreement = user.role === 'owner' && agreement?.version !== settings.POLICY_VERSION;
+  return { user, shop, agreement, needsAgreement };
 }

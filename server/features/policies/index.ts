@@ -1,0 +1,4 @@
+import type { Feature } from '../../core/feature';
+import { policyRoutes } from './routes';
+
+export const policies: Feature = { routes: [policyRoutes] };
