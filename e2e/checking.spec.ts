@@ -7,6 +7,7 @@ import {
   verifiedOwner,
 } from '../server/__tests__/support/client';
 import { finishedReading, printedSlip } from '../server/__tests__/support/slip';
+import { accessibilityFaults } from './support/accessibility';
 import { LAPTOP, notice, photoAhead, test, typeEntry } from './support/entry';
 import { button, expect, field } from './support/fixtures';
 
@@ -87,6 +88,7 @@ test('a sum that differs leads to the doubtful line, and its runner-up mends it'
   await page.keyboard.type('48-\n');
   await expect(field(page, 'Amount 2')).toBeFocused();
   await expect(notice(page, 'Line 2 may read ₩13,000, not ₩18,000')).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
   await page.keyboard.press('Alt+J');
   await page.keyboard.press('Enter');
   await expect.poll(() => desk.read(receipt)).toMatchObject({ totalAmount: 48_000 });

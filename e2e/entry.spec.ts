@@ -1,6 +1,6 @@
 import { disassemble } from 'es-hangul';
 import { enteredReceipt, newBizRegNo, newPhoto, OPERATOR } from '../server/__tests__/support/client';
-import { notice, photoAhead, test, typeEntry } from './support/entry';
+import { notice, photoAhead, salesLoaded, test, typeEntry } from './support/entry';
 import { button, DESKTOP, expect, field, text } from './support/fixtures';
 import { enterWhileComposing, IME_ENTER_ORDERS } from './support/ime';
 
@@ -65,7 +65,7 @@ for (const keys of ['ㅈ⏎2⏎24-⏎ㅅ⏎3⏎15-⏎ㅇ⏎1⏎11-⏎⏎50-⏎',
     const [receipt] = [await desk.waiting(), await desk.waiting()];
     const page = await open(desk.operator, '/entry/next', DESKTOP);
     const nextPhoto = await photoAhead(page).getAttribute('src');
-    await page.waitForLoadState('networkidle');
+    await salesLoaded(page);
 
     // With the save held back, only what was loaded ahead can be shown.
     const held = new Promise((resolve) => page.route('**/entry', resolve));

@@ -1,4 +1,5 @@
 import { addWholesaler, enteredReceipt, newPhoto } from '../server/__tests__/support/client';
+import { accessibilityFaults } from './support/accessibility';
 import { LAPTOP, notice, photoAhead, test, typeEntry } from './support/entry';
 import { button, expect, field, text } from './support/fixtures';
 
@@ -15,6 +16,7 @@ test("sheets are paged by key beside the owner's words, and a turn is remembered
   await expect(field(page, 'Wholesaler')).toHaveValue('모퉁이 농원');
   await page.keyboard.press('PageDown');
   await expect(text(page, '2 / 2')).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
   await Promise.all([page.waitForResponse('**/turn'), page.keyboard.press('Alt+R')]);
 
   await page.reload();
@@ -38,6 +40,7 @@ test('two receipts are joined and parted again by key, and what she typed stays'
 
   await page.keyboard.press('Alt+P');
   await expect(page.getByRole('checkbox', { name: 'Sheet 2' })).toBeChecked();
+  expect(await accessibilityFaults(page)).toEqual([]);
   await page.keyboard.press('Control+Enter');
   await expect(photoAhead(page)).toBeAttached();
   await expect(field(page, 'Amount 1')).toHaveValue('9,000');

@@ -36,5 +36,9 @@ export async function typeEntry(page, keys) {
   await page.keyboard.type(keys.replaceAll('⏎', '\n'));
 }
 
+/** Until then, initials complete from the catalogue alone. */
+export const salesLoaded = (page) =>
+  page.waitForFunction(() => performance.getEntriesByType('resource').some(({ name }) => name.includes('sold-items')));
+
 export const photoAhead = (page) => page.getByTestId('photo-ahead').locator('img');
 export const notice = (page, words) => page.getByText(words).filter({ visible: true }).first();
