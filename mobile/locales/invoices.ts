@@ -47,7 +47,8 @@ export const invoices = wording({
         orphaned: 'It is kept as a tax record.',
       },
       sending: 'The e-mail is on its way.',
-      undelivered: 'The e-mail did not reach you. Check your address, and tell us in chat if it is right.',
+      undelivered:
+        'The e-mail did not reach you. You can download the invoice here. If your address needs correcting, chat says so.',
       emailed: 'We have e-mailed it to you.',
       checkAddress: 'Check my e-mail address',
       late_one: '{{count}} receipt came in after it was closed. Ask in chat to have it revised.',
@@ -140,7 +141,8 @@ export const invoices = wording({
         orphaned: '세무 기록으로 보관 중이에요.',
       },
       sending: '이메일을 보내는 중이에요.',
-      undelivered: '이메일이 전달되지 않았어요. 주소를 확인하고, 주소가 맞다면 채팅으로 알려 주세요.',
+      undelivered:
+        '이메일이 전달되지 않았어요. 여기서 바로 내려받을 수 있어요. 주소를 고쳐야 하면 채팅으로 알려 드려요.',
       emailed: '이메일로 보내 드렸어요.',
       checkAddress: '이메일 주소 확인하기',
       late_one: '마감한 뒤에 들어온 영수증이 {{count}}장 있어요. 채팅으로 수정 발행을 요청해 주세요.',
