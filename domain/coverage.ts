@@ -30,3 +30,11 @@ export function coveredShare({ invoiced, other, waiting, none }: Record<Coverage
   const [share] = sharesOf([invoiced + other, waiting + none]);
   return Math.min(share!, waiting + none > 0 ? 99.9 : 100);
 }
+
+/** What a tag or a sheet calls a purchase's evidence: its coverage, with `other` spelled out. */
+export const PROOFS = ['invoiced', 'card', 'cash_receipt', 'waiting', 'none'] as const;
+export type Proof = (typeof PROOFS)[number];
+
+export function proofOf({ coverage, evidence }: { coverage: CoverageFilter; evidence: Proof }): Proof {
+  return coverage === 'other' ? evidence : coverage === 'atRisk' ? 'none' : coverage;
+}

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from './api';
 import { COVERAGE_FILTERS, COVERAGES } from './coverage';
-import { dateSchema, monthOf, monthPeriod, monthSchema, seoulDate, thisMonth, type Period } from './dates';
+import { dateSchema, monthOf, monthPeriod, monthSchema, thisMonth, type Period } from './dates';
 import { amountsSchema, taxTypeSchema } from './money';
-import { FIRST_YEAR, monthsPeriod } from './periods';
 import { Refusal } from './problems';
 
 const spendSchema = z.object({ totalAmount: z.number(), receiptCount: z.number() });
@@ -80,30 +79,3 @@ export const taxReportSchema = spendSchema.extend({
   openInvoiceCount: z.number(),
 });
 export type TaxReport = z.infer<typeof taxReportSchema>;
-
-export const exportQuerySchema = z
-  .object({
-    /** Every year if left out. */
-    year: z.coerce.number().int().min(FIRST_YEAR).max(2099).optional(),
-    half: z.enum(['1', '2']).optional(),
-    /** `zip` adds the invoice PDFs and the photos. */
-    format: z.enum(['xlsx', 'zip']).default('xlsx'),
-  })
-  .refine(({ year, half }) => year || !half, { error: 'required', path: ['year'] });
-export type ExportQuery = z.infer<typeof exportQuerySchema>;
-
-export function exportPeriod({ year, half }: Omit<ExportQuery, 'format'>): Period {
-  if (!year) return monthsPeriod(`${FIRST_YEAR}-01`, 1200);
-  return monthsPeriod(`${year}-${half === '2' ? '07' : '01'}`, half ? 6 : 12);
-}
-
-const EXPORT_NAMES = {
-  ko: { stem: '매입자료', all: '전체', 1: '상반기', 2: '하반기' },
-  en: { stem: 'purchases', all: 'all-years', 1: 'H1', 2: 'H2' },
-};
-
-/** Ends with today's date, so that a new export never takes the place of an earlier day's. */
-export function exportFileName({ year, half, format }: ExportQuery, language: keyof typeof EXPORT_NAMES): string {
-  const words = EXPORT_NAMES[language];
-  return `${[words.stem, year ?? words.all, half && words[half], seoulDate().replaceAll('-', '')].filter(Boolean).join('_')}.${format}`;
-}

@@ -6,6 +6,21 @@ export const reportProblems = {
     en: 'The period ends before it starts.',
     ko: '종료일이 시작일보다 빨라요.',
   },
+  no_accountant: {
+    status: 409,
+    en: 'Add your accountant’s e-mail address first.',
+    ko: '세무사 이메일을 먼저 등록해 주세요.',
+  },
+  mailing_waiting: {
+    status: 409,
+    en: 'This period’s spreadsheet is already waiting to be sent.',
+    ko: '이 기간의 자료는 이미 발송을 기다리고 있어요.',
+  },
+  too_many_mailings: {
+    status: 429,
+    en: 'You can e-mail it {limit} times a day. Try again tomorrow, or download it.',
+    ko: '이메일은 하루에 {limit}번까지 보낼 수 있어요. 내일 다시 보내거나 파일로 받아 주세요.',
+  },
   same_item: { status: 409, en: 'These are one item already.', ko: '이미 같은 품목이에요.' },
   item_merged: {
     status: 409,

@@ -120,7 +120,7 @@ async function checkAgreement(purchases, ends) {
   }
 
   const sheets = await readSheets(await owner.get('/reports/export'));
-  const column = (rows, heading) => sum(rows.map((row) => row[heading] ?? 0));
+  const column = (rows, heading) => sum(rows.filter((row) => row.Date !== 'Total').map((row) => row[heading] ?? 0));
   const { invoiced } = (await owner.get('/reports/tax?from=2000-01-01')).coverage;
   const [overall, ...suppliers] = sheets['By supplier'].reverse();
   expect([overall.Total, column(suppliers, 'Total'), column(sheets.Ledger, 'Total')]).toEqual(

@@ -1,119 +1,137 @@
 import type { CoverageFilter } from '@flower/domain/coverage';
-import { monthOf } from '@flower/domain/dates';
-import type { Party } from '@flower/domain/invoices';
-import type { Amounts, TaxType } from '@flower/domain/money';
+import type { Invoice } from '@flower/domain/invoices';
+import { chunks } from '@flower/domain/lists';
+import type { Amounts } from '@flower/domain/money';
 import type { Receipt } from '@flower/domain/receipts';
-import { and, between, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { rawRows, type Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
+import { shopStamps } from '../../db/schema/stamps';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { receiptFields } from '../../ledger/receipts/read';
-import { coverageField } from '../../ledger/receipts/coverage';
-import type { ShopPeriod } from '../reports/scope';
+import { inShopMonths, inShopPeriod, type ShopPeriod } from '../reports/scope';
 
-export type LedgerLine = [itemName: string, quantity: number | null, unitPrice: number | null, amount: number];
+const ROWS_A_STEP = 50;
+
+export type LedgerLine = [
+  itemName: string,
+  quantity: number | null,
+  unit: string | null,
+  unitPrice: number | null,
+  amount: number,
+];
+
+/** A wholesaler as the directory has it now. */
+export interface Supplier {
+  id: string;
+  name: string;
+  marketName: string;
+  bizRegNo: string | null;
+}
 
 export interface ExportedReceipt
   extends
     Amounts,
     Pick<
       Receipt,
-      | 'id'
-      | 'purchaseDate'
-      | 'status'
-      | 'taxType'
-      | 'evidence'
-      | 'wholesalerId'
-      | 'wholesalerName'
-      | 'photoUrl'
-      | 'pageUrls'
+      'id' | 'purchaseDate' | 'status' | 'duplicate' | 'source' | 'taxType' | 'evidence' | 'photoUrl' | 'pageUrls'
     > {
-  bizRegNo: string | null;
+  supplier: Supplier | null;
   coverage: CoverageFilter | null;
-  /** Null until it is entered. */
-  lines: LedgerLine[] | null;
+  lines: LedgerLine[];
 }
 
-/** A revision that the wholesaler really issued. */
-export interface IssuedInvoice extends Amounts {
-  id: string;
-  revision: number;
-  wholesalerId: string;
-  yearMonth: string;
-  taxType: TaxType;
-  receiptCount: number;
-  supplier: Party;
+/** A counted receipt. */
+export type Purchase = ExportedReceipt & { supplier: Supplier; coverage: CoverageFilter };
+
+/** A closed revision. */
+export interface IssuedInvoice
+  extends
+    Amounts,
+    Pick<
+      Invoice,
+      'id' | 'revision' | 'yearMonth' | 'taxType' | 'receiptCount' | 'approvalNo' | 'medium' | 'stampedPhotoUrl'
+    > {
+  supplier: Supplier;
+  /** The supplier's registration number as it stands on this revision. */
+  issuedUnder: string | null;
 }
 
-export interface ExportRecords {
-  shop: { name: string; bizRegNo: string };
-  /** Of every status, oldest first. */
-  receipts: ExportedReceipt[];
-  /** An invoice's later revisions follow its earlier ones. */
-  issued: IssuedInvoice[];
+export interface ExportedShop {
+  name: string;
+  bizRegNo: string;
+  /** Differs after any change to her receipts or invoices. */
+  stamp: number | null;
 }
 
-function readReceipts(tx: Db, { shopId, from, to }: ShopPeriod): Promise<ExportedReceipt[]> {
-  const { id, purchaseDate, status, taxType, evidence, wholesalerId, photoUrl, supplyAmount, vatAmount, totalAmount } =
-    receipts;
-  const { itemName, quantity, unitPrice, amount, position } = receiptLines;
-  return tx
-    .select({
-      ...{ id, purchaseDate, status, taxType, evidence, wholesalerId, photoUrl, supplyAmount, vatAmount, totalAmount },
-      pageUrls: receiptFields.pageUrls,
-      wholesalerName: wholesalers.name,
-      bizRegNo: wholesalers.bizRegNo,
-      coverage: coverageField,
-      lines: sql<LedgerLine[] | null>`(
-        select json_agg(json_build_array(${itemName}, ${quantity}, ${unitPrice}, ${amount}) order by ${position})
-        from ${receiptLines} where ${receiptLines.receiptId} = ${id})`,
-    })
-    .from(receipts)
-    .leftJoin(wholesalers, eq(wholesalers.id, wholesalerId))
-    .where(and(eq(receipts.shopId, shopId), between(purchaseDate, from, to)))
-    .orderBy(purchaseDate, receipts.createdAt, id);
+const among = (column: Column, ids: string[]): SQL => sql`${column} = any(${`{${ids}}`}::text::uuid[])`;
+
+const supplierOf = (table: typeof receipts | typeof invoices): SQL<Supplier> => sql`(
+  select json_build_object('id', w.id, 'name', w.name, 'marketName', w.market_name, 'bizRegNo', w.biz_reg_no)
+  from ${wholesalers} w where w.id = ${table}.wholesaler_id)`;
+
+/** The ids are taken at one instant, so that a record which is corrected between two steps still comes once. */
+async function idsInSteps(db: Db, selection: SQL): Promise<string[][]> {
+  const [row] = await rawRows<{ ids: string[] }>(db, sql`select to_json(array(select id ${selection})) as ids`);
+  return chunks(row!.ids, ROWS_A_STEP);
 }
 
-async function readIssued(tx: Db, { shopId, from, to }: ShopPeriod): Promise<IssuedInvoice[]> {
-  const { id, wholesalerId, yearMonth, taxType } = invoices;
-  const inPeriod = and(eq(invoices.shopId, shopId), between(yearMonth, monthOf(from), monthOf(to)));
-  const fieldsOf = ({
-    revision,
-    supplyAmount,
-    vatAmount,
-    totalAmount,
-    receiptCount,
-    supplier,
-  }: typeof invoices | typeof invoiceRevisions) => ({
-    ...{ id, wholesalerId, yearMonth, taxType, revision, supplyAmount, vatAmount, totalAmount, receiptCount },
-    supplier: sql`${supplier}` as SQL<Party>,
-  });
-  const replaced = await tx
-    .select(fieldsOf(invoiceRevisions))
-    .from(invoiceRevisions)
-    .innerJoin(invoices, eq(id, invoiceRevisions.invoiceId))
-    .where(inPeriod)
-    .orderBy(invoiceRevisions.revision);
-  const closed = await tx
-    .select(fieldsOf(invoices))
-    .from(invoices)
-    .where(and(inPeriod, isNotNull(invoices.closedAt)));
-  return [...replaced, ...closed];
+export async function readShop(db: Db, shopId: string): Promise<ExportedShop> {
+  const [shop] = await db
+    .select({ name: shops.name, bizRegNo: shops.bizRegNo, stamp: shopStamps.stamp })
+    .from(shops)
+    .leftJoin(shopStamps, eq(shopStamps.shopId, shops.id))
+    .where(eq(shops.id, shopId));
+  return found(shop);
 }
 
-/** Reads everything at one instant, so that the sheets agree with each other while the team is at work. */
-export function readExportRecords(db: Db, scope: ShopPeriod): Promise<ExportRecords> {
-  return db.transaction(
-    async (tx) => {
-      const [shop] = await tx
-        .select({ name: shops.name, bizRegNo: shops.bizRegNo })
-        .from(shops)
-        .where(eq(shops.id, scope.shopId));
-      return { shop: found(shop), receipts: await readReceipts(tx, scope), issued: await readIssued(tx, scope) };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+/** Receipts of every status, oldest first, a few at a time. */
+export async function* readReceipts(db: Db, scope: ShopPeriod): AsyncGenerator<ExportedReceipt[]> {
+  const { id, purchaseDate, status, duplicate, source, taxType, evidence, coverage } = receiptFields;
+  const { photoUrl, pageUrls, supplyAmount, vatAmount, totalAmount } = receiptFields;
+  const fields = {
+    ...{ id, purchaseDate, status, duplicate, source, taxType, evidence, coverage },
+    ...{ photoUrl, pageUrls, supplyAmount, vatAmount, totalAmount },
+    supplier: supplierOf(receipts),
+    lines: sql<LedgerLine[]>`to_json(array(
+      select json_build_array(line.item_name, line.quantity, line.unit, line.unit_price, line.amount)
+      from ${receiptLines} line where line.receipt_id = ${receipts}.id order by line.position))`,
+  };
+  const order = sql`${purchaseDate}, ${receipts.createdAt}, ${id}`;
+  for (const ids of await idsInSteps(db, sql`from ${receipts} where ${inShopPeriod(scope)} order by ${order}`))
+    yield await db.select(fields).from(receipts).where(among(id, ids)).orderBy(order);
+}
+
+function revisionFields(table: typeof invoices | typeof invoiceRevisions) {
+  const { id, yearMonth, taxType } = invoices;
+  const { revision, supplyAmount, vatAmount, totalAmount, receiptCount, approvalNo, medium, stampedPhotoUrl } = table;
+  return {
+    ...{ id, yearMonth, taxType, supplier: supplierOf(invoices) },
+    ...{ revision, supplyAmount, vatAmount, totalAmount, receiptCount, approvalNo, medium, stampedPhotoUrl },
+    issuedUnder: sql<string | null>`${table.supplier} ->> 'bizRegNo'`,
+  };
+}
+
+/** The closed revisions of a few invoices at a time. An invoice's later revisions follow its earlier ones. */
+export async function* readIssued(db: Db, scope: ShopPeriod): AsyncGenerator<IssuedInvoice[]> {
+  for (const ids of await idsInSteps(db, sql`from ${invoices} where ${inShopMonths(scope)}`)) {
+    yield await db.transaction(
+      async (tx) => [
+        ...(await tx
+          .select(revisionFields(invoiceRevisions))
+          .from(invoiceRevisions)
+          .innerJoin(invoices, eq(invoices.id, invoiceRevisions.invoiceId))
+          .where(among(invoices.id, ids))
+          .orderBy(invoiceRevisions.revision)),
+        ...(await tx
+          .select(revisionFields(invoices))
+          .from(invoices)
+          .where(and(among(invoices.id, ids), isNotNull(invoices.closedAt)))),
+      ],
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+  }
 }

@@ -1,29 +1,28 @@
-import { exportFileName, exportPeriod, exportQuerySchema } from '@flower/domain/reports';
-import { Piscina } from 'piscina';
+import {
+  exportFileName,
+  exportPeriod,
+  exportQuerySchema,
+  mailingSchema,
+  mailingsSchema,
+  newMailingSchema,
+} from '@flower/domain/exports';
+import { Readable } from 'node:stream';
 import { ownShopId } from '../../core/access';
 import type { Routes } from '../../core/http/api';
 import { languageOf } from '../../core/http/errors';
-import { sendDownload, XLSX_TYPE } from '../../core/http/files';
-import { packagePath } from '../../paths';
-import { attachmentsOf } from './attachments';
-import { readExportRecords } from './records';
-import { EXPORT_WORDING } from './wording';
-import type { WorkbookJob } from './workbook';
+import { sendDownload, whenAbandoned, XLSX_TYPE } from '../../core/http/files';
+import { archiveEntries } from './archive';
+import { listMailings, mailWorkbook } from './mailings';
+import { streamWorkbook } from './workbook';
 import { streamZip } from './zip';
 
-/** A busy year takes about a second to write, which other requests must not wait for. */
-const writing = new Piscina<WorkbookJob, Uint8Array>({
-  filename: packagePath('dist/workbook.worker.js'),
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 60_000,
-});
+const config = { access: 'verifiedOwner' } as const;
 
 export const exportRoutes: Routes = (api, services) => {
   api.get(
     '/reports/export',
     {
-      config: { access: 'verifiedOwner' },
+      config,
       schema: {
         summary: 'The accountant’s spreadsheet, alone or in a zip with the invoice PDFs and the photos',
         querystring: exportQuerySchema,
@@ -31,17 +30,43 @@ export const exportRoutes: Routes = (api, services) => {
     },
     async (request, reply) => {
       const { caller, query } = request;
-      const language = languageOf(request);
-      const words = EXPORT_WORDING[language];
-      const period = exportPeriod(query);
-      const records = await readExportRecords(services.db, { shopId: ownShopId(caller), ...period });
-      const workbook = Buffer.from(await writing.run({ words, records, period: query.year ? period : undefined }));
-      const name = exportFileName(query, language);
-      if (query.format === 'xlsx') return sendDownload(reply, { name, type: XLSX_TYPE, body: workbook });
-
-      const sheet = { path: exportFileName({ ...query, format: 'xlsx' }, language), read: async () => workbook };
-      const body = streamZip([sheet, ...attachmentsOf(services, words, records)]);
-      return sendDownload(reply, { name, type: 'application/zip', body });
+      const [language, signal] = [languageOf(request), whenAbandoned(reply)];
+      const job = { shopId: ownShopId(caller), period: exportPeriod(query), language, signal };
+      const workbookName = exportFileName({ ...query, format: 'xlsx' }, language);
+      const file =
+        query.format === 'zip'
+          ? { type: 'application/zip', body: streamZip(archiveEntries(services, job, workbookName)) }
+          : { type: XLSX_TYPE, body: Readable.from(streamWorkbook(services, job), { objectMode: false }) };
+      file.body.on('error', (err) => {
+        if (reply.raw.headersSent && !signal.aborted)
+          services.log.error({ err, shopId: job.shopId }, 'an export broke off');
+      });
+      return sendDownload(reply, { name: exportFileName(query, language), ...file });
     },
+  );
+
+  api.get(
+    '/reports/mailings',
+    {
+      config,
+      schema: {
+        summary: 'What became of the latest spreadsheets e-mailed to the accountant',
+        response: { 200: mailingsSchema },
+      },
+    },
+    ({ caller }) => listMailings(services, ownShopId(caller)),
+  );
+
+  api.post(
+    '/reports/mailings',
+    {
+      config,
+      schema: {
+        summary: 'E-mail a period’s spreadsheet to the shop’s accountant',
+        body: newMailingSchema,
+        response: { 202: mailingSchema },
+      },
+    },
+    async ({ caller, body }, reply) => reply.code(202).send(await mailWorkbook(services, caller, body)),
   );
 };

@@ -1,1 +1,0 @@
-export { writeWorkbook as default } from './workbook';
