@@ -137,14 +137,16 @@ test('she sees what has no evidence, and downloads the files for her accountant'
     return readFile(await file.path());
   };
   await choose(page, 'Tax');
-  await choose(page, String(LAST_YEAR));
+  await page.getByRole('button', { name: /^Period:/ }).click();
+  await choose(page, 'Last year');
+  await expect(row(page, 'No evidence')).toContainText('₩57,000');
+  await row(page, 'For your accountant').click();
+  await expect(row(page, '2 with no evidence')).toContainText('₩57,000');
   expect((await readSheets(await download('Download spreadsheet')))['By supplier'].at(-1).Total).toBe(57_000);
   await page.getByRole('checkbox').click();
   expect((await JSZip.loadAsync(await download('Download zip'))).file(/\.jpg$/)).toHaveLength(2);
 
-  await page.getByRole('button', { name: /^Period:/ }).click();
-  await choose(page, 'Last year');
-  await expect(row(page, 'No evidence')).toContainText('₩57,000');
+  await page.goBack();
   await button(page, 'See these receipts').click();
   await expect(page).toHaveURL(/coverage=atRisk/);
   await expect(text(page, '₩45,000').first()).toBeVisible();

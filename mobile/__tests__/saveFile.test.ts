@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, ToastAndroid } from 'react-native';
 import { usePreferences } from '@/store/preferences';
+import { useToast } from '@/store/toast';
 import { forgetDownloads } from '@/utils/device/leftovers';
 import { saveFile } from '@/store/files';
 import { shareFile } from '@/utils/device/saveFile';
@@ -28,6 +29,7 @@ if (Platform.OS === 'android') {
   test('saving asks for a folder once, and again only when that folder has gone', async () => {
     const folder = new Directory(Paths.document, 'tax');
     folder.create();
+    const hint = jest.spyOn(ToastAndroid, 'show');
     const pick = jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(folder);
     await saveFile(form('a.pdf'));
     await saveFile(form('b.pdf'));
@@ -38,6 +40,8 @@ if (Platform.OS === 'android') {
     pick.mockRejectedValueOnce(Object.assign(new Error('cancelled'), { code: 'ERR_PICKER_CANCELLED' }));
     await saveFile(form('c.pdf'));
     expect(pick).toHaveBeenCalledTimes(2);
+    expect(useToast.getState().toast.message).toMatch(/^Nothing was saved/);
+    expect(hint).toHaveBeenCalledTimes(2);
   });
 } else {
   test('saving opens the share sheet', async () => {

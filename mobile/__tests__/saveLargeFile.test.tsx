@@ -21,7 +21,8 @@ beforeEach(async () => {
   folder = new Directory(Paths.document, 'chosen');
   folder.create({ idempotent: true, intermediates: true });
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
-  download = jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
+  jest.spyOn(File, 'createDownloadTask').mockImplementation((...call) => ({ downloadAsync: () => download(...call) }));
+  download = jest.fn(async (_url, file) => {
     file.create({ overwrite: true });
     file.write('zip');
     return file;
@@ -37,6 +38,16 @@ test('the archive is fetched with her sign-in, then put in her folder or shared'
   if (Platform.OS === 'android') expect(await new File(folder, ZIP.name).text()).toBe('zip');
   else expect(shareAsync).toHaveBeenCalledWith(cached().uri, { mimeType: ZIP.mimeType });
 });
+
+if (Platform.OS === 'android') {
+  test('an earlier file of the same name is kept', async () => {
+    const earlier = new File(folder, 'books.zip');
+    earlier.create();
+    earlier.write('earlier');
+    await saveLargeFile({ ...ZIP, name: 'books.zip' });
+    expect([await earlier.text(), await new File(folder, 'books (2).zip').text()]).toEqual(['earlier', 'zip']);
+  });
+}
 
 test('a download that breaks off says so and leaves no part behind', async () => {
   download.mockImplementation(async (_url, file) => {

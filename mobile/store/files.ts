@@ -19,6 +19,7 @@ const memory: FolderMemory = {
 
 function announce(outcome: SaveOutcome, name: string): void {
   if (outcome === 'saved') showToast(i18n.t('fileSaved', { name: safeFileName(name) }));
+  if (outcome === 'cancelled') showToast(i18n.t('reports:folder.notChosen'), 'bad');
 }
 
 export async function chooseSaveFolder(): Promise<void> {

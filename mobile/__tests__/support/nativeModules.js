@@ -48,3 +48,4 @@ jest.mock('expo-notifications', () => {
     dismissNotificationAsync: jest.fn(),
   };
 });
+jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({ default: { show: jest.fn() } }));

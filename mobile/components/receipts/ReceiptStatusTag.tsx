@@ -1,3 +1,4 @@
+import { proofOf } from '@flower/domain/coverage';
 import type { Receipt, ReceiptStatus } from '@flower/domain/receipts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function ReceiptStatusTag({ receipt }: Props): ReactElement {
   const { t } = useTranslation(['receipts', 'reports']);
   const { status, duplicate, capture, coverage, evidence = 'none' } = receipt;
   if (coverage && !capture) {
-    const kind = coverage === 'invoiced' || coverage === 'waiting' ? coverage : evidence;
+    const kind = proofOf({ coverage, evidence });
     return <StatusTag {...EVIDENCE_LOOKS[kind]} label={t(`reports:coverage.tags.${kind}`)} />;
   }
   const shown = capture?.refusal ? 'refused' : status === 'rejected' && duplicate ? 'duplicate' : status;

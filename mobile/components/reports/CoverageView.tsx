@@ -1,5 +1,4 @@
-import { sharesOf } from '@flower/domain/comparisons';
-import { COVERAGES, PLAIN_RECEIPT_LIMIT, type CoverageFilter } from '@flower/domain/coverage';
+import { COVERAGES, coveredShare, PLAIN_RECEIPT_LIMIT, type CoverageFilter } from '@flower/domain/coverage';
 import type { Period } from '@flower/domain/dates';
 import type { TaxReport } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
@@ -11,7 +10,6 @@ import { formatPeriod } from '@/utils/format/formatPeriod';
 import { Ring } from '../charts/Ring';
 import { Swatch } from '../charts/Swatch';
 import { useSeriesColors } from '../charts/useSeriesColors';
-import { ExportForm } from '../export/ExportForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -19,6 +17,7 @@ import { QueryState } from '../ui/QueryState';
 import { Text } from '../ui/Text';
 import { FigureRow } from './FigureRow';
 import { PeriodPicker, type PeriodProps } from './PeriodPicker';
+import { ProcessingRow } from './ProcessingRow';
 import { showReceipts } from './showReceipts';
 import { TaxRows } from './TaxRows';
 import { TotalCard } from './TotalCard';
@@ -29,10 +28,9 @@ const SERIES = { invoiced: 2, waiting: 1, other: 4, none: 3 };
 function Coverage({ report, period }: { report: TaxReport; period: Period }): ReactElement {
   const { t } = useTranslation('reports');
   const colorAt = useSeriesColors();
-  const { coverage } = report;
-  const shares = sharesOf(COVERAGES.map((kind) => coverage[kind].totalAmount));
-  const parts = COVERAGES.map((kind, index) => ({ kind, value: shares[index]!, color: colorAt(SERIES[kind]) }));
-  const covered = shares[COVERAGES.indexOf('invoiced')]! + shares[COVERAGES.indexOf('other')]!;
+  const { coverage, beforeReturns } = report;
+  const parts = COVERAGES.map((kind) => ({ kind, value: beforeReturns[kind], color: colorAt(SERIES[kind]) }));
+  const hasReturns = COVERAGES.some((kind) => beforeReturns[kind] !== coverage[kind].totalAmount);
   const limit = formatWon(PLAIN_RECEIPT_LIMIT);
   const show = (kind: CoverageFilter): void =>
     showReceipts(t(`coverage.${kind}`, { limit }), { ...period, coverage: kind });
@@ -40,9 +38,14 @@ function Coverage({ report, period }: { report: TaxReport; period: Period }): Re
     <>
       <Card className="pb-1">
         <Ring slices={parts}>
-          <Text variant="title" tabular>{`${covered.toFixed(1)}%`}</Text>
+          <Text variant="title" tabular>{`${coveredShare(beforeReturns).toFixed(1)}%`}</Text>
           <Text variant="caption">{t('coverage.covered')}</Text>
         </Ring>
+        {hasReturns && (
+          <Text variant="caption" className="text-center">
+            {t('coverage.beforeReturns')}
+          </Text>
+        )}
         <View>
           {parts.map(({ kind, color }) => (
             <FigureRow
@@ -65,6 +68,7 @@ function Coverage({ report, period }: { report: TaxReport; period: Period }): Re
             limit,
           })}
         >
+          <Text variant="caption">{t('coverage.spared')}</Text>
           <Button variant="secondary" label={t('coverage.seeRisk')} onPress={() => show('atRisk')} />
         </Notice>
       )}
@@ -75,20 +79,24 @@ function Coverage({ report, period }: { report: TaxReport; period: Period }): Re
   );
 }
 
-/** How much of her spending has tax evidence, and the file for her accountant. */
+/** How much of her spending has tax evidence. */
 export function CoverageView({ period, onPeriod }: PeriodProps): ReactElement {
   const { t } = useTranslation('reports');
   return (
     <>
       <PeriodPicker period={period} onPeriod={onPeriod} />
       <QueryState query={useTaxReport(period)}>
-        {(report) =>
-          report.receiptCount > 0 ? <Coverage report={report} period={period} /> : <Notice message={t('emptyPeriod')} />
-        }
+        {(report) => (
+          <>
+            <ProcessingRow count={report.processingCount} period={period} />
+            {report.receiptCount > 0 ? (
+              <Coverage report={report} period={period} />
+            ) : (
+              <Notice message={t('emptyPeriod')} />
+            )}
+          </>
+        )}
       </QueryState>
-      <Card icon="download-outline" title={t('export.title')} subtitle={t('export.subtitle')}>
-        <ExportForm />
-      </Card>
     </>
   );
 }

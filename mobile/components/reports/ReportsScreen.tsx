@@ -1,7 +1,8 @@
-import { thisMonth } from '@flower/domain/dates';
+import { monthPeriod, thisMonth } from '@flower/domain/dates';
 import { presetPeriod } from '@flower/domain/periods';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExportLink } from '../export/ExportLink';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
 import { CoverageView } from './CoverageView';
@@ -20,6 +21,12 @@ export function ReportsScreen(): ReactElement {
   const [pricePeriod, setPricePeriod] = useState(() => presetPeriod('twelveMonths'));
   const [coveragePeriod, setCoveragePeriod] = useState(() => presetPeriod('twelveMonths'));
   const [itemKey, setItemKey] = useState<string>();
+  const periods = {
+    monthly: monthPeriod(month),
+    wholesalers: wholesalerPeriod,
+    prices: pricePeriod,
+    coverage: coveragePeriod,
+  };
   return (
     <Screen tab title={t('common:tabs.reports')}>
       <Segmented
@@ -34,6 +41,7 @@ export function ReportsScreen(): ReactElement {
         <PricesView period={pricePeriod} onPeriod={setPricePeriod} itemKey={itemKey} onItem={setItemKey} />
       )}
       {view === 'coverage' && <CoverageView period={coveragePeriod} onPeriod={setCoveragePeriod} />}
+      <ExportLink period={periods[view]} />
     </Screen>
   );
 }

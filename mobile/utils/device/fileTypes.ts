@@ -23,6 +23,7 @@ export interface LargeFile {
   path: string;
   name: string;
   mimeType: string;
+  signal?: AbortSignal;
 }
 
 /** Where the address of Android's save folder is remembered. */

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, ToastAndroid } from 'react-native';
+import { i18n } from '@/utils/format/i18n';
 import { safeFileName, type FileContent, type FolderMemory, type SaveOutcome } from './fileTypes';
 import { SHARED_FOLDER } from './leftovers';
 
@@ -16,6 +17,8 @@ export async function shareFile({ name, mimeType, bytes }: FileContent): Promise
 
 /** Asks Android for a folder and remembers it. Undefined if she cancels. */
 export async function pickFolder(memory: FolderMemory): Promise<Directory | undefined> {
+  // The picker refuses Download itself and the root without saying why. Only a system toast shows over it.
+  ToastAndroid.show(i18n.t('reports:folder.hint'), ToastAndroid.LONG);
   try {
     const folder = await Directory.pickDirectoryAsync();
     memory.remember(folder.uri);

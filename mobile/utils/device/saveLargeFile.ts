@@ -1,3 +1,4 @@
+import { distinctFileNames } from '@flower/domain/documents';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -8,13 +9,15 @@ import { i18n } from '@/utils/format/i18n';
 import { SHARED_FOLDER } from './leftovers';
 import { saveFolder } from './saveFile';
 
-async function downloadToCache({ path, name }: LargeFile): Promise<File> {
+async function downloadToCache({ path, name, signal }: LargeFile): Promise<File> {
   const { url, headers } = signedRequest(path);
   const folder = new Directory(Paths.cache, SHARED_FOLDER);
   folder.create({ intermediates: true, idempotent: true });
   const file = new File(folder, safeFileName(name));
   try {
-    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    if (file.exists) file.delete();
+    // On Android a task waits out 60 s of silence, where `downloadFileAsync` gives up after 10.
+    await File.createDownloadTask(url, file, { headers, signal }).downloadAsync();
     return file;
   } catch {
     if (file.exists) file.delete();
@@ -30,6 +33,7 @@ export async function writeLargeFile(remote: LargeFile, memory: FolderMemory): P
   }
   const folder = await saveFolder(memory);
   if (!folder) return 'cancelled';
-  await (await downloadToCache(remote)).move(folder, { overwrite: true });
+  const name = distinctFileNames([...folder.list().map((entry) => entry.name), safeFileName(remote.name)]).at(-1)!;
+  await (await downloadToCache({ ...remote, name })).move(folder);
   return 'saved';
 }

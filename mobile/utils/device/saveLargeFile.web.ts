@@ -5,9 +5,9 @@ import { i18n } from '@/utils/format/i18n';
 import { saveBlob } from './saveFile.web';
 
 /** A browser keeps a large blob on disk, where it would hold an array buffer in memory. */
-export async function writeLargeFile({ path, name, mimeType }: LargeFile): Promise<SaveOutcome> {
+export async function writeLargeFile({ path, name, mimeType, signal }: LargeFile): Promise<SaveOutcome> {
   const { url, headers } = signedRequest(path);
-  const blob = await fetch(url, { headers })
+  const blob = await fetch(url, { headers, signal })
     .then((response) => response.blob())
     .catch(() => undefined);
   if (blob?.type !== mimeType) throw new DeviceError(i18n.t('reports:export.failed'));
