@@ -57,6 +57,7 @@ for (const colorScheme of ['light', 'dark']) {
       ['/reports', /^Wholesalers$/, pair.wholesaler.name],
       ['/reports', /^Prices$/, /^Tax$/, /^Period/],
       [`/report/compare?month=${thisMonth()}`],
+      ['/report/export'],
       ['/invoices', 'Mark received'],
       ['/collect'],
       [`/invoice/${invoice.id}`],

@@ -43,6 +43,8 @@ const FOR_OWNERS = [
   'POST /scan-requests',
   'GET /reports/price-book',
   'GET /reports/change',
+  'GET /reports/mailings',
+  'POST /reports/mailings',
   ...['home', 'monthly', 'wholesalers', 'wholesalers/{id}/items', 'tax', 'items', 'prices', 'export'].map(
     (report) => `GET /reports/${report}`,
   ),

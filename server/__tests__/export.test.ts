@@ -151,5 +151,5 @@ test('a long sheet leaves as it is written, and reads back whole', async () => {
     return book.take();
   });
   expect(Buffer.concat(early).length).toBeGreaterThan(50_000);
-  expect(await readSheets(Buffer.concat([...early, book.end()]))).toEqual({ short: rows, long: rows });
+  expect(await readSheets(Buffer.concat([...early, await book.end()]))).toEqual({ short: rows, long: rows });
 });
