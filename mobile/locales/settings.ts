@@ -44,7 +44,7 @@ export const settings = wording({
     deletion: {
       action: 'Delete account',
       message:
-        'Your shop, receipts, photos and chat will be deleted for good, along with photos still waiting on this device. Invoices already issued are kept by the service as tax records.',
+        'Your shop, receipts, photos and chat will be deleted for good, along with photos still waiting on this device. Invoices already issued, or asked of a wholesaler, are kept by the service as tax records.',
       exportFirst: 'Tax records must be kept for five years. Download yours first.',
       understood: 'I understand that this cannot be undone',
       confirm: 'Delete for good',
@@ -106,7 +106,7 @@ export const settings = wording({
     deletion: {
       action: '회원 탈퇴',
       message:
-        '가게 정보, 영수증, 사진, 상담 내용과 이 기기에서 아직 올리지 못한 사진이 모두 삭제돼요. 이미 발행된 계산서는 세무 기록으로 서비스에 보관돼요.',
+        '가게 정보, 영수증, 사진, 상담 내용과 이 기기에서 아직 올리지 못한 사진이 모두 삭제돼요. 이미 발행됐거나 도매상에 요청한 계산서는 세무 기록으로 서비스에 보관돼요.',
       exportFirst: '세무 자료는 5년 동안 보관해야 해요. 탈퇴하기 전에 내려받아 두세요.',
       understood: '되돌릴 수 없다는 것을 확인했어요',
       confirm: '탈퇴하기',

@@ -5,11 +5,13 @@ import type { PolicyText } from './text';
 export const WHAT_STAYS: Record<Language, string[]> = {
   ko: [
     '발행되었거나 수령·취소 처리된 계산서는 수정 이력, PDF와 함께 세무 기록으로 남습니다. 여기에는 당시의 상호, 대표자, 사업자등록번호, 주소, 업태, 종목, 계산서 이메일과 거래 날짜·품목·금액이 들어 있습니다. 자동으로 삭제되는 기한은 없습니다.',
+    '도매상에 발행을 요청한 계산서는 이미 발행되었을 수 있으므로 요청한 내용 그대로 남고, 그 도매상이 받은 링크와 파일에도 남습니다. 영수증 사진은 삭제됩니다.',
     '탈퇴 전에 만든 백업에는 그 백업을 폐기할 때까지 자료가 남습니다.',
     '이미 보낸 이메일과 도매상이나 세무사가 받은 자료는 회수할 수 없습니다.',
   ],
   en: [
     'Invoices that were issued, received or cancelled stay as tax records, with their revisions and PDFs. They hold your shop’s name, representative, registration number, address, business type and item and invoice e-mail as they then were, and the dates, items and amounts of the purchases. They are not deleted automatically after any period.',
+    'An invoice that we have asked a wholesaler for may already be issued, so it too stays as it was asked for, also behind that wholesaler’s link and in its files. Its receipt photos are deleted.',
     'A backup made before the deletion holds your records until that backup is destroyed.',
     'E-mail already sent, and whatever a wholesaler or your accountant has received, cannot be called back.',
   ],
@@ -33,7 +35,7 @@ export const deleteAccount: PolicyText = {
       '계정은 바로 닫히고 모든 기기에서 로그아웃됩니다. 아래 자료도 곧바로 지우며, 양이 많으면 몇 분이 걸립니다.',
       [
         '로그인 이메일, 비밀번호, 동의 기록, 가게 정보와 사업자등록증',
-        '모든 영수증과 사진, 품목, 메모, 발행되지 않은 계산서',
+        '모든 영수증과 사진, 품목, 메모, 요청도 발행도 하지 않은 계산서',
         '상담 내용, 스캔 대행 신청과 반송 주소, 이메일 발송 기록',
       ],
       '탈퇴한 기기에서 아직 올리지 못한 사진도 지웁니다. 다른 기기에 남은 사진은 그 기기에서 앱이나 사이트 데이터를 지우면 없어집니다.',
@@ -57,7 +59,7 @@ export const deleteAccount: PolicyText = {
       'The account closes at once, and every device is signed out. These are erased straight away, which takes some minutes for a large shop:',
       [
         'Your sign-in e-mail, password, record of agreement, shop profile and certificate',
-        'Every receipt, photo, line and note, and invoices that were never issued',
+        'Every receipt, photo, line and note, and invoices that were neither asked for nor issued',
         'Your chat, scan requests with their return addresses, and the record of e-mail sent to you',
       ],
       'Photos still waiting on the device that you delete from are erased too. Those on another device go when you remove the app, or the site’s data, there.',
