@@ -113,7 +113,8 @@ test('every route answers spoiled input with a success or a worded refusal', { t
       for (const [input, headers] of spoiledCalls(operation, ...inputs, [...AWKWARD, ...generated(index)])) {
         const { status, body } = await call(caller, operation, input, headers);
         statuses.add(status);
-        const worded = status < 400 || status === 431 || (typeof body.code === 'string' && body.message);
+        const isPage = operation['x-access'] === 'link' && /<h1>.*\p{Script=Hangul}/u.test(body);
+        const worded = status < 400 || isPage || status === 431 || (typeof body.code === 'string' && body.message);
         if (status >= 500 || !worded)
           faults.push(`${operation.name} ${status} ${JSON.stringify([input, headers]).slice(0, 300)}`);
       }
