@@ -64,6 +64,15 @@ test('a returned message takes it back to issued once, however often it comes', 
   expect(await invoice.notices()).toHaveLength(1);
 });
 
+test('a message that our spent quota sent back is undelivered, and her address is not blamed', async () => {
+  const invoice = await issuedInvoice(server);
+  const reason = 'This account is past its limit for sending mail.';
+  expect(await bounced(replyTo(await invoice.email(), 'MAILER-DAEMON@mx.example', 'Failure', reason))).toBe(true);
+  expect(await invoice.read()).toMatchObject({ status: 'issued', stage: 'undelivered' });
+  expect((await invoice.deliveries())[0].attempts.at(-1).detail).toBe(reason);
+  expect(await invoice.notices()).toMatchObject([{ body: expect.stringContaining('저희 쪽 발송 문제') }]);
+});
+
 test('a bounce counts when it is written in prose, or carries a large attachment back', async () => {
   const invoice = await issuedInvoice(server);
   const prose = replyTo(

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { blameFor } from '../features/mail/blame';
+import { blameFor, isOurFault } from '../features/mail/blame';
 import { insistsOnTls } from '../features/mail/mailer';
 import { readBounce } from '../features/mail/returnedMail';
 import { deliveryReport, replyTo } from './support/bounces';
@@ -24,6 +24,20 @@ test.each([
   ['MAIL FROM', '550 No such user', 'account'],
 ])('at %s, "%s" is put down to the %s', (command, response, blame) => {
   expect(blameFor({ command, response, responseCode: parseInt(response), message: '' })).toBe(blame);
+});
+
+test.each([
+  ['550 5.4.5 Daily user sending limit exceeded', true],
+  ['554 5.7.1 Client host [192.0.2.1] blocked', true],
+  ['550 5.7.26 This mail is not signed', true],
+  ['550 5.1.0 <care@flowers.example>: Sender address rejected: User unknown', true],
+  ['552 Message size exceeds fixed limit', true],
+  ['550 5.1.1 <spam@shop.example>: User unknown', false],
+  ['552 5.2.2 The account is over quota', false],
+  ['550 5.2.1 The mailbox was disabled for spam', false],
+  ['Undelivered Mail Returned to Sender', false],
+])('returned with "%s" is our fault: %s', (reason, isOurs) => {
+  expect(isOurFault(reason)).toBe(isOurs);
 });
 
 test.each([

@@ -75,3 +75,10 @@ export function bounceNotice(invoice: InvoiceContent, recipient: string): string
     '설정에서 계산서 받을 이메일 주소를 고치시면 바로 다시 보내 드려요. 주소가 맞다면 이 채팅으로 알려 주세요. 계산서 탭에서 바로 내려받을 수도 있어요.'
   );
 }
+
+export function ourFaultNotice(invoice: InvoiceContent): string {
+  return (
+    `${describe(invoice)} 이메일이 저희 쪽 발송 문제로 반송됐어요.\n` +
+    '주소는 고치지 않으셔도 돼요. 계산서 탭에서 바로 내려받을 수 있어요.'
+  );
+}

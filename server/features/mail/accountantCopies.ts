@@ -7,16 +7,24 @@ import { enqueue } from '../../core/tasks';
 import { fromNow } from '../../db/columns';
 import { deliveries, deliveryAttempts } from '../../db/schema/mail';
 import { shops } from '../../db/schema/shops';
-import { accountantBounceNotice } from '../../templates/accountantBounceNotice';
+import { accountantBounceNotice, accountantOurFaultNotice } from '../../templates/accountantBounceNotice';
 import { postNotice } from '../chat/messages';
-import { addAttempt, changeDelivery, mayMove, stateAfter, type AttemptEnd, type DeliveryRow } from './attempts';
+import {
+  addAttempt,
+  cameBackThroughUs,
+  changeDelivery,
+  mayMove,
+  stateAfter,
+  type AttemptEnd,
+  type DeliveryRow,
+} from './attempts';
 import { invoiceLetter } from './invoiceLetter';
 import { defineLetter } from './letters';
 
 /** A month's invoices go out together, and one notice does for all of them. */
 const NOTICE_GAP_MS = 86_400_000;
 
-async function tellOfBounce(tx: Tx, shopId: string, recipient: string): Promise<void> {
+async function tellOfBounce(tx: Tx, shopId: string, recipient: string, end: AttemptEnd): Promise<void> {
   const [told] = await tx
     .select({ id: deliveryAttempts.id })
     .from(deliveries)
@@ -30,7 +38,8 @@ async function tellOfBounce(tx: Tx, shopId: string, recipient: string): Promise<
       ),
     )
     .limit(1);
-  if (!told) await postNotice(tx, shopId, accountantBounceNotice(recipient));
+  const notice = cameBackThroughUs(end) ? accountantOurFaultNotice : accountantBounceNotice;
+  if (!told) await postNotice(tx, shopId, notice(recipient));
 }
 
 /** The attempt joins the delivery's history. The invoice's status follows the owner's letter alone. */
@@ -43,7 +52,7 @@ function recordCopy(services: Services, deliveryId: string, end: AttemptEnd): Pr
       .where(and(eq(deliveries.id, deliveryId), mayMove(deliveries.copyState, end)))
       .returning();
     if (!delivery?.copyRecipient) return false;
-    if (copyState === 'bounced') await tellOfBounce(tx, delivery.shopId, delivery.copyRecipient);
+    if (copyState === 'bounced') await tellOfBounce(tx, delivery.shopId, delivery.copyRecipient, end);
     await addAttempt(tx, deliveryId, delivery.copyRecipient, end);
     return true;
   });

@@ -6,6 +6,7 @@ import { change, type Tx } from '../../core/change';
 import type { Services } from '../../core/services';
 import { deliveries, deliveryAttempts } from '../../db/schema/mail';
 import { invoicesNoted } from '../../ledger/events';
+import { isOurFault } from './blame';
 
 export type DeliveryRow = typeof deliveries.$inferSelect;
 
@@ -19,6 +20,11 @@ export interface AttemptEnd {
 export function stateAfter({ outcome, isLastTry }: AttemptEnd): DeliveryState {
   if (outcome === 'deferred') return isLastTry ? 'failed' : 'pending';
   return outcome === 'accepted' ? 'sent' : 'bounced';
+}
+
+/** A mail server may accept a message, and only then find our quota spent or our sender blocked. */
+export function cameBackThroughUs({ outcome, detail }: AttemptEnd): boolean {
+  return outcome === 'returned' && isOurFault(detail);
 }
 
 /** A bounce is final: it may overtake the note that the message was accepted, and may arrive twice. */

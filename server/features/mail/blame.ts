@@ -23,6 +23,12 @@ const NO_MAILBOX =
 export const ABOUT_TLS = /certificate|\b(ssl|tls|starttls)\b/i;
 const QUOTA = /quota|limit|throttl|too many|\brate\b/i;
 
+export const SENDING_LIMIT =
+  /\b(sending|sender|daily|hourly)\b.{0,20}\b(limit|quota)|limit for sending|mails per hour/i;
+const SENDER_REFUSED =
+  /sender.{0,30}(reject|block|denied|verif)|client host|bl[ao]ck ?list|\b(spf|dkim|dmarc|spam\w*|reputation|unauthenticated)\b/i;
+const SENDER_STATUS = /^(1\.[78]|2\.3|3\.4|4\.5|7\.2\d)$/;
+
 export function withoutAddresses(text: string): string {
   return text.replace(/[^\s<>@]{1,64}@[^\s<>@]+/g, '…');
 }
@@ -53,6 +59,14 @@ export function blameFor({ code, command, message, response, responseCode = 0 }:
     isBare || RECIPIENT_STATUSES.includes(status) || NO_MAILBOX.test(words) || /gr[ae]ylist/i.test(words);
   if (!isTheirs) return 'account';
   return isTemporary ? 'recipient_for_now' : 'recipient';
+}
+
+/** Whether a returned message's reason names our account or the letter. One that says nothing clear is the address's. */
+export function isOurFault(reason: string): boolean {
+  const words = withoutAddresses(reason);
+  const status = STATUS.exec(words)?.[1] ?? '';
+  if ((RECIPIENT_STATUSES.includes(status) || NO_MAILBOX.test(words)) && !ABOUT_SENDER.test(words)) return false;
+  return SENDER_STATUS.test(status) || [SENDING_LIMIT, SENDER_REFUSED, TOO_LARGE].some((sign) => sign.test(words));
 }
 
 /** What is wrong with our account. */

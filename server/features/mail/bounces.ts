@@ -1,5 +1,5 @@
 import type { Services } from '../../core/services';
-import { tidyDetail } from './blame';
+import { isOurFault, tidyDetail, withoutAddresses } from './blame';
 import { LETTER_KINDS } from './letters';
 import { readBounce } from './returnedMail';
 import { findTrace } from './traces';
@@ -10,5 +10,9 @@ export async function receiveBounce(services: Services, raw: Buffer): Promise<bo
   const trace = bounce && (await findTrace(services.db, bounce.ids));
   const kind = trace && LETTER_KINDS.get(trace.kind);
   if (!kind) return false;
-  return (await kind.returned(services, trace.payload, tidyDetail(bounce.reason))) !== false;
+  const detail = tidyDetail(bounce.reason);
+  const isNews = (await kind.returned(services, trace.payload, detail)) !== false;
+  if (isNews && isOurFault(detail))
+    services.log.error({ kind: trace.kind, detail: withoutAddresses(detail) }, 'a letter came back through our fault');
+  return isNews;
 }

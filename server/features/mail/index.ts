@@ -1,7 +1,7 @@
 import { on } from '../../core/events';
 import type { Feature } from '../../core/feature';
 import { invoiceRevised } from '../../ledger/events';
-import { bounceNotice } from '../../templates/invoiceEmail';
+import { bounceNotice, ourFaultNotice } from '../../templates/invoiceEmail';
 import { postNotice } from '../chat/messages';
 import { shopChanged } from '../shops/shops';
 import { resendBouncedCopies, sendAccountantCopies } from './accountantCopies';
@@ -25,8 +25,8 @@ export const mail: Feature = {
       if (before?.accountantEmail && after.accountantEmail !== before.accountantEmail)
         await resendBouncedCopies(tx, after.id);
     }),
-    on(invoiceBounced, (tx, { shopId, invoice, recipient }) =>
-      postNotice(tx, shopId, bounceNotice(invoice, recipient)),
+    on(invoiceBounced, (tx, { shopId, invoice, recipient, isOurs }) =>
+      postNotice(tx, shopId, isOurs ? ourFaultNotice(invoice) : bounceNotice(invoice, recipient)),
     ),
   ],
 };

@@ -6,12 +6,25 @@ import { deliveries } from '../../db/schema/mail';
 import { loadInvoiceContent, type InvoiceContent } from '../../ledger/invoices/content';
 import { setEmailed } from '../../ledger/invoices/emailed';
 import { copyToAccountant } from './accountantCopies';
-import { addAttempt, changeDelivery, mayMove, stateAfter, type AttemptEnd, type DeliveryRow } from './attempts';
+import {
+  addAttempt,
+  cameBackThroughUs,
+  changeDelivery,
+  mayMove,
+  stateAfter,
+  type AttemptEnd,
+  type DeliveryRow,
+} from './attempts';
 
-export const invoiceBounced = defineEvent<{ shopId: string; invoice: InvoiceContent; recipient: string }>(['invoices']);
+export const invoiceBounced = defineEvent<{
+  shopId: string;
+  invoice: InvoiceContent;
+  recipient: string;
+  isOurs: boolean;
+}>(['invoices']);
 
 /** Returns the invoice to `issued`, unless a revision or a later delivery has overtaken this one. */
-async function bounceInvoice(tx: Tx, delivery: DeliveryRow): Promise<void> {
+async function bounceInvoice(tx: Tx, delivery: DeliveryRow, end: AttemptEnd): Promise<void> {
   const { invoiceId, shopId, recipient } = delivery;
   const later = and(
     eq(deliveries.invoiceId, invoiceId),
@@ -22,7 +35,7 @@ async function bounceInvoice(tx: Tx, delivery: DeliveryRow): Promise<void> {
   const invoice = await loadInvoiceContent(tx, invoiceId);
   if (invoice?.revision !== delivery.revision) return;
   await setEmailed(tx, delivery, false);
-  await tx.emit(invoiceBounced, { shopId, invoice, recipient });
+  await tx.emit(invoiceBounced, { shopId, invoice, recipient, isOurs: cameBackThroughUs(end) });
 }
 
 /** Records how an attempt ended, and moves the delivery and its invoice. Returns whether anything was recorded. */
@@ -39,7 +52,7 @@ export function recordOutcome(services: Services, deliveryId: string, end: Attem
       await setEmailed(tx, delivery, true);
       await copyToAccountant(tx, delivery);
     }
-    if (state === 'bounced') await bounceInvoice(tx, delivery);
+    if (state === 'bounced') await bounceInvoice(tx, delivery, end);
     await addAttempt(tx, deliveryId, delivery.recipient, end);
     return true;
   });

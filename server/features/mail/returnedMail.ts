@@ -1,5 +1,6 @@
 // Tells a message that reports a lasting failure from delay warnings, replies and other mail.
 import PostalMime, { type Email } from 'postal-mime';
+import { SENDING_LIMIT } from './blame';
 import { LETTER_HEADER } from './mailer';
 
 /** The report and our headers come first; the rest of a returned message is our own attachment. */
@@ -64,7 +65,7 @@ export async function readBounce(raw: Buffer): Promise<Bounce | undefined> {
 
   const reason =
     field(report ?? '', 'diagnostic-code')?.replace(/^smtp;\s*/i, '') ||
-    prose.split('\n').find((line) => LASTING_REPLY.test(line)) ||
+    prose.split('\n').find((line) => LASTING_REPLY.test(line) || SENDING_LIMIT.test(line)) ||
     field(report ?? '', 'status') ||
     message.subject;
   const quoted = [...parts.map(({ text }) => text), body].join('\n');
