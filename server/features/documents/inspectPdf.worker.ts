@@ -3,8 +3,8 @@ import { PDFiumLibrary } from '@hyzyla/pdfium';
 export interface PdfFacts {
   /** It opens only with a password. One that merely forbids printing or copying does not count. */
   isLocked: boolean;
-  /** That of the first page, where it can be read. */
-  text: string;
+  /** The text of each page, where it can be read. */
+  pages: string[];
 }
 
 const library = PDFiumLibrary.init();
@@ -14,9 +14,9 @@ export default async function inspectPdf(bytes: Uint8Array): Promise<PdfFacts> {
   let document;
   try {
     document = await pdfium.loadDocument(bytes);
-    return { isLocked: false, text: document.getPage(0).getText() };
+    return { isLocked: false, pages: Array.from(document.pages(), (page) => page.getText()) };
   } catch (error) {
-    return { isLocked: /password/i.test(String(error)), text: '' };
+    return { isLocked: /password/i.test(String(error)), pages: [] };
   } finally {
     document?.destroy();
   }

@@ -1,4 +1,5 @@
 // The PDFs that a wholesaler uploads on its page.
+import { normalizeBizRegNo } from '@flower/domain/bizRegNo';
 import { MAX_INVOICE_PDF_BYTES } from '@flower/domain/invoices';
 import { groupDigits } from '@flower/domain/money';
 import { describeProblem, Refusal } from '@flower/domain/problems';
@@ -42,6 +43,13 @@ export function chosenRow(rows: AskHead[], chosen: AskHead): FindRow {
   };
 }
 
+/** Whether a page is made out to somebody else, who may be in none of our requests. */
+function isForAnother(page: string, row: AskHead): boolean {
+  const numbers = (page.match(/(?<![\d-])\d{3}-\d{2}-\d{5}(?![\d-])/g) ?? []).map(normalizeBizRegNo);
+  const own = [row.supplier.bizRegNo, row.before?.supplierNo, row.before?.buyerNo];
+  return !namesBuyer(page, row) && numbers.some((number) => !own.includes(number));
+}
+
 async function attachOne(
   services: Services,
   holder: LinkHolder,
@@ -50,7 +58,8 @@ async function attachOne(
   findRow: FindRow,
 ): Promise<AskHead> {
   const facts = await inspectPdf(bytes);
-  const row = findRow(`${name} / ${facts.text}`);
+  const row = findRow([name, ...facts.pages].join(' / '));
+  if (facts.pages.some((page) => isForAnother(page, row))) throw new Refusal('pdf_of_other_shop');
   await withStoredPdf(services, bytes, facts, (key) =>
     changeInSteps(services, holder, [row.invoiceId], async (tx, [current]) => {
       const invoice = found(current);

@@ -25,7 +25,7 @@ function receiptCard(path: string, receipt: ListedReceipt, sheets: string[] = []
   };
   return html`<li class="card">
     ${pair(day, won(receipt.totalAmount))}<small>${itemSummary([receipt])}</small>
-    ${sheets.length > 0 ? sheets.map(photo) : html`<small>요청 뒤에 빠진 영수증이라 사진을 볼 수 없어요.</small>`}
+    ${sheets.length > 0 ? sheets.map(photo) : html`<small>요청 뒤에 빠졌거나 다른 영수증과 함께 찍혀서 사진을 볼 수 없어요.</small>`}
   </li>`;
 }
 
