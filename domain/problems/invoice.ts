@@ -107,6 +107,11 @@ export const invoiceProblems = {
     en: 'Choose whether it is paid or still owed.',
     ko: '영수인지 청구인지 골라 주세요.',
   },
+  hometax_file_requested: {
+    status: 409,
+    en: 'This file has since gone into a request to the wholesaler. Find it under that request.',
+    ko: '이 파일은 그사이 도매상 발행 요청에 들어갔어요. 보낸 요청에서 확인해 주세요.',
+  },
   pdf_shop_unknown: {
     status: 400,
     en: "It is not clear which one shop this PDF is for. Upload it on that shop's page.",
@@ -114,8 +119,8 @@ export const invoiceProblems = {
   },
   pdf_of_other_shop: {
     status: 400,
-    en: "This PDF has another shop's registration number in it.",
-    ko: '다른 꽃집의 사업자등록번호가 적힌 PDF예요.',
+    en: "This PDF has another shop's registration number in it. Upload one PDF for each shop.",
+    ko: '다른 꽃집의 사업자등록번호가 적힌 PDF예요. 꽃집마다 따로 저장해서 올려 주세요.',
   },
   too_many_pdfs: {
     status: 413,

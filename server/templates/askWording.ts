@@ -57,3 +57,16 @@ export function lacksRepresentative(rows: AskHead[]): string | false {
     '파일의 공급자 성명 칸이 비어 있어요. 올리기 전에 채워 주세요.'
   );
 }
+
+/** A file keeps its rows, also one that has since been corrected, closed, or left to its owner's own form. */
+export function outdatedInFiles(rows: AskHead[]): string | false {
+  const outdated = rows
+    .filter(
+      ({ kind, answer, isCurrent, status }) => kind === 'new' && !answer && (!isCurrent || status !== 'requested'),
+    )
+    .map(({ buyer, totalAmount }) => `${buyer.name} ${won(totalAmount)}`);
+  return (
+    outdated.length > 0 &&
+    `요청 뒤에 바뀌었거나 따로 처리하기로 한 건이 파일에 들어 있어요. 두 번 발행되지 않게, 아직 안 올리셨다면 이 줄은 지우고 올려 주세요: ${outdated.join(', ')}`
+  );
+}

@@ -3,7 +3,7 @@ import { invoiceDueDate } from '@flower/domain/dueDate';
 import type { Payment } from '@flower/domain/invoiceWord';
 import type { InvoiceRequest } from '@flower/domain/requests';
 import type { AskHead } from '../ledger/invoices/asks';
-import { amountChange, KIND_NAMES, kindCounts, lacksRepresentative } from './askWording';
+import { amountChange, KIND_NAMES, kindCounts, lacksRepresentative, outdatedInFiles } from './askWording';
 import { letterText, type Fact, type LetterText } from './letterBody';
 import { koreanDay, koreanMonth, PAYMENT_NAMES } from './wording';
 
@@ -47,6 +47,7 @@ export function requestLetter(request: Addressed, rows: AskHead[], payment?: Pay
         payment && '첨부한 엑셀 파일은 홈택스 일괄발급에 한 번만 올려 주세요. 앞서 보내 드린 건은 들어 있지 않아요.',
         payment && `파일에는 '${PAYMENT_NAMES[payment]}'로 적혀 있어요. 다르면 링크에서 맞는 파일을 받아 주세요.`,
         lacksRepresentative(rows),
+        outdatedInFiles(rows),
       ],
     },
     {

@@ -118,5 +118,8 @@ function takeFile(services: Services, caller: Caller, query: HometaxFileQuery, i
 
 export async function exportHometax(services: Services, caller: Caller, query: HometaxFileQuery): Promise<Download> {
   const known = await lookUp(services.db, query);
-  return writeHometaxFile(services.db, Array.isArray(known) ? await takeFile(services, caller, query, known) : known);
+  const file = Array.isArray(known) ? await takeFile(services, caller, query, known) : known;
+  // An address that was listed before a request went would hand its rows out a second time.
+  if (file.requestId) throw new Refusal('hometax_file_requested');
+  return writeHometaxFile(services.db, file);
 }

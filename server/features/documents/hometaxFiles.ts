@@ -34,14 +34,16 @@ export function fileStem(yearMonth: string, { name, bizRegNo }: Supplier): strin
 }
 
 export function describeFile(
-  file: HometaxFileQuery & { at?: string },
+  file: HometaxFileQuery & { at?: string; requestId?: string | null },
   supplier: Supplier,
   rows: { totalAmount: number }[],
 ): FileFacts {
-  const { yearMonth, wholesalerId, taxType, part } = file;
+  const { yearMonth, wholesalerId, taxType, part, requestId } = file;
   return {
     name: `${fileStem(yearMonth, supplier)}_${FORM_TITLES[taxType]}_홈택스_${part}.xlsx`,
-    url: `/invoices/hometax/file?${new URLSearchParams({ yearMonth, wholesalerId, taxType, part: `${part}` })}`,
+    url: requestId
+      ? `/invoice-requests/${requestId}/files/${taxType}/${part}`
+      : `/invoices/hometax/file?${new URLSearchParams({ yearMonth, wholesalerId, taxType, part: `${part}` })}`,
     taxType,
     part,
     rowCount: rows.length,

@@ -54,7 +54,8 @@ export async function readOutgoing(
   for (const step of chunks(wanted, PARTIES_AT_ONCE)) {
     const parties = await loadParties(services.db, idsOf(step));
     for (const invoice of step) {
-      const both = parties.get(invoice.id)!;
+      const both = parties.get(invoice.id);
+      if (!both) continue;
       rows.push({
         ...both,
         wholesalerId: invoice.wholesalerId,

@@ -17,7 +17,7 @@ import { recordListed } from '../../ledger/invoices/listed';
 import { overviewPage } from '../../templates/requestPage/overview';
 import { rowPage } from '../../templates/requestPage/row';
 import { listPage, listRefusedPage, pdfsPage } from '../../templates/requestPage/uploads';
-import { describeTaken, writeHometaxFile } from '../documents/hometaxFiles';
+import { describeTaken } from '../documents/hometaxFiles';
 import { compareLists, listedInvoices } from '../hometax/compare';
 import { readHometaxUploads } from '../hometax/uploads';
 import { noteRequest } from './change';
@@ -25,7 +25,7 @@ import { markOpened } from './delivery';
 import { checkPayment, listedFormSchema, paymentFormSchema, readRowAnswer, rowFormSchema } from './forms';
 import { attachIssuedPdfs, chosenRow, rowNamedIn } from './issuedPdfs';
 import { sendPage, servePlainPages } from './pageScope';
-import { filesOf, readRequest, rowsOf } from './read';
+import { filesOf, readRequest, rowsOf, writeRequestFile } from './read';
 import { sheetsOfRow } from './receiptPhotos';
 import { statementPdf } from './statement';
 
@@ -108,11 +108,8 @@ const reading: Routes = (api, services) => {
         querystring: paymentFormSchema,
       },
     },
-    async ({ linkHolder, params, query }, reply) => {
-      const files = await filesOf(db, linkHolder.recordId);
-      const file = files.find(({ taxType, part }) => taxType === params.taxType && part === params.part);
-      return sendDownload(reply, await writeHometaxFile(db, found(file), query.payment));
-    },
+    async ({ linkHolder, params, query }, reply) =>
+      sendDownload(reply, await writeRequestFile(db, linkHolder.recordId, params, query.payment)),
   );
 };
 

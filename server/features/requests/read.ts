@@ -1,3 +1,4 @@
+import type { Payment } from '@flower/domain/invoiceWord';
 import { chunks } from '@flower/domain/lists';
 import type { InvoiceRequest, RequestDetail, RequestScope } from '@flower/domain/requests';
 import { and, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
@@ -13,7 +14,13 @@ import { idsOf } from '../../ledger/invoices/words';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
 import { requestMessage } from '../../templates/requestLetter';
 import { byShop } from '../../templates/wording';
-import { describeTaken, selectFiles, type HometaxFile } from '../documents/hometaxFiles';
+import {
+  describeTaken,
+  selectFiles,
+  writeHometaxFile,
+  type Download,
+  type HometaxFile,
+} from '../documents/hometaxFiles';
 
 export type RequestRow = typeof invoiceRequests.$inferSelect;
 export type LoadedRequest = RequestRow & InvoiceRequest;
@@ -86,6 +93,16 @@ export async function rowsOf<Row extends AskHead>(
 
 export function filesOf(db: Db, requestId: string): Promise<HometaxFile[]> {
   return selectFiles(db, eq(hometaxFiles.requestId, requestId));
+}
+
+export async function writeRequestFile(
+  db: Db,
+  requestId: string,
+  { taxType, part }: Pick<HometaxFile, 'taxType' | 'part'>,
+  payment?: Payment,
+): Promise<Download> {
+  const file = (await filesOf(db, requestId)).find((each) => each.taxType === taxType && each.part === part);
+  return writeHometaxFile(db, found(file), payment);
 }
 
 export async function readRequestDetail(services: Services, id: string): Promise<RequestDetail> {

@@ -1,4 +1,5 @@
 import { idParamsSchema } from '@flower/domain/api';
+import { taxTypeSchema } from '@flower/domain/money';
 import {
   confirmedScopeSchema,
   invoiceRequestSchema,
@@ -11,7 +12,7 @@ import type { Routes } from '../../core/http/api';
 import { sendDownload } from '../../core/http/files';
 import { issueConfirmed } from './confirmed';
 import { markHanded, resendRequest, revokeLink } from './delivery';
-import { listRequests, readRequestDetail } from './read';
+import { listRequests, readRequestDetail, writeRequestFile } from './read';
 import { previewRequests, sendRequests } from './send';
 import { statementPdf } from './statement';
 
@@ -77,6 +78,18 @@ export const requestRoutes: Routes = (api, services) => {
     '/invoice-requests/:id/statement',
     { config, schema: { summary: "A request's statement by shop and date, as a PDF", params: idParamsSchema } },
     async ({ params }, reply) => sendDownload(reply, await statementPdf(services, params.id)),
+  );
+
+  api.get(
+    '/invoice-requests/:id/files/:taxType/:part',
+    {
+      config,
+      schema: {
+        summary: "One of a request's Hometax files",
+        params: idParamsSchema.extend({ taxType: taxTypeSchema, part: z.coerce.number() }),
+      },
+    },
+    async ({ params }, reply) => sendDownload(reply, await writeRequestFile(services.db, params.id, params)),
   );
 
   for (const [name, move, summary] of MOVES) {

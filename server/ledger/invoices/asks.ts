@@ -10,8 +10,9 @@ import { loadInvoiceContents, type InvoiceContent } from './content';
 import { recordHandouts } from './handouts';
 import { idsOf, overtakeAsks, saveStandings, withWord } from './words';
 
-/** A row as it went to the wholesaler, without its receipts. */
-export type AskHead = Omit<typeof invoiceAsks.$inferSelect, 'receiptList'> & Pick<Invoice, 'yearMonth' | 'taxType'>;
+/** A row as it went to the wholesaler, without its receipts. `status` is its invoice's today. */
+export type AskHead = Omit<typeof invoiceAsks.$inferSelect, 'receiptList'> &
+  Pick<Invoice, 'yearMonth' | 'taxType' | 'status'>;
 export type Ask = AskHead & Pick<InvoiceContent, 'receipts'>;
 
 /** Whether the next request has something to say of this invoice. A confirmed one may have changed since. */
@@ -69,7 +70,7 @@ export async function recordAsks(tx: Tx, wanted: Invoice[], requestId: string | 
 }
 
 const { receiptList, ...askColumns } = getTableColumns(invoiceAsks);
-const headFields = { ...askColumns, yearMonth: invoices.yearMonth, taxType: invoices.taxType };
+const headFields = { ...askColumns, yearMonth: invoices.yearMonth, taxType: invoices.taxType, status: invoices.status };
 const itsInvoice = eq(invoices.id, invoiceAsks.invoiceId);
 
 export function loadAskHeads(db: Db, which: SQL | undefined): Promise<AskHead[]> {
