@@ -20,9 +20,10 @@ export function isVoid({ receiptCount }: Pick<Invoice, 'receiptCount'>): boolean
 
 /** A later revision corrects an invoice that was issued already, so only the first can be overdue. */
 export function isOverdue(
-  invoice: Pick<Invoice, 'closedAt' | 'dueDate' | 'revision' | 'receiptCount'>,
+  invoice: Pick<Invoice, 'closedAt' | 'dueDate' | 'revision' | 'receiptCount' | 'orphaned'>,
   today = seoulDate(),
 ): boolean {
+  if (invoice.orphaned) return false;
   return isOpen(invoice) && invoice.revision === 1 && !isVoid(invoice) && isPastDue(invoice.dueDate, today);
 }
 

@@ -56,9 +56,9 @@ async function countInvoices(db: Db, shopIds: string[] | null, month?: string): 
       totalAmount: row.totalAmount,
       overdue: row.overdue,
       changed: row.changed,
-      handled: row.status !== 'self_issue' && row.askState !== 'held',
+      handled: shopId !== null && row.status !== 'self_issue' && row.askState !== 'held',
       opened: row.askState === 'asked' && row.opened,
-      answered: row.status !== 'self_issue' && (row.askState === 'confirmed' || isKnownIssued(row)),
+      answered: shopId !== null && row.status !== 'self_issue' && (row.askState === 'confirmed' || isKnownIssued(row)),
     }),
   }));
 }

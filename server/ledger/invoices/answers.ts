@@ -9,6 +9,7 @@ import type { Tx } from '../../core/change';
 import type { Services } from '../../core/services';
 import { found } from '../../db/results';
 import { invoiceAsks } from '../../db/schema/requests';
+import { closeConfirmedOrphans } from './askedOrphans';
 import { loadAskHeads, type AskHead } from './asks';
 import { changeInSteps, recordInvoiceEvents, type InvoiceEvent } from './change';
 import { idsOf, saveStandings, withWord } from './words';
@@ -86,9 +87,10 @@ async function recordAnswers(
     where ${invoiceAsks.id} = s.id and ${inArray(invoiceAsks.id, idsOf(answered))}`);
   await saveStandings(
     tx,
-    standings.filter(({ orphaned }) => !orphaned),
+    standings.filter((invoice) => !invoice.orphaned || isOpen(invoice)),
   );
   await recordInvoiceEvents(tx, events);
+  await closeConfirmedOrphans(tx, standings);
 }
 
 /** "Issued all": answers each row of the request that has no answer. What was said of a single row stands. */

@@ -9,6 +9,7 @@ import type { Services } from '../../core/services';
 import { invoices } from '../../db/schema/invoices';
 import { invoiceAsks } from '../../db/schema/requests';
 import { approvalClaims } from './approvals';
+import { closeConfirmedOrphans } from './askedOrphans';
 import { changeInSteps, recordInvoiceEvents } from './change';
 import { closeAll } from './close';
 import { passing } from './closingChecks';
@@ -27,7 +28,7 @@ export interface Listed {
 /** An owner's list speaks only for her own self-issue invoices. */
 function mayRecord(actor: Actor, invoice: Invoice): boolean {
   return (
-    !invoice.orphaned &&
+    (!invoice.orphaned || isOpen(invoice)) &&
     (actor.role !== 'owner' || (invoice.shopId === actor.shopId && invoice.status === 'self_issue'))
   );
 }
@@ -145,8 +146,10 @@ export async function recordListed(services: Services, actor: Actor, listed: Lis
       allowed.filter((invoice) => isNews(invoice, rowOf(invoice))),
       rowOf,
     );
+    await closeConfirmedOrphans(tx, heard);
     if (actor.role === 'link') return;
     const received = allowed
+      .filter(({ orphaned }) => !orphaned)
       .map((invoice) => heard.find(({ id }) => id === invoice.id) ?? invoice)
       .filter(
         (invoice) =>

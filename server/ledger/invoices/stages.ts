@@ -76,7 +76,7 @@ export function groupWaiting(db: Db, which: SQL | undefined): Promise<WaitingGro
 
 export function isOverdueInvoice(): SQL<boolean> {
   return sql`(${invoices.closedAt} is null and ${invoices.revision} = 1 and ${invoices.receiptCount} > 0
-    and ${invoices.yearMonth} < ${firstUndueMonth()})`;
+    and ${invoices.shopId} is not null and ${invoices.yearMonth} < ${firstUndueMonth()})`;
 }
 
 /** Few receipts wait and most invoices are closed, so the late ones are found from the receipts that `among` picks. */
