@@ -87,3 +87,57 @@ test('the preview passes over an invoice that a colleague empties meanwhile', as
   const { counts } = await previewRequests(services, { yearMonth: '2025-05', wholesalerId: month.partner.id });
   expect(counts.new).toBe(1);
 });
+
+describe('after a shop is deleted', () => {
+  const read = (id) => server.operator.get(`/invoices/${id}`);
+
+  test('its row stays in the file as it was asked, and is issued only once the wholesaler says so', async () => {
+    const month = await newMonth();
+    const a = await month.shop('가', 1_000);
+    const {
+      page,
+      files,
+      invoiceIds: [id],
+    } = await month.send();
+    const rows = async () => hometaxRows(await server.operator.get(files[0].url));
+    const sent = await rows();
+    await a.correct(1_500);
+    await a.owner.delete('/account');
+    expect(await rows()).toEqual(sent);
+    expect(await read(id)).toMatchObject({
+      orphaned: true,
+      status: 'requested',
+      shopName: '가',
+      totalAmount: 1_000,
+      receipts: [{ totalAmount: 1_000 }],
+    });
+    expect((await server.operator.send('GET', `/invoices/${id}/pdf`)).status).toBe(200);
+    expect((await page.get((await page.rowPaths())[0])).status).toBe(200);
+    const desk = await server.operator.get(`/invoices/desk?yearMonth=2025-05&wholesalerId=${month.partner.id}`);
+    expect(desk.groups).toMatchObject([{ partnerState: null, counts: { orphaned: 1, overdue: 0 } }]);
+    expect(await month.send()).toBeUndefined();
+
+    await page.post((await page.rowPaths())[0], { amount: '900', issued: 'no' });
+    expect(await read(id)).toMatchObject({ closedAt: null, word: { amount: 900 } });
+    await page.post((await page.rowPaths())[0], { payment: 'paid' });
+    expect(await read(id)).toMatchObject({ status: 'issued', totalAmount: 1_000, word: { by: 'wholesaler' } });
+  });
+
+  test("a correction on its way stays beside what was issued, and Hometax's list closes it", async () => {
+    const month = await newMonth();
+    const a = await month.shop('가', 1_000);
+    await (await month.send()).page.issuedAll();
+    await month.issueConfirmed();
+    await a.buy(500);
+    await a.act('revise', { reason: '추가' });
+    const {
+      page,
+      invoiceIds: [id],
+    } = await month.send();
+    await a.owner.delete('/account');
+    expect(await read(id)).toMatchObject({ closedAt: null, totalAmount: 1_500, history: [{ totalAmount: 1_000 }] });
+    const approvalNo = '202505314100000000000001';
+    await page.post('/listed', { listed: `${id} 1500 ${approvalNo}` });
+    expect(await read(id)).toMatchObject({ status: 'issued', revision: 2, approvalNo, word: { by: 'hometax' } });
+  });
+});

@@ -1,9 +1,9 @@
-import { and, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../core/change';
 import { invoiceNudges } from '../../db/schema/collecting';
 import { invoiceEvents, invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
-import { invoiceAsks } from '../../db/schema/requests';
+import { freezeAsAsked, wasAskedFor } from './askedOrphans';
 import { closeConfirmed } from './close';
 import { revisionOf } from './content';
 import { dropHandouts } from './handouts';
@@ -19,18 +19,20 @@ export async function eraseReceipts(tx: Tx, which: SQL): Promise<void> {
 
 /**
  * For account deletion, before the shop's row goes. These invoices' receipts go. Closed ones stay, with their history
- * and PDFs, and belong to no shop. An open revision falls back to the last closed one; an invoice never closed is
- * removed. One that the wholesaler has confirmed is closed first, since it was issued.
+ * and PDFs, and belong to no shop. One that the wholesaler has confirmed is closed first, and one that it was asked
+ * for stays open. Any other open revision falls back to the last closed one, or is removed if there is none.
  */
 export async function orphanInvoices(tx: Tx, ids: string[]): Promise<void> {
   const named = inArray(invoices.id, ids);
   const open = and(named, isNull(invoices.closedAt));
+  const unasked = and(open, not(wasAskedFor));
 
   await closeConfirmed(tx, await selectInvoices(tx, and(open, isNotNull(invoices.word))));
+  await freezeAsAsked(tx, and(open, wasAskedFor));
   await eraseReceipts(tx, inArray(receipts.invoiceId, ids));
-  await tx.update(invoices).set({ pdfKey: null }).where(open);
+  await tx.update(invoices).set({ pdfKey: null }).where(unasked);
   await dropHandouts(tx, ids);
-  await tx.delete(invoices).where(and(open, eq(invoices.revision, 1)));
+  await tx.delete(invoices).where(and(unasked, eq(invoices.revision, 1)));
 
   await tx
     .update(invoices)
@@ -38,7 +40,7 @@ export async function orphanInvoices(tx: Tx, ids: string[]): Promise<void> {
     .from(invoiceRevisions)
     .where(
       and(
-        open,
+        unasked,
         eq(invoiceRevisions.invoiceId, invoices.id),
         eq(invoiceRevisions.revision, sql`${invoices.revision} - 1`),
       ),
@@ -50,10 +52,9 @@ export async function orphanInvoices(tx: Tx, ids: string[]): Promise<void> {
       eq(invoiceRevisions.revision, invoices.revision),
     )}`,
   );
-  for (const table of [invoiceEvents, invoiceAsks]) {
-    const ofDroppedRevision = and(named, eq(table.invoiceId, invoices.id), gt(table.revision, invoices.revision));
-    await tx.execute(sql`delete from ${table} using ${invoices} where ${ofDroppedRevision}`);
-  }
+  const { invoiceId, revision } = invoiceEvents;
+  const ofDroppedRevision = and(named, eq(invoiceId, invoices.id), gt(revision, invoices.revision));
+  await tx.execute(sql`delete from ${invoiceEvents} using ${invoices} where ${ofDroppedRevision}`);
 
   await tx
     .update(invoiceEvents)

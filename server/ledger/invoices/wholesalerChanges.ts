@@ -2,7 +2,7 @@ import type { Invoice } from '@flower/domain/invoices';
 import type { Word } from '@flower/domain/invoiceWord';
 import { sum } from '@flower/domain/money';
 import { Refusal } from '@flower/domain/problems';
-import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Tx } from '../../core/change';
 import { invoiceEvents, invoiceHandouts, invoices } from '../../db/schema/invoices';
@@ -23,7 +23,7 @@ export async function followPartnership(tx: Tx, wholesalerId: string, which?: SQ
 
 /** Hands the `requested` invoices that match to their owners, who need the form: an attached PDF is set aside. */
 export async function makeSelfIssue(tx: Tx, which: SQL | undefined): Promise<void> {
-  const requested = and(which, eq(invoices.status, 'requested'), isNull(invoices.closedAt));
+  const requested = and(which, eq(invoices.status, 'requested'), isNotNull(invoices.shopId));
   await tx.update(invoices).set({ status: 'self_issue', pdfKey: null }).where(requested);
 }
 
