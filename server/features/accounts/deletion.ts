@@ -33,7 +33,7 @@ async function closeAccount(tx: Tx, { userId, shopId, email }: Caller): Promise<
   tx.afterCommit(({ live }) => live.closeUser(userId));
 }
 
-/** Closes the account, and erases all that it has except its closed invoices. A task finishes a large shop. */
+/** Closes the account, and erases all but invoices that were closed or asked for. A task finishes a large shop. */
 export async function deleteAccount(services: Services, caller: Caller): Promise<void> {
   await change(services, caller, caller.shopId ? [caller.shopId] : [], (tx) => closeAccount(tx, caller));
   try {

@@ -77,7 +77,10 @@ export const accountRoutes: Routes = (api, services) => {
     '/account',
     {
       config: { access: 'owner' },
-      schema: { summary: 'Delete the account and all it holds, except closed invoices', response: { 200: doneSchema } },
+      schema: {
+        summary: 'Delete the account and all it holds, except invoices closed or asked for',
+        response: { 200: doneSchema },
+      },
     },
     async ({ caller }, reply) => {
       await deleteAccount(services, caller);
