@@ -71,7 +71,7 @@ export async function startPostgres() {
     (keep) => keep(launch(command, {}, options)).printed(/ready to accept connections/),
     'SIGQUIT',
   );
-  return { ...part, env: { DATABASE_URL: `postgres://flower@127.0.0.1:${port}/postgres` } };
+  return { ...part, folder, env: { DATABASE_URL: `postgres://flower@127.0.0.1:${port}/postgres` } };
 }
 
 export async function startSeaweed() {
