@@ -15,6 +15,11 @@ test.each([
   ['https://example.com으로', ['https://example.com']],
   ['HTTP://example.com:8080/a_(b)?c=1#d!', ['http://example.com:8080/a_(b)?c=1#d']],
   ['https://example.com/wiki/장미?q=수국 참고', ['https://example.com/wiki/장미?q=수국']],
+  [`${A}/2026년_계산서.pdf를 보세요`, [`${A}/2026년_계산서.pdf`]],
+  [`${A}/2026년1월/b?q=3단&r=1에서`, [`${A}/2026년1월/b?q=3단&r=1`]],
+  ['홈택스www.hometax.go.kr에서조회/발급', ['https://www.hometax.go.kr']],
+  [`${A}와www.example.com`, [A, 'https://www.example.com']],
+  ['www. awww.com a@www.example.com', []],
   [`<a href="${A}">x</a> <${A}>`, [A, A]],
   ['javascript:alert(1) file:///a ftp://example.com tel:010 intent://a mailto:a@example.com 영수증.zip', []],
 ])('%s', (message, links) => {
