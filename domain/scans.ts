@@ -86,6 +86,17 @@ export function isScanOpen(request: Staged): boolean {
   return canCancelScan(request) || takesScannedPhotos(request);
 }
 
+/** How many of the papers that came have no scan. Her estimate stands in until the team has counted them. */
+export function unscannedCount(request: ScanRequest): number {
+  const { receivedCount, estCount, registeredCount, processingCount, rejectedCount } = request;
+  return Math.max(0, (receivedCount ?? estCount) - registeredCount - processingCount - rejectedCount);
+}
+
+/** Her paper is with the team, or may be in the post. */
+export function isPaperAway(request: Staged): boolean {
+  return request.status === 'awaiting_mail' || takesScannedPhotos(request);
+}
+
 /** Why a batch cannot move to a status, if it cannot. It moves forward only, except that a finished one can reopen. */
 export function scanMoveProblem(
   request: Pick<ScanRequest, 'status' | 'processingCount'>,

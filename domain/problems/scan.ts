@@ -11,6 +11,11 @@ export const scanProblems = {
     en: 'Enter the number of receipts, up to 100,000.',
     ko: '영수증 장수를 숫자로 입력해 주세요. 10만 장까지 가능해요.',
   },
+  scan_already_open: {
+    status: 409,
+    en: 'A scan request is already under way. Apply again once it is done or cancelled.',
+    ko: '진행 중인 스캔 대행이 있어요. 끝나거나 취소한 뒤에 다시 신청해 주세요.',
+  },
   scan_already_received: {
     status: 409,
     en: 'The receipts have already arrived, so this can no longer be cancelled.',

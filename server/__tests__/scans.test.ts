@@ -41,6 +41,23 @@ test('the start date runs from 1 January of last year to today', async () => {
   expect((await owner.get('/scan-requests')).items).toHaveLength(1);
 });
 
+test('a shop has one open request, however many it sends at once', async () => {
+  const { owner, cancel } = await applied();
+  const apply = () => owner.send('POST', '/scan-requests', APPLICATION);
+  expect(await apply()).toMatchObject(refused('scan_already_open'));
+  await cancel();
+  expect((await Promise.all([apply(), apply()])).map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test('she is told of mailing instructions and of each change to them, until the paper has come', async () => {
+  const { owner, move } = await applied();
+  for (const mailingInstructions of ['꽃길 1', '꽃길 1', '꽃길 2'])
+    await move('awaiting_mail', { mailingInstructions });
+  await move('received', { mailingInstructions: '꽃길 3' });
+  const { items } = await owner.get('/messages');
+  expect(items.map(({ body }) => body.split('\n')[1])).toEqual(['꽃길 2', '꽃길 1']);
+});
+
 test('a return address is kept only for a return', async () => {
   expect((await applied({ returnOption: 'return', returnAddress: '서울' })).request.returnAddress).toBe('서울');
   expect((await applied({ returnAddress: '서울' })).request.returnAddress).toBeNull();

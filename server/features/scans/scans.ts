@@ -2,6 +2,8 @@ import type { Page, PageQuery } from '@flower/domain/api';
 import { Refusal } from '@flower/domain/problems';
 import type { Receipt } from '@flower/domain/receipts';
 import {
+  canCancelScan,
+  isScanOpen,
   scanMoveProblem,
   takesScannedPhotos,
   type ScanApplication,
@@ -23,6 +25,7 @@ import { scanRequests } from '../../db/schema/scans';
 import { shops } from '../../db/schema/shops';
 import { addReceipt } from '../../ledger/receipts/register';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
+import { postNotice } from '../chat/messages';
 
 const newestFirst = keyset('desc', { createdAt: scanRequests.createdAt, id: scanRequests.id });
 
@@ -71,6 +74,9 @@ export async function readScanRequest(db: Db, caller: Caller, id: string): Promi
 export async function applyForScan(services: Services, caller: Caller, input: ScanApplication): Promise<ScanRequest> {
   return change(services, caller, [ownShopId(caller)], async (tx) => {
     const shop = lockedShop(tx, ownShopId(caller));
+    const earlier = await tx.select().from(scanRequests).where(eq(scanRequests.shopId, shop.id));
+    const isRepeat = earlier.some(({ id }) => id === input.id);
+    if (!isRepeat && earlier.some(isScanOpen)) throw new Refusal('scan_already_open');
     const returnAddress = (input.returnOption === 'return' && input.returnAddress) || null;
     const terms = { ...input, returnAddress };
     // She may have changed the form after a try whose reply was lost.
@@ -116,7 +122,12 @@ export async function changeScanRequest(
       .where(eq(scanRequests.id, id))
       .returning();
     await tx.emit(scanRequestChanged);
-    return { ...before, ...after };
+    const request = { ...before, ...after };
+    const { mailingInstructions } = request;
+    if (canCancelScan(request) && mailingInstructions && mailingInstructions !== before.mailingInstructions) {
+      await postNotice(tx, request.shopId, `스캔 대행 영수증을 이렇게 보내 주세요.\n${mailingInstructions}`);
+    }
+    return request;
   });
 }
 
