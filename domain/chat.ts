@@ -28,6 +28,8 @@ export const messageSchema = z.object({
   /** The receipt that it is about, which may have been deleted since. */
   receiptId: z.string().nullable(),
   about: aboutReceiptSchema.nullable(),
+  /** In the history: its receipt has been deleted, or joined to another. */
+  isReceiptGone: z.literal(true).optional(),
   sentAt: z.string(),
   readAt: z.string().nullable(),
 });
@@ -73,6 +75,7 @@ export type Acknowledgement<Result> = ({ ok: true } & Result) | { ok: false; err
 export const threadSchema = z.object({
   shopId: z.string(),
   shopName: z.string(),
+  shopBizRegNo: z.string(),
   shopStatus: z.enum(SHOP_STATUSES),
   unreadCount: z.number(),
   lastMessage: messageSchema,

@@ -11,7 +11,7 @@ import {
 import { Refusal } from '@flower/domain/problems';
 import { messageText, type AboutReceipt } from '@flower/domain/receiptMessages';
 import type { Receipt } from '@flower/domain/receipts';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { inScope } from '../../core/access';
 import type { Caller } from '../../core/actors';
@@ -23,6 +23,7 @@ import { attachPhoto } from '../../core/photos';
 import type { Services } from '../../core/services';
 import type { Db } from '../../db/database';
 import { messages } from '../../db/schema/chat';
+import { receipts } from '../../db/schema/receipts';
 import { findReceipt } from '../../ledger/receipts/read';
 import { announceUnread, extendThread, threadOf } from './threads';
 
@@ -35,12 +36,16 @@ const newestFirst = keyset('desc', { seq: messages.seq });
 export async function listMessages(db: Db, caller: Caller, query: MessageQuery): Promise<Page<ChatMessage>> {
   const ofReceipt = query.receiptId ? eq(messages.receiptId, query.receiptId) : undefined;
   const rows = await db
-    .select()
+    .select({ ...getTableColumns(messages), foundId: receipts.id })
     .from(messages)
+    .leftJoin(receipts, and(eq(receipts.id, messages.receiptId), eq(receipts.shopId, messages.shopId)))
     .where(and(inScope(messages.shopId, caller, query.shopId), ofReceipt, newestFirst.after(query.cursor)))
     .orderBy(...newestFirst.orderBy)
     .limit(pageRows(query));
-  return newestFirst.page(rows, query);
+  const marked = rows.map(({ foundId, ...message }) =>
+    foundId === message.receiptId ? message : { ...message, isReceiptGone: true as const },
+  );
+  return newestFirst.page(marked, query);
 }
 
 async function appendMessage(tx: Tx, values: MessageValues): Promise<ChatMessage> {

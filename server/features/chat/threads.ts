@@ -96,6 +96,7 @@ export async function listThreads(db: Db, query: PageQuery): Promise<Page<Thread
     .select({
       shopId: threads.shopId,
       shopName: shops.name,
+      shopBizRegNo: shops.bizRegNo,
       shopStatus: shops.status,
       unreadCount: threads.unreadByTeam,
       lastSeq: threads.lastSeq,
