@@ -7,13 +7,15 @@ import { openBacking } from '../server/backing';
 import { packagePath } from '../server/paths';
 import { startServer } from '../server/server';
 import { readSettings } from '../server/settings';
-import { DEMO_OPERATOR, DEMO_OWNER, seedDemo } from './seed';
+import { DEMO_OPERATOR, DEMO_OWNER, NEWER_SHOPS, seedDemo } from './seed';
 
 /** A year, and three months more so that the chart has the year before to compare with. */
 const DAYS = 460;
 const FOLDER = packagePath('demo-data');
 /** Written last, so that a half-filled folder is started over. */
 const PASSWORD_FILE = join(FOLDER, 'password.txt');
+/** The path of a wholesaler's page. */
+const LINK_FILE = join(FOLDER, 'link.txt');
 
 const filled = existsSync(PASSWORD_FILE);
 if (!filled) await rm(FOLDER, { recursive: true, force: true });
@@ -45,14 +47,16 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void serv
 
 if (!filled) {
   console.log('Drawing and entering a year of made-up receipts…');
-  await seedDemo(server.url, password, DAYS);
+  await writeFile(LINK_FILE, await seedDemo(server.url, password, DAYS));
   await writeFile(PASSWORD_FILE, password);
 }
+const link = existsSync(LINK_FILE) ? server.url + (await readFile(LINK_FILE, 'utf8')) : 'start over to get a link';
 console.log(`
-  App       ${server.url}/app/
-  Mailbox   http://127.0.0.1:${webmail?.getPort()}/
-  Owner     ${DEMO_OWNER}
-  Operator  ${DEMO_OPERATOR}
-  Password  ${password}
+  App         ${server.url}/app/
+  Mailbox     http://127.0.0.1:${webmail?.getPort()}/
+  Owner       ${DEMO_OWNER} (newer shops: ${Object.keys(NEWER_SHOPS).join(', ')})
+  Operator    ${DEMO_OPERATOR}
+  Password    ${password}
+  Wholesaler  ${link}
 
 Delete demo-data/ to start over.`);

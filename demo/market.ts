@@ -3,6 +3,7 @@ import { bizRegNoCheckDigit } from '@flower/domain/bizRegNo';
 import { shiftDate } from '@flower/domain/dates';
 import type { TaxType } from '@flower/domain/money';
 import type { ShopInput } from '@flower/domain/shops';
+import type { Unit } from '@flower/domain/units';
 import type { WholesalerInput } from '@flower/domain/wholesalers';
 import type { Random } from './random';
 
@@ -32,6 +33,9 @@ const USUAL_PRICES = {
 };
 type Item = keyof typeof USUAL_PRICES;
 export const ITEMS = Object.keys(USUAL_PRICES) as Item[];
+
+const OTHER_UNITS: Record<string, Unit> = { 수국: '대', 포장지: '묶음', 리본: '롤', 플로랄폼: '박스', 화병: '개' };
+export const unitOf = (itemName: string): Unit => OTHER_UNITS[itemName] ?? '단';
 
 export interface Wholesaler {
   details: WholesalerInput & { bizRegNo: string; defaultTaxType: TaxType };
