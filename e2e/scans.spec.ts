@@ -69,6 +69,12 @@ test('a batch goes from its row in the queue through instructions and entry to d
   await expect(button(page, 'Reopen')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByText(/^Nothing is waiting/)).toBeVisible();
+  await button(page, 'Scan batches').click();
+  await page
+    .getByText(/^Done · Discard them/)
+    .first()
+    .click();
+  await expect(button(page, 'Reopen')).toBeVisible();
 });
 
 test('a rejected scan asks the team for a new one, and the owner for nothing', async ({ open, desk }) => {
@@ -107,4 +113,49 @@ test('a rejected scan asks the team for a new one, and the owner for nothing', a
   await chooseFiles(button(page, 'Replace with a new scan'), jpegFile(await newPhoto()));
   await expect(text(hers, 'Processing')).toBeVisible();
   expect((await desk.read(mailed)).photoUrl).not.toBe(mailed.photoUrl);
+});
+
+test('paper that is not scanned is spoken of before a batch ends, or its account', async ({
+  open,
+  owner,
+  operator,
+}) => {
+  const { id } = await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 1, returnOption: 'return' });
+  await operator.patch(`/scan-requests/${id}`, { status: 'received', receivedCount: 200 });
+  const page = await open(operator, `/batch/${id}`, DESKTOP);
+  await button(page, 'Mark done').click();
+  await expect(text(page, 'Not scanned yet: 200')).toBeVisible();
+  const hers = await open(owner, '/settings');
+  await text(hers, 'Delete account').click();
+  await expect(hers.getByText('erases it and your return address')).toBeVisible();
+});
+
+test('an upload goes on after Back, and a reload names the files that it cut off', async ({
+  open,
+  owner,
+  operator,
+}) => {
+  const { id } = await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 9, returnOption: 'discard' });
+  await operator.patch(`/scan-requests/${id}`, { status: 'received' });
+  const page = await open(operator, `/batches?shopId=${owner.shop.id}`, DESKTOP);
+  let gate;
+  await page.route('**/media', (route) => gate.promise.then(() => route.continue()));
+  async function chooseHeldUp(names) {
+    gate = Promise.withResolvers();
+    await text(page, owner.shop.name).click();
+    const files = await Promise.all(
+      [...names].map(async (name) => ({ ...jpegFile(await newPhoto()), name: `${name}.jpg` })),
+    );
+    await chooseFiles(button(page, 'Add photos'), ...files);
+  }
+  await chooseHeldUp('abcde');
+  await expect(text(page, '0 of 5 added')).toBeVisible();
+  await page.goBack();
+  gate.resolve();
+  await expect.poll(async () => (await owner.get(`/scan-requests/${id}`)).processingCount).toBe(5);
+
+  await chooseHeldUp('fg');
+  await expect(text(page, '5 of 7 added')).toBeVisible();
+  await Promise.all([page.waitForEvent('dialog').then((question) => question.accept()), page.reload()]);
+  await expect(text(page, 'f.jpg g.jpg')).toBeVisible();
 });

@@ -42,6 +42,8 @@ export const scans = wording({
     cancel: { open: 'Cancel request', title: 'Cancel this request?', confirm: 'Yes, cancel it', keep: 'Keep it' },
     batch: {
       title: 'Scan batch: {{shop}}',
+      all: 'Scan batches',
+      none: 'No scan requests yet. They appear here when a shop applies.',
       instructionsHint: 'The address, and how to pack and send.',
       receivedCount: 'Count received',
       note: 'Note to the owner',
@@ -56,9 +58,20 @@ export const scans = wording({
       title: 'Receipts to scan again',
       hint: 'The owner no longer has the paper.',
       choose: 'Replace with a new scan',
-      leaveTitle: 'Some receipts still need a new scan',
-      leaveMessage: 'They will not count in the owner’s totals, and this batch will leave the queue.',
-      leave: 'Finish without them',
+    },
+    finish: {
+      title: 'Some receipts are not registered',
+      unscanned: 'Not scanned yet: {{number}}',
+      rescans: 'Some receipts still need a new scan.',
+      return: 'They will not count in the owner’s totals, and the paper is to be returned.',
+      discard: 'They will not count in the owner’s totals, and the paper is to be discarded.',
+      confirm: 'Finish without them',
+    },
+    heldPaper: {
+      return:
+        'Your scan request is not finished. Deleting erases it and your return address, so paper that you mailed cannot be sent back. Ask for it in Chat first.',
+      discard:
+        'Your scan request is not finished. Deleting erases it, so paper that you mailed will be neither registered nor sent back. If you want it back, ask in Chat first.',
     },
     photos: {
       title: 'Scanned photos',
@@ -67,6 +80,12 @@ export const scans = wording({
       progress: '{{added}} of {{total}} added',
       retry: 'Retry the {{number}} that failed',
       skip: 'Leave them out',
+      someFailed: 'Some scans were not added. Their batch lists them.',
+      cutOff: 'The upload was cut off. Add these files again; the others went in.',
+      fromPage: '{{name}} (from page {{page}})',
+      unconfirmed: '{{name}}: may have gone in',
+      dismiss: 'Clear this list',
+      stoppedAtSignOut: 'Scans are still being uploaded. Signing out stops them.',
     },
   },
   ko: {
@@ -110,6 +129,8 @@ export const scans = wording({
     cancel: { open: '신청 취소', title: '신청을 취소할까요?', confirm: '네, 취소할게요', keep: '그대로 두기' },
     batch: {
       title: '{{shop}} 스캔 대행',
+      all: '스캔 대행 내역',
+      none: '아직 스캔 대행 신청이 없어요. 신청이 들어오면 여기에 보여요.',
       instructionsHint: '받는 주소와 포장, 발송 방법을 적어 주세요.',
       receivedCount: '받은 장수',
       note: '사장님께 남길 메모',
@@ -124,9 +145,20 @@ export const scans = wording({
       title: '다시 스캔할 영수증',
       hint: '사장님께는 원본이 없어요.',
       choose: '새 스캔으로 바꾸기',
-      leaveTitle: '다시 스캔할 영수증이 남아 있어요',
-      leaveMessage: '이대로 완료하면 이 영수증은 사장님 매입 합계에서 빠지고, 대기열에서도 보이지 않아요.',
-      leave: '빼고 완료하기',
+    },
+    finish: {
+      title: '등록하지 않은 영수증이 있어요',
+      unscanned: '아직 스캔하지 않은 영수증: {{number}}장',
+      rescans: '다시 스캔할 영수증이 남아 있어요.',
+      return: '이대로 완료하면 사장님 매입 합계에서 빠져요. 원본은 돌려드리기로 한 신청이에요.',
+      discard: '이대로 완료하면 사장님 매입 합계에서 빠져요. 원본은 폐기하기로 한 신청이에요.',
+      confirm: '빼고 완료하기',
+    },
+    heldPaper: {
+      return:
+        '스캔 대행이 아직 끝나지 않았어요. 계정을 삭제하면 신청 내역과 돌려받을 주소도 지워져서 보내신 영수증을 돌려드릴 수 없어요. 먼저 고객센터에 반송을 요청해 주세요.',
+      discard:
+        '스캔 대행이 아직 끝나지 않았어요. 계정을 삭제하면 신청 내역도 지워져서 보내신 영수증을 등록하거나 돌려드릴 수 없어요. 돌려받으려면 먼저 고객센터에 알려 주세요.',
     },
     photos: {
       title: '스캔한 사진',
@@ -135,6 +167,12 @@ export const scans = wording({
       progress: '{{total}}장 중 {{added}}장 추가',
       retry: '실패한 {{number}}장 다시 올리기',
       skip: '빼고 넘어가기',
+      someFailed: '올리지 못한 스캔이 있어요. 해당 스캔 대행 화면에서 확인해 주세요.',
+      cutOff: '올리는 도중에 끊겼어요. 아래 파일을 다시 추가해 주세요. 나머지는 올라갔어요.',
+      fromPage: '{{name}} ({{page}}쪽부터)',
+      unconfirmed: '{{name}}: 이미 올라갔을 수도 있어요',
+      dismiss: '목록 지우기',
+      stoppedAtSignOut: '스캔을 올리는 중이에요. 로그아웃하면 중단돼요.',
     },
   },
 });

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AttentionCard } from '@/components/desk/AttentionCard';
 import { UnsavedEntries } from '@/components/entry/UnsavedEntries';
 import { MailNotice } from '@/components/mail/MailNotice';
+import { BatchesButton } from '@/components/scans/BatchesButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupHeader } from '@/components/ui/GroupHeader';
@@ -89,6 +90,7 @@ export function QueueScreen(): ReactElement {
             onPress={start}
           />
           <Button variant="secondary" icon="search" label={t('find.open')} className="grow" onPress={find} />
+          <BatchesButton />
         </View>
       </View>
       <PagedList

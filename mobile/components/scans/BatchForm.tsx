@@ -1,7 +1,8 @@
-import { canCancelScan, type ScanRequest, type ScanStatus } from '@flower/domain/scans';
+import { groupDigits } from '@flower/domain/money';
+import { canCancelScan, unscannedCount, type ScanRequest, type ScanStatus } from '@flower/domain/scans';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -50,6 +51,8 @@ export function BatchForm({ request, uploading }: { request: ScanRequest; upload
     resetOptions: { keepDirtyValues: true },
   });
   const { control, formState } = form;
+  const typedCount = batchFormSchema.shape.receivedCount.safeParse(useWatch({ control, name: 'receivedCount' }));
+  const unscanned = typedCount.success ? unscannedCount({ ...request, receivedCount: typedCount.data }) : 0;
   const move = useRef<Move>(undefined);
   const { submit, busy, error } = useSubmit(form, async (values) => {
     const needed = move.current && NEEDS[move.current];
@@ -85,7 +88,7 @@ export function BatchForm({ request, uploading }: { request: ScanRequest; upload
           label={t(`batch.moves.${to}`)}
           variant={index === 0 && canCancelScan(request) ? 'primary' : 'secondary'}
           disabled={busy || uploading}
-          onPress={() => (to === 'done' && hasRescans ? setAsking(true) : save(to))}
+          onPress={() => (to === 'done' && (hasRescans || unscanned > 0) ? setAsking(true) : save(to))}
         />
       ))}
       {formState.isDirty && (
@@ -95,13 +98,16 @@ export function BatchForm({ request, uploading }: { request: ScanRequest; upload
       <ConfirmSheet
         danger
         visible={asking}
-        title={t('rescan.leaveTitle')}
-        message={t('rescan.leaveMessage')}
-        confirmLabel={t('rescan.leave')}
+        title={t('finish.title')}
+        message={t(`finish.${request.returnOption}`)}
+        confirmLabel={t('finish.confirm')}
         onConfirm={() => save('done')}
         onClose={() => setAsking(false)}
-      />
-      <LeaveGuard active={formState.isDirty || uploading} />
+      >
+        {unscanned > 0 && <Notice tone="warning" message={t('finish.unscanned', { number: groupDigits(unscanned) })} />}
+        {hasRescans && <Notice tone="warning" message={t('finish.rescans')} />}
+      </ConfirmSheet>
+      <LeaveGuard active={formState.isDirty} />
     </Card>
   );
 }

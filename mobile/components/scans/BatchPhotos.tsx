@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { ScanUploads } from '@/hooks/scans/useScanUploads';
 import { FILES_ARE_APART } from '@/utils/device/pickPhotos';
+import { CutOffFiles } from './CutOffFiles';
 
 const SHOWN_FAILURES = 20;
 
@@ -15,14 +16,15 @@ export function BatchPhotos({ uploads }: { uploads: ScanUploads }): ReactElement
   const progress = t('photos.progress', { added, total });
   return (
     <Card icon="images" title={t('photos.title')} subtitle={t('photos.hint')}>
+      <CutOffFiles files={uploads.cutOff} onForget={uploads.forgetCutOff} />
       {total > 0 && (
         <>
           <ProgressBar value={added / total} label={progress} />
           <Text aria-live="polite">{progress}</Text>
         </>
       )}
-      {failed.slice(0, SHOWN_FAILURES).map(({ position, reason }) => (
-        <Text key={position} variant="caption" tone="bad">
+      {failed.slice(0, SHOWN_FAILURES).map(({ key, reason }) => (
+        <Text key={key} variant="caption" tone="bad">
           {reason}
         </Text>
       ))}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExportForm } from '@/components/export/ExportForm';
+import { HeldPaperNotice } from '@/components/scans/HeldPaperNotice';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
@@ -26,6 +27,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
       onConfirm={() => deleteAccount().then(() => showToast(t('deletion.done')))}
       onClose={onClose}
     >
+      {hasRecords && <HeldPaperNotice />}
       {hasRecords && <Notice tone="warning" message={t('deletion.exportFirst')} />}
       {hasRecords && <ExportForm everything />}
       <Checkbox label={t('deletion.understood')} value={understood} onChange={setUnderstood} />

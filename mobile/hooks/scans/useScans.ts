@@ -15,8 +15,8 @@ import { useReceipts } from '@/hooks/receipts/useReceipts';
 
 const TOPICS: Topic[] = ['scans', 'queue'];
 
-export function useScanRequests(): PagedResult<ScanRequest> {
-  return usePagedList('scans', '/scan-requests');
+export function useScanRequests(shopId?: string): PagedResult<ScanRequest> {
+  return usePagedList('scans', '/scan-requests', { params: { shopId } });
 }
 
 export function useScanRequest(id: string): UseQueryResult<ScanRequest> {

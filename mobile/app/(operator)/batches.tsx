@@ -1,0 +1,1 @@
+export { BatchesScreen as default } from '@/components/scans/BatchesScreen';
