@@ -1,4 +1,14 @@
-import { newPhoto, signIn, verifiedOwner } from '../server/__tests__/support/client';
+import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import {
+  addWholesaler,
+  enteredReceipt,
+  entryBody,
+  newPhoto,
+  signIn,
+  uploadedReceipt,
+  verifiedOwner,
+} from '../server/__tests__/support/client';
+import { jpegFile } from './support/capture';
 import { button, chooseFiles, DESKTOP, expect, field, test, text } from './support/fixtures';
 import { enterWhileComposing, IME_ENTER_ORDERS } from './support/ime';
 
@@ -127,4 +137,89 @@ test('unread badges count up on both sides, and clear on reading', async ({ open
   await expect(desk.getByText(/· Read$/)).toBeVisible();
   await button(hers, 'Back').click();
   await expect(chat('')).toBeVisible();
+});
+
+test('a complaint and its settling link to the receipt on both sides, until it is deleted', async ({
+  open,
+  owner,
+  operator,
+}) => {
+  const wholesalerId = (await addWholesaler(operator)).id;
+  const { id } = await enteredReceipt(operator, owner, { wholesalerId, amount: 250_000 });
+  const hers = await open(owner, `/chat?receiptId=${id}`);
+  const desk = await open(operator, '/inbox', DESKTOP);
+  const links = (page) => page.getByRole('button', { name: /^Receipt: / });
+  await field(desk, 'Find a shop to write to').fill(owner.shop.bizRegNo);
+  await text(desk, formatBizRegNo(owner.shop.bizRegNo)).click();
+  await write(desk, 'hello');
+  await field(desk, 'Find a shop to write to').clear();
+  await expect(text(hers, 'hello')).toBeVisible();
+
+  await owner.post(`/receipts/${id}/complaint`, { text: 'Too much' });
+  await operator.put(`/receipts/${id}/entry`, entryBody({ wholesalerId, amount: 155_500 }));
+  await expect(hers.getByText('Total: 250,000 → 155,500')).toBeVisible();
+  await expect(desk.getByText('Total: 250,000 → 155,500')).toHaveCount(2);
+  await write(hers, 'about it');
+  await button(hers, 'Write about something else').click();
+  await write(hers, 'thanks');
+  await expect(desk.getByTestId('message')).toHaveCount(5);
+  for (const page of [hers, desk]) {
+    await expect(links(page)).toHaveCount(3);
+    await links(page).first().click();
+    await expect(page).toHaveURL(new RegExp(`/receipt/${id}`));
+  }
+
+  await owner.send('DELETE', `/receipts/${id}`);
+  for (const page of [hers, desk]) {
+    await button(page, 'Back').click();
+    await expect(page.getByTestId('message').getByText('This receipt was deleted')).toHaveCount(3);
+  }
+  await button(desk, 'Open shop').click();
+  await button(desk, 'Scan batches').click();
+  await expect(desk.getByText('No scan requests yet')).toBeVisible();
+});
+
+test('a thread opens at its receipt, and what arrives meanwhile is unread until she goes to it', async ({
+  open,
+  owner,
+  operator,
+}) => {
+  const [first, second] = [await uploadedReceipt(owner), await uploadedReceipt(owner)];
+  const ask = ({ id }, words) => operator.post(`/receipts/${id}/question`, { text: words });
+  await ask(first, 'oldest');
+  for (let count = 0; count < 20; count++) await ask(second, 'later');
+  const hers = await open(owner, `/chat?receiptId=${first.id}`);
+  await expect(text(hers, 'oldest')).toBeInViewport();
+  await ask(second, 'newest');
+  await expect(button(hers, '22 new messages')).toBeVisible();
+  expect(await owner.get('/messages/unread')).toEqual({ count: 22 });
+  await button(hers, '22 new messages').click();
+  await expect(text(hers, 'newest')).toBeInViewport();
+  await expect.poll(() => owner.get('/messages/unread')).toEqual({ count: 0 });
+});
+
+test('a photo that fails after she has left is flagged, holds up sign-out, and outlasts a reload', async ({
+  open,
+  owner,
+}) => {
+  const hers = await open(owner, '/home');
+  const upload = Promise.withResolvers();
+  await hers.route('**/media', upload.resolve, { times: 1 });
+  await hers.getByRole('button', { name: /^Chat/ }).click();
+  await chooseFiles(button(hers, 'Send a photo'), jpegFile(await newPhoto()));
+  await expect(text(hers, 'Sending…')).toBeVisible();
+  await button(hers, 'Back').click();
+  await expect(text(hers, 'Sending…')).toBeHidden();
+  await (await upload.promise).abort();
+  await expect(text(hers, 'A chat message was not sent.')).toBeVisible();
+  await button(hers, 'Settings').click();
+  await text(hers, 'Sign out').click();
+  await expect(hers.getByText('Signing out discards it.')).toBeVisible();
+
+  await hers.goto('/app/home');
+  await hers.getByRole('button', { name: /was not sent/ }).click();
+  await button(hers, 'Retry').click();
+  await expect
+    .poll(async () => (await owner.get('/messages')).items)
+    .toMatchObject([{ attachmentUrl: expect.any(String) }]);
 });

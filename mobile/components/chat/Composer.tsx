@@ -30,7 +30,7 @@ export function Composer({
     // Read afresh: a syllable may have been committed since the last render.
     const text = useChatOutbox.getState().drafts[shopId] ?? '';
     if (!sendable(text)) return;
-    send({ body: text.trim() });
+    void send({ body: text.trim() });
     setDraft(shopId, '');
   }
 

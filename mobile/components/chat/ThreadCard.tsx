@@ -1,10 +1,13 @@
 import type { Thread } from '@flower/domain/chat';
+import { messageText } from '@flower/domain/receiptMessages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatDateTime } from '@/utils/format/format';
+import { currentLanguage } from '@/utils/format/i18n';
+import { describeShop } from './describeShop';
 
 interface Props {
   thread: Thread;
@@ -14,19 +17,18 @@ interface Props {
 
 export function ThreadCard({ thread, ...card }: Props): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
-  const { shopName, shopStatus, unreadCount, lastMessage } = thread;
-  const facts = [formatDateTime(lastMessage.sentAt), shopStatus !== 'verified' && t(`shopStatus.${shopStatus}`)];
+  const { shopName, shopBizRegNo, shopStatus, unreadCount, lastMessage } = thread;
   return (
     <Card
       {...card}
       icon="chatbubble-ellipses"
       title={shopName}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={`${describeShop({ bizRegNo: shopBizRegNo, status: shopStatus })}\n${formatDateTime(lastMessage.sentAt)}`}
       label={unreadCount > 0 ? t('common:withUnread', { label: shopName, number: unreadCount }) : undefined}
       trailing={<Badge count={unreadCount} />}
     >
       <Text numberOfLines={1} bold={unreadCount > 0}>
-        {lastMessage.body || t('photo')}
+        {messageText(lastMessage, currentLanguage()).replaceAll('\n', ' · ') || t('photo')}
       </Text>
     </Card>
   );

@@ -1,29 +1,31 @@
-import type { ChatMessage } from '@flower/domain/chat';
-import { useRef, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Spinner } from '@/components/ui/Spinner';
 import { useConversation, type Conversation } from '@/hooks/chat/useConversation';
 import { useIsOperator } from '@/hooks/account/useMe';
-import type { Unsent } from '@/store/chatOutbox';
+import { useReadMark } from '@/hooks/chat/useReadMark';
+import { useThreadScroll } from '@/hooks/chat/useThreadScroll';
 import { Composer } from './Composer';
 import { StoredMessage } from './StoredMessage';
+import { SubjectBar } from './SubjectBar';
 import { UnsentMessage } from './UnsentMessage';
 
 /** One shop's messages above the box to write in. Its key must be the shop's id. */
 export function ThreadView({ shopId }: { shopId: string }): ReactElement {
   const { t } = useTranslation('chat');
   const operator = useIsOperator();
-  const list = useRef<FlatList<Unsent | ChatMessage>>(null);
+  const { receiptId } = useLocalSearchParams<{ receiptId?: string }>();
   const { history, messages, unsent, connected, send, retry } = useConversation(shopId);
   const rows = [...unsent, ...messages];
+  const { atEnd, isAway, showEnd, listProps } = useThreadScroll(rows, receiptId);
+  const unread = useReadMark(shopId, messages, atEnd);
 
-  const sendAndShow: Conversation['send'] = (content) => {
-    send(content);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  };
+  const sendAndShow: Conversation['send'] = (content) => send({ ...content, receiptId }).then(showEnd);
 
   return (
     <View className="flex-1">
@@ -33,7 +35,7 @@ export function ThreadView({ shopId }: { shopId: string }): ReactElement {
         </QueryState>
       ) : (
         <FlatList
-          ref={list}
+          {...listProps}
           inverted
           data={rows}
           keyExtractor={({ id }) => id}
@@ -51,6 +53,17 @@ export function ThreadView({ shopId }: { shopId: string }): ReactElement {
           keyboardShouldPersistTaps="handled"
         />
       )}
+      {isAway && unread > 0 && (
+        <Button
+          icon="arrow-down"
+          label={t('arrived', { count: unread })}
+          onPress={showEnd}
+          className="my-2 self-center"
+        />
+      )}
+      {receiptId ? (
+        <SubjectBar receiptId={receiptId} onClear={() => router.setParams({ receiptId: undefined })} />
+      ) : null}
       <Composer shopId={shopId} connected={connected} send={sendAndShow} />
     </View>
   );

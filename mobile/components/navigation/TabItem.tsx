@@ -9,7 +9,15 @@ import { SOFT_SHADOW } from '@/utils/ui/palette';
 export interface TabLook {
   icon: Extract<
     IconName,
-    'home' | 'receipt' | 'camera' | 'bar-chart' | 'document-text' | 'file-tray-full' | 'storefront' | 'chatbubbles'
+    | 'home'
+    | 'receipt'
+    | 'camera'
+    | 'bar-chart'
+    | 'document-text'
+    | 'file-tray-full'
+    | 'storefront'
+    | 'chatbubbles'
+    | 'alert-circle'
   >;
   /** Stands out of the bar as a round button. */
   raised?: boolean;

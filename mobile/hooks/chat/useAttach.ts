@@ -14,9 +14,9 @@ export function useAttach(send: Conversation['send']): (source: PickSource) => P
       const [picked] = await pickPhotos(source);
       if (!picked) return;
       const photo = await preparePicked(picked, 'receipt');
-      if (!photo.fileName) return send({ body: '', photo });
+      if (!photo.fileName) return await send({ body: '', photo });
       const { url, pageUrls } = await upload('/media', photo).finally(() => releasePhoto(photo.uri));
-      for (const attachmentUrl of [url, ...pageUrls]) send({ body: '', attachmentUrl });
+      for (const attachmentUrl of [url, ...pageUrls]) await send({ body: '', attachmentUrl });
     } catch (error) {
       showToast(errorMessage(error), 'bad');
     }

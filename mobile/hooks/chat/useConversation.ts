@@ -1,14 +1,15 @@
-import { MESSAGE_NEW, MESSAGE_READ, type ChatMessage } from '@flower/domain/chat';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { MESSAGE_NEW, type ChatMessage } from '@flower/domain/chat';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { addUnsent, dropUnsent, useChatOutbox, type Unsent } from '@/store/chatOutbox';
+import { addUnsent, dropUnsent, keepPhoto, useChatOutbox, type Unsent } from '@/store/chatOutbox';
 import { deliver } from '@/store/chatDelivery';
-import { socket } from '@/store/live/socket';
-import { useMe } from '@/hooks/account/useMe';
+import { showToast } from '@/store/toast';
 import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
 import { useSocketConnected, useSocketEvent } from '@/hooks/api/useSocket';
+
+type Content = Pick<Unsent, 'body' | 'photo' | 'attachmentUrl' | 'receiptId'>;
 
 export interface Conversation {
   history: PagedResult<ChatMessage>;
@@ -16,28 +17,13 @@ export interface Conversation {
   messages: ChatMessage[];
   unsent: Unsent[];
   connected: boolean;
-  send: (content: Pick<Unsent, 'body' | 'photo' | 'attachmentUrl'>) => void;
+  send: (content: Content) => Promise<void>;
   retry: (message: Unsent) => void;
-}
-
-function onAppState(notify: () => void): () => void {
-  const subscription = AppState.addEventListener('change', notify);
-  return () => subscription.remove();
-}
-
-/** Tells the server how far she has read, while the thread is in front of her. */
-function useReadMark(shopId: string, messages: ChatMessage[], connected: boolean): void {
-  const role = useMe()?.user.role;
-  const inFront = useSyncExternalStore(onAppState, () => AppState.currentState !== 'background');
-  const looking = useIsFocused() && inFront && connected;
-  const upTo = messages.find(({ senderRole, readAt }) => senderRole !== role && !readAt)?.seq;
-  useEffect(() => {
-    if (looking && upTo !== undefined) socket.emit(MESSAGE_READ, { shopId, upTo });
-  }, [looking, shopId, upTo]);
 }
 
 /** One shop's thread. Give the component that calls it the shop's id as its key. */
 export function useConversation(shopId: string): Conversation {
+  const { t } = useTranslation('chat');
   const connected = useSocketConnected();
   const history = usePagedList('messages', '/messages', { params: { shopId } });
   // What the socket has said shows at once, until the history catches up with it.
@@ -55,7 +41,6 @@ export function useConversation(shopId: string): Conversation {
     const newest = history.items[0]?.seq ?? 0;
     return [...heard.filter(({ seq }) => seq > newest).sort((a, b) => b.seq - a.seq), ...history.items];
   }, [heard, history.items]);
-  useReadMark(shopId, messages, connected);
 
   // A message whose acknowledgement was lost turns up in the history.
   const stored = useMemo(() => new Set(messages.map(({ id }) => id)), [messages]);
@@ -63,12 +48,28 @@ export function useConversation(shopId: string): Conversation {
     for (const { id } of outbox) if (stored.has(id)) dropUnsent(id);
   }, [outbox, stored]);
 
-  const retry = (message: Unsent): void => void deliver(message).then(hear);
+  const isShown = useRef(false);
+  const { refetch } = history;
+  useFocusEffect(
+    useCallback(() => {
+      isShown.current = true;
+      // A receipt that a message links to may have gone meanwhile.
+      void refetch({ cancelRefetch: false });
+      return () => void (isShown.current = false);
+    }, [refetch]),
+  );
 
-  function send(content: Pick<Unsent, 'body' | 'photo' | 'attachmentUrl'>): void {
-    const message = { ...content, id: uuid.v4(), shopId };
+  async function retry(message: Unsent): Promise<void> {
+    hear(await deliver(message));
+    const failed = useChatOutbox.getState().unsent.some(({ id }) => id === message.id);
+    if (failed && !isShown.current) showToast(t('unsent', { count: 1 }), 'bad');
+  }
+
+  async function send(content: Content): Promise<void> {
+    const id = uuid.v4();
+    const message = { ...content, id, shopId, photo: content.photo && (await keepPhoto(id, content.photo)) };
     addUnsent(message);
-    retry(message);
+    void retry(message);
   }
 
   const unsent = outbox.filter((message) => message.shopId === shopId && !stored.has(message.id)).reverse();
