@@ -203,14 +203,13 @@ test('a photo that fails after she has left is flagged, holds up sign-out, and o
   owner,
 }) => {
   const hers = await open(owner, '/home');
-  const upload = Promise.withResolvers();
-  await hers.route('**/media', upload.resolve, { times: 1 });
+  const upload = new Promise((resolve) => hers.route('**/media', resolve, { times: 1 }));
   await hers.getByRole('button', { name: /^Chat/ }).click();
   await chooseFiles(button(hers, 'Send a photo'), jpegFile(await newPhoto()));
   await expect(text(hers, 'Sending…')).toBeVisible();
   await button(hers, 'Back').click();
   await expect(text(hers, 'Sending…')).toBeHidden();
-  await (await upload.promise).abort();
+  await (await upload).abort();
   await expect(text(hers, 'A chat message was not sent.')).toBeVisible();
   await button(hers, 'Settings').click();
   await text(hers, 'Sign out').click();

@@ -138,10 +138,10 @@ test('an upload goes on after Back, and a reload names the files that it cut off
   const { id } = await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 9, returnOption: 'discard' });
   await operator.patch(`/scan-requests/${id}`, { status: 'received' });
   const page = await open(operator, `/batches?shopId=${owner.shop.id}`, DESKTOP);
-  let gate;
-  await page.route('**/media', (route) => gate.promise.then(() => route.continue()));
+  let gate, release;
+  await page.route('**/media', (route) => gate.then(() => route.continue()));
   async function chooseHeldUp(names) {
-    gate = Promise.withResolvers();
+    gate = new Promise((resolve) => (release = resolve));
     await text(page, owner.shop.name).click();
     const files = await Promise.all(
       [...names].map(async (name) => ({ ...jpegFile(await newPhoto()), name: `${name}.jpg` })),
@@ -151,7 +151,7 @@ test('an upload goes on after Back, and a reload names the files that it cut off
   await chooseHeldUp('abcde');
   await expect(text(page, '0 of 5 added')).toBeVisible();
   await page.goBack();
-  gate.resolve();
+  release();
   await expect.poll(async () => (await owner.get(`/scan-requests/${id}`)).processingCount).toBe(5);
 
   await chooseHeldUp('fg');
