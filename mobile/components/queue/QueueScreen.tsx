@@ -1,5 +1,4 @@
 import { QUEUE_KINDS, type QueueKind } from '@flower/domain/queue';
-import type { FieldScore } from '@flower/domain/reading/reading';
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +21,10 @@ import { NEXT_IN_QUEUE } from '@/store/entryRun';
 import { formatWaiting } from '@/utils/format/format';
 import { AccuracyCard } from './AccuracyCard';
 import { QueueRow, type QueueItem } from './QueueRow';
+import { ServiceCard } from './ServiceCard';
 
 type Row =
-  | QueueItem
-  | { id: string; heading: QueueKind }
-  | { id: string; more: QueueKind }
-  | { id: string; scores: FieldScore[] };
+  QueueItem | { id: string; heading: QueueKind } | { id: string; more: QueueKind } | { id: string; isOverview: true };
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation(['queue', 'common']);
@@ -55,10 +52,16 @@ export function QueueScreen(): ReactElement {
 
   const accuracy = useReadingAccuracy(inFront);
   const scores = accuracy?.enabled ? accuracy.fields : undefined;
-  const rows: Row[] = scores && waiting.length > 0 ? [{ id: 'accuracy', scores }, ...waiting] : waiting;
+  const overview = (
+    <View className="gap-3">
+      <ServiceCard />
+      {scores && <AccuracyCard scores={scores} />}
+    </View>
+  );
+  const rows: Row[] = waiting.length > 0 ? [{ id: 'overview', isOverview: true }, ...waiting] : waiting;
 
   function renderRow(row: Row): ReactElement {
-    if ('scores' in row) return <AccuracyCard scores={row.scores} />;
+    if ('isOverview' in row) return overview;
     if ('more' in row) return <Button variant="quiet" label={t('more')} onPress={lanes[row.more].loadMore} />;
     if (!('heading' in row)) return <QueueRow item={row} now={now} />;
     const kind = row.heading;
@@ -108,7 +111,7 @@ export function QueueScreen(): ReactElement {
         }
         empty={
           <>
-            {scores && <AccuracyCard scores={scores} />}
+            <View className="px-4 py-1.5">{overview}</View>
             <EmptyState icon="checkmark-done" message={t('empty')} />
           </>
         }
