@@ -100,6 +100,20 @@ test('a retake returns a rejected receipt to the queue, drops the old photo and 
   await expect.poll(() => isStored(receipt.photoUrl)).toBe(false);
 });
 
+test('fields sent beside the photo that a receipt already has are saved or refused, never ignored', async () => {
+  const { id, photoUrl } = await uploadedReceipt(owner);
+  const path = `/receipts/${id}`;
+  const visit = { purchaseDate: '2026-03-02', wholesalerId: wholesaler.id };
+  expect(await owner.patch(path, { photoUrl, ...visit })).toMatchObject(visit);
+  await server.operator.put(`${path}/entry`, entryBody({ ...visit, taxType: 'exempt' }));
+  expect(await owner.patch(path, { photoUrl, ...visit, note: '카드' })).toMatchObject({
+    taxType: 'exempt',
+    note: '카드',
+  });
+  const moved = await owner.send('PATCH', path, { photoUrl, purchaseDate: '2026-03-03' });
+  expect(moved.body.code).toBe('receipt_not_editable');
+});
+
 test('pages run newest first with no gap or repeat, and a made-up cursor is refused', async () => {
   const shopper = await verifiedOwner(server.operator);
   const dates = ['2026-01-02', '2026-03-01', '2026-01-02', '2025-12-31', '2026-01-02'];

@@ -49,23 +49,23 @@ async function amendOtherHalf(tx: Tx, other: StoredReceipt, { visit, words, shee
 async function amend(tx: Tx, receipt: StoredReceipt, patch: ReceiptPatch): Promise<ReceiptDetail> {
   const { purchaseDate, note, unlistedWholesaler } = patch;
   const sheets = newSheets(receipt, patch);
-  // A retake is sent again because its reply was lost.
-  if (patch.photoUrl && !sheets) return receipt;
   const isRetake = Boolean(sheets) && ownerCanRetake(receipt);
   if (sheets && !isRetake && sheets[0] !== receipt.photoUrl) throw new Refusal('receipt_not_rejected');
-  const editsPaper = sheets || purchaseDate || patch.wholesalerId !== undefined;
+  const preset = patch.wholesalerId === undefined ? undefined : await wholesalerFields(tx, patch.wholesalerId);
+  const visit = differing(receipt, { purchaseDate, wholesalerId: preset?.wholesalerId });
+  // A retake may be sent again, with its details, after the receipt was entered.
+  const editsPaper = sheets || (patch.photoUrl ? visit : purchaseDate || preset);
   if (editsPaper && !isRetake && !ownerCanEdit(receipt)) throw new Refusal('receipt_not_editable');
   if (sheets) await attachSheets(tx, receipt.shopId, sheets);
 
-  const preset = patch.wholesalerId === undefined ? undefined : await wholesalerFields(tx, patch.wholesalerId);
-  const visit = differing(receipt, { purchaseDate, wholesalerId: preset?.wholesalerId });
   const words = differing(receipt, { note, unlistedWholesaler });
   if (!visit && !words && !sheets) return receipt;
 
   const [, other] = await readPaper(tx, tx.actor, receipt);
   // With both halves rejected, one retake is of the whole paper.
   const isWhole = !other || (isRetake && !isLive(other));
-  const fields = { ...visit, ...words, ...(isWhole && { paperId: null, taxType: preset?.taxType }) };
+  const taxType = editsPaper ? preset?.taxType : undefined;
+  const fields = { ...visit, ...words, ...(isWhole && { paperId: null, taxType }) };
   if (isRetake) {
     await forgetToldApart(tx, receipt);
     await applyChange(tx, receipt, { action: 'retaken', fields: { ...fields, ...BACK_IN_QUEUE }, sheets });
