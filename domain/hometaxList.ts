@@ -27,7 +27,6 @@ const comparedSchema = z.object({
 export type Compared = z.infer<typeof comparedSchema>;
 
 export const COMPARISON_GROUPS = ['matched', 'differing', 'onlyHere', 'onlyThere'] as const;
-export type ComparisonGroup = (typeof COMPARISON_GROUPS)[number];
 
 export const comparisonSchema = z.object({
   matched: z.array(comparedSchema),

@@ -56,7 +56,6 @@ export const uploadedSchema = z.object({
   /** The pages after the first of a PDF or TIFF. */
   pageUrls: z.array(z.string()),
 });
-export type Uploaded = z.infer<typeof uploadedSchema>;
 
 export const photoUrlSchema = z.string('required').regex(/^\/media\/[0-9a-f-]{36}$/, 'photo_missing');
 

@@ -35,7 +35,6 @@ const captureSchema = z.object({
 });
 
 export type Capture = z.infer<typeof captureSchema>;
-export type CaptureSheet = z.infer<typeof sheetSchema>;
 export type CaptureDetails = Pick<Capture, 'purchaseDate' | 'wholesalerId' | 'wholesalerName'> & { note?: string };
 
 export interface QueuedCapture extends Capture {
