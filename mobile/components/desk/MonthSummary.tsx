@@ -1,5 +1,6 @@
 import { seoulDate } from '@flower/domain/dates';
 import type { Desk } from '@flower/domain/desk';
+import { isPastDue } from '@flower/domain/dueDate';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -22,14 +23,14 @@ export function MonthSummary({ desk, children }: { desk: Desk; children: ReactNo
       title={t('due', { date: formatDay(dueDate) })}
       subtitle={`${t('invoices', { count: invoiceCount })} · ${formatWon(desk.totalAmount)}`}
     >
-      {daysLeft >= 0 && (
+      {!isPastDue(dueDate) && (
         <StatusTag
           tone={daysLeft <= 3 ? 'waiting' : 'neutral'}
           icon="time-outline"
           label={daysLeft === 0 ? t('dueToday') : t('daysLeft', { count: daysLeft })}
         />
       )}
-      {daysLeft < 0 && counts.overdue + counts.ready > 0 && (
+      {isPastDue(dueDate) && counts.overdue + counts.ready > 0 && (
         <StatusTag tone="bad" label={t('daysOver', { count: -daysLeft })} />
       )}
       {ours > 0 && (

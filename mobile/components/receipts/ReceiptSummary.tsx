@@ -1,4 +1,4 @@
-import { isCounted, isUnreadable, needsRescan } from '@flower/domain/receipts';
+import { isCounted, isUnreadable, isWaiting, needsRescan } from '@flower/domain/receipts';
 import { PRESET_REASONS, rejectReasonIn } from '@flower/domain/rejections';
 import { isUndated } from '@flower/domain/undated';
 import type { ReactElement } from 'react';
@@ -19,7 +19,7 @@ function Explanation({ receipt }: { receipt: ReceiptItem }): ReactElement | null
   const owner = !useIsOperator();
   if (receipt.status === 'uploading') return <UploadState capture={receipt.capture} />;
   if (isCounted(receipt)) return null;
-  if (receipt.status === 'uploaded') return owner ? <Text variant="caption">{t('detail.processing')}</Text> : null;
+  if (isWaiting(receipt)) return owner ? <Text variant="caption">{t('detail.processing')}</Text> : null;
   const reason = rejectReasonIn(receipt.rejectReason ?? '', language);
   if (!isUnreadable(receipt)) {
     return (
