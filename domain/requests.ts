@@ -87,3 +87,11 @@ export type PartnerState = (typeof PARTNER_STATES)[number];
 
 export const confirmedScopeSchema = requestScopeSchema.partial().extend({ email: z.boolean().default(true) });
 export type ConfirmedScope = z.infer<typeof confirmedScopeSchema>;
+
+export const confirmedOutcomeSchema = z.object({
+  issuedCount: z.number(),
+  queuedCount: z.number(),
+  /** Of the queued e-mails, those whose PDF asks for a password. */
+  lockedCount: z.number(),
+});
+export type ConfirmedOutcome = z.infer<typeof confirmedOutcomeSchema>;

@@ -50,11 +50,24 @@ test('without her statement, only the confirmed part of a selection is issued, o
   expect(posted(requests)).toEqual([{ items: [{ id: 'a', shownAmount: 1000, shownRevision: 1 }] }, { ids: ['a'] }]);
 });
 
+test('locked PDFs are counted before a selection is e-mailed, and after the confirmed ones are', async () => {
+  answer({
+    ...monthOf([{ ...requested('a'), askState: 'confirmed', pdfLocked: true }], { to_issue: 1, confirmed: 2 }),
+    'POST /invoices/issue-confirmed': { issuedCount: 2, queuedCount: 2, lockedCount: 2 },
+  });
+  await openApp('/desk?month=2025-05', OPERATOR);
+  fireEvent.press(await screen.findByRole('button', { name: /^Issue.* 2 confirmed$/ }));
+  expect(await screen.findByText(/^PDFs that ask for a password: 2/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Select all' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Issue and e-mail' }));
+  expect(await screen.findByText(/^PDFs that ask for a password: 1/)).toBeOnTheScreen();
+});
+
 test('a running month is issued only after a question, and without e-mail where there is no mail server', async () => {
   const requests = answer({
     ...monthOf([requested('a')], { confirmed: 1 }),
     'GET /mail/status': { held: 0, sending: { state: 'off' }, bounceReader: { state: 'off' } },
-    'POST /invoices/issue-confirmed': { issuedCount: 1, queuedCount: 0 },
+    'POST /invoices/issue-confirmed': { issuedCount: 1, queuedCount: 0, lockedCount: 0 },
   });
   await openApp(`/desk?month=${thisMonth()}`, OPERATOR);
   fireEvent.press(await screen.findByRole('button', { name: 'Issue 1 confirmed' }));

@@ -77,6 +77,8 @@ export const desk = wording({
       noneLeft: 'No confirmed invoice was left to issue.',
     },
     caution: {
+      locked:
+        'PDFs that ask for a password: {{count, number}}. The e-mail tells the owner to try her registration number.',
       running: 'This month has not ended. More receipts may come, and its invoices are dated its last day.',
       unprocessed: 'Receipts of this month not entered yet: {{count, number}}. They may come late for these invoices.',
       underReview:
@@ -129,6 +131,7 @@ export const desk = wording({
       undelivered: 'Not delivered this month: {{count, number}}. Find them under “Not delivered”.',
       issued: 'Issued',
       queued: 'E-mail queued',
+      locked: 'Locked PDF',
     },
     action: {
       addWaiting: 'Add the newer receipts',
@@ -244,6 +247,7 @@ export const desk = wording({
       noneLeft: '발행할 확인된 계산서가 남아 있지 않아요.',
     },
     caution: {
+      locked: '{{count, number}}건은 PDF에 암호가 걸려 있어요. 사업자등록번호로 열어 보시라고 메일에 안내해요.',
       running: '아직 끝나지 않은 달이에요. 영수증이 더 들어올 수 있고, 작성일자는 이 달 말일로 적혀요.',
       unprocessed: '이 달에 입력 전 영수증이 {{count, number}}장 있어요. 나중에 입력되면 수정 발행이 필요할 수 있어요.',
       underReview:
@@ -295,6 +299,7 @@ export const desk = wording({
       undelivered: '이 달에 전달되지 않은 메일이 {{count, number}}건 있어요. ‘메일 전달 실패’에서 볼 수 있어요.',
       issued: '발행 완료',
       queued: '메일 발송 요청됨',
+      locked: '암호 걸린 PDF',
     },
     action: {
       addWaiting: '새 영수증 넣기',

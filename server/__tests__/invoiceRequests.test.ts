@@ -5,9 +5,9 @@ import { invoiceRequests } from '../db/schema/requests';
 import { checkLinksCanBeMailed } from '../features/requests/delivery';
 import { queueReminders, sendReminders } from '../features/requests/reminders';
 import { deliveryReport, handIn } from './support/bounces';
-import { newBizRegNo, newEmail, OPERATOR } from './support/client';
+import { fileForm, newBizRegNo, newEmail, OPERATOR } from './support/client';
 import { useMailServer } from './support/mail';
-import { pdfText } from './support/pdf';
+import { newPdf, pdfText } from './support/pdf';
 import { attachedRows, hometaxRows, partnerMonth } from './support/requests';
 
 const server = useMailServer();
@@ -169,8 +169,10 @@ describe('issuing', () => {
     await (await month.send()).page.issuedAll('owed');
     const other = await month.shop('나', 2_000);
     await month.send();
+    const locked = fileForm(await newPdf('locked', { userPassword: 'secret' }), '계산서.pdf');
+    await server.operator.send('POST', `/invoices/${(await confirmed.invoice()).id}/pdf`, locked);
     expect([await month.issueConfirmed(), await month.issueConfirmed()]).toEqual(
-      [1, 0].map((count) => ({ issuedCount: count, queuedCount: count })),
+      [1, 0].map((count) => ({ issuedCount: count, queuedCount: count, lockedCount: count })),
     );
     await other.act('issue');
     await other.act('email');

@@ -29,9 +29,12 @@ export function IssueConfirmedButton({ yearMonth, count }: { yearMonth: string; 
   }
   useKeys({ I: count > 0 && !issuing.isPending ? start : undefined }, notTyping);
 
-  if (count === 0 && !issuing.isPending && !asking) return null;
+  const locked = issuing.data?.lockedCount;
+  const warning = locked ? <Notice tone="warning" message={t('caution.locked', { count: locked })} /> : null;
+  if (count === 0 && !issuing.isPending && !asking) return warning;
   return (
     <>
+      {warning}
       <Notice tone="bad" message={issuing.error && errorMessage(issuing.error)} />
       <Button label={label} busy={issuing.isPending} onPress={start} />
       <ConfirmSheet

@@ -52,7 +52,12 @@ export function SelectionResults({
             icon={problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
             danger={Boolean(problem)}
             label={`${invoice.shopName} · ${invoice.wholesalerName} · ${formatWon(invoice.totalAmount)}`}
-            hint={[issued && t('selection.issued'), queued && t('selection.queued'), problem]
+            hint={[
+              issued && t('selection.issued'),
+              queued && t('selection.queued'),
+              invoice.pdfLocked && t('selection.locked'),
+              problem,
+            ]
               .filter(Boolean)
               .join(' · ')}
             onPress={() => setOpenId(invoice.id)}

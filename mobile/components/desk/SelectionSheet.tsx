@@ -62,6 +62,7 @@ export function SelectionSheet({ action: chosen, yearMonth, selection, counts, o
     ['caution.drifting', countOf((invoice) => vatDrift(invoice) !== 0)],
     ['selection.waiting', countOf(({ waitingCount }) => waitingCount > 0)],
     ['caution.unprocessed', toIssue.length && counts.unprocessed],
+    ['caution.locked', subjects.filter(({ pdfLocked }) => pdfLocked).length],
   ] as const;
   const skipped = selected.length - candidates.length;
   const progress = t('selection.progress', { done, count: subjects.length });

@@ -2,7 +2,7 @@ import type { Attention, Desk, DeskQuery } from '@flower/domain/desk';
 import type { HometaxPlan, HometaxQuery } from '@flower/domain/documents';
 import { type Invoice, type InvoiceScope } from '@flower/domain/invoices';
 import { RECEIPT_TOPICS } from '@flower/domain/live';
-import type { ConfirmedScope } from '@flower/domain/requests';
+import type { ConfirmedOutcome, ConfirmedScope } from '@flower/domain/requests';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
@@ -34,7 +34,7 @@ export function useCreateInvoices(): ApiMutation<InvoiceScope, number> {
   );
 }
 
-export function useIssueConfirmed(): ApiMutation<ConfirmedScope, { issuedCount: number; queuedCount: number }> {
+export function useIssueConfirmed(): ApiMutation<ConfirmedScope, ConfirmedOutcome> {
   return useApiMutation((scope) => api.post('/invoices/issue-confirmed', scope, WHOLE_MONTH), RECEIPT_TOPICS);
 }
 

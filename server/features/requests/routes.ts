@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@flower/domain/api';
 import { taxTypeSchema } from '@flower/domain/money';
 import {
+  confirmedOutcomeSchema,
   confirmedScopeSchema,
   invoiceRequestSchema,
   requestDetailSchema,
@@ -107,7 +108,7 @@ export const requestRoutes: Routes = (api, services) => {
       schema: {
         summary: 'Issue and e-mail every invoice that the wholesaler or Hometax has confirmed',
         body: confirmedScopeSchema,
-        response: { 200: z.object({ issuedCount: z.number(), queuedCount: z.number() }) },
+        response: { 200: confirmedOutcomeSchema },
       },
     },
     ({ caller, body }) => issueConfirmed(services, caller, body),
