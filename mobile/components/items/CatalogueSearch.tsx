@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { PagedList } from '../ui/PagedList';
 import { StatusTag } from '../ui/StatusTag';
-import { TextField } from '../ui/TextField';
+import { SearchField } from '../ui/SearchField';
 import { ItemSummary } from './ItemSummary';
 
 interface Props {
@@ -22,15 +22,12 @@ export function CatalogueSearch({ offers = () => true, onChoose }: Props): React
   const query = useKnownItems(typed.trim());
   return (
     <>
-      <TextField
+      <SearchField
         autoFocus
-        hideLabel
         label={t('prices:search')}
         placeholder={t('prices:search')}
         value={typed}
         onChangeText={setTyped}
-        maxLength={100}
-        autoCorrect={false}
         className="px-4 pb-1"
       />
       <PagedList

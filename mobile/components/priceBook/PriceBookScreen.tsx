@@ -7,7 +7,7 @@ import { IconButton } from '../ui/IconButton';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { SearchField } from '../ui/SearchField';
 import { PriceCard } from './PriceCard';
 
 export function PriceBookScreen(): ReactElement {
@@ -18,14 +18,11 @@ export function PriceBookScreen(): ReactElement {
   const rows = searchItems(book?.items ?? [], typed);
   return (
     <Screen title={t('book.title')} scroll={false}>
-      <TextField
-        hideLabel
+      <SearchField
         label={t('search')}
         placeholder={t('book.searchHint')}
         value={typed}
         onChangeText={setTyped}
-        autoCorrect={false}
-        returnKeyType="search"
         className="px-4 pb-1"
         trailing={
           typed !== '' && <IconButton icon="close-circle" label={t('book.clear')} onPress={() => setTyped('')} />

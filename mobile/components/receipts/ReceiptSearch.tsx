@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { TextField } from '@/components/ui/TextField';
+import { SearchField } from '@/components/ui/SearchField';
 
 interface Props {
   /** Exactly as it came from `onChange`: any other text would break the syllable that is being composed. */
@@ -14,16 +14,11 @@ interface Props {
 export function ReceiptSearch({ typed, onChange }: Props): ReactElement {
   const { t } = useTranslation('receipts');
   return (
-    <TextField
+    <SearchField
       label={t('search.label')}
-      hideLabel
       placeholder={t('search.hint')}
       value={typed}
       onChangeText={onChange}
-      maxLength={100}
-      autoCorrect={false}
-      autoCapitalize="none"
-      returnKeyType="search"
       className="px-4 py-1"
       trailing={
         typed ? (

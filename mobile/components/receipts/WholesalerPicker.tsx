@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { SearchField } from '@/components/ui/SearchField';
 import { useHasKeyboard } from '@/hooks/ui/useHasKeyboard';
 import { useRecentWholesalerIds } from '@/hooks/wholesalers/useRecentWholesalerIds';
 import { useWholesalerDirectory, type ListedWholesaler } from '@/hooks/wholesalers/useWholesalerDirectory';
@@ -88,17 +88,12 @@ function Choices({ value, onChange, onClose, onUnlisted, noneLabel, includeInact
 
   return (
     <>
-      <TextField
+      <SearchField
         label={t('picker.search')}
-        hideLabel
         placeholder={t('picker.searchHint')}
         value={typed}
         onChangeText={setTyped}
-        maxLength={100}
         autoFocus={hasKeyboard}
-        autoCorrect={false}
-        autoCapitalize="none"
-        returnKeyType="search"
         className="px-5 pb-2 pt-1"
       />
       {wholesalers.length === 0 && unlisted}

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
+import { SearchField } from '@/components/ui/SearchField';
 import { useWholesalers } from '@/hooks/wholesalers/useWholesalers';
 import { showToast } from '@/store/toast';
 import { ImportSheet } from './ImportSheet';
@@ -26,16 +26,11 @@ export function WholesalersScreen(): ReactElement {
   return (
     <Screen tab title={t('common:tabs.wholesalers')} scroll={false}>
       <View className="flex-row flex-wrap gap-2 px-4 pb-2 pt-1">
-        <TextField
+        <SearchField
           label={t('search')}
-          hideLabel
           placeholder={t('searchHint')}
           value={typed}
           onChangeText={setTyped}
-          maxLength={100}
-          autoCorrect={false}
-          autoCapitalize="none"
-          returnKeyType="search"
           className="grow-[20] basis-72"
         />
         <View className="max-w-full grow flex-row flex-wrap gap-2">
