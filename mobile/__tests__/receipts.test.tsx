@@ -43,6 +43,34 @@ test('a day has one heading, with the sum of a current page less what she has de
   expect(rows[0].totals).toEqual(sums(2, 60_000));
 });
 
+test('a mailed-in receipt with no date is neither under nor counted in the day that its batch starts', () => {
+  const scan = (id, purchaseDate) => receipt(id, { source: 'scan_proxy', status: 'uploaded', purchaseDate });
+  const dated = [scan('a', DAY), receipt('b'), scan('c', '2024-01-01')];
+  const pages = [page(dated, { ...sums(1, 30_000), count: 2, processingCount: 1 })];
+  expect(withHeadings({ added: [], dated, ...listFigures(pages, []) })).toMatchObject([
+    { day: DAY, totals: sums(1, 30_000) },
+    { id: 'b' },
+    { day: null, undated: true },
+    { id: 'a' },
+    { day: null, undated: true },
+    { id: 'c' },
+  ]);
+});
+
+test('the status filter finds rows by the words on their tags', async () => {
+  const [bare, awaited] = [receipt('a', { coverage: 'atRisk' }), receipt('b', { coverage: 'waiting' })];
+  answer({
+    'GET /me': OWNER,
+    'GET /receipts': ({ params }) =>
+      params.coverage === 'none' ? page([bare], sums(1, 30_000)) : page([bare, awaited], sums(2, 60_000)),
+  });
+  await openApp('/receipts', OWNER);
+  await press('Status');
+  await press('No evidence', 'radio');
+  expect(await screen.findByTestId('list-summary')).toHaveTextContent(/1 receipt₩30,000/);
+  expect(screen.getByTestId('receipt-row')).toHaveTextContent(/No evidence/);
+});
+
 test('the device finds a row by a half-typed word, its note, its total or its whole paper’s', () => {
   const row = receipt('a', { note: '카드 결제', otherHalf: { status: 'entered', totalAmount: 11_000 } });
   const finds = (typed) => foundOnDevice(searchPhrase(typed))(row);

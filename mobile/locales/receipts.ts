@@ -41,6 +41,7 @@ export const receipts = wording({
     },
     list: {
       added: 'Newly added',
+      undated: 'Not dated yet',
       andOthers: '{{item}} and {{number}} more',
       count_one: '{{number}} receipt',
       count_other: '{{number}} receipts',
@@ -225,6 +226,7 @@ export const receipts = wording({
     },
     list: {
       added: '새로 등록',
+      undated: '날짜 미정',
       andOthers: '{{item}} 외 {{number}}건',
       count_one: '{{number}}건',
       count_other: '{{number}}건',

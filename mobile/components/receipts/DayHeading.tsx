@@ -6,12 +6,12 @@ import { formatDay, formatWon } from '@/utils/format/format';
 import type { Heading } from '@/utils/receipts/headings';
 
 /** A day, what she spent on it, and how many of its receipts are not in that sum yet. */
-export function DayHeading({ heading: { day, totals } }: { heading: Heading }): ReactElement {
+export function DayHeading({ heading: { day, undated, totals } }: { heading: Heading }): ReactElement {
   const { t } = useTranslation('receipts');
   return (
     <View testID="day-heading" className="flex-row flex-wrap items-baseline gap-x-2 px-1 pt-2">
       <Text role="heading" bold className="grow">
-        {day ? formatDay(day) : t('list.added')}
+        {day ? formatDay(day) : t(undated ? 'list.undated' : 'list.added')}
       </Text>
       {totals && totals.receiptCount > 0 && (
         <>

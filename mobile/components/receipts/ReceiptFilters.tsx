@@ -1,5 +1,4 @@
 import { shiftMonth, thisMonth } from '@flower/domain/dates';
-import { RECEIPT_STATUSES } from '@flower/domain/receipts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,11 +7,11 @@ import { Select } from '@/components/ui/Select';
 import { useWholesalerDirectory } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { formatMonth } from '@/utils/format/format';
 import type { TabFilter } from '@/utils/receipts/receiptRows';
+import { StatusFilter } from './StatusFilter';
 import { WholesalerPicker } from './WholesalerPicker';
 
 /** Tax records are kept for five years. */
 const MONTHS_OFFERED = 72;
-const STATUSES = ['uploading', ...RECEIPT_STATUSES] as const;
 
 interface Props {
   filter: TabFilter;
@@ -51,17 +50,7 @@ export function ReceiptFilters({ filter, onChange }: Props): ReactElement {
         value={filter.wholesalerId}
         onChange={(chosen) => onChange({ ...filter, wholesalerId: chosen?.id })}
       />
-      <Select<TabFilter['status']>
-        chip
-        label={t('filter.status')}
-        restingLabel={t('filter.status')}
-        options={[
-          { value: undefined, label: t('filter.allStatuses') },
-          ...STATUSES.map((status) => ({ value: status, label: t(`status.${status}`) })),
-        ]}
-        value={filter.status}
-        onChange={(status) => onChange({ ...filter, status })}
-      />
+      <StatusFilter value={filter} onChange={(standing) => onChange({ ...filter, ...standing })} />
     </View>
   );
 }

@@ -26,9 +26,9 @@ function whyUnanswered({ data, error, errorUpdateCount }: GroupedList['list']): 
 }
 
 /** An owner's receipts with her queued captures. Until the server answers a filter, her latest ones are sifted here. */
-export function useReceiptRows({ q, month, wholesalerId, status }: TabFilter = {}): ReceiptRows {
+export function useReceiptRows({ q, month, wholesalerId, status, coverage }: TabFilter = {}): ReceiptRows {
   const queueOnly = status === 'uploading';
-  const asked = queueOnly ? {} : { q, month, wholesalerId, status };
+  const asked = queueOnly ? {} : { q, month, wholesalerId, status, coverage };
   const { items: latest, dataUpdatedAt: latestAt } = useReceipts();
   const { list, groups: answered } = useReceiptGroups(asked);
   const partial = isFiltering(asked) ? whyUnanswered(list) : undefined;
@@ -38,14 +38,29 @@ export function useReceiptRows({ q, month, wholesalerId, status }: TabFilter = {
 
   const groups = useMemo(() => {
     const found = foundOnDevice(q);
-    const fits = (item: ReceiptItem): boolean => matchesFilter(item, { month, wholesalerId, status }) && found(item);
+    const fits = (item: ReceiptItem): boolean =>
+      matchesFilter(item, { month, wholesalerId, status, coverage }) && found(item);
     const withdrawn = captures.filter((capture) => capture.withdrawn).map(({ receiptId }) => receiptId);
     const unseen = onceEach([...deleted, ...withdrawn]);
     const added = [...captures.map(uploadingReceipt), ...backdated].filter(unseen).filter(fits);
     if (queueOnly) return { ...answered, added, dated: [], totals: undefined };
     const sifted = [...unlisted, ...(partial ? latest : [])].filter(unseen).filter(fits);
     return { ...answered, added, dated: [...sifted, ...answered.dated.filter(unseen)] };
-  }, [captures, deleted, backdated, unlisted, latest, answered, partial, queueOnly, q, month, wholesalerId, status]);
+  }, [
+    captures,
+    deleted,
+    backdated,
+    unlisted,
+    latest,
+    answered,
+    partial,
+    queueOnly,
+    q,
+    month,
+    wholesalerId,
+    status,
+    coverage,
+  ]);
 
   return { list: queueOnly ? { ...list, loadMore: () => undefined } : list, groups, partial };
 }

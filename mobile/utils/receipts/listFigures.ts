@@ -9,7 +9,7 @@ export interface ListFigures {
   days: Map<string, ListTotals>;
 }
 
-function less(totals: ListTotals, gone: Receipt[]): ListTotals {
+export function totalsWithout(totals: ListTotals, gone: Receipt[]): ListTotals {
   const counted = gone.filter(isCounted);
   return {
     count: totals.count - gone.length,
@@ -25,9 +25,9 @@ export function listFigures(pages: (ReceiptPage & LoadedPage<ListedReceipt>)[], 
   for (const page of pages) {
     for (const { purchaseDate, ...figures } of page.days ?? []) {
       const goneThatDay = gone.filter((receipt) => receipt.purchaseDate === purchaseDate);
-      if (!page.outdated || !days.has(purchaseDate)) days.set(purchaseDate, less(figures, goneThatDay));
+      if (!page.outdated || !days.has(purchaseDate)) days.set(purchaseDate, totalsWithout(figures, goneThatDay));
     }
   }
   const totals = pages[0]?.totals;
-  return { totals: totals && less(totals, gone), days };
+  return { totals: totals && totalsWithout(totals, gone), days };
 }

@@ -1,3 +1,4 @@
+import { fallsUnder } from '@flower/domain/coverage';
 import { monthOf } from '@flower/domain/dates';
 import { isCounted, type ListedReceipt, type Receipt, type ReceiptQuery } from '@flower/domain/receipts';
 import type { CaptureDetails, QueuedCapture } from '@/utils/capture/record';
@@ -16,7 +17,7 @@ export interface UploadingReceipt extends Described {
 }
 
 /** The search and the three filters of the Receipts tab. */
-export interface TabFilter extends Pick<ReceiptQuery, 'q' | 'month' | 'wholesalerId'> {
+export interface TabFilter extends Pick<ReceiptQuery, 'q' | 'month' | 'wholesalerId' | 'coverage'> {
   status?: ReceiptQuery['status'] | 'uploading';
 }
 
@@ -61,9 +62,11 @@ export function isFiltering(filter: TabFilter): boolean {
   return Object.values(filter).some(Boolean);
 }
 
-export function matchesFilter(item: ReceiptItem, { month, wholesalerId, status }: TabFilter): boolean {
+export function matchesFilter(item: ReceiptItem, { month, wholesalerId, status, coverage }: TabFilter): boolean {
   if (month && monthOf(item.purchaseDate) !== month) return false;
   if (wholesalerId && item.wholesalerId !== wholesalerId) return false;
+  const covered = item.status !== 'uploading' && item.coverage;
+  if (coverage && !(covered && fallsUnder(covered, coverage))) return false;
   if (status === 'counted') return isEntered(item);
   return !status || item.status === status;
 }
