@@ -9,6 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useInvoiceDetail } from '@/hooks/invoices/useInvoices';
+import { leaveFromSheet } from '@/hooks/ui/useSheetStack';
 import { formatMonth } from '@/utils/format/format';
 import { DeskStatusTag } from './DeskStatusTag';
 import { InvoiceActions } from './InvoiceActions';
@@ -18,7 +19,7 @@ import { WordNotice } from './WordNotice';
 export function InvoiceSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['desk', 'settling']);
   const query = useInvoiceDetail(id);
-  const showDetail = (): void => router.push(`/invoice/${id}`);
+  const showDetail = (): void => leaveFromSheet(onClose, () => router.push(`/invoice/${id}`));
   return (
     <Sheet visible title={query.data?.shopName ?? ''} onClose={onClose}>
       <QueryState query={query}>

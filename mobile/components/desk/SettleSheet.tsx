@@ -13,6 +13,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { useSettleInvoice } from '@/hooks/desk/useSettling';
+import { leaveFromSheet } from '@/hooks/ui/useSheetStack';
 import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
 import { WordNotice } from './WordNotice';
@@ -41,7 +42,11 @@ export function SettleSheet({ invoice, onClose }: { invoice: Invoice; onClose: (
       <WordNotice invoice={invoice} />
       <Text variant="heading">{t('theirs')}</Text>
       <Text>{t(isOpen(invoice) ? 'correctReceipts' : 'reviseFirst')}</Text>
-      <Button variant="secondary" label={t('showReceipts')} onPress={() => router.push(`/invoice/${id}`)} />
+      <Button
+        variant="secondary"
+        label={t('showReceipts')}
+        onPress={() => leaveFromSheet(onClose, () => router.push(`/invoice/${id}`))}
+      />
       <Text variant="heading">{t('ours')}</Text>
       <FormTextField
         control={form.control}

@@ -18,6 +18,13 @@ export function useIsSheetOpen(): boolean {
   return useOpenSheets(({ ids }) => ids.length > 0);
 }
 
+/** Leaves a screen from its top sheet. Leaving takes every sheet down, so one that lies on another is closed first. */
+export function leaveFromSheet(closeSheet: () => void, leave: () => void): void {
+  if (useOpenSheets.getState().ids.length < 2) return leave();
+  closeSheet();
+  setTimeout(leave, DISMISSAL_MS);
+}
+
 /** Gives a sheet its place among the open ones, for as long as it is mounted. */
 export function useSheetStack(onClose: () => void): { onTop: boolean; closeInTurn: () => void } {
   const id = useId();
