@@ -25,18 +25,14 @@ export function StatusFilter({ value, onChange }: Props): ReactElement {
     { label: `${tag('card')} · ${tag('cash_receipt')}`, coverage: 'other' },
     { label: tag('none'), coverage: 'none' },
   ];
-  const options = choices.map(({ label, status, coverage }) => ({ label, value: { status, coverage } }));
-  const chosen = options.find(
-    ({ value: { status, coverage } }) => status === value.status && coverage === value.coverage,
-  );
   return (
-    <Select<Standing>
+    <Select
       chip
       label={t('filter.status')}
       restingLabel={t('filter.status')}
-      options={options}
-      value={chosen?.value ?? value}
-      onChange={onChange}
+      options={choices.map(({ label }, index) => ({ label, value: index }))}
+      value={choices.findIndex(({ status, coverage }) => status === value.status && coverage === value.coverage)}
+      onChange={(index) => onChange({ status: choices[index]?.status, coverage: choices[index]?.coverage })}
     />
   );
 }
