@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Backing } from './backing';
 import { mountApi } from './core/http/api';
 import { routeOf, sendError } from './core/http/errors';
+import { createPrecedence } from './core/http/precedence';
 import { mountWebApp } from './core/http/web';
 import { createJobs } from './core/jobs';
 import { createLive } from './core/live/live';
@@ -82,16 +83,20 @@ export async function startServer(
   const app = createApp(settings, log);
   const jobs = createJobs(() => services);
   const live = createLive(app.server, () => services, SOCKET_EVENTS);
-  const { db, giveWay, store } = backing;
+  const { db, store } = backing;
+  const precedence = createPrecedence();
+  const giveWay = (): Promise<void> => backing.giveWay().then(precedence.rest);
   const publicUrl = (): string => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? app.listeningOrigin;
   const services: Services = { settings, db, giveWay, store, live, jobs, reactions: REACTIONS, publicUrl, log };
 
+  app.addHook('onRequest', (_request, reply, done) => precedence.admit(reply.raw, done));
   app.register((api) => mountApi(api, services, ROUTES));
   app.register(mountWebApp);
   // Fastify would wait for the sockets for ever. Closing the transport lets clients reconnect by themselves.
   app.addHook('preClose', async () => void live.io.engine.close());
   let closing: Promise<void> | undefined;
-  const close = (): Promise<void> => (closing ??= drain(app).then(jobs.stop).then(backing.close));
+  const close = (): Promise<void> =>
+    (closing ??= drain(app).then(jobs.stop).then(precedence.close).then(backing.close));
 
   try {
     prepareReader(settings);

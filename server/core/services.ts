@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database, Db } from '../db/database';
+import type { Db } from '../db/database';
 import type { Settings } from '../settings';
 import type { Store } from '../storage/store';
 import type { Reaction } from './events';
@@ -10,7 +10,8 @@ import type { Live } from './live/live';
 export interface Services {
   settings: Settings;
   db: Db;
-  giveWay: Database['giveWay'];
+  /** For long work to call between its steps: lets requests go first, briefly. */
+  giveWay: () => Promise<void>;
   store: Store;
   live: Live;
   jobs: Jobs;

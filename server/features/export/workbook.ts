@@ -52,7 +52,8 @@ async function* writeInSteps(db: Db, job: ExportJob): AsyncGenerator<Buffer, Buf
   return book.end();
 }
 
-const inTurn = createTurns({ atOnce: 1 });
+/** A long one gives way within its turn, so a short one needs a place beside it. */
+const inTurn = createTurns({ atOnce: 2, perAccount: 1 });
 
 /** The accountant's spreadsheet. Shops take turns step by step, so neither a long one nor a slow reader holds up another. */
 export async function* streamWorkbook({ db, giveWay }: Services, job: ExportJob): AsyncGenerator<Buffer> {
