@@ -20,5 +20,8 @@ export type Topic = (typeof TOPICS)[number];
 /** The socket event that carries `{ topics }`. */
 export const DATA_CHANGED = 'data:changed';
 
+/** Every saved receipt announces `invoices`, and each open desk then reads a whole month's counts: at most this often. */
+export const INVOICES_EVERY_MS = 2000;
+
 /** Everything that shows a receipt or its amounts. */
 export const RECEIPT_TOPICS: readonly Topic[] = ['receipts', 'reports', 'queue', 'invoices', 'scans'];

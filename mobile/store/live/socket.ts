@@ -1,12 +1,10 @@
-import { DATA_CHANGED, type Topic } from '@flower/domain/live';
+import { DATA_CHANGED, INVOICES_EVERY_MS, type Topic } from '@flower/domain/live';
 import { io } from 'socket.io-client';
 import { currentLanguage } from '@/utils/format/i18n';
 import { API_URL } from '@/utils/api/address';
 import { refreshTopics } from './queryClient';
 
 const REFRESH_EVERY_MS = 400;
-/** Every saved receipt announces `invoices`, and each open desk then reads a whole month's counts. */
-const INVOICES_EVERY_MS = 2000;
 const REJOIN_AFTER_MS = 3000;
 
 /** The app's one connection. It is open while someone is signed in. */
