@@ -146,3 +146,10 @@ export const invoiceEvents = pgTable(
   },
   (table) => [index('invoice_events_invoice').on(table.invoiceId)],
 );
+
+/** A deleted shop's invoice whose wholesaler was left with another amount. A row lasts until an operator has told it. */
+export const unsentCorrections = pgTable('unsent_corrections', {
+  invoiceId: invoiceId().primaryKey(),
+  askedAmount: wonColumn(),
+  receiptsAmount: wonColumn(),
+});

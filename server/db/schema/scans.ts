@@ -22,3 +22,12 @@ export const scanRequests = pgTable(
   },
   (table) => [index('scan_requests_shop').on(table.shopId, table.createdAt)],
 );
+
+/** Where a deleted account's paper goes back to. A row lasts until an operator says that it is posted. */
+export const paperReturns = pgTable('paper_returns', {
+  id: uuid().primaryKey().defaultRandom(),
+  shopName: text().notNull(),
+  recipient: text().notNull(),
+  address: text(),
+  status: text({ enum: SCAN_STATUSES }).notNull(),
+});
