@@ -7,14 +7,17 @@ import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { createInvoices } from '../../ledger/invoices/create';
-import { awaitsInvoice, fromSources, isInvoiceOf } from '../../ledger/invoices/filing';
+import { awaitsInvoice, fromSources } from '../../ledger/invoices/filing';
 import { neverWentOut } from '../../ledger/invoices/standing';
 
-/** A receipt whose wholesaler is no partner, and whose form is missing or has not been taken. */
-function wantsForm(yearMonth: string): SQL {
-  return sql`${receipts.wholesalerId} in (select w.id from ${wholesalers} w where not w.is_partner)
-    and not exists (select from ${invoices} where ${isInvoiceOf(receipts, yearMonth)}
-      and (${invoices.closedAt} is not null or not ${neverWentOut}))`;
+/** A receipt of these shops whose wholesaler is no partner, and whose form is missing or has not been taken. */
+function wantsForm(shopIds: string[], yearMonth: string): SQL {
+  const taken = sql`select ${invoices.shopId}, ${invoices.wholesalerId}, ${invoices.taxType} from ${invoices}
+    where ${inArray(invoices.shopId, shopIds)} and ${invoices.yearMonth} = ${yearMonth}
+      and (${invoices.closedAt} is not null or not ${neverWentOut})`;
+  return sql`${inArray(receipts.shopId, shopIds)}
+    and ${receipts.wholesalerId} in (select w.id from ${wholesalers} w where not w.is_partner)
+    and (${receipts.shopId}, ${receipts.wholesalerId}, ${receipts.taxType}) not in (${taken})`;
 }
 
 type ShopsBehind = () => Promise<{ shopId: string }[]>;
@@ -22,17 +25,12 @@ type ShopsBehind = () => Promise<{ shopId: string }[]>;
 /** Only shops that have changed since the last look are searched again. */
 function watchShops(services: Services, yearMonth: string): ShopsBehind {
   const { from, to } = monthPeriod(yearMonth);
-  const unfiled = and(
-    awaitsInvoice,
-    between(receipts.purchaseDate, from, to),
-    fromSources(false),
-    wantsForm(yearMonth),
-  );
+  const unfiled = and(awaitsInvoice, between(receipts.purchaseDate, from, to), fromSources(false));
   return keptCount(services, (shopIds) =>
     services.db
       .selectDistinct({ shopId: receipts.shopId })
       .from(receipts)
-      .where(and(inArray(receipts.shopId, shopIds ?? []), unfiled)),
+      .where(and(unfiled, wantsForm(shopIds ?? [], yearMonth))),
   );
 }
 
@@ -45,6 +43,6 @@ export async function prepareForms(services: Services, yearMonth: string, stoppi
   }
   for (const { shopId } of await watches.get(services)!.shopsBehind()) {
     if (stopping?.aborted) return;
-    await createInvoices(services, SYSTEM, { yearMonth, shopId, status: 'self_issue' }, wantsForm(yearMonth));
+    await createInvoices(services, SYSTEM, { yearMonth, shopId, status: 'self_issue' }, wantsForm([shopId], yearMonth));
   }
 }
