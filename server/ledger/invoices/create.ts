@@ -17,7 +17,7 @@ import { ofWholesaler, resolveWholesaler } from '../wholesalers/directory';
 import { awaitsInvoice, fileReceipts, fromSources, resumInvoices } from './filing';
 
 /** The embedded database has one connection, so a month is many short transactions and not one long one. */
-const SHOPS_AT_ONCE = 3;
+const SHOPS_AT_ONCE = 2;
 /** On a PostgreSQL server. */
 const STEPS_AT_ONCE = 3;
 
