@@ -12,6 +12,7 @@ import { openSource } from '../backup/source';
 import { answerCall } from '../commands/answerCall';
 import { isHeld } from '../db/holds';
 import { photoKeys } from '../core/photos';
+import { sendDeliveries } from '../features/mail/outbox';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { memoryStore } from '../storage/memory';
@@ -37,7 +38,7 @@ beforeAll(async () => {
   // Uploads that never finished, enough of them to fill more than one part.
   await backing.db.execute(sql`insert into photos select '/media/' || gen_random_uuid(), ${owner.shop.ownerId}, ''
     from generate_series(1, 2500)`);
-  await server.services.jobs.wake(removeFiles);
+  await Promise.all([removeFiles, sendDeliveries].map(server.services.jobs.wake));
   original = await contentsOf(backing);
   await backUp(settings, BACKUP);
 });

@@ -10,6 +10,8 @@ export async function contentsOf({ db, store }) {
   for (const table of await column(sql`select tablename as value from pg_tables where schemaname = 'public'`)) {
     tables[table] = await column(sql`select r::text as value from ${sql.identifier(table)} r`);
   }
+  // A task's tries and claim move while a server runs, and a restore marks it.
+  tables.tasks = await column(sql`select (id, token, kind, payload)::text as value from tasks`);
   const constraints = await column(
     sql`select conname || pg_get_constraintdef(oid) as value from pg_constraint
         where connamespace = 'public'::regnamespace and contype <> 'n'`,
