@@ -82,3 +82,6 @@ export type Mailing = z.infer<typeof mailingSchema>;
 
 export const mailingsSchema = z.object({ items: z.array(mailingSchema), leftToday: z.number(), canMail: z.boolean() });
 export type Mailings = z.infer<typeof mailingsSchema>;
+
+/** The most rows of one sheet that Excel opens. */
+export const MAX_SHEET_ROWS = 1_048_576;

@@ -16,6 +16,11 @@ export const reportProblems = {
     en: 'This period’s spreadsheet is already waiting to be sent.',
     ko: '이 기간의 자료는 이미 발송을 기다리고 있어요.',
   },
+  workbook_too_long: {
+    status: 400,
+    en: 'This period has more rows than Excel can open. Choose a shorter period.',
+    ko: '이 기간은 자료가 너무 많아 엑셀에서 열 수 없어요. 기간을 더 짧게 골라 주세요.',
+  },
   too_many_mailings: {
     status: 429,
     en: 'You can e-mail it {limit} times a day. Try again tomorrow, or download it.',

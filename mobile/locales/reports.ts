@@ -130,7 +130,8 @@ export const reports = wording({
       withFilesHint: 'A large zip file: best on Wi-Fi.',
       saveSheet: 'Download spreadsheet',
       saveZip: 'Download zip',
-      failed: 'The download did not finish. Check your connection and free space, then try again.',
+      failed:
+        'The download did not finish. Check your connection and free space, then try again or choose a shorter period.',
     },
     mailing: {
       title: 'E-mail',
@@ -284,7 +285,8 @@ export const reports = wording({
       withFilesHint: '용량이 크니 와이파이에서 받으세요.',
       saveSheet: '엑셀 파일 받기',
       saveZip: '압축 파일 받기',
-      failed: '파일을 끝까지 받지 못했어요. 인터넷 연결과 저장 공간을 확인하고 다시 시도해 주세요.',
+      failed:
+        '파일을 끝까지 받지 못했어요. 인터넷 연결과 저장 공간을 확인하고 다시 시도하거나, 기간을 더 짧게 골라 주세요.',
     },
     mailing: {
       title: '이메일로 보내기',

@@ -1,6 +1,6 @@
 import { MAILINGS_A_DAY } from '@flower/domain/exports';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { NOW } from '../db/columns';
 import { tasks } from '../db/schema/tasks';
 import { sendWorkbooks } from '../features/export/mailings';
@@ -8,6 +8,9 @@ import { newEmail } from './support/client';
 import { tradingPair } from './support/invoices';
 import { useMailServer } from './support/mail';
 import { readSheets } from './support/reports';
+
+const SHEET_ROWS = vi.hoisted(() => 40);
+vi.mock('@flower/domain/exports', async (original) => ({ ...(await original()), MAX_SHEET_ROWS: SHEET_ROWS }));
 
 const server = useMailServer();
 const PATH = '/reports/mailings';
@@ -21,6 +24,7 @@ async function setUp() {
   await name(address);
   return {
     owner,
+    buy,
     address,
     name,
     send: (id = randomUUID()) => owner.send('POST', PATH, { id, from: '2025-04-01', to: '2025-06-30' }),
@@ -68,4 +72,15 @@ test('one that waits is not queued twice, and never goes to an address that she 
   await server.services.db.update(tasks).set({ runAt: NOW });
   expect(await statuses()).toEqual(['withdrawn']);
   expect(server.smtp.to(address)).toEqual([]);
+});
+
+test('a workbook that fills a sheet is written, and one row more is neither downloaded nor mailed', async () => {
+  const { owner, buy, send, statuses } = await setUp();
+  const download = (format) => owner.send('GET', `/reports/export?year=2025&format=${format}`);
+  await buy(0, { lines: Array(SHEET_ROWS - 3).fill({ itemName: '장미', amount: 1000 }) });
+  expect((await readSheets((await download('xlsx')).body)).Ledger).toHaveLength(SHEET_ROWS - 1);
+  await buy(700);
+  for (const reply of [await download('xlsx'), await download('zip'), await send()])
+    expect(reply).toMatchObject({ status: 400, body: { message: expect.stringContaining('shorter period') } });
+  expect(await statuses()).toEqual([]);
 });

@@ -25,6 +25,7 @@ import { shops } from '../../db/schema/shops';
 import { undeliveredWorkbookNotice, workbookLetter } from '../../templates/workbookLetter';
 import { postNotice } from '../chat/messages';
 import { defineLetter } from '../mail/letters';
+import { checkWorkbookFits } from './size';
 import { streamWorkbook } from './workbook';
 
 const mailingChanged = defineEvent(['mail']);
@@ -109,6 +110,7 @@ export function mailWorkbook(services: Services, caller: Caller, { id, from, to 
     const isSame = (other: Mailing): boolean => other.from === from && other.to === to && other.recipient === recipient;
     if (latest.some((other) => other.status === 'waiting' && isSame(other))) throw new Refusal('mailing_waiting');
     if (leftToday(latest) === 0) throw new Refusal('too_many_mailings', { params: { limit: MAILINGS_A_DAY } });
+    await checkWorkbookFits(tx, { shopId, from, to });
 
     const [mailing] = await tx.insert(mailings).values({ shopId, id, from, to, recipient }).returning();
     await enqueue(tx, sendWorkbooks, [{ shopId, id }]);

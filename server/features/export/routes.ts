@@ -13,7 +13,8 @@ import { languageOf } from '../../core/http/errors';
 import { sendDownload, whenAbandoned, XLSX_TYPE } from '../../core/http/files';
 import { archiveEntries } from './archive';
 import { listMailings, mailWorkbook } from './mailings';
-import { streamWorkbook } from './workbook';
+import { checkWorkbookFits } from './size';
+import { scopeOf, streamWorkbook } from './workbook';
 import { streamZip } from './zip';
 
 const config = { access: 'verifiedOwner' } as const;
@@ -32,6 +33,7 @@ export const exportRoutes: Routes = (api, services) => {
       const { caller, query } = request;
       const [language, signal] = [languageOf(request), whenAbandoned(reply)];
       const job = { shopId: ownShopId(caller), period: exportPeriod(query), language, signal };
+      await checkWorkbookFits(services.db, scopeOf(job));
       const workbookName = exportFileName({ ...query, format: 'xlsx' }, language);
       const file =
         query.format === 'zip'

@@ -1,4 +1,6 @@
 // Writes a workbook as its rows come. The spreadsheet libraries that we use elsewhere hold every cell in memory.
+import { MAX_SHEET_ROWS } from '@flower/domain/exports';
+import { Refusal } from '@flower/domain/problems';
 import { escapeUTF8 } from 'entities';
 import { Zip, ZipDeflate } from 'fflate';
 
@@ -118,6 +120,7 @@ export function startWorkbook<Key extends string>(
   const sheets = new Map<Key, { part: ZipDeflate; rowCount: number }>();
   function add(key: Key, rows: Row[], look: keyof typeof STYLES = 'plain'): void {
     const sheet = sheets.get(key)!;
+    if (sheet.rowCount + rows.length > MAX_SHEET_ROWS) throw new Refusal('workbook_too_long');
     const xml = rows.map((row) => {
       const number = ++sheet.rowCount;
       return `<row r="${number}">${row.map((cell, at) => cellXml(cell, columnName(at) + number, look)).join('')}</row>`;
