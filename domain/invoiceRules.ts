@@ -29,7 +29,7 @@ export function isOverdue(
 
 /** The totals other than today's that the wholesaler may have issued. If there are any, closing asks which it did. */
 export function earlierAmounts(
-  invoice: Pick<Invoice, 'closedAt' | 'seenAmounts' | 'totalAmount' | 'word' | 'askState'>,
+  invoice: Pick<Invoice, 'closedAt' | 'seenAmounts' | 'totalAmount' | 'vatAmount' | 'word' | 'askState'>,
 ): number[] {
   if (!isOpen(invoice) || (invoice.askState === 'confirmed' && isKnownIssued(invoice))) return [];
   return invoice.seenAmounts.filter((amount) => amount !== invoice.totalAmount);

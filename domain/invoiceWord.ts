@@ -37,6 +37,8 @@ export const wordSchema = z.object({
   by: z.enum(WITNESSES),
   /** The month's net. */
   amount: z.number(),
+  /** The VAT on Hometax's list, where that alone was not the invoice's. */
+  vatAmount: z.number().optional(),
   /** False if the wholesaler holds off, and `amount` is only what its own book says. */
   isIssued: z.boolean(),
   /** It is not what was asked for, and nobody has settled that. */
@@ -52,8 +54,17 @@ export type Word = z.infer<typeof wordSchema>;
 export const ASK_STATES = ['to_ask', 'held', 'unsent', 'asked', 'confirmed', 'differing'] as const;
 export type AskState = (typeof ASK_STATES)[number];
 
+type Spoken = { word: Word | null; totalAmount: number; vatAmount: number };
+
+/** Whether this total is said to be issued with another VAT. */
+export function differsInVat({ word, totalAmount, vatAmount }: Spoken): boolean {
+  return word?.amount === totalAmount && (word.vatAmount ?? vatAmount) !== vatAmount;
+}
+
 /** Whether the wholesaler itself or Hometax says that this very total was issued. */
-export function isKnownIssued({ word, totalAmount }: { word: Word | null; totalAmount: number }): boolean {
+export function isKnownIssued(invoice: Spoken): boolean {
+  const { word, totalAmount } = invoice;
+  if (differsInVat(invoice)) return false;
   return !!word?.isIssued && word.amount === totalAmount && (word.by === 'wholesaler' || word.by === 'hometax');
 }
 

@@ -36,6 +36,7 @@ export const invoices = wording({
         asked: 'The care team is waiting for the wholesaler’s answer. There is nothing for you to do.',
         confirmed:
           'It was confirmed at {{amount}}. The total has changed since, and the care team will have it corrected.',
+        otherVat: 'Hometax’s list shows this total with another VAT. The care team will look into it.',
         differing: 'Another amount was reported: {{amount}}. The care team will look into it.',
         wholesaler: 'The wholesaler has told us that it is issued.',
         hometax: 'Hometax’s list shows that it is issued.',
@@ -131,6 +132,7 @@ export const invoices = wording({
         unsent: '고객센터의 요청이 아직 도매상에 전달되지 않았어요. 따로 하실 일은 없어요.',
         asked: '고객센터가 도매상의 답을 기다리고 있어요. 따로 하실 일은 없어요.',
         confirmed: '{{amount}}으로 발행된 것을 확인했어요. 그 뒤에 합계가 바뀌어서 고객센터가 수정을 요청할 거예요.',
+        otherVat: '홈택스 목록과 합계는 같은데 세액이 달라요. 고객센터에서 확인할게요.',
         differing: '다른 금액({{amount}})이 접수됐어요. 고객센터에서 확인할게요.',
         wholesaler: '도매상에서 발행했다고 알려 왔어요.',
         hometax: '홈택스 목록에서 발행된 것을 확인했어요.',

@@ -10,6 +10,8 @@ export const settling = wording({
       owner: 'The owner says that she received {{amount}}.',
       heldOff: 'The wholesaler’s book says {{amount}}, and it has not issued that.',
       ours: 'The receipts come to {{total}}.',
+      otherVat:
+        'Its VAT is {{listed}}, but the receipts’ is {{ours}}. No request says so: agree it with the wholesaler by phone.',
     },
     held: 'A total of 0 or less goes in no request. Agree it with the wholesaler by phone, then record what it did.',
     issue: {
@@ -65,6 +67,8 @@ export const settling = wording({
       owner: '사장님이 {{amount}}으로 받았다고 했어요.',
       heldOff: '도매상 장부에는 {{amount}}이고, 그 금액으로는 아직 발행하지 않았어요.',
       ours: '영수증 합계는 {{total}}이에요.',
+      otherVat:
+        '세액이 {{listed}}인데 영수증 세액은 {{ours}}이에요. 발행 요청에는 나오지 않으니 도매상과 전화로 맞춰 주세요.',
     },
     held: '합계가 0원 이하면 요청에 넣지 않아요. 도매상과 전화로 정한 뒤 결과를 기록해 주세요.',
     issue: {

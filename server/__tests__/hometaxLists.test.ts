@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { addWholesaler, newBizRegNo } from './support/client';
 import { hometaxTable, issuedRow } from './support/hometaxList';
 import { tradingPair } from './support/invoices';
+import { partnerMonth } from './support/requests';
 import { useServer } from './support/server';
 import { workbook } from './support/spreadsheets';
 
@@ -89,12 +90,32 @@ test('one business in two markets has each invoice paired with its own row', asy
   expect([await reread(second), await reread(first)]).toMatchObject(rows.map(({ approvalNo }) => ({ approvalNo })));
 });
 
-test('the same total with other VAT differs, and confirms nothing', async () => {
+test('the same total with other VAT stays differing and out of the one key, until a list agrees', async () => {
   const { wholesaler, buy, create, row } = await trade();
   await buy(10_000, { taxType: 'taxable' });
   const [invoice] = await create();
   expect((await apply(server.operator, xls(wholesaler, [row(11_000, { vat: 1100 })]))).differing).toHaveLength(1);
-  expect((await reread(invoice)).word).toBeNull();
+  const oneKey = () => server.operator.post('/invoices/issue-confirmed', { wholesalerId: wholesaler.id, email: false });
+  expect(await oneKey()).toMatchObject({ issuedCount: 0 });
+  expect(await reread(invoice)).toMatchObject({ askState: 'differing', word: { vatAmount: 1100 } });
+  await apply(server.operator, xls(wholesaler, [row(11_000, { vat: 1000 })]));
+  expect(await oneKey()).toMatchObject({ issuedCount: 1 });
+});
+
+test('a form listed with other VAT is received only on a person’s own word, and a closed one can be settled', async () => {
+  const { owner, buy, create, row } = await trade({ isPartner: false });
+  await buy(10_000, { taxType: 'taxable' });
+  const [invoice] = await create();
+  const list = xls(owner.shop, [row(11_000, { vat: 1100 })]);
+  await apply(owner, list);
+  expect(await reread(invoice)).toMatchObject({ askState: 'differing', closedAt: null });
+  expect((await owner.post(`/invoices/${invoice.id}/receive`, { issuedAmount: 11_000 })).word.by).toBe('owner');
+  await apply(owner, list);
+  expect((await reread(invoice)).askState).toBe('differing');
+  expect(await server.operator.post(`/invoices/${invoice.id}/settle`, {})).toMatchObject({
+    askState: null,
+    revision: 1,
+  });
 });
 
 describe('one list', () => {
@@ -141,4 +162,17 @@ describe('one list', () => {
     const { code } = await apply(server.operator, xls(LANDLORD, [issuedRow(LANDLORD, stranger, 1)]));
     expect(code).toBe('list_of_strangers');
   });
+});
+
+test('other VAT on the wholesaler’s own list outlasts her “issued all”', async () => {
+  const month = await partnerMonth(server.operator);
+  const { owner, invoice } = await month.shop('가', 10_000, { taxType: 'taxable' });
+  const { page } = await month.send();
+  const rows = [issuedRow(month.partner, owner.shop, 11_000, { vat: 1100 })];
+  const preview = await page.upload('/list', { 'list.xls': xls(month.partner, rows) });
+  expect(preview.text).toContain('홈택스 세액');
+  await page.post('/listed', { listed: /name="listed" value="([^"]+)"/.exec(preview.text)[1] });
+  await page.issuedAll();
+  expect(await invoice()).toMatchObject({ askState: 'differing', word: { vatAmount: 1100 } });
+  expect(await month.state()).toBe('differing');
 });

@@ -1,6 +1,6 @@
 import { earlierAmounts, isOpen } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
-import { MEDIUMS } from '@flower/domain/invoiceWord';
+import { differsInVat, MEDIUMS } from '@flower/domain/invoiceWord';
 import { readAmount } from '@flower/domain/typed';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
@@ -34,7 +34,7 @@ interface Props {
 
 /** Marks a self-issue invoice received. It is open while it is mounted. */
 export function ReceiveSheet({ invoice, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['collect', 'invoiceState']);
+  const { t } = useTranslation(['collect', 'invoiceState', 'invoices']);
   const { totalAmount, waitingCount } = invoice;
   const isOperator = useIsOperator();
   const receive = useCloseInvoice(invoice, 'receive');
@@ -81,7 +81,14 @@ export function ReceiveSheet({ invoice, onClose }: Props): ReactElement {
       />
       {waitingCount > 0 && <Notice tone="warning" message={t('invoiceState:close.waiting', { count: waitingCount })} />}
       {reported !== undefined && (
-        <Notice tone="warning" message={t('receive.reported', { amount: formatWon(reported) })} />
+        <Notice
+          tone="warning"
+          message={
+            differsInVat(invoice)
+              ? t('invoices:next.standing.otherVat')
+              : t('receive.reported', { amount: formatWon(reported) })
+          }
+        />
       )}
       {earlierAmounts(invoice).length === 0 ? (
         <Text>{t('receive.hint')}</Text>

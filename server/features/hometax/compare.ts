@@ -6,6 +6,7 @@ import type { Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoices } from '../../db/schema/invoices';
 import { shops } from '../../db/schema/shops';
+import type { Listed } from '../../ledger/invoices/listed';
 import { distinctRows, readLists, type List } from './lists';
 import { compareRows } from './netting';
 import { loadOurInvoices, ofParties, ofPeriod } from './ours';
@@ -35,16 +36,11 @@ export async function compareLists(services: Services, files: UploadedFile[], sc
   return compareRows(await loadOurInvoices(services, or(...covered)), distinctRows(lists));
 }
 
-/** What the ledger records of a comparison. It goes by totals, so one that differs only in its VAT is kept from it. */
-export function listedInvoices({
-  matched,
-  differing,
-}: Comparison): { invoiceId: string; totalAmount: number; approvalNo: string | null }[] {
-  return [...matched, ...differing.filter(({ ours, listed }) => ours!.totalAmount !== listed!.totalAmount)].map(
-    ({ invoiceId, listed, approvalNo = null }) => ({
-      invoiceId: invoiceId!,
-      totalAmount: listed!.totalAmount,
-      approvalNo,
-    }),
-  );
+/** What the ledger records of a comparison. */
+export function listedInvoices({ matched, differing }: Comparison): Listed[] {
+  return [...matched, ...differing].map(({ invoiceId, ours, listed, approvalNo = null }) => {
+    const { totalAmount, vatAmount } = listed!;
+    const isVatAlone = totalAmount === ours!.totalAmount && vatAmount !== ours!.vatAmount;
+    return { invoiceId: invoiceId!, totalAmount, approvalNo, ...(isVatAlone && { vatAmount }) };
+  });
 }

@@ -35,10 +35,10 @@ function nonZero(figures: Partial<Record<Figure, number | boolean | null>>): Cou
 }
 
 async function countInvoices(db: Db, shopIds: string[] | null, month?: string): Promise<Counted[]> {
-  const { shopId, wholesalerId, yearMonth, totalAmount, status, word } = invoices;
+  const { shopId, wholesalerId, yearMonth, totalAmount, vatAmount, status, word } = invoices;
   const rows = await db
     .select({
-      ...{ shopId, wholesalerId, yearMonth, totalAmount, status, word, stage, askState },
+      ...{ shopId, wholesalerId, yearMonth, totalAmount, vatAmount, status, word, stage, askState },
       overdue: isOverdueInvoice(),
       changed: hasChanged,
       opened: isRequestOpened,

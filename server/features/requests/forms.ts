@@ -18,20 +18,21 @@ export const rowFormSchema = paymentFormSchema.extend({
   note: optionalText(MAX_NOTE),
 });
 
-/** What she was shown of her list, as a line for each invoice: its id, the net and the approval number. */
+/** What she was shown of her list, as a line for each invoice: its id, the net, the approval number, any other VAT. */
 export const listedFormSchema = z.object({
   listed: z
     .string()
     .transform((text) =>
       text.split(';').map((line): unknown => {
-        const [invoiceId, amount, approvalNo] = line.split(' ');
-        return { invoiceId, totalAmount: Number(amount), approvalNo };
+        const [invoiceId, amount, approvalNo, vat] = line.split(' ');
+        return { invoiceId, totalAmount: Number(amount), approvalNo, vatAmount: vat ? Number(vat) : undefined };
       }),
     )
     .pipe(
       z.array(
         z.object({
           invoiceId: z.string(),
+          vatAmount: issuedAmountSchema.optional(),
           totalAmount: issuedAmountSchema,
           approvalNo: approvalNoSchema.default(null),
         }),

@@ -6,6 +6,7 @@ import { invoiceHandouts, invoices } from '../../db/schema/invoices';
 import { invoiceAsks } from '../../db/schema/requests';
 import { recordInvoiceEvents } from './change';
 import { liveContent } from './content';
+import { isIssuedAsItStands } from './standing';
 
 export const wasAskedFor = sql<boolean>`exists (
   select from ${invoiceAsks} a where a.invoice_id = ${invoices}.id and a.revision = ${invoices}.revision)`;
@@ -30,12 +31,11 @@ export async function freezeAsAsked(tx: Tx, which: SQL | undefined): Promise<voi
 export async function closeConfirmedOrphans(tx: Tx, heard: { id: string; orphaned: boolean }[]): Promise<void> {
   const ids = heard.filter(({ orphaned }) => orphaned).map(({ id }) => id);
   if (ids.length === 0) return;
-  const { id, revision, word, totalAmount, closedAt } = invoices;
-  const isConfirmed = sql`${word} @> jsonb_build_object('isIssued', true, 'amount', ${totalAmount})`;
+  const { id, revision, word, closedAt } = invoices;
   const closed = await tx
     .update(invoices)
     .set({ status: 'issued', issuedAt: NOW, closedAt: NOW })
-    .where(and(inArray(id, ids), isNull(closedAt), isConfirmed))
+    .where(and(inArray(id, ids), isNull(closedAt), isIssuedAsItStands))
     .returning({ id, revision, word });
   await recordInvoiceEvents(
     tx,

@@ -27,7 +27,7 @@ function asClosed(tx: Tx, { invoice, closing, by }: ClosingItem): Closed {
   const { issuedAmount: amount = invoice.totalAmount, issuedUnder } = closing;
   const isToday = amount === invoice.totalAmount;
   const outdated = !isToday || (invoice.renumbered && issuedUnder === 'earlier');
-  const standsOnWord = isKnownIssued({ word: invoice.word, totalAmount: amount }) && (outdated || !invoice.renumbered);
+  const standsOnWord = isKnownIssued({ ...invoice, totalAmount: amount }) && (outdated || !invoice.renumbered);
   const own = tx.actor.role === 'owner' ? 'owner' : 'operator';
   const word: Word = {
     by: by ?? (standsOnWord ? invoice.word!.by : own),

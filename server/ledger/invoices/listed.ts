@@ -1,6 +1,6 @@
 import { isOpen } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
-import { billOf, type Word } from '@flower/domain/invoiceWord';
+import { billOf, isKnownIssued, type Word } from '@flower/domain/invoiceWord';
 import type { Refusal } from '@flower/domain/problems';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../../core/actors';
@@ -22,6 +22,8 @@ export interface Listed {
   invoiceId: string;
   /** The net of its rows. */
   totalAmount: number;
+  /** Given only where the total agrees and the VAT does not. */
+  vatAmount?: number;
   approvalNo: string | null;
 }
 
@@ -35,7 +37,10 @@ function mayRecord(actor: Actor, invoice: Invoice): boolean {
 
 function isNews({ word, approvalNo }: Invoice, row: Listed): boolean {
   return (
-    word?.by !== 'hometax' || word.amount !== row.totalAmount || (!approvalNo && !word.differs && !!row.approvalNo)
+    word?.by !== 'hometax' ||
+    word.amount !== row.totalAmount ||
+    word.vatAmount !== row.vatAmount ||
+    (!approvalNo && !word.differs && !!row.approvalNo)
   );
 }
 
@@ -70,7 +75,7 @@ async function hearHometax(tx: Tx, heard: Invoice[], rowOf: (invoice: Invoice) =
   const parties = await loadParties(tx, idsOf(heard));
 
   const outcomes = heard.map((invoice) => {
-    const { totalAmount: amount, approvalNo } = rowOf(invoice);
+    const { totalAmount: amount, vatAmount, approvalNo } = rowOf(invoice);
     const own = awaited.filter((ask) => ask.invoiceId === invoice.id);
     const isAsAsked = amount === invoice.asked?.totalAmount;
     // The list shows the books as they were before a correction that is still on its way.
@@ -80,10 +85,12 @@ async function hearHometax(tx: Tx, heard: Invoice[], rowOf: (invoice: Invoice) =
       own.some((ask) => ask.isCurrent) &&
       own.some((ask) => ask.before?.totalAmount === amount);
     const differs =
-      amount !== invoice.totalAmount && !(isOpen(invoice) && (isBehind || (isAsAsked && !invoice.word?.differs)));
+      vatAmount !== undefined ||
+      (amount !== invoice.totalAmount && !(isOpen(invoice) && (isBehind || (isAsAsked && !invoice.word?.differs))));
     const word: Word = {
       by: 'hometax',
       amount,
+      vatAmount,
       isIssued: true,
       differs,
       note: differs ? (invoice.word?.note ?? null) : null,
@@ -151,10 +158,7 @@ export async function recordListed(services: Services, actor: Actor, listed: Lis
     const received = allowed
       .filter(({ orphaned }) => !orphaned)
       .map((invoice) => heard.find(({ id }) => id === invoice.id) ?? invoice)
-      .filter(
-        (invoice) =>
-          isOpen(invoice) && invoice.status === 'self_issue' && rowOf(invoice).totalAmount === invoice.totalAmount,
-      );
+      .filter((invoice) => isOpen(invoice) && invoice.status === 'self_issue' && isKnownIssued(invoice));
     await closeAll(
       tx,
       'receive',

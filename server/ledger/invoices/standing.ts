@@ -15,6 +15,10 @@ const saidAmount = sql`(${invoices}.word ->> 'amount')::bigint`;
 const saysIssued = sql`${invoices}.word @> '{"isIssued": true}'`;
 const saysOtherwise = sql`${invoices}.word @> '{"differs": true}'`;
 
+/** It is said to be issued at its total, and with no other VAT. */
+export const isIssuedAsItStands = sql`(${saysIssued} and ${saidAmount} = ${total}
+  and ((${invoices}.word ->> 'vatAmount')::bigint <> ${invoices}.vat_amount) is not true)`;
+
 const hasHandout = (condition: SQL): SQL<boolean> =>
   sql`exists (select from ${invoiceHandouts} h where h.invoice_id = ${invoices}.id and ${condition})`;
 
@@ -59,7 +63,7 @@ export const hasChanged = sql<boolean>`(${invoices}.closed_at is null
 /** One that is confirmed as it went out, and has changed since, is still `confirmed`: that much was issued. */
 export const askState = sql<AskState | null>`case
   when ${invoices}.shop_id is null then null
-  when ${saysOtherwise} and not (${saysIssued} and ${saidAmount} = ${total}) then 'differing'
+  when ${saysOtherwise} and not ${isIssuedAsItStands} then 'differing'
   when ${invoices}.status <> 'requested' then null
   when ${saysIssued} and ((${saidAmount} = ${total} and ${isAsAsked})
     or ${hasHandout(sql`h.total_amount = ${saidAmount} and ${handoutOutdated}`)}) then 'confirmed'

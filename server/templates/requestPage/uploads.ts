@@ -23,13 +23,18 @@ export function listPage(home: string, rows: AskHead[], listed: Listed[], otherC
   const nets = new Map(listed.map(({ invoiceId, totalAmount }) => [invoiceId, totalAmount]));
   const absent = rows.filter(({ invoiceId }) => !nets.has(invoiceId));
   const differing = rows.filter(({ invoiceId, totalAmount }) => (nets.get(invoiceId) ?? totalAmount) !== totalAmount);
+  const vats = new Map(listed.map(({ invoiceId, vatAmount }) => [invoiceId, vatAmount]));
+  const otherVat = rows.filter((row) => vats.get(row.invoiceId) !== undefined && !differing.includes(row));
+  const differingCount = differing.length + otherVat.length;
   const findings = listed
-    .map(({ invoiceId, totalAmount, approvalNo }) => [invoiceId, totalAmount, approvalNo].join(' '))
+    .map(({ invoiceId, totalAmount, approvalNo, vatAmount }) =>
+      [invoiceId, totalAmount, approvalNo, vatAmount].join(' '),
+    )
     .join(';');
   return resultPage('홈택스 목록과 맞춰 봤어요', home, [
     html`<div class="card">
-      ${pair('금액이 같아요', `${rows.length - absent.length - differing.length}건`)}
-      ${pair('금액이 달라요', `${differing.length}건`)} ${pair('목록에 없어요', `${absent.length}건`)}
+      ${pair('금액이 같아요', `${rows.length - absent.length - differingCount}건`)}
+      ${pair('금액이 달라요', `${differingCount}건`)} ${pair('목록에 없어요', `${absent.length}건`)}
       ${pair('이 요청과 상관없어요', `${otherCount}건`)}
       <small>이 요청과 상관없는 거래는 저장하지 않아요.</small>
     </div>`,
@@ -40,6 +45,9 @@ export function listPage(home: string, rows: AskHead[], listed: Listed[], otherC
       </form>`,
     differing.map((row) =>
       card(row.buyer.name, [pair('요청', won(row.totalAmount)), pair('홈택스', won(nets.get(row.invoiceId)!))]),
+    ),
+    otherVat.map((row) =>
+      card(row.buyer.name, [pair('요청 세액', won(row.vatAmount)), pair('홈택스 세액', won(vats.get(row.invoiceId)!))]),
     ),
     absent.map((row) => card(row.buyer.name, [pair('요청', won(row.totalAmount)), problemLine('목록에 없어요')])),
   ]);
