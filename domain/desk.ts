@@ -74,3 +74,14 @@ export const attentionSchema = z.object({
   ),
 });
 export type Attention = z.infer<typeof attentionSchema>;
+
+/** A deleted shop's invoice whose wholesaler was left with another amount than its receipts last came to. */
+export const unsentCorrectionSchema = z.object({
+  invoiceId: z.string(),
+  shopName: z.string(),
+  wholesalerName: z.string(),
+  yearMonth: z.string(),
+  askedAmount: z.number(),
+  receiptsAmount: z.number(),
+});
+export type UnsentCorrection = z.infer<typeof unsentCorrectionSchema>;

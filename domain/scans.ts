@@ -109,3 +109,20 @@ export function scanMoveProblem(
   if (to === 'done' && request.processingCount > 0) return 'scan_still_processing';
   return SCAN_STEPS.indexOf(to) < SCAN_STEPS.indexOf(from) ? 'scan_moved_on' : undefined;
 }
+
+/** Paper that she wants back and may not have. Nothing records that a finished batch was posted, so those count too. */
+export function mayAwaitReturn(request: Pick<ScanRequest, 'status' | 'returnOption'>): boolean {
+  return request.returnOption === 'return' && (isPaperAway(request) || request.status === 'done');
+}
+
+/** What is kept of a deleted account to post its paper back. */
+export const paperReturnSchema = z.object({
+  id: z.string(),
+  shopName: z.string(),
+  recipient: z.string(),
+  /** Null for the sender's address on the parcel. */
+  address: z.string().nullable(),
+  /** How far the batch had come. */
+  status: z.enum(SCAN_STATUSES),
+});
+export type PaperReturn = z.infer<typeof paperReturnSchema>;

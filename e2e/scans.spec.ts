@@ -127,7 +127,7 @@ test('paper that is not scanned is spoken of before a batch ends, or its account
   await expect(text(page, 'Not scanned yet: 200')).toBeVisible();
   const hers = await open(owner, '/settings');
   await text(hers, 'Delete account').click();
-  await expect(hers.getByText('erases it and your return address')).toBeVisible();
+  await expect(hers.getByText('the return address are kept until then')).toBeVisible();
 });
 
 test('an upload goes on after Back, and a reload names the files that it cut off', async ({

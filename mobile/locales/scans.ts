@@ -69,9 +69,19 @@ export const scans = wording({
     },
     heldPaper: {
       return:
-        'Your scan request is not finished. Deleting erases it and your return address, so paper that you mailed cannot be sent back. Ask for it in Chat first.',
+        'Any paper of yours that the care team still has will be posted back. Your shop’s name, its representative and the return address are kept until then, and erased afterwards.',
       discard:
         'Your scan request is not finished. Deleting erases it, so paper that you mailed will be neither registered nor sent back. If you want it back, ask in Chat first.',
+    },
+    paperReturn: {
+      title: 'Post paper back: {{shop}}',
+      held: 'The account was deleted while we had its paper.',
+      awaiting_mail: 'The account was deleted. Its paper may be on the way here.',
+      done: 'The account was deleted. This finished batch may have gone back already.',
+      posted: 'Mark posted',
+      question: 'Has the paper been posted?',
+      warning: 'The name and address are erased for good. Go on only if it is posted, or there is none to post.',
+      confirm: 'Erase the address',
     },
     photos: {
       title: 'Scanned photos',
@@ -156,9 +166,19 @@ export const scans = wording({
     },
     heldPaper: {
       return:
-        '스캔 대행이 아직 끝나지 않았어요. 계정을 삭제하면 신청 내역과 돌려받을 주소도 지워져서 보내신 영수증을 돌려드릴 수 없어요. 먼저 고객센터에 반송을 요청해 주세요.',
+        '고객센터에 남아 있는 영수증 원본은 탈퇴해도 돌려드려요. 상호, 대표자 이름, 돌려받을 주소는 발송할 때까지만 보관하고 지워요.',
       discard:
         '스캔 대행이 아직 끝나지 않았어요. 계정을 삭제하면 신청 내역도 지워져서 보내신 영수증을 등록하거나 돌려드릴 수 없어요. 돌려받으려면 먼저 고객센터에 알려 주세요.',
+    },
+    paperReturn: {
+      title: '원본 반송: {{shop}}',
+      held: '원본을 맡긴 채 탈퇴했어요.',
+      awaiting_mail: '탈퇴한 가게예요. 원본이 오는 중일 수 있어요.',
+      done: '탈퇴한 가게예요. 완료된 신청이라 이미 보냈을 수 있어요.',
+      posted: '발송 완료',
+      question: '원본을 발송했나요?',
+      warning: '이름과 주소가 지워지고 되돌릴 수 없어요. 발송했거나 보낼 원본이 없을 때만 진행해 주세요.',
+      confirm: '주소 지우기',
     },
     photos: {
       title: '스캔한 사진',

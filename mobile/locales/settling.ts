@@ -13,6 +13,17 @@ export const settling = wording({
       otherVat:
         'Its VAT is {{listed}}, but the receipts’ is {{ours}}. No request says so: agree it with the wholesaler by phone.',
     },
+    unsent: {
+      correction: 'Tell {{wholesaler}} of a correction',
+      cancellation: 'Tell {{wholesaler}} of a cancellation',
+      shop: '{{shop}} (deleted) · {{month}}',
+      amounts: 'The wholesaler has {{asked}}, but the receipts last came to {{total}}.',
+      open: 'Open the invoice',
+      told: 'Mark told',
+      question: 'Has {{wholesaler}} been told?',
+      warning: 'This reminder and its total go for good.',
+      confirm: 'Yes, it knows',
+    },
     held: 'A total of 0 or less goes in no request. Agree it with the wholesaler by phone, then record what it did.',
     issue: {
       title: 'Mark issued',
@@ -69,6 +80,17 @@ export const settling = wording({
       ours: '영수증 합계는 {{total}}이에요.',
       otherVat:
         '세액이 {{listed}}인데 영수증 세액은 {{ours}}이에요. 발행 요청에는 나오지 않으니 도매상과 전화로 맞춰 주세요.',
+    },
+    unsent: {
+      correction: '{{wholesaler}}에 수정 알리기',
+      cancellation: '{{wholesaler}}에 취소 알리기',
+      shop: '{{shop}} (탈퇴) · {{month}}',
+      amounts: '도매상 쪽 금액은 {{asked}}인데 마지막 영수증 합계는 {{total}}이에요.',
+      open: '계산서 열기',
+      told: '전달 완료',
+      question: '{{wholesaler}}에 알렸나요?',
+      warning: '이 알림과 합계는 지워지고 되돌릴 수 없어요.',
+      confirm: '네, 알렸어요',
     },
     held: '합계가 0원 이하면 요청에 넣지 않아요. 도매상과 전화로 정한 뒤 결과를 기록해 주세요.',
     issue: {

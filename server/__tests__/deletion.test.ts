@@ -1,4 +1,4 @@
-import { monthOf } from '@flower/domain/dates';
+import { monthOf, seoulDate } from '@flower/domain/dates';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import PDFDocument from 'pdfkit';
@@ -19,6 +19,7 @@ import {
   uploadedReceipt,
   verifiedOwner,
 } from './support/client';
+import { partnerMonth } from './support/requests';
 import { connectSocket, useServer } from './support/server';
 import { startSmtp } from './support/smtp';
 
@@ -213,4 +214,54 @@ test('an upload that the deletion overtakes is refused and leaves no file', asyn
     code: 'unauthorized',
   });
   expect(await storedFiles()).toEqual(filesBefore);
+});
+
+test.each([
+  ['applied', false],
+  ['received', true],
+  ['done', true],
+])('the return address of a batch that is %s stays until the paper is posted: %s', async (status, isKept) => {
+  const { operator } = server;
+  const owner = await verifiedOwner(operator);
+  const address = `꽃길 ${randomUUID()}`;
+  const terms = { fromDate: seoulDate(), estCount: 5, returnOption: 'return', returnAddress: address };
+  const { id } = await owner.post('/scan-requests', terms);
+  await operator.patch(`/scan-requests/${id}`, { status });
+  await owner.delete('/account');
+  const kept = { id, status, address, shopName: owner.shop.name, recipient: owner.shop.representative };
+  expect((await operator.get('/paper-returns')).items).toEqual(isKept ? [kept] : []);
+  await Promise.all([operator.delete(`/paper-returns/${id}`), operator.delete(`/paper-returns/${id}`)]);
+  expect(await tablesHolding(address)).toEqual([]);
+});
+
+test('the desk is left each change that the wholesaler was not sent, until an operator has passed it on', async () => {
+  const { operator } = server;
+  const month = await partnerMonth(operator);
+  const shops = {};
+  const add = async (...names) => {
+    for (const name of names) shops[name] = await month.shop(name, 1000);
+    return (await month.send()).page;
+  };
+  await (await add('revised', 'late')).issuedAll();
+  await operator.post('/invoices/issue-confirmed', { wholesalerId: month.partner.id, email: false });
+  await (await add('confirmed')).issuedAll();
+  await add('asked', 'cancelled', 'unchanged');
+  await shops.revised.buy(100);
+  await shops.revised.act('revise', { reason: '추가' });
+  await shops.late.buy(200);
+  await shops.confirmed.correct(1300);
+  await shops.asked.correct(1400);
+  await shops.cancelled.correct(1000, { evidence: 'card' });
+  for (const { owner } of Object.values(shops)) await owner.delete('/account');
+
+  const { items } = await operator.get('/unsent-corrections');
+  expect(items.map((item) => [item.shopName, item.askedAmount, item.receiptsAmount]).sort()).toEqual([
+    ['asked', 1000, 1400],
+    ['cancelled', 1000, 0],
+    ['confirmed', 1000, 1300],
+    ['late', 1000, 1200],
+    ['revised', 1000, 1100],
+  ]);
+  await operator.delete(`/unsent-corrections/${items[0].invoiceId}`);
+  expect((await operator.get('/unsent-corrections')).items).toEqual(items.slice(1));
 });

@@ -17,3 +17,6 @@ export const invoicesNoted = defineEvent(['invoices']);
 export const invoiceRevised = defineEvent<{ invoiceId: string }>(RECEIPT_TOPICS);
 
 export const directoryChanged = defineEvent(['wholesalers'], 'everyone');
+
+/** Its owner has deleted her account, and nothing of the shop is erased yet. */
+export const shopClosed = defineEvent<{ shopId: string }>([]);

@@ -27,6 +27,7 @@ import { MonthSteps } from './MonthSteps';
 import { MonthSummary } from './MonthSummary';
 import { OtherMonths } from './OtherMonths';
 import { SelectionBar } from './SelectionBar';
+import { UnsentCorrections } from './UnsentCorrections';
 
 export function DeskScreen(): ReactElement {
   const { t } = useTranslation(['desk', 'common']);
@@ -69,6 +70,7 @@ export function DeskScreen(): ReactElement {
           />
         </MonthSummary>
       )}
+      <UnsentCorrections />
       <OtherMonths shownMonth={yearMonth} onChange={change} />
       <HometaxListButton />
       {desk && <DeskFilters desk={desk} value={filter} onChange={(chosen) => change({ filter: chosen })} />}

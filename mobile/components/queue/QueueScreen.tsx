@@ -4,9 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AttentionCard } from '@/components/desk/AttentionCard';
+import { UnsentCorrections } from '@/components/desk/UnsentCorrections';
 import { UnsavedEntries } from '@/components/entry/UnsavedEntries';
 import { MailNotice } from '@/components/mail/MailNotice';
 import { BatchesButton } from '@/components/scans/BatchesButton';
+import { PaperReturns } from '@/components/scans/PaperReturns';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupHeader } from '@/components/ui/GroupHeader';
@@ -107,6 +109,8 @@ export function QueueScreen(): ReactElement {
           <View className="gap-2 px-4">
             <MailNotice />
             <AttentionCard />
+            <UnsentCorrections />
+            <PaperReturns />
           </View>
         }
         empty={

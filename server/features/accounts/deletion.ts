@@ -10,6 +10,7 @@ import { closedAccounts, resetCodes, sessions, users } from '../../db/schema/acc
 import { deliveries } from '../../db/schema/mail';
 import { shops } from '../../db/schema/shops';
 import { NOW } from '../../db/columns';
+import { shopClosed } from '../../ledger/events';
 import { eraseAccounts, eraseStep } from './erasure';
 
 /** Enough for a shop of some hundreds of receipts. */
@@ -27,6 +28,7 @@ async function closeAccount(tx: Tx, { userId, shopId, email }: Caller): Promise<
   if (shopId) {
     await tx.update(shops).set({ status: 'rejected', accountantEmail: null }).where(eq(shops.id, shopId));
     await tx.delete(deliveries).where(eq(deliveries.shopId, shopId));
+    await tx.emit(shopClosed, { shopId });
   }
   await enqueue(tx, eraseAccounts, [{}]);
   await tx.emit(accountClosed);

@@ -1,7 +1,16 @@
 import { idParamsSchema, pageSchema, shopPageQuerySchema } from '@flower/domain/api';
 import { receiptSchema } from '@flower/domain/receipts';
-import { scanApplicationSchema, scannedPhotoSchema, scanPatchSchema, scanRequestSchema } from '@flower/domain/scans';
+import {
+  paperReturnSchema,
+  scanApplicationSchema,
+  scannedPhotoSchema,
+  scanPatchSchema,
+  scanRequestSchema,
+} from '@flower/domain/scans';
+import { DONE, doneSchema } from '../../core/http/api';
+import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
+import { erasePaperReturn, listPaperReturns } from './paperReturns';
 import { addScannedPhoto, applyForScan, changeScanRequest, listScanRequests, readScanRequest } from './scans';
 
 const response = { 200: scanRequestSchema };
@@ -70,5 +79,30 @@ export const scanRoutes: Routes = (api, services) => {
       },
     },
     ({ caller, params, body }) => addScannedPhoto(services, caller, params.id, body),
+  );
+
+  api.get(
+    '/paper-returns',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: 'Paper to post back to deleted accounts',
+        response: { 200: z.object({ items: z.array(paperReturnSchema) }) },
+      },
+    },
+    async () => ({ items: await listPaperReturns(services.db) }),
+  );
+
+  api.delete(
+    '/paper-returns/:id',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: 'Say that it is posted, which erases the address',
+        params: idParamsSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    ({ caller, params }) => erasePaperReturn(services, caller, params.id).then(() => DONE),
   );
 };
