@@ -80,8 +80,8 @@ test('acceptance 7: May ranks both wholesalers with shares that make 100%, down 
   await shown(page, 'wholesaler-row').first().click();
   await expect(row(page, '2 purchases')).toContainText('장미₩100,000');
   await row(page, `${large.name} · May`).click();
-  await expect(text(page, '₩61,000')).toBeVisible();
-  await expect(text(page, '₩39,000')).toBeVisible();
+  await expect(row(page, '₩61,000')).toBeVisible();
+  await expect(row(page, '₩39,000')).toBeVisible();
   await expect(text(page, '₩80,000')).toBeHidden();
   await expect(text(page, '₩50,000')).toBeHidden();
 });

@@ -48,7 +48,7 @@ async function locatePhoto(id: string, photo: LocalFile): Promise<LocalFile> {
   return { ...photo, uri: (await shelvedPhotoUri(slotOf(id), 0)) ?? photo.uri };
 }
 
-function emptyOutbox(userId: string | null): void {
+export function emptyOutbox(userId: string | null): void {
   for (const { id } of useChatOutbox.getState().unsent) dropUnsent(id);
   useChatOutbox.setState({ ...EMPTY, userId });
 }

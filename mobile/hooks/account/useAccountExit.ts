@@ -1,4 +1,5 @@
 import { discardQueue } from '@/store/captures/queue';
+import { emptyOutbox } from '@/store/chatOutbox';
 import { endSession, useSession } from '@/store/session';
 import { signOut } from '@/store/auth';
 import { api } from '@/utils/api/client';
@@ -17,7 +18,11 @@ const ASK_AGAIN_MS = 2000;
 /** After this she may have gone on photographing, and her token may have ended for another reason. */
 const SETTLE_WITHIN_MS = 120_000;
 
-const clearDevice = (userId: string): Promise<unknown> => Promise.all([discardQueue(userId), forgetPhotoDrafts()]);
+/** Her token may be refused before the deletion's reply comes, and an expired sign-in by itself keeps all of this. */
+async function clearDevice(userId: string): Promise<void> {
+  emptyOutbox(null);
+  await Promise.all([discardQueue(userId), forgetPhotoDrafts()]);
+}
 
 /** A deletion that got no reply may have gone through. Once the server answers again, its token tells. */
 async function settleDeletion(token: string, userId: string, deadline: number): Promise<void> {
