@@ -139,6 +139,7 @@ test('a deletion whose reply is lost still clears the device', async ({ open, ow
   await deleteUnanswered(page, 'response');
   await expect(page).toHaveURL(/sign-in$/);
   await expect.poll(() => shelved(page)).toEqual([0, 0]);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(owner.shop.ownerId);
 });
 
 test('a deletion that never arrived keeps the photos', async ({ open, owner }) => {

@@ -52,7 +52,9 @@ export const invoiceAsks = pgTable(
   'invoice_asks',
   {
     id: integer().primaryKey().generatedByDefaultAsIdentity(),
-    invoiceId: uuid().notNull().references(() => invoices.id, { onDelete: 'cascade' }),
+    invoiceId: uuid()
+      .notNull()
+      .references(() => invoices.id, { onDelete: 'cascade' }),
     revision: integer().notNull(),
     revisionReason: text(),
     requestId: uuid().references(() => invoiceRequests.id),
