@@ -1,6 +1,7 @@
 // The demo's people, and what they do through the API.
 import type { SignedIn } from '@flower/domain/accounts';
-import { MESSAGE_READ, MESSAGE_SEND, type Acknowledgement } from '@flower/domain/chat';
+import type { Acknowledgement } from '@flower/domain/chat';
+import { MESSAGE_READ, MESSAGE_SEND } from '@flower/domain/live';
 import { sum } from '@flower/domain/money';
 import type { Receipt } from '@flower/domain/receipts';
 import axios, { type AxiosInstance } from 'axios';

@@ -8,11 +8,6 @@ import { freeText } from './text';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
-export const MESSAGE_SEND = 'message:send';
-export const MESSAGE_NEW = 'message:new';
-export const MESSAGE_READ = 'message:read';
-export const THREAD_UNREAD = 'thread:unread';
-
 /** The `senderId` of a notice that the service posts by itself, on the care team's side. */
 export const SERVICE_SENDER = 'service';
 

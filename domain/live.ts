@@ -20,6 +20,11 @@ export type Topic = (typeof TOPICS)[number];
 /** The socket event that carries `{ topics }`. */
 export const DATA_CHANGED = 'data:changed';
 
+export const MESSAGE_SEND = 'message:send';
+export const MESSAGE_NEW = 'message:new';
+export const MESSAGE_READ = 'message:read';
+export const THREAD_UNREAD = 'thread:unread';
+
 /** Every saved receipt announces `invoices`, and each open desk then reads a whole month's counts: at most this often. */
 export const INVOICES_EVERY_MS = 2000;
 

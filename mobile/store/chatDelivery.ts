@@ -1,4 +1,5 @@
-import { MESSAGE_SEND, type Acknowledgement, type ChatMessage } from '@flower/domain/chat';
+import type { Acknowledgement, ChatMessage } from '@flower/domain/chat';
+import { MESSAGE_SEND } from '@flower/domain/live';
 import { updateUnsent, type Unsent } from './chatOutbox';
 import { useSession } from './session';
 import { ApiError, DeviceError, isUnreachable } from '@/utils/api/errors';

@@ -1,9 +1,9 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { CaptureWork } from '@/components/capture/CaptureWork';
-import { PriceBookWork } from '@/components/priceBook/PriceBookWork';
 import { useChatUpdates } from '@/hooks/chat/useChatUpdates';
 import { useLiveSession } from '@/hooks/api/useLiveSession';
 import { useStanding } from '@/hooks/account/useMe';
+import { ReadAhead } from './ReadAhead';
 
 function LiveSession(): null {
   useLiveSession();
@@ -20,7 +20,7 @@ export function SignedInWork(): ReactElement {
     <>
       {drawn && <LiveSession />}
       {standing === 'owner' && <CaptureWork />}
-      {drawn && standing === 'owner' && <PriceBookWork />}
+      {drawn && standing === 'owner' && <ReadAhead />}
     </>
   );
 }

@@ -4,7 +4,8 @@ import { errorMessage } from '@/utils/api/errors';
 import { useRunning } from '@/hooks/ui/useRunning';
 import { Button } from './Button';
 import { Notice } from './Notice';
-import { Sheet, type SheetProps } from './Sheet';
+import type { SheetProps } from './OpenSheet';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 interface Props extends Pick<SheetProps, 'visible' | 'title' | 'onClose' | 'children'> {

@@ -22,6 +22,8 @@ interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'renderItem' | '
 const PADDING = { paddingTop: 4, paddingBottom: 24 };
 /** New rows arrive at the top, where holding the scroll position would hide them. */
 const UNANCHORED = { disabled: true };
+/** About a screenful. Left alone, the list draws two rows at a time and lays the screen out after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
 /** A list that loads more at its end and refreshes when pulled, with its loading, error, empty and offline states. */
 export function PagedList<Row>({ list, rows, renderRow, empty, ...rest }: Props<Row>): ReactElement {
@@ -52,6 +54,7 @@ export function PagedList<Row>({ list, rows, renderRow, empty, ...rest }: Props<
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={UNANCHORED}
         contentContainerStyle={PADDING}
+        overrideProps={FIRST_DRAW}
         {...rest}
       />
     </View>

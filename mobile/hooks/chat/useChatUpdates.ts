@@ -1,4 +1,4 @@
-import { MESSAGE_NEW, MESSAGE_READ, THREAD_UNREAD } from '@flower/domain/chat';
+import { MESSAGE_NEW, MESSAGE_READ, THREAD_UNREAD } from '@flower/domain/live';
 import { useEffect } from 'react';
 import { openOutbox } from '@/store/chatOutbox';
 import { refreshTopics } from '@/store/live/queryClient';

@@ -1,4 +1,5 @@
-import { MESSAGE_NEW, type ChatMessage } from '@flower/domain/chat';
+import type { ChatMessage } from '@flower/domain/chat';
+import { MESSAGE_NEW } from '@flower/domain/live';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';

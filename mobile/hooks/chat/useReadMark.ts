@@ -1,4 +1,5 @@
-import { MESSAGE_READ, type ChatMessage } from '@flower/domain/chat';
+import type { ChatMessage } from '@flower/domain/chat';
+import { MESSAGE_READ } from '@flower/domain/live';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';

@@ -1,13 +1,14 @@
 import { invoiceFileName } from '@flower/domain/documents';
 import type { Invoice } from '@flower/domain/invoices';
-import JSZip from 'jszip';
 import { useState } from 'react';
 import { showToast } from '@/store/toast';
 import { download } from '@/utils/api/client';
 import { errorMessage } from '@/utils/api/errors';
 import { saveFile } from '@/store/files';
+import type { FileContent } from '@/utils/device/fileTypes';
 import { shareFile } from '@/utils/device/saveFile';
 import { zipEntries } from '@/utils/invoices/zipEntries';
+import { zipFiles } from '@/utils/invoices/zipFiles';
 import { useIsOperator } from '@/hooks/account/useMe';
 import { useWholesalerDirectory } from '@/hooks/wholesalers/useWholesalerDirectory';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
@@ -53,16 +54,14 @@ export function useZipDownload(): ZipDownload {
 
   async function saveZip(name: string, invoices: Invoice[]): Promise<void> {
     const pdfs = zipEntries(invoices, (wholesalerId) => directory?.find(({ id }) => id === wholesalerId)?.marketName);
-    const zip = new JSZip();
+    const files: FileContent[] = [];
     for (let done = 0; done < pdfs.length; done += DOWNLOADS_AT_ONCE) {
       setProgress(done / pdfs.length);
       const next = pdfs.slice(done, done + DOWNLOADS_AT_ONCE);
-      const files = await Promise.all(next.map((pdf) => download(pdf.url, pdf.name)));
-      for (const file of files) zip.file(file.name, file.bytes);
+      files.push(...(await Promise.all(next.map((pdf) => download(pdf.url, pdf.name)))));
     }
     setProgress(1);
-    const bytes = (await zip.generateAsync({ type: 'uint8array' })) as Uint8Array<ArrayBuffer>;
-    await saveFile({ name, mimeType: 'application/zip', bytes });
+    await saveFile(await zipFiles(name, files));
   }
 
   return {

@@ -21,9 +21,15 @@ export function prefetchHomeReport(): Promise<void> {
   return queryClient.prefetchQuery(apiQuery('reports', '/reports/home'));
 }
 
-/** Two years of months, so that each of the last twelve has the same month a year earlier. */
+/** So that each of the last twelve months has the same month a year earlier. */
+const TWO_YEARS = { months: 24 };
+
 export function useTwoYears(scope: Omit<MonthlyQuery, 'months'>): UseQueryResult<MonthlyReport> {
-  return useApiQuery('reports', '/reports/monthly', { params: { ...scope, months: 24 } });
+  return useApiQuery('reports', '/reports/monthly', { params: { ...scope, ...TWO_YEARS } });
+}
+
+export function prefetchTwoYears(): Promise<void> {
+  return queryClient.prefetchQuery(apiQuery('reports', '/reports/monthly', TWO_YEARS));
 }
 
 export function useWholesalerReport(period: Period): UseQueryResult<WholesalerReport> {

@@ -1,11 +1,6 @@
 import type { ErrorBody } from '@flower/domain/api';
-import {
-  MESSAGE_READ,
-  MESSAGE_SEND,
-  newMessageSchema,
-  readMarkSchema,
-  type Acknowledgement,
-} from '@flower/domain/chat';
+import { newMessageSchema, readMarkSchema, type Acknowledgement } from '@flower/domain/chat';
+import { MESSAGE_READ, MESSAGE_SEND } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import { z } from 'zod';
 import type { Caller } from '../../core/actors';

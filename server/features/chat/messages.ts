@@ -1,13 +1,7 @@
 import type { Role } from '@flower/domain/accounts';
 import type { Page } from '@flower/domain/api';
-import {
-  MESSAGE_NEW,
-  otherSide,
-  SERVICE_SENDER,
-  type ChatMessage,
-  type MessageQuery,
-  type NewMessage,
-} from '@flower/domain/chat';
+import { otherSide, SERVICE_SENDER, type ChatMessage, type MessageQuery, type NewMessage } from '@flower/domain/chat';
+import { MESSAGE_NEW } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import { messageText, type AboutReceipt } from '@flower/domain/receiptMessages';
 import type { Receipt } from '@flower/domain/receipts';

@@ -1,15 +1,14 @@
 import type { Role } from '@flower/domain/accounts';
 import type { Page, PageQuery } from '@flower/domain/api';
 import {
-  MESSAGE_READ,
   otherSide,
-  THREAD_UNREAD,
   type ChatMessage,
   type ReadMark,
   type Thread,
   type ThreadRead,
   type ThreadUnread,
 } from '@flower/domain/chat';
+import { MESSAGE_READ, THREAD_UNREAD } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { inScope, scopedShopId } from '../../core/access';
