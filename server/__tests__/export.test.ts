@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { beforeAll, expect, test } from 'vitest';
 import { photoKeys } from '../core/photos';
+import { checkWorkbookFits } from '../features/export/size';
 import { streamWorkbook } from '../features/export/workbook';
 import { startWorkbook } from '../features/export/xlsx';
 import { streamZip } from '../features/export/zip';
@@ -140,6 +141,20 @@ test('an export takes no further step once its caller has left', async () => {
   await steps.next();
   caller.abort(new Error('left'));
   await expect(steps.next()).rejects.toThrow('left');
+});
+
+test.each([1, 2, 3, 500])('a ledger one row too long is refused, counted %i receipts a step', async (receiptsAStep) => {
+  const buyer = await verifiedOwner(server.operator);
+  const { id: wholesalerId } = await addWholesaler(server.operator);
+  await uploadedReceipt(buyer);
+  for (const [index, day] of ['01', '02', '02', '02', '09'].entries()) {
+    const lines = ['장미', '작약'].map((itemName) => ({ itemName, amount: 1000 * (index + 1) }));
+    const entry = { wholesalerId, purchaseDate: `2025-03-${day}`, lines, supplyAmount: 2000 * (index + 1) };
+    await enteredReceipt(server.operator, buyer, entry);
+  }
+  const check = (maxRows) => checkWorkbookFits(server.services, { shopId: buyer.shop.id }, { maxRows, receiptsAStep });
+  await check(12);
+  await expect(check(11)).rejects.toMatchObject({ code: 'workbook_too_long' });
 });
 
 test('a long sheet leaves as it is written, and reads back whole', async () => {

@@ -9,7 +9,8 @@ import { MissingFile } from '../../storage/store';
 import { invoicePdf } from '../documents/pdfs';
 import { readIssued, readReceipts, type ExportedReceipt, type IssuedInvoice } from './records';
 import { EXPORT_WORDING, receiptNumber, type ExportWording } from './wording';
-import { scopeOf, streamWorkbook, type ExportJob } from './workbook';
+import { scopeOf, type ExportJob } from './job';
+import { streamWorkbook } from './workbook';
 import type { ZipEntry } from './zip';
 
 type Attachment = { path: string } & ({ photoUrl: string } | Pick<IssuedInvoice, 'id' | 'revision'>);

@@ -97,8 +97,9 @@ export async function listMailings({ db, settings }: Services, shopId: string): 
   return { items, leftToday: leftToday(items), canMail: Boolean(settings.SMTP_URL) };
 }
 
-export function mailWorkbook(services: Services, caller: Caller, { id, from, to }: NewMailing): Promise<Mailing> {
+export async function mailWorkbook(services: Services, caller: Caller, { id, from, to }: NewMailing): Promise<Mailing> {
   const shopId = ownShopId(caller);
+  await checkWorkbookFits(services, { shopId, period: { from, to } });
   return change(services, caller, [shopId], async (tx) => {
     const [repeat] = await tx.select().from(mailings).where(itself({ shopId, id }));
     if (repeat) return repeat;
@@ -110,7 +111,6 @@ export function mailWorkbook(services: Services, caller: Caller, { id, from, to 
     const isSame = (other: Mailing): boolean => other.from === from && other.to === to && other.recipient === recipient;
     if (latest.some((other) => other.status === 'waiting' && isSame(other))) throw new Refusal('mailing_waiting');
     if (leftToday(latest) === 0) throw new Refusal('too_many_mailings', { params: { limit: MAILINGS_A_DAY } });
-    await checkWorkbookFits(tx, { shopId, from, to });
 
     const [mailing] = await tx.insert(mailings).values({ shopId, id, from, to, recipient }).returning();
     await enqueue(tx, sendWorkbooks, [{ shopId, id }]);

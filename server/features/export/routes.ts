@@ -14,7 +14,7 @@ import { sendDownload, whenAbandoned, XLSX_TYPE } from '../../core/http/files';
 import { archiveEntries } from './archive';
 import { listMailings, mailWorkbook } from './mailings';
 import { checkWorkbookFits } from './size';
-import { scopeOf, streamWorkbook } from './workbook';
+import { streamWorkbook } from './workbook';
 import { streamZip } from './zip';
 
 const config = { access: 'verifiedOwner' } as const;
@@ -33,7 +33,7 @@ export const exportRoutes: Routes = (api, services) => {
       const { caller, query } = request;
       const [language, signal] = [languageOf(request), whenAbandoned(reply)];
       const job = { shopId: ownShopId(caller), period: exportPeriod(query), language, signal };
-      await checkWorkbookFits(services.db, scopeOf(job));
+      await checkWorkbookFits(services, job);
       const workbookName = exportFileName({ ...query, format: 'xlsx' }, language);
       const file =
         query.format === 'zip'

@@ -1,28 +1,11 @@
-import type { Period } from '@flower/domain/dates';
-import { EVERY_YEAR } from '@flower/domain/exports';
-import type { Language } from '@flower/domain/problems';
 import { isCounted, isUnreadable, isWaiting } from '@flower/domain/receipts';
 import type { Services } from '../../core/services';
-import { createTurns } from '../../core/turns';
 import type { Db } from '../../db/database';
-import type { ShopPeriod } from '../reports/scope';
+import { scopeOf, takeStep, type ExportJob } from './job';
 import { readIssued, readReceipts, readShop, type Purchase } from './records';
 import { addAbout, addInvoices, addProofs, addPurchases, addPurchaseSums, addSuppliers, startBook } from './sheets';
 import { asFiled, startTotals } from './totals';
 import { EXPORT_WORDING } from './wording';
-
-export interface ExportJob {
-  shopId: string;
-  /** Unset for every year. */
-  period?: Period;
-  language: Language;
-  /** Stops the work at its next step. */
-  signal?: AbortSignal;
-}
-
-export function scopeOf({ shopId, period = EVERY_YEAR }: ExportJob): ShopPeriod {
-  return { shopId, ...period };
-}
 
 /** Each receipt is read once, for every sheet, so that their sums agree. Yields after each short step. */
 async function* writeInSteps(db: Db, job: ExportJob): AsyncGenerator<Buffer, Buffer> {
@@ -52,14 +35,11 @@ async function* writeInSteps(db: Db, job: ExportJob): AsyncGenerator<Buffer, Buf
   return book.end();
 }
 
-/** A long one gives way within its turn, so a short one needs a place beside it. */
-const inTurn = createTurns({ atOnce: 2, perAccount: 1 });
-
-/** The accountant's spreadsheet. Shops take turns step by step, so neither a long one nor a slow reader holds up another. */
-export async function* streamWorkbook({ db, giveWay }: Services, job: ExportJob): AsyncGenerator<Buffer> {
-  const steps = writeInSteps(db, job);
+/** The accountant's spreadsheet, as it is written. */
+export async function* streamWorkbook(services: Services, job: ExportJob): AsyncGenerator<Buffer> {
+  const steps = writeInSteps(services.db, job);
   for (;;) {
-    const { value, done } = await inTurn(job.shopId, () => giveWay().then(() => steps.next()), job.signal);
+    const { value, done } = await takeStep(services, job, () => steps.next());
     if (value.length > 0) yield value;
     if (done) return;
   }
