@@ -10,7 +10,9 @@ import {
   verifiedOwner,
 } from '../server/__tests__/support/client';
 import { readSheets } from '../server/__tests__/support/reports';
+import { openTab } from './support/capture';
 import { button, expect, field, test, text } from './support/fixtures';
+import { enlargeText } from './support/largeText';
 
 const LAST_YEAR = Number(thisMonth().slice(0, 4)) - 1;
 const MAY = `${LAST_YEAR}-05`;
@@ -18,6 +20,7 @@ const MAY = `${LAST_YEAR}-05`;
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const row = (page, words) => page.getByRole('button').filter({ hasText: words });
+const reports = (url) => url.pathname.startsWith('/reports/');
 const buyer = (operator, owner) => (wholesaler, purchaseDate, entry) =>
   enteredReceipt(operator, owner, { wholesalerId: wholesaler.id, purchaseDate, ...entry });
 
@@ -126,6 +129,15 @@ test('a bar opens its month, which compares with any other', async ({ open, owne
   );
 });
 
+test('the two compared months can be read whole in large text', async ({ open, owner, operator }) => {
+  await buyer(operator, owner)(await addWholesaler(operator), seoulDate(), { amount: 50_000 });
+  const page = await open(owner, '/report/compare', { locale: 'ko-KR', viewport: { width: 360, height: 740 } });
+  await enlargeText(page);
+  const months = page.getByRole('button', { name: /달: / }).getByText(/월$/);
+  await expect(months).toHaveCount(2);
+  expect(await months.evaluateAll((all) => all.map((node) => node.scrollWidth - node.clientWidth))).toEqual([0, 0]);
+});
+
 test('she sees what has no evidence, and downloads the files for her accountant', async ({ open, owner, operator }) => {
   const [buy, wholesaler] = [buyer(operator, owner), await addWholesaler(operator)];
   await buy(wholesaler, `${MAY}-08`, { amount: 45_000 });
@@ -163,7 +175,6 @@ test('reports paint from the device while the server is slow or away, then catch
   await expect(shown(page, 'wholesaler-row')).toHaveCount(1);
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/reports/wholesalers')));
 
-  const reports = (url) => url.pathname.startsWith('/reports/');
   for (const trouble of [() => {}, (route) => route.abort()]) {
     await page.route(reports, trouble);
     await page.reload();
@@ -177,6 +188,19 @@ test('reports paint from the device while the server is slow or away, then catch
   await buy(wholesaler, seoulDate(), { amount: 1000 });
   await expect(shown(page, 'month-total')).toHaveText('₩51,000');
   await expect(text(page, 'Offline')).toBeHidden();
+});
+
+test('Reports has its month the first time that she opens it, though the signal went on Home', async ({
+  open,
+  owner,
+  operator,
+}) => {
+  await buyer(operator, owner)(await addWholesaler(operator), seoulDate(), { amount: 50_000 });
+  const page = await open(owner, '/home');
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/reports/monthly')));
+  await page.route(reports, (route) => route.abort());
+  await openTab(page, 'Reports');
+  await expect(shown(page, 'month-total')).toHaveText('₩50,000');
 });
 
 /** Names and figures that run past the page's margins or out of their chart. */

@@ -28,7 +28,7 @@ export function ThreadCard({ thread, ...card }: Props): ReactElement {
       trailing={<Badge count={unreadCount} />}
     >
       <Text numberOfLines={1} bold={unreadCount > 0}>
-        {messageText(lastMessage, currentLanguage()).replaceAll('\n', ' · ') || t('photo')}
+        {messageText(lastMessage, currentLanguage()).replace(/\n(• )?/g, ' · ') || t('photo')}
       </Text>
     </Card>
   );

@@ -106,7 +106,7 @@ export function QueueScreen(): ReactElement {
         getItemType={(row) => Object.keys(row).join()}
         onEndReached={folded.receipts ? undefined : lanes.receipts.loadMore}
         ListHeaderComponent={
-          <View className="gap-2 px-4">
+          <View className="gap-3 px-4 pb-1.5">
             <MailNotice />
             <AttentionCard />
             <UnsentCorrections />

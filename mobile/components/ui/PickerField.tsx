@@ -20,9 +20,7 @@ export function PickerField({ text, icon = 'chevron-down', onPress, ...field }: 
         onPress={onPress}
         className={`${inputBox(field.error)} flex-row items-center gap-2 active:opacity-70`}
       >
-        <Text numberOfLines={1} className="shrink grow">
-          {text}
-        </Text>
+        <Text className="shrink grow">{text}</Text>
         <Icon name={icon} size={20} />
       </Tappable>
     </Field>

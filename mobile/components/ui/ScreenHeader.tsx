@@ -38,9 +38,11 @@ export function ScreenHeader({ title, tab, onBack, actions }: ScreenHeaderProps)
       onPress={() => usePreferences.setState({ theme: dark ? 'light' : 'dark' })}
     />
   );
+  // Equal sides keep the title centred.
+  const side = `flex-row ${tab || actions ? 'min-w-24' : 'min-w-12'}`;
   return (
     <View className="min-h-14 flex-row items-center px-1">
-      <View className="min-w-24 flex-row">
+      <View className={side}>
         {tab
           ? themeToggle
           : onBack !== null && <IconButton icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />}
@@ -54,7 +56,7 @@ export function ScreenHeader({ title, tab, onBack, actions }: ScreenHeaderProps)
       >
         {title}
       </Text>
-      <View className="min-w-24 flex-row justify-end">
+      <View className={`${side} justify-end`}>
         {actions}
         {tab && !operator && <ChatButton />}
         {tab ? (
