@@ -33,7 +33,7 @@ export type InvoiceStage = (typeof INVOICE_STAGES)[number];
  * What may need attention at any stage: a missed due date, late receipts (`late_scans` came by scan proxy), a total or
  * registration number that changed after it went out.
  */
-export const INVOICE_ALERTS = ['overdue', 'late', 'late_scans', 'changed'] as const;
+const INVOICE_ALERTS = ['overdue', 'late', 'late_scans', 'changed'] as const;
 
 export const INVOICE_FILTERS = [...INVOICE_STAGES, ...ASK_STATES, ...INVOICE_ALERTS] as const;
 export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];

@@ -12,7 +12,7 @@ import { receiptChanges } from '../../db/schema/receipts';
 const newestFirst = keyset('desc', { id: receiptChanges.id });
 
 /** Who made a change, as the history shows it. */
-export function actorName(actor: Actor): string {
+function actorName(actor: Actor): string {
   return isCaller(actor) ? actor.email : actor.role;
 }
 

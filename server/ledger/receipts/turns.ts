@@ -7,7 +7,7 @@ import type { Services } from '../../core/services';
 import { photoTurns } from '../../db/schema/receipts';
 import { withReceipt } from './change';
 
-export const sheetTurned = defineEvent<ReceiptDetail>(['receipts']);
+const sheetTurned = defineEvent<ReceiptDetail>(['receipts']);
 
 /** Remembers which way up a sheet is read. The file and the receipt's version stay as they are. */
 export function turnSheet(services: Services, caller: Caller, id: string, turn: Turn): Promise<ReceiptDetail> {
