@@ -170,11 +170,18 @@ test('a blurred or dark photo gets a hint, and can still be kept', async ({ open
 });
 
 test('with the camera denied, Capture explains, offers the library, and recovers', async ({ open, owner }) => {
-  const page = await open(owner, '/capture', { permissions: [] });
+  const page = await open(owner, '/home', { permissions: [] });
+  // Headless Chromium gives every page the same answer to the prompt, so the refusal is put in by hand.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+  await openTab(page, 'Capture');
   await expect(page.getByText(/^Camera access is turned off/)).toBeVisible();
   await chooseFiles(library(page), jpegFile(await drawPad()));
   await button(page, 'Keep').click();
   await page.context().grantPermissions(['camera']);
+  await page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
   await button(page, 'Retry').click();
   await photograph(page);
   await expect(rowsSaying(page, 'Processing')).toHaveCount(2);

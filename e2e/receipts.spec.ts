@@ -72,10 +72,14 @@ test('the list loads further pages as she scrolls, and back at the top a change 
     const { pathname, searchParams } = new URL(request.url());
     if (pathname === '/receipts') cursors.add(searchParams.get('cursor'));
   });
-  const wholesaler = await addWholesaler(operator);
-  await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
-  await expect(text(page, wholesaler.name)).toBeVisible();
-  expect(cursors.size).toBe(2);
+  // The list reports where she is only once she has stayed there a moment.
+  await expect(async () => {
+    cursors.clear();
+    const wholesaler = await addWholesaler(operator);
+    await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
+    await expect(text(page, wholesaler.name)).toBeVisible();
+    expect(cursors.size).toBe(2);
+  }).toPass();
 });
 
 test('a row never shows its old photo in place of a new one that will not load', async ({ open, owner, operator }) => {

@@ -55,6 +55,7 @@ test('a batch goes from its row in the queue through instructions and entry to d
   await button(page, 'Mark received').click();
   await chooseFiles(button(page, 'Add photos'), { name: 'a.jpg', mimeType: 'image/jpeg', buffer: await newPhoto() });
   await expect(text(page, '1 of 1 added')).toBeVisible();
+  await expect(text(page, 'Processing').locator('..')).toHaveText('Processing1');
   const [refusal] = await Promise.all([
     page.waitForResponse((reply) => reply.status() === 409),
     button(page, 'Mark done').click(),
