@@ -7,7 +7,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // On a loaded machine Chromium can stop drawing a page. A test that needs its second try is listed as flaky.
+  // A test that needs its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {

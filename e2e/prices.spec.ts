@@ -1,16 +1,11 @@
 import { seoulDate, shiftDate, shiftMonth, thisMonth } from '@flower/domain/dates';
 import { addWholesaler, enteredReceipt, uploadedReceipt } from '../server/__tests__/support/client';
 import { accessibilityFaults } from './support/accessibility';
-import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
+import { button, DESKTOP, expect, field, stored, test, text } from './support/fixtures';
 
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const line = (itemName, quantity, amount, unit) => ({ itemName, quantity, amount, unit });
-const stored = (page, words) =>
-  page.waitForFunction(
-    (all) => Object.values(localStorage).some((value) => all.every((word) => value.includes(word))),
-    words,
-  );
 const cutOff = (page) =>
   page.route(
     (url) => !url.pathname.startsWith('/app'),

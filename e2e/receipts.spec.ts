@@ -67,19 +67,17 @@ test('the list loads further pages as she scrolls, and back at the top a change 
     });
     await expect(text(page, '1 Jan 2021')).toHaveCount(0, { timeout: 500 });
   }).toPass();
+  // FlashList reports where she is 250 ms after she stops, by the page's own timer.
+  await page.evaluate(() => new Promise((settled) => setTimeout(settled, 1000)));
   const cursors = new Set();
   page.on('request', (request) => {
     const { pathname, searchParams } = new URL(request.url());
     if (pathname === '/receipts') cursors.add(searchParams.get('cursor'));
   });
-  // The list reports where she is only once she has stayed there a moment.
-  await expect(async () => {
-    cursors.clear();
-    const wholesaler = await addWholesaler(operator);
-    await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
-    await expect(text(page, wholesaler.name)).toBeVisible();
-    expect(cursors.size).toBe(2);
-  }).toPass();
+  const wholesaler = await addWholesaler(operator);
+  await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
+  await expect(text(page, wholesaler.name)).toBeVisible();
+  expect(cursors.size).toBe(2);
 });
 
 test('a row never shows its old photo in place of a new one that will not load', async ({ open, owner, operator }) => {

@@ -11,7 +11,7 @@ import {
 } from '../server/__tests__/support/client';
 import { readSheets } from '../server/__tests__/support/reports';
 import { openTab } from './support/capture';
-import { button, expect, field, test, text } from './support/fixtures';
+import { button, expect, field, stored, test, text } from './support/fixtures';
 import { enlargeText } from './support/largeText';
 
 const LAST_YEAR = Number(thisMonth().slice(0, 4)) - 1;
@@ -173,7 +173,7 @@ test('reports paint from the device while the server is slow or away, then catch
   await buy(wholesaler, seoulDate(), { amount: 50_000 });
   const page = await open(owner, '/reports');
   await expect(shown(page, 'wholesaler-row')).toHaveCount(1);
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/reports/wholesalers')));
+  await stored(page, ['/reports/wholesalers']);
 
   for (const trouble of [() => {}, (route) => route.abort()]) {
     await page.route(reports, trouble);
@@ -197,7 +197,7 @@ test('Reports has its month the first time that she opens it, though the signal 
 }) => {
   await buyer(operator, owner)(await addWholesaler(operator), seoulDate(), { amount: 50_000 });
   const page = await open(owner, '/home');
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/reports/monthly')));
+  await stored(page, ['/reports/monthly']);
   await page.route(reports, (route) => route.abort());
   await openTab(page, 'Reports');
   await expect(shown(page, 'month-total')).toHaveText('₩50,000');

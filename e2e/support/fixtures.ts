@@ -83,6 +83,13 @@ export const field = (page, name) => page.getByLabel(name, { exact: true }).filt
 /** Screens that were left stay in the page, hidden; this finds only text that shows. */
 export const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
 
+/** Waits until the device has stored a reply with all of these words. */
+export const stored = (page, words) =>
+  page.waitForFunction(
+    (all) => Object.values(localStorage).some((value) => all.every((word) => value.includes(word))),
+    words,
+  );
+
 /** Presses a control that opens the file chooser, and gives it `{ name, mimeType, buffer }` files. */
 export async function chooseFiles(control, ...files) {
   const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
