@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { SYSTEM } from '../core/actors';
@@ -24,8 +25,9 @@ const server = useServer({}, createLog('error', { write: (line) => logged.push(J
 const ends = [];
 const greetings = defineLetter({
   name: 'e-mail a greeting',
-  payload: z.object({ to: z.string(), size: z.number().optional() }),
-  compose: async (_, { to, size = 1 }) => ({ to, subject: '안녕하세요', text: 'x'.repeat(size) }),
+  payload: z.object({ to: z.string(), size: z.number().optional(), writingMs: z.number().optional() }),
+  compose: (_, { to, size = 1, writingMs = 0 }) =>
+    pause(writingMs, { to, subject: '안녕하세요', text: 'x'.repeat(size) }),
   record: async (_, { to }, sending) => ends.push({ to, ...sending }),
   returned: async (_, { to }, { detail }) => ends.push({ to, outcome: 'returned', detail }),
 });
@@ -129,16 +131,15 @@ test('a letter that is too large is given up at once, and holds up no other', as
   expect(logged).toMatchObject([{ msg: 'a letter was given up' }]);
 });
 
-test('a letter that is always refused as if for our fault goes behind the rest', async () => {
+test('a letter that is always refused as if for our fault goes behind the rest, however slow those are to write', async () => {
   const smtp = await useSmtp({});
   smtp.refuse('odd@example.com', '554 5.7.1 <odd@example.com>: Client host rejected');
   await send([{ to: 'odd@example.com' }]);
   await retry().then(retry);
   expect(await server.services.db.select().from(mailState)).toMatchObject([{ failures: 1 }]);
   expect(JSON.stringify([logged, await status()])).not.toContain('odd@');
-  await send(someone(1));
-  await server.operator.post('/mail/retry');
-  await drain().then(drain);
+  await send([{ to: newEmail(), writingMs: 200 }]);
+  await retry();
   expect(smtp.messages).toHaveLength(1);
 });
 

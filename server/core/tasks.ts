@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { fromNow, NOW } from '../db/columns';
 import type { Db } from '../db/database';
@@ -57,13 +57,26 @@ export type Task<Payload> = Job & Pick<TaskDefinition<Payload>, 'payload'>;
 
 type TaskRow = typeof tasks.$inferSelect;
 
+const IS_DUE = lte(tasks.runAt, sql`now()::timestamptz(3)`);
+
+/** Whether the task with this token heads the queue that these kinds share. Those held after a restore do not count. */
+export async function isFirstDue(db: Db, kinds: string[], token: string): Promise<boolean> {
+  const [first] = await db
+    .select({ token: tasks.token })
+    .from(tasks)
+    .where(and(inArray(tasks.kind, kinds), IS_DUE, not(tasks.isRestored)))
+    .orderBy(tasks.runAt, tasks.id)
+    .limit(1);
+  return first?.token === token;
+}
+
 /** No two servers get the same one. */
 async function claimNext(db: Db, which: SQL | undefined): Promise<TaskRow | undefined> {
   const unclaimed = or(isNull(tasks.claimedUntil), lte(tasks.claimedUntil, NOW));
   const next = db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(and(which, lte(tasks.runAt, sql`now()::timestamptz(3)`), unclaimed))
+    .where(and(which, IS_DUE, unclaimed))
     .orderBy(tasks.runAt, tasks.id)
     .limit(1)
     .for('update', { skipLocked: true });

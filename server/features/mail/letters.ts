@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { NodemailerError } from 'nodemailer';
 import type { Job } from '../../core/jobs';
 import type { Services } from '../../core/services';
-import { defineTask, type Attempt, type Task, type TaskDefinition } from '../../core/tasks';
+import { defineTask, isFirstDue, type Attempt, type Task, type TaskDefinition } from '../../core/tasks';
 import { outageCode, reasonOf } from '../../outage';
 import { blameFor, tidyDetail, withoutAddresses } from './blame';
 import { openMailer, type Letter, type Mailer } from './mailer';
@@ -70,9 +70,10 @@ async function handOver(
   services: Services,
   mailer: Mailer,
   letter: Letter & { messageId: string },
-  { tries, isLastTry, stopping }: Attempt,
+  { tries, isLastTry, token, stopping }: Attempt,
 ): Promise<Sending | 'paused'> {
-  const turn = await takeTurn(services);
+  // The trial is for the first in the queue, or a letter that keeps failing could win it ahead of the rest.
+  const turn = await takeTurn(services, () => isFirstDue(services.db, [...LETTER_KINDS.keys()], token));
   if (!turn) return 'paused';
   const reply = await mailer.send(letter).catch((error: NodemailerError) => error);
   const isAccepted = typeof reply === 'string';

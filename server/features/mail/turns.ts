@@ -31,9 +31,13 @@ export async function keepToRate({ db, settings }: Services, stopping: AbortSign
   await pause(Math.max(place!.inMs, 0), undefined, { signal: stopping }).catch(() => undefined);
 }
 
-/** Resolves to nothing while mail is paused. */
-export async function takeTurn(services: Services): Promise<Turn | undefined> {
+/** Resolves to nothing while mail is paused, or when a trial is due and this one may not make it. */
+export async function takeTurn(
+  services: Services,
+  mayTry = async (): Promise<boolean> => true,
+): Promise<Turn | undefined> {
   if (!(await readMailState(services.db)).sendingFault) return 'ordinary';
+  if (!(await mayTry())) return undefined;
   const isOurs = await changeMailState(services, ({ sendingFault, isPaused }) =>
     sendingFault && !isPaused ? { retryAt: fromNow(TRIAL_MS) } : undefined,
   );
