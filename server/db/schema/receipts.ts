@@ -68,11 +68,13 @@ export const receipts = pgTable(
     updatedAt: instant().notNull().default(NOW),
   },
   (table) => [
-    index('receipts_shop_date').on(table.shopId, table.purchaseDate, table.createdAt, table.id),
-    // Holds every column that a report reads, so that a shop's year is a few pages and not one for each receipt.
-    index('receipts_totals').on(
+    // In the list's order. It also holds every column that a report reads, so that a shop's year is a few pages and not
+    // one for each receipt.
+    index('receipts_shop_date').on(
       table.shopId,
       table.purchaseDate,
+      table.createdAt,
+      table.id,
       table.status,
       table.wholesalerId,
       table.totalAmount,
@@ -80,7 +82,7 @@ export const receipts = pgTable(
       table.taxType,
       table.evidence,
       table.invoiceId,
-      table.id,
+      table.paperId,
     ),
     index('receipts_uncounted')
       .on(table.shopId, table.status, table.duplicate)

@@ -2,66 +2,52 @@ import type { Period } from '@flower/domain/dates';
 import { groupBy } from '@flower/domain/lists';
 import { unitSettler, USUAL_SAMPLE, type BoughtLine, type UnitSettler } from '@flower/domain/purchases';
 import { standardUnit } from '@flower/domain/units';
-import { and, between, desc, eq, gt } from 'drizzle-orm';
-import type { Db } from '../../db/database';
-import { boughtLines, shopSpellings } from '../../db/schema/items';
+import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { rawRows, type Db } from '../../db/database';
+import { boughtLines } from '../../db/schema/items';
 import { isAnyOf, keepItems, type ShopItems } from './shopItems';
 
-const { spelling, receiptId, wholesalerId, purchaseDate, unit, quantity, paidTenths, registeredAt, position } =
-  boughtLines;
-const FIELDS = { spelling, receiptId, wholesalerId, purchaseDate, unit, quantity, paidTenths };
+const { spelling, purchaseDate, quantity } = boughtLines;
 
 export const isPricedLine = gt(quantity, 0);
 
-function toLines(shop: ShopItems, rows: Pick<typeof boughtLines.$inferSelect, keyof typeof FIELDS>[]): BoughtLine[] {
+/** Read as raw rows: Drizzle takes longer to map a thousand of them than the database does to find them. */
+const FIELDS = sql`spelling, receipt_id as "receiptId", wholesaler_id as "wholesalerId", purchase_date as date, unit,
+  quantity, paid_tenths as "paidTenths"`;
+const NEWEST_FIRST = sql`purchase_date desc, registered_at desc, position desc`;
+
+async function readLines(db: Db, shop: ShopItems, source: SQL): Promise<BoughtLine[]> {
+  const rows = await rawRows<Omit<BoughtLine, 'item'> & { spelling: string }>(db, sql`select ${FIELDS} from ${source}`);
   const units = new Map([...new Set(rows.map((row) => row.unit))].map((as) => [as, as && standardUnit(as)]));
   return rows.map((row) => ({
     item: shop.bySpelling.get(row.spelling)!,
     receiptId: row.receiptId,
     wholesalerId: row.wholesalerId,
-    date: row.purchaseDate,
+    date: row.date,
     unit: units.get(row.unit) || null,
     quantity: row.quantity,
     paidTenths: row.paidTenths,
   }));
 }
 
-export async function linesWithin(db: Db, shop: ShopItems, { from, to }: Period): Promise<BoughtLine[]> {
+export function linesWithin(db: Db, shop: ShopItems, { from, to }: Period): Promise<BoughtLine[]> {
   const ofItems = and(eq(boughtLines.shopId, shop.shopId), isAnyOf(spelling, shop.bySpelling.keys()));
-  return toLines(
-    shop,
-    await db
-      .select(FIELDS)
-      .from(boughtLines)
-      .where(and(ofItems, between(purchaseDate, from, to))),
-  );
+  return readLines(db, shop, sql`${boughtLines} where ${ofItems} and ${between(purchaseDate, from, to)}`);
 }
 
 /** Each item's latest priced lines, newest first: those that tell what is usual for it. */
-export async function latestLines(db: Db, shop: ShopItems): Promise<BoughtLine[]> {
-  const latest = db
-    .select({ ...FIELDS, registeredAt, position })
-    .from(boughtLines)
-    .where(and(eq(boughtLines.shopId, shop.shopId), eq(spelling, shopSpellings.spelling), isPricedLine))
-    .orderBy(desc(purchaseDate), desc(registeredAt), desc(position))
-    .limit(USUAL_SAMPLE)
-    .as('latest');
-  const rows = await db
-    .select({
-      spelling: latest.spelling,
-      receiptId: latest.receiptId,
-      wholesalerId: latest.wholesalerId,
-      purchaseDate: latest.purchaseDate,
-      unit: latest.unit,
-      quantity: latest.quantity,
-      paidTenths: latest.paidTenths,
-    })
-    .from(shopSpellings)
-    .crossJoinLateral(latest)
-    .where(and(eq(shopSpellings.shopId, shop.shopId), isAnyOf(shopSpellings.spelling, shop.bySpelling.keys())))
-    .orderBy(desc(latest.purchaseDate), desc(latest.registeredAt), desc(latest.position));
-  return [...groupBy(toLines(shop, rows), (line) => line.item).values()].flatMap((lines) =>
-    lines.slice(0, USUAL_SAMPLE),
+export function latestLines(db: Db, shop: ShopItems): Promise<BoughtLine[]> {
+  const items = [...groupBy(shop.bySpelling.keys(), (written) => shop.bySpelling.get(written)!).values()];
+  const latestOf = (source: SQL): SQL => sql`(select * from ${source} order by ${NEWEST_FIRST} limit ${USUAL_SAMPLE})`;
+  const ofSpelling = latestOf(sql`${boughtLines}
+    where ${eq(boughtLines.shopId, shop.shopId)} and ${spelling} = written.name and ${isPricedLine}`);
+  const ofItem = latestOf(sql`(select line.*
+    from json_array_elements_text(item.spellings) written (name), lateral ${ofSpelling} line) lines`);
+  return readLines(
+    db,
+    shop,
+    sql`json_array_elements(${JSON.stringify(items)}::json) item (spellings), lateral ${ofItem} latest
+      order by ${NEWEST_FIRST}`,
   );
 }
 

@@ -8,21 +8,16 @@ import type { Caller } from '../../core/actors';
 import { keyset, pageRows } from '../../core/http/paging';
 import { countOf, sumOf } from '../../db/columns';
 import type { Db } from '../../db/database';
-import { boughtLines } from '../../db/schema/items';
-import { receiptLines, receipts } from '../../db/schema/receipts';
-import { receiptFields } from '../../ledger/receipts/read';
+import { receipts } from '../../db/schema/receipts';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
 import { itemFilter } from '../items/receiptFilter';
-import { isAnyOf } from '../items/shopItems';
 import { hasCoverage } from '../reports/coverage';
+import { readRows } from './rows';
 import { foundBy, type Found } from './search';
 
-const newestFirst = keyset('desc', {
-  purchaseDate: receipts.purchaseDate,
-  createdAt: receipts.createdAt,
-  id: receipts.id,
-});
+const SORT_KEYS = { purchaseDate: receipts.purchaseDate, createdAt: receipts.createdAt, id: receipts.id };
+const newestFirst = keyset('desc', SORT_KEYS);
 
 function filters(query: ReceiptQuery): (SQL | undefined)[] {
   const { month, from, to, wholesalerId, status, taxType, invoiceId, scanRequestId } = query;
@@ -40,22 +35,6 @@ function filters(query: ReceiptQuery): (SQL | undefined)[] {
     query.duplicate === undefined ? undefined : eq(receipts.duplicate, query.duplicate),
     query.coverage && and(isCountedReceipt, hasCoverage(query.coverage)),
   ];
-}
-
-const linesOfRow = sql`${receiptLines} line where line.receipt_id = ${receipts}.id`;
-
-/** A row names its first line, or the first with one of the `sought` spellings. */
-function rowFields(sought: string[] = []) {
-  const position =
-    sought.length > 0
-      ? sql`(select coalesce(min(${boughtLines.position}), 0) from ${boughtLines}
-          where ${boughtLines.receiptId} = ${receipts}.id and ${isAnyOf(boughtLines.spelling, sought)})`
-      : sql`0`;
-  return {
-    ...receiptFields,
-    firstItem: sql<string | null>`(select line.item_name from ${linesOfRow} and line.position = ${position})`,
-    lineCount: sql`(select count(*) from ${linesOfRow})`.mapWith(Number),
-  };
 }
 
 /** One pass sums each day of the page and, as one more group, all the rest of the list if that is wanted. */
@@ -107,12 +86,13 @@ export async function listReceipts(db: Db, caller: Caller, query: ReceiptQuery):
     await itemFilter(db, scopedShopId(caller, query.shopId), query),
     found?.condition,
   );
-  const rows = await db
-    .select(rowFields(found?.spellings))
+  const keys = await db
+    .select(SORT_KEYS)
     .from(receipts)
     .where(and(listed, newestFirst.after(query.cursor)))
     .orderBy(...newestFirst.orderBy)
     .limit(pageRows(query));
-  const page = newestFirst.page(rows, query);
+  const { items, nextCursor } = newestFirst.page(keys, query);
+  const page = { items: await readRows(db, items, found?.spellings), nextCursor };
   return query.totals ? { ...page, ...(await sumList(db, listed, page.items, !query.cursor)) } : page;
 }

@@ -2,16 +2,16 @@ import { monthOf, monthPeriod, seoulDate, shiftMonth, type Period } from '@flowe
 import { firstUndueMonth, invoiceDueDate } from '@flower/domain/dueDate';
 import { periodBefore } from '@flower/domain/periods';
 import type { HomeReport } from '@flower/domain/reports';
-import { and, eq, gte, lt, lte, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { countOf, sumOf } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { hasDeadline, isToCollect } from '../../ledger/invoices/uncollected';
-import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
+import { isCountedReceipt, isUnreadableReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { inShopPeriod, type ShopPeriod } from './scope';
 
-const awaitsRetake = and(eq(receipts.status, 'rejected'), not(receipts.duplicate), eq(receipts.source, 'camera'));
+const awaitsRetake = and(isUnreadableReceipt, eq(receipts.source, 'camera'));
 
 const firstMonthOf = (which: SQL | undefined): SQL<string | null> =>
   sql`min(${invoices.yearMonth}) filter (where ${which})`;

@@ -1,29 +1,42 @@
 import { COVERAGE_FILTERS, COVERAGES, fallsUnder, type CoverageFilter } from '@flower/domain/coverage';
 import { sum, TAX_TYPES } from '@flower/domain/money';
-import { isCounted, isUnreadable, isWaiting } from '@flower/domain/receipts';
 import type { Spend, TaxReport } from '@flower/domain/reports';
-import { and, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { countOf, sumOf } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
-import { coverageNow, coverageWhenDue } from '../../ledger/receipts/coverage';
+import { coverageNow, joinedCoverageWhenDue } from '../../ledger/receipts/coverage';
+import { isCountedReceipt, isUnreadableReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { isUndueReceipt } from './coverage';
 import { inShopMonths, inShopPeriod, type ShopPeriod } from './scope';
 
-function taxGroups(db: Db, scope: ShopPeriod) {
-  const { taxType, status, duplicate, source, totalAmount, vatAmount } = receipts;
+function countedGroups(db: Db, scope: ShopPeriod) {
+  const { taxType, totalAmount, vatAmount } = receipts;
   return db
     .select({
-      ...{ taxType, status, duplicate, source, whenDue: coverageWhenDue, isUndue: isUndueReceipt() },
+      ...{ taxType, whenDue: joinedCoverageWhenDue, isUndue: isUndueReceipt() },
       totalAmount: sumOf(totalAmount),
       beforeReturns: sumOf(totalAmount, gt(totalAmount, 0)),
       vatAmount: sumOf(vatAmount),
       receiptCount: countOf(),
     })
     .from(receipts)
-    .where(inShopPeriod(scope))
-    .groupBy(sql`1, 2, 3, 4, 5, 6`);
+    .leftJoin(invoices, and(eq(invoices.id, receipts.invoiceId), inShopMonths(scope)))
+    .where(and(inShopPeriod(scope), isCountedReceipt))
+    .groupBy(sql`1, 2, 3`);
+}
+
+/** What the period's figures still lack. */
+function gaps(db: Db, scope: ShopPeriod) {
+  return db
+    .select({
+      processingCount: countOf(isWaitingReceipt),
+      unreadableCount: countOf(isUnreadableReceipt),
+      openInvoiceCount: db.$count(invoices, and(inShopMonths(scope), isNull(invoices.closedAt))),
+    })
+    .from(receipts)
+    .where(and(inShopPeriod(scope), or(isWaitingReceipt, isUnreadableReceipt)));
 }
 
 const spendOf = (groups: Spend[]): Spend => ({
@@ -37,9 +50,9 @@ function byKey<Key extends string, Value>(keys: readonly Key[], valueOf: (key: K
 
 /** A period's spending by tax type and by the evidence behind it, and what it still lacks. */
 export async function taxReport(db: Db, scope: ShopPeriod): Promise<TaxReport> {
-  const groups = await taxGroups(db, scope);
-  const counted = groups.filter(isCounted);
-  const under = (filter: CoverageFilter): typeof groups =>
+  const counted = await countedGroups(db, scope);
+  const [lacking] = await gaps(db, scope);
+  const under = (filter: CoverageFilter): typeof counted =>
     counted.filter(({ whenDue, isUndue }) => fallsUnder(coverageNow(whenDue!, isUndue), filter));
   return {
     ...spendOf(counted),
@@ -51,8 +64,6 @@ export async function taxReport(db: Db, scope: ShopPeriod): Promise<TaxReport> {
     }),
     coverage: byKey(COVERAGE_FILTERS, (filter) => spendOf(under(filter))),
     beforeReturns: byKey(COVERAGES, (kind) => sum(under(kind).map((group) => group.beforeReturns))),
-    processingCount: spendOf(groups.filter(isWaiting)).receiptCount,
-    unreadableCount: spendOf(groups.filter(isUnreadable)).receiptCount,
-    openInvoiceCount: await db.$count(invoices, and(inShopMonths(scope), isNull(invoices.closedAt))),
+    ...lacking!,
   };
 }

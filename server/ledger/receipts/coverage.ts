@@ -2,7 +2,7 @@
 import { lacksEvidence, PLAIN_RECEIPT_LIMIT, type CoverageFilter } from '@flower/domain/coverage';
 import { seoulDate } from '@flower/domain/dates';
 import { firstUndueMonth } from '@flower/domain/dueDate';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { invoiceRevisions, invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { isCountedReceipt } from './states';
@@ -20,22 +20,29 @@ const byEarlierRevision = sql`(
         select sum((listed ->> 'totalAmount')::bigint) from jsonb_array_elements(issued.receipt_list) listed)
     then 'invoiced' else 'waiting' end
   from ${invoiceRevisions} issued
-  where issued.invoice_id = invoice.id and issued.revision = invoice.revision - 1
+  where issued.invoice_id = ${invoices}.id and issued.revision = ${invoices}.revision - 1
     and issued.receipt_list @> jsonb_build_array(jsonb_build_object('id', ${receipts}.id)))`;
 
-const byInvoice = sql`case when ${receipts}.invoice_id is not null then (
-  select case when invoice.closed_at is not null then 'invoiced' when invoice.revision > 1 then ${byEarlierRevision} end
-  from ${invoices} invoice where invoice.id = ${receipts}.invoice_id) end`;
+const byInvoice = sql`case when ${invoices}.closed_at is not null then 'invoiced'
+  when ${invoices}.revision > 1 then ${byEarlierRevision} end`;
 
 const paperTotal = sql`case when ${receipts}.paper_id is null then ${receipts}.total_amount else (
   select sum(half.total_amount) from ${receipts} half
   where half.paper_id = ${receipts}.paper_id and half.status <> 'rejected') end`;
 
+function judgedBy(invoiceSays: SQL): SQL<CoverageFilter | null> {
+  return sql`case when ${isCountedReceipt} then coalesce(${invoiceSays}, case
+    when ${receipts}.evidence <> 'none' then 'other'
+    when ${receipts}.total_amount > 0 and ${paperTotal} > ${sql.raw(String(PLAIN_RECEIPT_LIMIT))} then 'atRisk'
+    else 'none' end) end`;
+}
+
 /** A receipt's coverage once its invoice's due date has passed. Null unless it is counted. */
-export const coverageWhenDue = sql<CoverageFilter | null>`case when ${isCountedReceipt} then coalesce(${byInvoice}, case
-  when ${receipts}.evidence <> 'none' then 'other'
-  when ${receipts}.total_amount > 0 and ${paperTotal} > ${sql.raw(String(PLAIN_RECEIPT_LIMIT))} then 'atRisk'
-  else 'none' end) end`;
+export const coverageWhenDue = judgedBy(sql`case when ${receipts}.invoice_id is not null
+  then (select ${byInvoice} from ${invoices} where ${invoices}.id = ${receipts}.invoice_id) end`);
+
+/** The same for a query that has joined `invoices`, which is far quicker over thousands of receipts. */
+export const joinedCoverageWhenDue = judgedBy(byInvoice);
 
 /** Until the due date, nothing is missing yet. */
 export function coverageNow(whenDue: CoverageFilter, isUndue: boolean): CoverageFilter {
