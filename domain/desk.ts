@@ -47,6 +47,8 @@ export type DeskGroup = z.infer<typeof deskGroupSchema>;
 
 export const deskSchema = tallySchema.extend({
   dueDate: z.string(),
+  /** The confirmed invoices that have no receipt under review. */
+  issuableCount: z.number(),
   groups: z.array(deskGroupSchema),
 });
 export type Desk = z.infer<typeof deskSchema>;
@@ -56,6 +58,7 @@ export const ATTENTION_COUNTS = [
   'differing',
   'undelivered',
   'unsent',
+  'to_remind',
   'void',
   'held',
   'late',

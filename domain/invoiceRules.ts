@@ -44,6 +44,10 @@ export function undoableRevision(
   return followsClosing(invoice.revisionReason) ? invoice.revision - 1 : undefined;
 }
 
+export function hasReceiptUnderReview({ underReviewCount }: Pick<Invoice, 'underReviewCount'>): boolean {
+  return underReviewCount > 0;
+}
+
 export function isMonthRunning(yearMonth: string, today = seoulDate()): boolean {
   return yearMonth >= monthOf(today);
 }

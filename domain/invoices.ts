@@ -31,9 +31,9 @@ export type InvoiceStage = (typeof INVOICE_STAGES)[number];
 
 /**
  * What may need attention at any stage: a missed due date, late receipts (`late_scans` came by scan proxy), a total or
- * registration number that changed after it went out.
+ * registration number that changed after it went out, a receipt under review, a reminder that no e-mail can carry.
  */
-const INVOICE_ALERTS = ['overdue', 'late', 'late_scans', 'changed'] as const;
+const INVOICE_ALERTS = ['overdue', 'late', 'late_scans', 'changed', 'under_review', 'to_remind'] as const;
 
 export const INVOICE_FILTERS = [...INVOICE_STAGES, ...ASK_STATES, ...INVOICE_ALERTS] as const;
 export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
@@ -118,6 +118,8 @@ export const invoiceSchema = z.object({
   waitingCount: z.number(),
   /** Scan-proxy receipts that belong on it and go on only when included, in a revision if it is closed. */
   scannedCount: z.number(),
+  /** An open invoice's receipts that their owner says are wrong, or that the team has to check again. */
+  underReviewCount: z.number(),
   /** Its shop's account was deleted. */
   orphaned: z.boolean(),
   createdAt: z.string(),
@@ -204,6 +206,8 @@ export const closingSchema = z.object({
   shownAmount: z.int('bad_amount').optional(),
   /** Likewise, the revision. */
   shownRevision: z.int32().optional(),
+  /** How many receipts under review the caller was told of. If it has more, it stays open. */
+  shownUnderReview: z.int32().min(0).optional(),
 });
 export type Closing = z.infer<typeof closingSchema>;
 

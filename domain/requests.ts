@@ -33,7 +33,7 @@ export const invoiceRequestSchema = z.object({
   yearMonth: z.string(),
   /** The wholesaler's page, which opens with no sign-in. */
   url: z.string(),
-  /** Ready to paste into a text message, with the link. */
+  /** Ready to paste into a text message, with the link. While `needsReminder`, it is the reminder. */
   message: z.string(),
   invoiceIds: z.array(z.string()),
   /** Those of its open invoices that the wholesaler has not answered for. */
@@ -47,6 +47,8 @@ export const invoiceRequestSchema = z.object({
   askedAt: z.string().nullable(),
   openedAt: z.string().nullable(),
   remindedAt: z.string().nullable(),
+  /** A reminder is due, and no e-mail can carry it. */
+  needsReminder: z.boolean(),
   /** Revoking a link brings this forward to now. */
   expiresAt: z.string(),
   isLinkLive: z.boolean(),
@@ -93,5 +95,7 @@ export const confirmedOutcomeSchema = z.object({
   queuedCount: z.number(),
   /** Of the queued e-mails, those whose PDF asks for a password. */
   lockedCount: z.number(),
+  /** Confirmed, but left open because a receipt is under review. */
+  underReviewCount: z.number(),
 });
 export type ConfirmedOutcome = z.infer<typeof confirmedOutcomeSchema>;

@@ -57,6 +57,11 @@ export const invoiceProblems = {
     en: 'This invoice has just been revised. Check it and try again.',
     ko: '계산서가 방금 수정됐어요. 확인하고 다시 해 주세요.',
   },
+  invoice_under_review: {
+    status: 409,
+    en: 'It stays open, because a receipt on it is being checked and the total may change.',
+    ko: '확인 중인 영수증이 있어 합계가 바뀔 수 있어요. 마감하지 않고 그대로 뒀어요.',
+  },
   invoice_renumbered: {
     status: 409,
     en: 'A registration number changed after this went to the wholesaler. Say which number it was issued under.',

@@ -1,6 +1,6 @@
 import { thisMonth } from '@flower/domain/dates';
 import { DESK_COUNTS } from '@flower/domain/desk';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { actOnSelection } from '@/utils/desk/selectionActions';
 import { answer, openApp, OPERATOR, refusal } from './support/app';
 
@@ -23,6 +23,7 @@ const allDone = (ids) => ({ results: ids.map((id) => ({ id, ok: true })) });
 function monthOf(invoices, counts) {
   const tally = {
     invoiceCount: invoices.length,
+    issuableCount: counts.confirmed ?? 0,
     totalAmount: 1000 * invoices.length,
     counts: { ...Object.fromEntries(DESK_COUNTS.map((name) => [name, 0])), ...counts },
   };
@@ -47,7 +48,36 @@ test('without her statement, only the confirmed part of a selection is issued, o
   await screen.findByText(/^Not confirmed by the wholesaler: 1/);
   fireEvent.press(screen.getAllByRole('button', { name: 'Issue and e-mail' }).at(-1));
   await screen.findByText('1 done.');
-  expect(posted(requests)).toEqual([{ items: [{ id: 'a', shownAmount: 1000, shownRevision: 1 }] }, { ids: ['a'] }]);
+  expect(posted(requests)).toEqual([
+    { items: [{ id: 'a', shownAmount: 1000, shownRevision: 1, shownUnderReview: 0 }] },
+    { ids: ['a'] },
+  ]);
+});
+
+test('a silent partner that was asked by hand is put before her with its reminder', async () => {
+  const request = {
+    id: 'asked',
+    wholesalerId: 'rose',
+    wholesalerName: '장미상회',
+    message: '새 요청이 아니에요.',
+    invoiceIds: ['a'],
+    unansweredCount: 1,
+    delivery: 'handed',
+    needsReminder: true,
+    isLinkLive: true,
+    createdAt: '2025-06-02T00:00:00Z',
+    expiresAt: '2025-07-17T00:00:00Z',
+  };
+  const requests = answer({
+    ...monthOf([requested('a')], { asked: 1, to_remind: 1 }),
+    'GET /invoice-requests': { items: [request] },
+    'POST /invoice-requests/asked/reminded': { ...request, needsReminder: false },
+  });
+  await openApp('/desk?month=2025-05', OPERATOR);
+  fireEvent.press(await screen.findByRole('button', { name: 'Remind 1 partner' }));
+  await screen.findByText(request.message);
+  fireEvent.press(screen.getByRole('button', { name: 'I have passed it on' }));
+  await waitFor(() => expect(requests.map(({ url }) => url)).toContain('/invoice-requests/asked/reminded'));
 });
 
 test('locked PDFs are counted before a selection is e-mailed, and after the confirmed ones are', async () => {

@@ -25,6 +25,8 @@ export const desk = wording({
       late: 'With late receipts',
       late_scans: 'With late scans',
       changed: 'Changed since sent',
+      under_review: 'Receipt being checked',
+      to_remind: 'Reminder to pass on',
       to_ask: 'Not asked',
       held: 'Total of 0 or less',
       unsent: 'Request not delivered',
@@ -64,6 +66,7 @@ export const desk = wording({
     attention: { title: 'Invoices need attention', otherMonths: 'To do in other months' },
     review: {
       differing: 'Settle differences ({{count, number}})',
+      under_review: 'See those with a receipt being checked ({{count, number}})',
       undelivered: 'See undelivered mail ({{count, number}})',
       to_email: 'See those to e-mail ({{count, number}})',
       late: 'See late receipts ({{count, number}})',
@@ -83,6 +86,7 @@ export const desk = wording({
       unprocessed: 'Receipts of this month not entered yet: {{count, number}}. They may come late for these invoices.',
       underReview:
         'Receipts that an owner has questioned, or that may be counted twice: {{count, number}}. Settle them in the queue first.',
+      leftOpen: 'Left open because a receipt is being checked: {{count, number}}. Settle it in the queue first.',
       drifting:
         'Invoices whose VAT is off a tenth of the supply amount: {{count, number}}. Other programs may refuse them.',
       driftList: 'VAT differences',
@@ -195,6 +199,8 @@ export const desk = wording({
       late: '늦은 영수증 있음',
       late_scans: '늦은 스캔 영수증 있음',
       changed: '전달 뒤 바뀜',
+      under_review: '확인 중인 영수증 있음',
+      to_remind: '다시 알림 필요',
       to_ask: '요청 전',
       held: '합계 0원 이하',
       unsent: '요청 전달 안 됨',
@@ -234,6 +240,7 @@ export const desk = wording({
     attention: { title: '처리할 계산서가 있어요', otherMonths: '다른 달에 남은 일' },
     review: {
       differing: '금액 다른 {{count, number}}건 정리하기',
+      under_review: '영수증 확인 중인 {{count, number}}건 보기',
       undelivered: '전달 안 된 메일 {{count, number}}건 보기',
       to_email: '메일 보낼 {{count, number}}건 보기',
       late: '늦은 영수증 있는 {{count, number}}건 보기',
@@ -252,6 +259,7 @@ export const desk = wording({
       unprocessed: '이 달에 입력 전 영수증이 {{count, number}}장 있어요. 나중에 입력되면 수정 발행이 필요할 수 있어요.',
       underReview:
         '사장님이 문의했거나 중복일 수 있는 영수증이 {{count, number}}장 있어요. 대기열에서 먼저 확인해 주세요.',
+      leftOpen: '{{count, number}}건은 확인 중인 영수증이 있어 마감하지 않아요. 대기열에서 먼저 확인해 주세요.',
       drifting: '{{count, number}}건은 세액이 공급가액의 10%와 달라요. 다른 프로그램에서 받지 않을 수 있어요.',
       driftList: '세액 차이',
       held: '합계가 0원 이하인 {{count, number}}건은 빠져요. 도매상과 전화로 정해 주세요.',

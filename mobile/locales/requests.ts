@@ -27,6 +27,11 @@ export const requests = wording({
       step_other: 'Pass on {{count, number}} requests',
       none: 'Nothing is left to pass on.',
     },
+    remind: {
+      step_one: 'Remind {{count}} partner',
+      step_other: 'Remind {{count, number}} partners',
+      notice: 'The due date is near, with no answer yet. Pass this reminder on.',
+    },
     delivery: {
       draft: 'Being prepared',
       by_hand: 'To pass on',
@@ -87,6 +92,11 @@ export const requests = wording({
       step_one: '요청 {{count}}건 직접 전달하기',
       step_other: '요청 {{count, number}}건 직접 전달하기',
       none: '직접 전달할 요청이 남아 있지 않아요.',
+    },
+    remind: {
+      step_one: '도매상 {{count}}곳에 다시 알리기',
+      step_other: '도매상 {{count, number}}곳에 다시 알리기',
+      notice: '발행 기한이 가까운데 아직 답이 없어요. 아래 문구로 다시 알려 주세요.',
     },
     delivery: {
       draft: '준비 중',

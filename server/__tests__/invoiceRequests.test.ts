@@ -1,6 +1,6 @@
-import { thisMonth } from '@flower/domain/dates';
+import { shiftMonth, thisMonth } from '@flower/domain/dates';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { invoiceRequests } from '../db/schema/requests';
 import { checkLinksCanBeMailed } from '../features/requests/delivery';
 import { queueReminders, sendReminders } from '../features/requests/reminders';
@@ -160,6 +160,57 @@ describe('a partner reads as asked only once the request has gone', () => {
     expect(counts).toEqual([0, 0, 1, 1, 2, 2]);
     expect(server.smtp.to(answered.partner.email)).toHaveLength(1);
   });
+
+  /** A request of that month that went out on the 2nd of the next, seen on the first day of reminding. */
+  async function silentRequest(yearMonth, fields?) {
+    const month = await newMonth({ yearMonth, ...fields });
+    await month.shop('가', 1_000);
+    const request = await month.send();
+    if (request.delivery === 'by_hand') await server.operator.post(`/invoice-requests/${request.id}/handed`);
+    const note = (fields) =>
+      server.services.db.update(invoiceRequests).set(fields).where(eq(invoiceRequests.id, request.id));
+    const next = shiftMonth(yearMonth, 1);
+    await note({ askedAt: `${next}-02T00:00:00Z` });
+    const goTo = (day) => vi.setSystemTime(`${next}-${day}T09:00:00+09:00`);
+    onTestFinished(() => vi.useRealTimers());
+    const toRemind = async () => {
+      const { months } = await server.operator.get('/invoices/attention');
+      return months.find((each) => each.yearMonth === yearMonth)?.counts.to_remind ?? 0;
+    };
+    return { ...month, request, note, goTo, toRemind };
+  }
+
+  test('a silent partner that was asked by hand is put before the operator on each of those days', async () => {
+    const { request, requests, note, goTo, toRemind } = await silentRequest('2023-04', { email: undefined });
+    goTo('06');
+    expect([await toRemind(), (await requests())[0].needsReminder]).toEqual([0, false]);
+    goTo('07');
+    const [{ needsReminder, message }] = await requests();
+    expect([await toRemind(), needsReminder]).toEqual([1, true]);
+    expect(message).toMatch(new RegExp(`새 요청이 아니에요[^]*${request.url}$`));
+    expect((await server.operator.get('/invoices?yearMonth=2023-04&only=to_remind')).items).toHaveLength(1);
+
+    await server.operator.post(`/invoice-requests/${request.id}/reminded`);
+    expect(await toRemind()).toBe(0);
+    await note({ remindedAt: '2023-05-07T01:00:00Z' });
+    goTo('09');
+    expect(await toRemind()).toBe(1);
+    await request.page.issuedAll();
+    expect([await toRemind(), (await requests())[0].needsReminder]).toEqual([0, false]);
+  });
+
+  test.each([
+    ['is refused', '2023-03', ({ email }) => server.smtp.refuse(email, '550 5.1.1 No such user')],
+    ['has no address', '2022-10', ({ id }) => server.operator.patch(`/wholesalers/${id}`, { email: null })],
+  ])('so is one whose e-mailed reminder %s', async (_, yearMonth, cutOff) => {
+    const { partner, goTo, toRemind } = await silentRequest(yearMonth);
+    await cutOff(partner);
+    goTo('07');
+    expect(await toRemind()).toBe(0);
+    await queueReminders(server.services);
+    await server.services.jobs.wake(sendReminders);
+    expect(await toRemind()).toBe(1);
+  });
 });
 
 describe('issuing', () => {
@@ -169,7 +220,12 @@ describe('issuing', () => {
     await (await month.send()).page.issuedAll();
     const locked = fileForm(await newPdf('locked', { userPassword: 'secret' }), '계산서.pdf');
     await server.operator.send('POST', `/invoices/${(await shop.invoice()).id}/pdf`, locked);
-    expect(await month.issueConfirmed()).toEqual({ issuedCount: 1, queuedCount: 1, lockedCount: 1 });
+    expect(await month.issueConfirmed()).toEqual({
+      issuedCount: 1,
+      queuedCount: 1,
+      lockedCount: 1,
+      underReviewCount: 0,
+    });
   });
 
   test("one call issues and e-mails the confirmed; any other is the operator's own statement", async () => {
@@ -179,7 +235,7 @@ describe('issuing', () => {
     const other = await month.shop('나', 2_000);
     await month.send();
     expect([await month.issueConfirmed(), await month.issueConfirmed()]).toEqual(
-      [1, 0].map((count) => ({ issuedCount: count, queuedCount: count, lockedCount: 0 })),
+      [1, 0].map((count) => ({ issuedCount: count, queuedCount: count, lockedCount: 0, underReviewCount: 0 })),
     );
     await other.act('issue');
     await other.act('email');

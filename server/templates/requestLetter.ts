@@ -58,16 +58,20 @@ export function requestLetter(request: Addressed, rows: AskHead[], payment?: Pay
   ]);
 }
 
+const reminderLines = (request: Addressed): string[] => [
+  greeting(request),
+  `앞서 부탁드린 ${koreanMonth(request.yearMonth)} 계산서 요청이에요. (발행 기한 ${dueDay(request)})`,
+  '새 요청이 아니에요. 이미 발행하셨다면 다시 발행하지 마시고, 아래 링크에서 알려만 주세요.',
+];
+
+export function reminderMessage(request: Addressed): string {
+  return [...reminderLines(request), request.url].join('\n');
+}
+
 export function reminderLetter(request: Addressed): LetterText {
   const month = koreanMonth(request.yearMonth);
   return letterText(`[꽃장부] ${request.wholesalerName} ${month} 계산서 요청을 다시 안내드려요`, [
-    {
-      lines: [
-        greeting(request),
-        `앞서 부탁드린 ${month} 계산서 요청이에요. (발행 기한 ${dueDay(request)})`,
-        '새 요청이 아니에요. 이미 발행하셨다면 다시 발행하지 마시고, 아래 링크에서 알려만 주세요.',
-      ],
-    },
+    { lines: reminderLines(request) },
     { label: OPEN_PAGE, url: request.url },
   ]);
 }

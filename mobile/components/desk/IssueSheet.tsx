@@ -4,6 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { UnderReviewNotice } from '@/components/invoices/UnderReviewNotice';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -24,7 +25,7 @@ const NUMBERINGS = ['earlier', 'current'] as const;
 /** Marks a partner's invoice issued. What the wholesaler has not confirmed is put to her as her own statement. */
 export function IssueSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }): ReactElement {
   const { t } = useTranslation('settling', { keyPrefix: 'issue' });
-  const { totalAmount, askState, word, renumbered, waitingCount, yearMonth } = invoice;
+  const { totalAmount, askState, word, renumbered, waitingCount, underReviewCount, yearMonth } = invoice;
   const close = useCloseInvoice(invoice, 'issue');
   const hasKeyboard = useHasKeyboard();
   const [opened] = useState(invoice);
@@ -42,7 +43,7 @@ export function IssueSheet({ invoice, onClose }: { invoice: Invoice; onClose: ()
 
   const form = useForm({ resolver: zodResolver(closingSchema), defaultValues: { approvalNo: '' } });
   const { submit, busy, dirty, error } = useSubmit(form, async ({ approvalNo }) => {
-    const shown = { shownAmount: totalAmount, shownRevision: opened.revision };
+    const shown = { shownAmount: totalAmount, shownRevision: opened.revision, shownUnderReview: underReviewCount };
     // An amount is given only as an answer, so that the server still refuses a difference that she has not seen.
     const answered = earlier.length > 0 || askState === 'differing' ? issuedAmount : undefined;
     const after = await close.mutateAsync({ approvalNo, issuedAmount: answered, issuedUnder, ...shown });
@@ -61,6 +62,7 @@ export function IssueSheet({ invoice, onClose }: { invoice: Invoice; onClose: ()
       <ValueRow bold label={`${invoice.wholesalerName} · ${formatMonth(yearMonth)}`} value={formatWon(totalAmount)} />
       <WordNotice invoice={invoice} />
       {isHerStatement && <Notice tone="warning" message={t(invoice.asked ? 'unconfirmed' : 'neverAsked')} />}
+      <UnderReviewNotice invoice={invoice} />
       <RunningMonthNotice yearMonth={yearMonth} />
       {drift !== 0 && <Notice tone="warning" message={t('drift', { amount: formatWon(Math.abs(drift)) })} />}
       {waitingCount > 0 && <Notice tone="warning" message={t('waiting', { count: waitingCount })} />}

@@ -2,6 +2,7 @@ import type { DeskCount } from '@flower/domain/desk';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useDesk } from '@/hooks/desk/useDesk';
 import { useRequests } from '@/hooks/desk/useRequests';
@@ -34,15 +35,18 @@ export function MonthSteps({ yearMonth, onOpen, onShow }: Props): ReactElement |
       <Button key={kind} {...{ variant, label, onPress }} />
     );
     if (step.kind === 'review') return button(t(`review.${step.filter}`, { count }), () => onShow(step.filter));
-    if (kind === 'passOn') return button(t('requests:passOn.step', { count }), () => onOpen({ kind: 'requests' }));
+    if (kind === 'passOn' || kind === 'remind')
+      return button(t(`requests:${kind}.step`, { count }), () => onOpen({ kind: 'requests' }));
     return kind === 'send' ? button(t('requests:send.title'), send) : null;
   }
 
+  const leftOpen = desk.counts.confirmed - desk.issuableCount;
   const silent = desk.groups.filter(({ counts }) => counts.asked > 0).length;
   return (
     <>
       {silent > 0 && <Text variant="caption">{t('awaiting', { count: silent })}</Text>}
-      <IssueConfirmedButton yearMonth={yearMonth} count={desk.counts.confirmed} />
+      {leftOpen > 0 && <Notice tone="warning" message={t('caution.leftOpen', { count: leftOpen })} />}
+      <IssueConfirmedButton yearMonth={yearMonth} count={desk.issuableCount} />
       {steps.map(draw)}
       <CreateButton
         variant={steps.length > 0 ? 'quiet' : 'primary'}

@@ -19,12 +19,13 @@ import { RequestRowsSheet } from './RequestRowsSheet';
 /** The link is offered only inside its message: opening it here would count as the wholesaler's having seen it. */
 export function RequestActions({ request }: { request: InvoiceRequest }): ReactElement {
   const { t } = useTranslation('requests');
-  const { id, message, isLinkLive } = request;
+  const { id, message, isLinkLive, needsReminder } = request;
   const phone = useWholesaler(request.wholesalerId).data?.phone;
   const move = useRequestMove(id);
   const [sheet, setSheet] = useState<'rows' | 'revoke'>();
   const [copyFailed, setCopyFailed] = useState(false);
-  const byHand = isStranded(request) && isLinkLive;
+  const byHand = needsReminder || (isStranded(request) && isLinkLive);
+  const passOn = needsReminder ? 'reminded' : 'handed';
   const closeSheet = (): void => setSheet(undefined);
 
   async function copy(): Promise<void> {
@@ -57,7 +58,7 @@ export function RequestActions({ request }: { request: InvoiceRequest }): ReactE
             variant="secondary"
             label={t('handed')}
             disabled={move.isPending}
-            onPress={() => move.mutate('handed')}
+            onPress={() => move.mutate(passOn)}
           />
         </View>
       )}

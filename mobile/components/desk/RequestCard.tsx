@@ -41,6 +41,7 @@ export function RequestCard({ request }: { request: InvoiceRequest }): ReactElem
         {!isLinkLive && <StatusTag icon="unlink-outline" label={t('linkDead')} />}
       </View>
       {facts.length > 0 && <Text variant="caption">{facts.join('\n')}</Text>}
+      {request.needsReminder && <Notice tone="warning" message={t('remind.notice')} />}
       {delivery === 'undelivered' && (
         <Notice tone="bad" message={t('undelivered')}>
           {failure ? (

@@ -1,5 +1,5 @@
 import type { Desk } from '@flower/domain/desk';
-import { earlierAmounts, vatDrift } from '@flower/domain/invoiceRules';
+import { earlierAmounts, hasReceiptUnderReview, vatDrift } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
 import { sum } from '@flower/domain/money';
 import { useState, type ReactElement } from 'react';
@@ -59,6 +59,7 @@ export function SelectionSheet({ action: chosen, yearMonth, selection, counts, o
   const countOf = (test: (invoice: Invoice) => boolean): number => toIssue.filter(test).length;
   const warnings = [
     ['selection.changed', countOf((invoice) => earlierAmounts(invoice).length > 0)],
+    ['caution.leftOpen', countOf(hasReceiptUnderReview)],
     ['caution.drifting', countOf((invoice) => vatDrift(invoice) !== 0)],
     ['selection.waiting', countOf(({ waitingCount }) => waitingCount > 0)],
     ['caution.unprocessed', toIssue.length && counts.unprocessed],

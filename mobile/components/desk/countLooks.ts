@@ -17,6 +17,8 @@ export const COUNT_LOOKS: Record<DeskCount, StatusLook> = {
   asked: { tone: 'waiting', icon: 'time-outline' },
   confirmed: { tone: 'good', icon: 'checkmark-circle-outline' },
   differing: { tone: 'bad', icon: 'alert-circle-outline' },
+  under_review: { tone: 'warning', icon: 'help-circle-outline' },
+  to_remind: { tone: 'warning', icon: 'notifications-outline' },
   changed: { tone: 'warning', icon: 'swap-horizontal-outline' },
 };
 

@@ -23,6 +23,7 @@ import { formatMonth, formatWon } from '@/utils/format/format';
 import { receiveFormSchema, reportedAmount } from '@/utils/invoices/receiveForm';
 import { IssuedAmountQuestion } from './IssuedAmountQuestion';
 import { StampedPhotoField } from './StampedPhotoField';
+import { UnderReviewNotice } from './UnderReviewNotice';
 
 const NUMBERS = ['current', 'earlier'] as const;
 
@@ -35,7 +36,7 @@ interface Props {
 /** Marks a self-issue invoice received. It is open while it is mounted. */
 export function ReceiveSheet({ invoice, onClose }: Props): ReactElement {
   const { t } = useTranslation(['collect', 'invoiceState', 'invoices']);
-  const { totalAmount, waitingCount } = invoice;
+  const { totalAmount, waitingCount, underReviewCount } = invoice;
   const isOperator = useIsOperator();
   const receive = useCloseInvoice(invoice, 'receive');
   const photo = useStampedPhoto(invoice.id);
@@ -61,7 +62,8 @@ export function ReceiveSheet({ invoice, onClose }: Props): ReactElement {
   const typedAmount = readAmount(useWatch({ control, name: 'otherAmount' }));
 
   const submission = useSubmit(form, async (said) => {
-    const after = await receive.mutateAsync({ ...said, medium, stampedPhotoUrl: photo.url, shownAmount: totalAmount });
+    const shown = { shownAmount: totalAmount, shownUnderReview: underReviewCount };
+    const after = await receive.mutateAsync({ ...said, medium, stampedPhotoUrl: photo.url, ...shown });
     onClose();
     showToast(t(isOpen(after) ? 'invoiceState:close.reopened' : 'invoiceState:close.received'));
   });
@@ -80,6 +82,7 @@ export function ReceiveSheet({ invoice, onClose }: Props): ReactElement {
         value={formatWon(totalAmount)}
       />
       {waitingCount > 0 && <Notice tone="warning" message={t('invoiceState:close.waiting', { count: waitingCount })} />}
+      <UnderReviewNotice invoice={invoice} />
       {reported !== undefined && (
         <Notice
           tone="warning"

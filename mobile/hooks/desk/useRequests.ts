@@ -38,6 +38,6 @@ export function useSendRequests(scope: RequestScope): ApiMutation<void, InvoiceR
   return useApiMutation(async () => (await api.post('/invoice-requests', scope, WHOLE_MONTH)).items, RECEIPT_TOPICS);
 }
 
-export function useRequestMove(id: string): ApiMutation<'resend' | 'revoke' | 'handed', InvoiceRequest> {
+export function useRequestMove(id: string): ApiMutation<'resend' | 'revoke' | 'handed' | 'reminded', InvoiceRequest> {
   return useApiMutation((move) => api.post(`/invoice-requests/${id}/${move}`), ['invoices']);
 }

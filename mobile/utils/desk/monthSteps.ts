@@ -2,10 +2,17 @@ import type { Desk, DeskCount, DeskGroup } from '@flower/domain/desk';
 import type { InvoiceRequest } from '@flower/domain/requests';
 
 /** What only an operator can move on, one invoice at a time, the most pressing first. */
-const TO_REVIEW = ['differing', 'undelivered', 'to_email', 'late', 'held'] as const satisfies DeskCount[];
+const TO_REVIEW = [
+  'differing',
+  'under_review',
+  'undelivered',
+  'to_email',
+  'late',
+  'held',
+] as const satisfies DeskCount[];
 
 export type MonthStep =
-  | { kind: 'issue' | 'send' | 'passOn'; count: number }
+  | { kind: 'issue' | 'send' | 'passOn' | 'remind'; count: number }
   | { kind: 'review'; count: number; filter: (typeof TO_REVIEW)[number] };
 
 export function hasUnasked({ isPartner, counts }: DeskGroup): boolean {
@@ -18,16 +25,17 @@ export function isStranded({ delivery }: InvoiceRequest): boolean {
 }
 
 export function needsPassingOn(request: InvoiceRequest): boolean {
-  return isStranded(request) && request.unansweredCount > 0;
+  return isStranded(request) && !request.needsReminder && request.unansweredCount > 0;
 }
 
 /** What there is to do for a month that is grouped by wholesaler. The first is the next step. */
-export function monthSteps({ counts, groups }: Desk, requests: InvoiceRequest[]): MonthStep[] {
+export function monthSteps({ counts, groups, issuableCount }: Desk, requests: InvoiceRequest[]): MonthStep[] {
   const filter = TO_REVIEW.find((kind) => counts[kind] > 0);
   const steps: MonthStep[] = [
-    { kind: 'issue', count: counts.confirmed },
+    { kind: 'issue', count: issuableCount },
     { kind: 'send', count: groups.filter(hasUnasked).length },
     { kind: 'passOn', count: counts.unsent > 0 ? requests.filter(needsPassingOn).length : 0 },
+    { kind: 'remind', count: groups.filter((group) => group.counts.to_remind > 0).length },
   ];
   if (filter) steps.push({ kind: 'review', count: counts[filter], filter });
   return steps.filter(({ count }) => count > 0);

@@ -57,6 +57,7 @@ async function runChunk(chunk: SelectionResult[], action: SelectionAction): Prom
     id: invoice.id,
     shownAmount: invoice.totalAmount,
     shownRevision: invoice.revision,
+    shownUnderReview: 0,
   }));
   await step(toIssue, 'issued', () => api.post('/invoices/issue', { items }, CALL_OPTIONS));
   const toEmail = action === 'issue' ? [] : chunk.filter(({ problem }) => !problem);

@@ -3,16 +3,13 @@ import { vatDrift } from '@flower/domain/invoiceRules';
 import type { Party } from '@flower/domain/invoices';
 import type { AskKind } from '@flower/domain/invoiceWord';
 import { chunks } from '@flower/domain/lists';
+import { sum } from '@flower/domain/money';
 import type { RequestScope } from '@flower/domain/requests';
-import { and, inArray } from 'drizzle-orm';
 import type { Services } from '../../core/services';
-import { invoices } from '../../db/schema/invoices';
-import { receipts } from '../../db/schema/receipts';
 import { kindOfAsk, needsAsking } from '../../ledger/invoices/asks';
 import { loadParties } from '../../ledger/invoices/content';
 import { inInvoiceScope, selectManyInvoices } from '../../ledger/invoices/read';
 import { idsOf } from '../../ledger/invoices/words';
-import { isReceiptUnderReview } from '../../ledger/receipts/states';
 
 const PARTIES_AT_ONCE = 200;
 
@@ -46,9 +43,7 @@ export async function readOutgoing(
   services: Services,
   scope: RequestScope,
 ): Promise<Omit<HometaxPlan, 'files' | 'revisedCount'> & { rows: OutgoingRow[] }> {
-  const theirs = inInvoiceScope({ ...scope, status: 'requested' });
-  const open = await selectManyInvoices(services, theirs);
-  const isOnThem = inArray(receipts.invoiceId, services.db.select({ id: invoices.id }).from(invoices).where(theirs));
+  const open = await selectManyInvoices(services, inInvoiceScope({ ...scope, status: 'requested' }));
   const wanted = open.filter(needsAsking);
   const rows: OutgoingRow[] = [];
   for (const step of chunks(wanted, PARTIES_AT_ONCE)) {
@@ -68,7 +63,7 @@ export async function readOutgoing(
   return {
     rows,
     missing: findMissing(rows.filter(({ kind }) => kind === 'new')),
-    underReviewCount: await services.db.$count(receipts, and(isReceiptUnderReview, isOnThem)),
+    underReviewCount: sum(open.map(({ underReviewCount }) => underReviewCount)),
     heldCount: open.filter(({ askState }) => askState === 'held').length,
     drifting: wanted
       .filter(vatDrift)

@@ -1,5 +1,6 @@
 import { monthPeriod, seoulDate } from '@flower/domain/dates';
 import type { DeskCount } from '@flower/domain/desk';
+import { hasReceiptUnderReview } from '@flower/domain/invoiceRules';
 import { isKnownIssued } from '@flower/domain/invoiceWord';
 import { and, between, eq, inArray, isNull } from 'drizzle-orm';
 import type { Services } from '../../core/services';
@@ -10,12 +11,13 @@ import { invoices } from '../../db/schema/invoices';
 import { receipts } from '../../db/schema/receipts';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
-import { groupWaiting, isOverdueInvoice, stage } from '../../ledger/invoices/stages';
+import { awaitsReminder } from '../../ledger/invoices/reminding';
+import { groupWaiting, isOverdueInvoice, stage, underReviewCount } from '../../ledger/invoices/stages';
 import { askState, hasChanged, isRequestOpened, isUnfinished } from '../../ledger/invoices/standing';
 import { isWaitingReceipt } from '../../ledger/receipts/states';
 
 /** Beside the desk's counts: the team's invoices, those whose request was opened, and those that were answered for. */
-export type Figure = DeskCount | 'invoiceCount' | 'totalAmount' | 'handled' | 'opened' | 'answered';
+export type Figure = DeskCount | 'invoiceCount' | 'totalAmount' | 'issuableCount' | 'handled' | 'opened' | 'answered';
 
 /** What one invoice, or one shop's waiting receipts from one wholesaler, add to the desk. */
 export interface Counted {
@@ -38,10 +40,11 @@ async function countInvoices(db: Db, shopIds: string[] | null, month?: string): 
   const { shopId, wholesalerId, yearMonth, totalAmount, vatAmount, status, word } = invoices;
   const rows = await db
     .select({
-      ...{ shopId, wholesalerId, yearMonth, totalAmount, vatAmount, status, word, stage, askState },
+      ...{ shopId, wholesalerId, yearMonth, totalAmount, vatAmount, status, word, stage, askState, underReviewCount },
       overdue: isOverdueInvoice(),
       changed: hasChanged,
       opened: isRequestOpened,
+      toRemind: awaitsReminder(),
     })
     .from(invoices)
     .innerJoin(wholesalers, eq(wholesalers.id, wholesalerId))
@@ -56,6 +59,9 @@ async function countInvoices(db: Db, shopIds: string[] | null, month?: string): 
       totalAmount: row.totalAmount,
       overdue: row.overdue,
       changed: row.changed,
+      under_review: hasReceiptUnderReview(row),
+      to_remind: row.toRemind,
+      issuableCount: row.askState === 'confirmed' && !hasReceiptUnderReview(row),
       handled: shopId !== null && row.status !== 'self_issue' && row.askState !== 'held',
       opened: row.askState === 'asked' && row.opened,
       answered: shopId !== null && row.status !== 'self_issue' && (row.askState === 'confirmed' || isKnownIssued(row)),
@@ -88,7 +94,7 @@ async function countReceipts(db: Db, shopIds: string[], month?: string): Promise
   ];
 }
 
-/** Keeps the counts of the months lately asked for. They last a day at most, since what is overdue goes by the date. */
+/** Keeps the counts of the months lately asked for. They last a day at most, since what is overdue or due a reminder goes by the date. */
 export function keepCounts(services: Services): ReadCounts {
   const readers = new Map<string, () => Promise<Counted[]>>();
   const count = async (shopIds: string[] | null, month?: string): Promise<Counted[]> => {

@@ -88,7 +88,8 @@ export async function readDesk(db: Db, counted: Counted[], query: DeskQuery): Pr
     const own = sums.get(group.id)!;
     return { ...group, ...tallyOf(own), partnerState: group.isPartner ? partnerState(own) : null };
   });
-  return { ...tallyOf(sumBy(rows, () => yearMonth).get(yearMonth)), dueDate: invoiceDueDate(yearMonth), groups };
+  const whole = sumBy(rows, () => yearMonth).get(yearMonth);
+  return { ...tallyOf(whole), ...pick(whole, ['issuableCount']), dueDate: invoiceDueDate(yearMonth), groups };
 }
 
 export async function readAttention(readCounts: ReadCounts): Promise<Attention> {

@@ -1,3 +1,4 @@
+import { hasReceiptUnderReview } from '@flower/domain/invoiceRules';
 import type { Invoice } from '@flower/domain/invoices';
 import type { ConfirmedOutcome, ConfirmedScope } from '@flower/domain/requests';
 import { and, isNotNull } from 'drizzle-orm';
@@ -20,7 +21,7 @@ async function wasIssuedLocked(tx: Tx, { id, revision, word, totalAmount, pdfLoc
   return word?.amount === totalAmount ? pdfLocked : isLockedPdf((await loadInvoiceContent(tx, id, revision))!.pdfKey);
 }
 
-/** Issues each confirmed invoice as it was confirmed, and queues its e-mail in the same change. */
+/** Issues each confirmed invoice as it was confirmed, and queues its e-mail. One with a receipt under review stays open. */
 export async function issueConfirmed(
   services: Services,
   caller: Caller,
@@ -32,9 +33,12 @@ export async function issueConfirmed(
     .from(invoices)
     .where(and(inInvoiceScope({ ...scope, status: 'requested' }), isUnfinished, isNotNull(invoices.word)))
     .orderBy(invoices.shopId);
-  const done = { issuedCount: 0, queuedCount: 0, lockedCount: 0 };
+  const done = { issuedCount: 0, queuedCount: 0, lockedCount: 0, underReviewCount: 0 };
   await changeInSteps(services, caller, idsOf(answered), async (tx, current) => {
-    const issued = await closeConfirmed(tx, current);
+    const issued = await closeConfirmed(
+      tx,
+      current.filter((invoice) => !hasReceiptUnderReview(invoice)),
+    );
     // The owner need not hear of the cancellation of what she was never sent.
     const mailed = issued.filter(({ revision, word }) => email && (revision > 1 || word?.amount !== 0));
     await queueRevisions(
@@ -42,6 +46,9 @@ export async function issueConfirmed(
       mailed.map(({ id, revision, shopId }) => ({ invoiceId: id, revision, shopId: shopId! })),
     );
     done.issuedCount += issued.length;
+    done.underReviewCount += current
+      .filter(hasReceiptUnderReview)
+      .filter(({ askState }) => askState === 'confirmed').length;
     done.queuedCount += mailed.length;
     for (const invoice of mailed) done.lockedCount += Number(await wasIssuedLocked(tx, invoice));
   });

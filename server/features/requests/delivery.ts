@@ -9,6 +9,7 @@ import type { Services } from '../../core/services';
 import { enqueue } from '../../core/tasks';
 import { fromNow, NOW } from '../../db/columns';
 import { invoiceRequests } from '../../db/schema/requests';
+import { isRemindedByHand } from '../../ledger/invoices/reminding';
 import { resolveWholesaler } from '../../ledger/wholesalers/directory';
 import { isLoopback, type Settings } from '../../settings';
 import { changeRequest, noteRequest, updateRequest, type RequestFields } from './change';
@@ -84,6 +85,11 @@ export async function markHanded(services: Services, caller: Caller, id: string)
   const request = await noteAndRead(services, caller, id, { ...REACHED, delivery: 'handed' }, waitsForHer);
   if (!request.isLinkLive) throw new Refusal('link_dead');
   return request;
+}
+
+/** The operator's statement that she has passed on the reminder that was due. */
+export function markReminded(services: Services, caller: Caller, id: string): Promise<InvoiceRequest> {
+  return noteAndRead(services, caller, id, { remindedAt: NOW, delivery: 'handed' }, isRemindedByHand());
 }
 
 export async function markOpened(services: Services, holder: LinkHolder): Promise<void> {

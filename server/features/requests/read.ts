@@ -10,9 +10,10 @@ import { invoices } from '../../db/schema/invoices';
 import { hometaxFiles, invoiceAsks, invoiceRequests } from '../../db/schema/requests';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { loadAskHeads, type AskHead } from '../../ledger/invoices/asks';
+import { isRemindedByHand } from '../../ledger/invoices/reminding';
 import { idsOf } from '../../ledger/invoices/words';
 import { ofWholesaler } from '../../ledger/wholesalers/directory';
-import { requestMessage } from '../../templates/requestLetter';
+import { reminderMessage, requestMessage } from '../../templates/requestLetter';
 import { byShop } from '../../templates/wording';
 import {
   describeTaken,
@@ -41,13 +42,14 @@ export async function readRequest({ db, publicUrl }: Services, id: string): Prom
       invoiceIds: sql<string[]>`(select coalesce(jsonb_agg(distinct a.invoice_id), '[]')
         from ${invoiceAsks} a where a.request_id = ${invoiceRequests.id})`,
       unansweredCount,
+      needsReminder: sql<boolean>`${isRemindedByHand()} and ${unansweredCount} > 0`,
       isLinkLive,
     })
     .from(invoiceRequests)
     .innerJoin(wholesalers, eq(wholesalers.id, invoiceRequests.wholesalerId))
     .where(and(eq(invoiceRequests.id, id), ne(invoiceRequests.delivery, 'draft')));
   const request = { ...found(row), url: publicUrl() + linkPath(row!.token) };
-  return { ...request, message: requestMessage(request) };
+  return { ...request, message: (request.needsReminder ? reminderMessage : requestMessage)(request) };
 }
 
 export async function readRequests(services: Services, ids: string[]): Promise<InvoiceRequest[]> {

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
 import { sendDownload } from '../../core/http/files';
 import { issueConfirmed } from './confirmed';
-import { markHanded, resendRequest, revokeLink } from './delivery';
+import { markHanded, markReminded, resendRequest, revokeLink } from './delivery';
 import { listRequests, readRequestDetail, writeRequestFile } from './read';
 import { previewRequests, sendRequests } from './send';
 import { statementPdf } from './statement';
@@ -24,6 +24,7 @@ const MOVES = [
   ['resend', resendRequest, 'Send a request again, with a new link in place of a dead one'],
   ['revoke', revokeLink, "End a request's link"],
   ['handed', markHanded, 'Record that an operator has passed the message on herself'],
+  ['reminded', markReminded, 'Record that an operator has passed the reminder on herself'],
 ] as const;
 
 export const requestRoutes: Routes = (api, services) => {

@@ -14,10 +14,15 @@ export function checkShown(invoice: Invoice, shown: Pick<Closing, 'shownAmount' 
   if (shownRevision !== invoice.revision) throw new Refusal('invoice_revised_since');
 }
 
+export function checkReviewsShown({ underReviewCount }: Invoice, shownCount = underReviewCount): void {
+  if (underReviewCount > shownCount) throw new Refusal('invoice_under_review');
+}
+
 /** An invoice never closes silently on a figure or a number that the wholesaler did not see, or says is wrong. */
 export function checkClosing(invoice: Invoice, closing: Closing, move: ClosingMove): void {
   checkMove(invoice, move);
   checkShown(invoice, closing);
+  checkReviewsShown(invoice, closing.shownUnderReview);
   const { issuedAmount, issuedUnder } = closing;
   const total = groupDigits(invoice.totalAmount);
   const earlier = earlierAmounts(invoice);

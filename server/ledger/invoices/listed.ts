@@ -12,7 +12,7 @@ import { approvalClaims } from './approvals';
 import { closeConfirmedOrphans } from './askedOrphans';
 import { changeInSteps, recordInvoiceEvents } from './change';
 import { closeAll } from './close';
-import { passing } from './closingChecks';
+import { checkReviewsShown, passing } from './closingChecks';
 import { loadInvoiceContents, loadParties } from './content';
 import { recordHandouts } from './handouts';
 import { idsOf, overtakeAsks, saveStandings, withWord } from './words';
@@ -133,8 +133,8 @@ async function hearHometax(tx: Tx, heard: Invoice[], rowOf: (invoice: Invoice) =
 
 /**
  * Records what Hometax's list says of these invoices. One that agrees is confirmed and gets its approval number, and is
- * received if it is self-issue, unless the list is the wholesaler's. One that does not is left differing. Safe to repeat.
- * Returns the refusal of each that could not be recorded, by id.
+ * received if it is self-issue, unless the list is the wholesaler's or a receipt is under review. One that does not is left
+ * differing. Safe to repeat. Returns the refusal of each that could not be recorded, by id.
  */
 export async function recordListed(services: Services, actor: Actor, listed: Listed[]): Promise<Map<string, Refusal>> {
   const rows = new Map(listed.map((row) => [row.invoiceId, row]));
@@ -155,10 +155,11 @@ export async function recordListed(services: Services, actor: Actor, listed: Lis
     );
     await closeConfirmedOrphans(tx, heard);
     if (actor.role === 'link') return;
-    const received = allowed
+    const issued = allowed
       .filter(({ orphaned }) => !orphaned)
       .map((invoice) => heard.find(({ id }) => id === invoice.id) ?? invoice)
       .filter((invoice) => isOpen(invoice) && invoice.status === 'self_issue' && isKnownIssued(invoice));
+    const received = passing(issued, refusals, (invoice) => checkReviewsShown(invoice, 0));
     await closeAll(
       tx,
       'receive',

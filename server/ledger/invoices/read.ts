@@ -23,7 +23,7 @@ import { wholesalers } from '../../db/schema/wholesalers';
 import { ofWholesaler } from '../wholesalers/directory';
 import { loadInvoiceContent, loadPastContents, revisionOf } from './content';
 import { isLockedPdf } from './pdfKeys';
-import { countWaiting, matchingFilter, stage } from './stages';
+import { countWaiting, matchingFilter, stage, underReviewCount } from './stages';
 import { askState, isRenumbered } from './standing';
 
 const READ_AT_ONCE = 100;
@@ -50,6 +50,7 @@ const invoiceFields = {
   stage,
   waitingCount: countWaiting('camera'),
   scannedCount: countWaiting('scan_proxy'),
+  underReviewCount,
   orphaned: sql<boolean>`${invoices.shopId} is null`,
   createdAt: invoices.createdAt,
 };

@@ -2,13 +2,15 @@ import { firstUndueMonth } from '@flower/domain/dueDate';
 import { INVOICE_STAGES, type InvoiceFilter, type InvoiceStage } from '@flower/domain/invoices';
 import type { DeliveryState } from '@flower/domain/mail';
 import type { Receipt } from '@flower/domain/receipts';
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { countOf } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { deliveries } from '../../db/schema/mail';
 import { receipts } from '../../db/schema/receipts';
+import { isReceiptUnderReview } from '../underReview';
 import { awaitsInvoice, belongsOnInvoice, isInvoiceOf } from './filing';
+import { awaitsReminder } from './reminding';
 import { askState, hasChanged } from './standing';
 
 // Fragments for a query on `invoices`. The list and the desk's counts share them, so the two always agree.
@@ -41,6 +43,13 @@ export function countWaiting(source: Receipt['source']): SQL<number> {
     Number,
   );
 }
+
+/** A split paper is questioned on one half, and its other half may change with it. */
+export const underReviewCount = sql`case when ${invoices.closedAt} is not null then 0 else (
+  select count(*) from ${receipts} where ${receipts.invoiceId} = ${invoices}.id and (${isReceiptUnderReview}
+    or ${receipts.paperId} is not null and ${receipts.paperId} in (
+      select ${receipts.paperId} from ${receipts} where ${receipts.shopId} = ${invoices}.shop_id and ${isReceiptUnderReview}))
+) end`.mapWith(Number);
 
 interface WaitingGroup extends Pick<Receipt, 'shopId' | 'wholesalerId' | 'source'> {
   yearMonth: string;
@@ -83,6 +92,8 @@ export function isOverdueInvoice(): SQL<boolean> {
 export async function matchingFilter(db: Db, filter: InvoiceFilter, among: SQL | undefined): Promise<SQL> {
   if (filter === 'overdue') return isOverdueInvoice();
   if (filter === 'changed') return hasChanged;
+  if (filter === 'under_review') return gt(underReviewCount, 0);
+  if (filter === 'to_remind') return awaitsReminder();
   if (filter !== 'late' && filter !== 'late_scans') {
     return sql`${INVOICE_STAGES.some((name) => name === filter) ? stage : askState} = ${filter}`;
   }

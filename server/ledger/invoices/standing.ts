@@ -30,7 +30,7 @@ export const isUnfinished = sql`(${invoices.closedAt} is null or ${invoices.stat
 export const closedBill = sql<Bill>`jsonb_build_object('totalAmount', ${total},
   'supplierNo', ${invoices}.supplier -> 'bizRegNo', 'buyerNo', ${invoices}.buyer -> 'bizRegNo')`;
 
-const itsAwaitedAsks = sql`from ${invoiceAsks} a left join ${invoiceRequests} q on q.id = a.request_id
+export const itsAwaitedAsks = sql`from ${invoiceAsks} a left join ${invoiceRequests} q on q.id = a.request_id
   where a.invoice_id = ${invoices}.id and a.is_current and a.answer is null`;
 
 /** What a form tells the wholesaler to start from. A correction that has only been asked for is not yet issued. */
