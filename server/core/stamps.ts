@@ -6,6 +6,7 @@ import { perDatabase, rawRows, type Db } from '../db/database';
 import { shops } from '../db/schema/shops';
 import { shopStamps } from '../db/schema/stamps';
 import type { Services } from './services';
+import { sharedRun } from './sharedRun';
 
 const SHOPS_AT_ONCE = 50;
 
@@ -57,14 +58,5 @@ export function keptCount<Row extends { shopId: string | null }>(
     return kept.rows;
   }
 
-  // One refresh runs at a time, and all who come meanwhile share the next.
-  let running: Promise<unknown> = Promise.resolve();
-  let next: Promise<Row[]> | undefined;
-  return () =>
-    (next ??= running.then(() => {
-      const rows = refresh();
-      next = undefined;
-      running = rows.catch(() => undefined);
-      return rows;
-    }));
+  return sharedRun(refresh);
 }

@@ -70,12 +70,13 @@ function thumbnailOf(photo: Buffer): Promise<Buffer> {
 
 /**
  * Resolves while the thumbnail is still being made; decoding for it is also what proves the file whole. `record` runs
- * within the photo's turn, so that a rush waits here and not in the database's queue, ahead of everyone else.
+ * within the photo's turn, and the turn ends by giving way, so that a rush waits here and not ahead of everyone else.
  */
 export async function preparePhoto(
   account: string,
   bytes: Buffer,
   record: () => Promise<unknown>,
+  giveWay: () => Promise<void>,
 ): Promise<{ photo: Buffer; thumbnail: Promise<Buffer> }> {
   const image = await readHeader(bytes);
   if (!image || !FORMATS.includes(image.format)) throw new Refusal('not_a_photo', { field: 'file' });
@@ -86,6 +87,7 @@ export async function preparePhoto(
       const photo = await storedForm(image, bytes);
       const thumbnail = thumbnailOf(photo);
       await Promise.allSettled([thumbnail, record().then(() => resolve({ photo, thumbnail }), reject)]);
+      await giveWay();
     };
     inTurn(account, convert).catch(reject);
   });

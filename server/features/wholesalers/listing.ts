@@ -1,5 +1,6 @@
 import type { DirectoryUpdate } from '@flower/domain/wholesalerDirectory';
 import { desc, eq, gt, isNull } from 'drizzle-orm';
+import { sharedRun } from '../../core/sharedRun';
 import { perDatabase, type Db } from '../../db/database';
 import { directoryVersions, wholesalers } from '../../db/schema/wholesalers';
 import { withFormerNames } from './formerNames';
@@ -8,9 +9,15 @@ import { withFormerNames } from './formerNames';
 const FIRST_VERSION = { number: 0, id: '00000000-0000-0000-0000-000000000000' };
 const MAX_REMEMBERED = 8;
 
-const latestVersion = perDatabase((db) =>
-  db.select().from(directoryVersions).orderBy(desc(directoryVersions.number)).limit(1).prepare('directory_version'),
-);
+const latestVersion = perDatabase((db) => {
+  const latest = db
+    .select()
+    .from(directoryVersions)
+    .orderBy(desc(directoryVersions.number))
+    .limit(1)
+    .prepare('directory_version');
+  return sharedRun(() => latest.execute());
+});
 
 /** After a change every phone asks the same question, so the latest answers are kept, by the versions they span. */
 const remembered = perDatabase(() => new Map<string, Promise<DirectoryUpdate>>());
@@ -39,7 +46,7 @@ async function readChanges(db: Db, since: string | undefined, version: string): 
 /** What changed after the version that a device holds, or everything if that version is not known here. */
 export async function readDirectory(db: Db, since: string | undefined): Promise<DirectoryUpdate> {
   // Read before the rows, so that a change in between is sent twice and never missed.
-  const [{ id: version } = FIRST_VERSION] = await latestVersion(db).execute();
+  const [{ id: version } = FIRST_VERSION] = await latestVersion(db)();
   if (since === version) return { version, whole: false, items: [], removedIds: [] };
   const answers = remembered(db);
   const span = `${since} ${version}`;
