@@ -7,6 +7,7 @@ import { SYSTEM } from '../core/actors';
 import { change } from '../core/change';
 import { defineEvent, on } from '../core/events';
 import { paced } from '../core/live/pacing';
+import { sharedRun } from '../core/sharedRun';
 import { defineTask, enqueue } from '../core/tasks';
 import { NOW } from '../db/columns';
 import { tasks } from '../db/schema/tasks';
@@ -96,6 +97,19 @@ test('a burst of changes is announced at once, and once more at its end', () => 
   expect(sent).toEqual([['queue'], ['shops']]);
   vi.advanceTimersByTime(5000);
   expect(sent).toEqual([['queue'], ['shops'], ['queue']]);
+});
+
+test('all who come during a run share the next one, even if it fails', async () => {
+  const runs = [];
+  const run = sharedRun(() => new Promise((resolve, reject) => runs.push({ resolve, reject })));
+  const first = run();
+  await expect.poll(() => runs).toHaveLength(1);
+  const later = [run(), run()];
+  runs[0].reject(new Error('lost'));
+  await expect(first).rejects.toThrow('lost');
+  await expect.poll(() => runs).toHaveLength(2);
+  runs[1].resolve('fresh');
+  expect([await Promise.all(later), runs.length]).toEqual([['fresh', 'fresh'], 2]);
 });
 
 test.each(['link', 'auditor'])('the role %s is neither an operator nor an owner', (role) => {

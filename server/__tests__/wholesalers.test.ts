@@ -76,11 +76,15 @@ describe('the directory', () => {
     expect(receipt.wholesalerName).toBe('폐업상회');
   });
 
-  test("ending a partnership hands the wholesaler's open invoices to their owners", async () => {
+  test("ending a partnership hands the wholesaler's open invoices to their owners, on a desk that is open too", async () => {
     const wholesaler = await addWholesaler(server.operator, { isPartner: true });
     const { owner } = await invoicedShop(wholesaler);
+    const [{ yearMonth }] = (await owner.get('/invoices')).items;
+    const desk = () => server.operator.get(`/invoices/desk?yearMonth=${yearMonth}&wholesalerId=${wholesaler.id}`);
+    expect((await desk()).counts.self_issue).toBe(0);
     await edit(wholesaler, { isPartner: false });
     expect((await owner.get('/invoices')).items).toMatchObject([{ status: 'self_issue' }]);
+    expect((await desk()).counts.self_issue).toBe(1);
   });
 });
 

@@ -1,31 +1,40 @@
 // Lets a count over all shops be kept, and be redone for just those that changed, on any of several servers.
 import { chunks } from '@flower/domain/lists';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
+import { placeholders } from '../db/columns';
 import { perDatabase, rawRows, type Db } from '../db/database';
 import { shops } from '../db/schema/shops';
-import { shopStamps } from '../db/schema/stamps';
+import { ledgerStamp, shopStamps } from '../db/schema/stamps';
 import type { Services } from './services';
 import { sharedRun } from './sharedRun';
 
 const SHOPS_AT_ONCE = 50;
 
-function stamping(db: Db, which?: SQL) {
-  const stamp = sql<number>`${sql.placeholder('stamp')}::int`.as('stamp');
+const stampSome = perDatabase((db) => {
+  const { shopIds, stamp } = placeholders('shopIds', 'stamp');
+  const stamped = db
+    .select({ shopId: shops.id, stamp: sql<number>`${stamp}::int`.as('stamp') })
+    .from(shops)
+    .where(sql`${shops.id} = any(${shopIds}::uuid[])`);
   return db
     .insert(shopStamps)
-    .select(db.select({ shopId: shops.id, stamp }).from(shops).where(which))
-    .onConflictDoUpdate({ target: shopStamps.shopId, set: { stamp: sql`excluded.stamp` } });
-}
-
-const stampSome = perDatabase((db) =>
-  stamping(db, sql`${shops.id} = any(${sql.placeholder('shopIds')}::uuid[])`).prepare('stamp_shops'),
-);
+    .select(stamped)
+    .onConflictDoUpdate({ target: shopStamps.shopId, set: { stamp: sql`excluded.stamp` } })
+    .prepare('stamp_shops');
+});
 
 /** Within a change that holds these shops' locks. */
 export async function stampShops(tx: Db, shopIds: string[] | 'all'): Promise<void> {
-  await (shopIds === 'all' ? stamping(tx) : stampSome(tx)).execute({ shopIds, stamp: randomInt(1, 2 ** 31) });
+  const stamp = randomInt(1, 2 ** 31);
+  if (shopIds !== 'all') await stampSome(tx).execute({ shopIds, stamp });
+  else await tx.insert(ledgerStamp).values({ stamp }).onConflictDoUpdate({ target: ledgerStamp.only, set: { stamp } });
 }
+
+const commonStamp = sql`coalesce((select stamp from ${ledgerStamp}), 0)`;
+
+/** Moves with each change that a shop's invoices may show. For a query that has left-joined `shopStamps`. */
+export const shopStamp = sql<number>`coalesce(${shopStamps.stamp}, 0) # ${commonStamp}`;
 
 /** Counts for these shops, or with null for the records that deleted shops have left. */
 type Count<Row> = (shopIds: string[] | null) => Promise<Row[]>;
@@ -41,9 +50,10 @@ export function keptCount<Row extends { shopId: string | null }>(
     const [now] = await rawRows<{ version: string; stamps: Record<string, number> | null }>(
       db,
       sql`select version, case when version <> ${kept.version} then (
-            select coalesce(json_object_agg(id, coalesce(stamp, 0)), '{}')
+            select coalesce(json_object_agg(id, ${shopStamp}), '{}')
             from ${shops} left join ${shopStamps} on shop_id = id) end as stamps
-          from (select concat((select count(*) from ${shops}), '/', sum(stamp)) as version from ${shopStamps}) whole`,
+          from (select concat((select count(*) from ${shops}), '/', sum(stamp), '/', ${commonStamp}) as version
+            from ${shopStamps}) whole`,
     );
     const { version, stamps } = now!;
     if (!stamps) return kept.rows;

@@ -4,6 +4,7 @@ import { chunks } from '@flower/domain/lists';
 import type { Amounts } from '@flower/domain/money';
 import type { Receipt } from '@flower/domain/receipts';
 import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { shopStamp } from '../../core/stamps';
 import { rawRows, type Db } from '../../db/database';
 import { found } from '../../db/results';
 import { invoiceRevisions, invoices } from '../../db/schema/invoices';
@@ -64,7 +65,7 @@ export interface ExportedShop {
   name: string;
   bizRegNo: string;
   /** Differs after any change to her receipts or invoices. */
-  stamp: number | null;
+  stamp: number;
 }
 
 const among = (column: Column, ids: string[]): SQL => sql`${column} = any(${`{${ids}}`}::text::uuid[])`;
@@ -81,7 +82,7 @@ async function idsInSteps(db: Db, selection: SQL): Promise<string[][]> {
 
 export async function readShop(db: Db, shopId: string): Promise<ExportedShop> {
   const [shop] = await db
-    .select({ name: shops.name, bizRegNo: shops.bizRegNo, stamp: shopStamps.stamp })
+    .select({ name: shops.name, bizRegNo: shops.bizRegNo, stamp: shopStamp })
     .from(shops)
     .leftJoin(shopStamps, eq(shopStamps.shopId, shops.id))
     .where(eq(shops.id, shopId));
