@@ -1,4 +1,4 @@
-import { shiftMonth, thisMonth } from '@flower/domain/dates';
+import { seoulDate, shiftDate, shiftMonth, thisMonth } from '@flower/domain/dates';
 import { readFile } from 'node:fs/promises';
 import { addWholesaler, enteredReceipt, entryBody, uploadedReceipt } from '../server/__tests__/support/client';
 import { cutApi, radio, receiptsOf, rows, rowsSaying } from './support/capture';
@@ -78,6 +78,39 @@ test('the list loads further pages as she scrolls, and back at the top a change 
   await uploadedReceipt(owner, { wholesalerId: wholesaler.id });
   await expect(text(page, wholesaler.name)).toBeVisible();
   expect(cursors.size).toBe(2);
+});
+
+test('a new day leaves the rows that she is reading in place, and shows when she is at the top', async ({
+  open,
+  owner,
+}) => {
+  const photoUrl = await owner.upload();
+  const add = (daysAgo) =>
+    uploadedReceipt(owner, { photoUrl, purchaseDate: shiftDate(seoulDate(), -daysAgo), note: `Day ${daysAgo}` });
+  await Promise.all(Array.from({ length: 30 }, (_, index) => add(index + 2)));
+  const page = await open(owner, '/receipts');
+  const list = page.getByTestId('receipt-list');
+  const height = () => list.evaluate(({ scrollHeight }) => scrollHeight);
+  // FlashList notes her place 100 ms after she stops, by the page's own timer.
+  const scrollTo = (top) =>
+    list.evaluate(async (scroller, to) => {
+      await new Promise((rested) => setTimeout(rested, 500));
+      scroller.scrollTop = to;
+      await new Promise(requestAnimationFrame);
+      await new Promise((rested) => setTimeout(rested, 500));
+    }, top);
+  await expect(text(page, 'Day 2')).toBeVisible();
+
+  await scrollTo(1000);
+  const [place, before] = [await text(page, 'Day 10').boundingBox(), await height()];
+  await add(1);
+  await expect.poll(height).toBeGreaterThan(before + 100);
+  await expect.poll(() => text(page, 'Day 10').boundingBox()).toEqual(place);
+
+  await scrollTo(0);
+  await add(0);
+  await expect(text(page, 'Day 0')).toBeInViewport();
+  await expect(list).toHaveJSProperty('scrollTop', 0);
 });
 
 test('a row never shows its old photo in place of a new one that will not load', async ({ open, owner, operator }) => {
