@@ -1,6 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+
+/** How far past the screen's edges rows are drawn. These are FlashList's own distances. */
+const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
 
 /** A row's size can be reported after the row has moved or gone, under an index that the list no longer has. */
 function Cell({ onLayout, index: _index, ...view }: ViewProps & { index: number }): ReactElement {
@@ -17,5 +20,15 @@ function Cell({ onLayout, index: _index, ...view }: ViewProps & { index: number 
  * (Shopify/flash-list#2291) or for a spare cell that it kept past the new end (#2440), so this one keeps no spares.
  */
 export function RecyclingList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
-  return <FlashList CellRendererComponent={Cell} maxItemsInRecyclePool={0} {...props} />;
+  // The rows past the edge outnumber those on screen, so they are drawn in a later task.
+  const [shown, setShown] = useState(false);
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      maxItemsInRecyclePool={0}
+      drawDistance={shown ? DRAW_DISTANCE : 0}
+      onLoad={() => setTimeout(() => setShown(true))}
+      {...props}
+    />
+  );
 }
