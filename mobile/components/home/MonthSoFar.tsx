@@ -1,12 +1,14 @@
 import type { HomeReport } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHomeReport } from '@/hooks/reports/useReports';
 import { formatMonth } from '@/utils/format/format';
 import { EarlierRow } from '../reports/EarlierRow';
 import { ProcessingRow } from '../reports/ProcessingRow';
 import { TotalCard } from '../reports/TotalCard';
+import { QueryState } from '../ui/QueryState';
 
-export function MonthSoFar({ report }: { report: HomeReport }): ReactElement {
+function Figures({ report }: { report: HomeReport }): ReactElement {
   const { t } = useTranslation(['home', 'reports']);
   const { yearMonth, totalAmount, sameDays, lastMonth } = report;
   const isShorter = sameDays.to < lastMonth.to;
@@ -30,4 +32,8 @@ export function MonthSoFar({ report }: { report: HomeReport }): ReactElement {
       )}
     </TotalCard>
   );
+}
+
+export function MonthSoFar(): ReactElement {
+  return <QueryState query={useHomeReport()}>{(report) => <Figures report={report} />}</QueryState>;
 }

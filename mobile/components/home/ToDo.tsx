@@ -1,15 +1,16 @@
-import type { HomeReport } from '@flower/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueuedRetakeCount } from '@/hooks/capture/useCaptureQueue';
+import { useHomeReport } from '@/hooks/reports/useReports';
 import { CollectLink } from '../invoices/CollectLink';
 import { showReceipts } from '../reports/showReceipts';
 import { Card } from '../ui/Card';
 
 /** What only she can do. */
-export function ToDo({ report }: { report: HomeReport }): ReactElement {
+export function ToDo(): ReactElement {
   const { t } = useTranslation('home');
-  const retakeCount = report.retakeCount - useQueuedRetakeCount();
+  const report = useHomeReport().data;
+  const retakeCount = (report?.retakeCount ?? 0) - useQueuedRetakeCount();
   return (
     <>
       {retakeCount > 0 && (

@@ -34,11 +34,12 @@ export function FloatingTabs({ tabs, rail = false }: Props): ReactElement {
         {tabs.map(({ name, ...look }) => (
           <TabItem
             key={name}
+            name={name}
             {...look}
             label={t(`tabs.${name}`)}
             active={state.routes[state.index]?.name === name}
             inRail={rail}
-            onPress={() => navigation.navigate(name)}
+            onOpen={navigation.navigate}
           />
         ))}
       </View>

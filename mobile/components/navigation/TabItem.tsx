@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -25,15 +25,25 @@ export interface TabLook {
 }
 
 interface Props extends TabLook {
+  name: string;
   label: string;
   active: boolean;
   inRail: boolean;
-  onPress: () => void;
+  onOpen: (name: string) => void;
 }
 
 const SPRING = { damping: 12, stiffness: 220, mass: 0.8, useNativeDriver: Platform.OS !== 'web' };
 
-export function TabItem({ icon, raised, unread = 0, label, active, inRail, onPress }: Props): ReactElement {
+export const TabItem = memo(function TabItem({
+  name,
+  icon,
+  raised,
+  unread = 0,
+  label,
+  active,
+  inRail,
+  onOpen,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const size = active ? 1.2 : 1;
   // React Native's own Animated, since loading Reanimated would delay the first screen.
@@ -45,7 +55,7 @@ export function TabItem({ icon, raised, unread = 0, label, active, inRail, onPre
       role="tab"
       aria-selected={active}
       aria-label={unread ? t('withUnread', { label, number: unread }) : label}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       className={`items-center justify-end gap-1 py-2 active:opacity-60 ${inRail ? 'min-h-16' : 'flex-1'}`}
     >
       <View
@@ -68,4 +78,4 @@ export function TabItem({ icon, raised, unread = 0, label, active, inRail, onPre
       </View>
     </Pressable>
   );
-}
+});

@@ -3,18 +3,17 @@ import type { MonthTotal } from '@flower/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowsOldData } from '@/hooks/api/useShowsOldData';
-import { useTaxReport, useWholesalerReport } from '@/hooks/reports/useReports';
+import { useWholesalerReport } from '@/hooks/reports/useReports';
 import { formatMonth } from '@/utils/format/format';
 import { formatPeriod } from '@/utils/format/formatPeriod';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { EarlierRow } from './EarlierRow';
+import { MonthTax } from './MonthTax';
 import { OtherAge } from './OtherAge';
 import { ProcessingRow } from './ProcessingRow';
 import { WholesalerRanking } from './WholesalerRanking';
-import { TaxRows } from './TaxRows';
 import { TotalCard } from './TotalCard';
 
 export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEarlier: MonthTotal }): ReactElement {
@@ -22,8 +21,6 @@ export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEar
   const period = monthPeriod(month.yearMonth);
   const isRunning = month.yearMonth === thisMonth();
   const ranking = useWholesalerReport(period);
-  const tax = useTaxReport(period);
-  const isTaxOld = useShowsOldData(tax) || tax.isError;
   return (
     <>
       <TotalCard
@@ -40,9 +37,7 @@ export function MonthDetail({ month, yearEarlier }: { month: MonthTotal; yearEar
             now={isRunning ? undefined : month.totalAmount}
           />
         )}
-        {tax.data && (tax.data.totalAmount === month.totalAmount || !isTaxOld) && (
-          <TaxRows report={tax.data} period={period} />
-        )}
+        <MonthTax month={month} />
       </TotalCard>
       {month.receiptCount === 0 ? (
         <Notice message={t('monthly.empty')} />

@@ -12,7 +12,9 @@ import { showReceipts } from './showReceipts';
 export function MonthTable({ months }: { months: MonthTotal[] }): ReactElement {
   const { t } = useTranslation('reports');
   const [open, setOpen] = useState(false);
-  const rows = months.slice(12).map(({ yearMonth, totalAmount }, index) => {
+  const latest = months.slice(12);
+
+  function row({ yearMonth, totalAmount }: MonthTotal, index: number): ReactElement {
     const earlier = months[index]!.totalAmount;
     return (
       <FigureRow
@@ -24,11 +26,12 @@ export function MonthTable({ months }: { months: MonthTotal[] }): ReactElement {
         onPress={() => showReceipts(formatMonth(yearMonth), { month: yearMonth })}
       />
     );
-  });
+  }
+
   return (
     <View>
-      <GroupHeader title={t('monthly.table')} count={rows.length} open={open} onToggle={() => setOpen(!open)} />
-      {open && rows.reverse()}
+      <GroupHeader title={t('monthly.table')} count={latest.length} open={open} onToggle={() => setOpen(!open)} />
+      {open && latest.map(row).reverse()}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useMe } from '@/hooks/account/useMe';
 import { useCaptureQueueStore } from '@/store/captures/queue';
 import { createRound, type Retaken, type Round } from '@/store/captures/round';
@@ -19,7 +20,10 @@ export function useCaptureSession(retakeOf?: Retaken): CaptureSession {
   const userId = useMe()?.user.id ?? '';
   const [store] = useState(() => createRound(userId, retakeOf));
   useEffect(() => () => void store.getState().close(), [store]);
-  const round = useStore(store);
+  const round = useStore(
+    store,
+    useShallow((state) => state),
+  );
   const deleted = useCaptureQueueStore((queue) => queue.deleted);
   return {
     ...round,

@@ -51,6 +51,7 @@ export function createRound(userId: string, retakeOf?: Retaken): StoreApi<Round>
 
     const find = (key?: string): Shot | undefined => get().shots.find((shot) => shot.key === key);
     const report = (error: string): void => set(({ errors }) => ({ errors: [...errors, error] }));
+    const forgetErrors = (): void => set((round) => (round.errors.length > 0 ? { errors: [] } : round));
     const update = (key: string, change: (shot: Shot) => Partial<Shot>): void =>
       set(({ shots }) => ({ shots: shots.map((shot) => (shot.key === key ? { ...shot, ...change(shot) } : shot)) }));
 
@@ -137,7 +138,7 @@ export function createRound(userId: string, retakeOf?: Retaken): StoreApi<Round>
       errors: [],
 
       async shoot(take) {
-        set({ errors: [] });
+        forgetErrors();
         try {
           add(await take());
           set({ adding: undefined });
@@ -147,7 +148,7 @@ export function createRound(userId: string, retakeOf?: Retaken): StoreApi<Round>
       },
 
       async pick(source) {
-        set({ errors: [] });
+        forgetErrors();
         const fail = (error: unknown): void => report(errorMessage(error));
         const sheets = find(get().adding?.key)?.sheets ?? (retakeOf && []);
         const picks = await pickPhotos(source, sheets ? MAX_SHEETS - sheets.length : PHOTOS_A_PICK).catch(fail);
@@ -191,7 +192,7 @@ export function createRound(userId: string, retakeOf?: Retaken): StoreApi<Round>
 
       keep: (shots) =>
         inOrder(async () => {
-          set({ errors: [] });
+          forgetErrors();
           for (const { key } of shots) await keepOne(key);
           set({ adding: undefined });
         }, t('keepFailed')),
