@@ -1,6 +1,7 @@
 import { shiftMonth } from '@flower/domain/dates';
 import { canMove, isOpen } from '@flower/domain/invoiceRules';
 import { INVOICE_STAGES, type Invoice, type InvoiceStage } from '@flower/domain/invoices';
+import { groupBy } from '@flower/domain/lists';
 import { sum } from '@flower/domain/money';
 
 /** A group starts with this many of its newest invoices, beside any older ones that are unfinished. */
@@ -29,10 +30,7 @@ const needsOwner = (invoice: Invoice): boolean =>
 
 /** By the wholesaler's name. Each group keeps the order that its invoices came in. */
 export function groupInvoices(all: readonly Invoice[]): InvoiceGroup[] {
-  const byWholesaler = new Map<string, Invoice[]>();
-  for (const invoice of all)
-    byWholesaler.set(invoice.wholesalerId, [...(byWholesaler.get(invoice.wholesalerId) ?? []), invoice]);
-  return [...byWholesaler]
+  return [...groupBy(all, ({ wholesalerId }) => wholesalerId)]
     .map(([wholesalerId, invoices]) => ({
       wholesalerId,
       name: invoices[0]!.wholesalerName,
