@@ -2,6 +2,7 @@ import hoodiecrow from 'hoodiecrow-imap';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { readBounceMailbox } from '../features/mail/mailbox';
+import { sendDeliveries } from '../features/mail/outbox';
 import { deliveryReport, handIn, replyTo } from './support/bounces';
 import { newEmail } from './support/client';
 import { issuedInvoice, useMailServer } from './support/mail';
@@ -64,13 +65,26 @@ test('a returned message takes it back to issued once, however often it comes', 
   expect(await invoice.notices()).toHaveLength(1);
 });
 
-test('a message that our spent quota sent back is undelivered, and her address is not blamed', async () => {
+test('a message that our spent quota sent back is undelivered, blames no address, and pauses the rest', async () => {
   const invoice = await issuedInvoice(server);
   const reason = 'This account is past its limit for sending mail.';
   expect(await bounced(replyTo(await invoice.email(), 'MAILER-DAEMON@mx.example', 'Failure', reason))).toBe(true);
   expect(await invoice.read()).toMatchObject({ status: 'issued', stage: 'undelivered' });
   expect((await invoice.deliveries())[0].attempts.at(-1).detail).toBe(reason);
   expect(await invoice.notices()).toMatchObject([{ body: expect.stringContaining('저희 쪽 발송 문제') }]);
+
+  const { operator, services, smtp } = server;
+  const next = await issuedInvoice(server);
+  await operator.post(`${next.path}/email`);
+  await services.jobs.wake(sendDeliveries);
+  expect(smtp.to(next.address)).toEqual([]);
+  expect(await operator.get('/mail/status')).toMatchObject({
+    waiting: 1,
+    sending: { state: 'paused', fault: { cause: 'quota', detail: reason } },
+  });
+  await operator.post('/mail/retry');
+  await next.settled();
+  expect((await operator.get('/mail/status')).sending.state).toBe('working');
 });
 
 test('a bounce counts when it is written in prose, or carries a large attachment back', async () => {

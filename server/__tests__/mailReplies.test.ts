@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { blameFor, isOurFault } from '../features/mail/blame';
+import { blameFor, causeOfReturn, isOurFault } from '../features/mail/blame';
 import { insistsOnTls } from '../features/mail/mailer';
 import { readBounce } from '../features/mail/returnedMail';
 import { deliveryReport, replyTo } from './support/bounces';
@@ -38,6 +38,15 @@ test.each([
   ['Undelivered Mail Returned to Sender', false],
 ])('returned with "%s" is our fault: %s', (reason, isOurs) => {
   expect(isOurFault(reason)).toBe(isOurs);
+});
+
+test.each([
+  ['550 5.4.5 Daily user sending limit exceeded', 'quota'],
+  ['554 5.7.1 Client host [192.0.2.1] blocked', 'refused'],
+  ['552 Message size exceeds fixed limit', undefined],
+  ['552 5.2.2 The account is over quota', undefined],
+])('returned with "%s", our account is at fault: %s', (reason, cause) => {
+  expect(causeOfReturn(reason)).toBe(cause);
 });
 
 test.each([

@@ -41,11 +41,15 @@ export function tidyDetail(text: string): string {
     .trim();
 }
 
+const statusIn = (words: string): string => STATUS.exec(words)?.[1] ?? '';
+const isAboutLetter = (words: string): boolean => /^(2\.3|3\.4|6\.\d+)$/.test(statusIn(words)) || TOO_LARGE.test(words);
+const refusalCause = (words: string): MailCause => (QUOTA.test(words) ? 'quota' : 'refused');
+
 export function blameFor({ code, command, message, response, responseCode = 0 }: NodemailerError): Blame {
   const words = withoutAddresses(response ?? message);
-  const status = STATUS.exec(words)?.[1] ?? '';
+  const status = statusIn(words);
   const isTemporary = responseCode >= 400 && responseCode < 500;
-  if (!isTemporary && (/^(2\.3|3\.4|6\.\d+)$/.test(status) || TOO_LARGE.test(words))) return 'letter';
+  if (!isTemporary && isAboutLetter(words)) return 'letter';
   // Nodemailer turns down a malformed address itself.
   if (code === 'EENVELOPE' && command === 'API' && /recipient/i.test(message)) return 'recipient';
   if ((command !== 'RCPT TO' && command !== 'DATA') || ABOUT_SENDER.test(words)) return 'account';
@@ -64,9 +68,16 @@ export function blameFor({ code, command, message, response, responseCode = 0 }:
 /** Whether a returned message's reason names our account or the letter. One that says nothing clear is the address's. */
 export function isOurFault(reason: string): boolean {
   const words = withoutAddresses(reason);
-  const status = STATUS.exec(words)?.[1] ?? '';
+  const status = statusIn(words);
   if ((RECIPIENT_STATUSES.includes(status) || NO_MAILBOX.test(words)) && !ABOUT_SENDER.test(words)) return false;
   return SENDER_STATUS.test(status) || [SENDING_LIMIT, SENDER_REFUSED, TOO_LARGE].some((sign) => sign.test(words));
+}
+
+/** What a returned message's reason says is wrong with our account, if that is at fault and not the one letter. */
+export function causeOfReturn(reason: string): MailCause | undefined {
+  const words = withoutAddresses(reason);
+  if (!isOurFault(reason) || isAboutLetter(words)) return undefined;
+  return refusalCause(words);
 }
 
 /** What is wrong with our account. */
@@ -75,5 +86,5 @@ export function causeOf({ code, message, response, responseCode }: NodemailerErr
   if (code === 'ETLS' || ABOUT_TLS.test(words)) return 'tls';
   if (code === 'EAUTH' || responseCode === 530) return 'sign_in';
   if (!responseCode) return 'unreachable';
-  return QUOTA.test(words) ? 'quota' : 'refused';
+  return refusalCause(words);
 }

@@ -119,7 +119,8 @@ export function defineLetter<Payload extends object>({
     if (!letter) return undefined;
     // The same on every try, so that a mailbox can drop a copy sent again after a crash.
     const messageId = letter.messageId ?? `<letter.${attempt.token}@${mailer.domain}>`;
-    if (returned) await leaveTrace(services.db, messageId, name, payload);
+    // Any letter may come back through our fault, but only one with a record to mark needs its payload kept.
+    await leaveTrace(services.db, messageId, name, returned ? payload : {});
     return handOver(services, mailer, { ...letter, messageId }, attempt);
   }
 

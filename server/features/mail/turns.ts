@@ -1,4 +1,5 @@
 // When a letter may go to the mail server. Every server and every kind of letter shares one rate and one back-off.
+import type { MailCause } from '@flower/domain/mail';
 import { sql } from 'drizzle-orm';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { NodemailerError } from 'nodemailer';
@@ -61,6 +62,18 @@ export async function pauseMail(
     const retryAt = fromNow(Math.min(retryDelay(failures), LONGEST_PAUSE_MS));
     return { sendingFault: newFault(cause, detail, state.sendingFault), failures, retryAt };
   });
+  if (isNews) services.log.error({ cause, detail }, 'mail is paused');
+}
+
+/**
+ * Pauses all mail because a letter that had been accepted came back. The mail server would accept a trial too, so the
+ * pause is the longest at once.
+ */
+export async function pauseAfterReturn(services: Services, cause: MailCause, reason: string): Promise<void> {
+  const { detail } = newFault(cause, reason);
+  const isNews = await changeMailState(services, ({ sendingFault, isPaused }) =>
+    isPaused ? undefined : { sendingFault: newFault(cause, detail, sendingFault), retryAt: fromNow(LONGEST_PAUSE_MS) },
+  );
   if (isNews) services.log.error({ cause, detail }, 'mail is paused');
 }
 
