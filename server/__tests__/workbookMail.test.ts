@@ -53,6 +53,16 @@ test('it needs an address, and goes a few times a day at most', async () => {
   expect((await send()).body.code).toBe('no_accountant');
 });
 
+test('a repeat and the daily limit are answered as such, though the period has since outgrown a sheet', async () => {
+  const { buy, send } = await setUp();
+  const id = randomUUID();
+  await send(id).then(drain);
+  for (let sent = 1; sent < MAILINGS_A_DAY; sent++) await send().then(drain);
+  await buy(0, { lines: Array(SHEET_ROWS).fill({ itemName: '장미', amount: 1000 }) });
+  expect(await send(id)).toMatchObject({ status: 202, body: { id } });
+  expect((await send()).body.code).toBe('too_many_mailings');
+});
+
 test('a refused address is shown, and told in the chat', async () => {
   const { owner, address, send, statuses } = await setUp();
   server.smtp.refuse(address, '550 5.1.1 No such user');

@@ -97,21 +97,37 @@ export async function listMailings({ db, settings }: Services, shopId: string): 
   return { items, leftToday: leftToday(items), canMail: Boolean(settings.SMTP_URL) };
 }
 
-export async function mailWorkbook(services: Services, caller: Caller, { id, from, to }: NewMailing): Promise<Mailing> {
+/** The earlier mailing if this repeats one, or else whom it would go to. Throws if it may not go. */
+async function admit(
+  db: Db,
+  { settings }: Services,
+  shopId: string,
+  { id, from, to }: NewMailing,
+): Promise<{ repeat?: Mailing; recipient: string }> {
+  const latest = await latestMailings(db, shopId);
+  // Read after those, so that a twin which arrives in between is a repeat and not a rival.
+  const [repeat] = await db.select().from(mailings).where(itself({ shopId, id }));
+  if (repeat) return { repeat, recipient: repeat.recipient };
+  if (!settings.SMTP_URL) throw new Refusal('mail_not_set_up');
+  const [shop] = await db.select({ recipient: shops.accountantEmail }).from(shops).where(eq(shops.id, shopId));
+  const { recipient } = found(shop);
+  if (!recipient) throw new Refusal('no_accountant');
+  const isSame = (other: Mailing): boolean => other.from === from && other.to === to && other.recipient === recipient;
+  if (latest.some((other) => other.status === 'waiting' && isSame(other))) throw new Refusal('mailing_waiting');
+  if (leftToday(latest) === 0) throw new Refusal('too_many_mailings', { params: { limit: MAILINGS_A_DAY } });
+  return { recipient };
+}
+
+/** Counting the rows is long work outside the shop's lock, so the mailing is admitted before that, and again after. */
+export async function mailWorkbook(services: Services, caller: Caller, asked: NewMailing): Promise<Mailing> {
   const shopId = ownShopId(caller);
+  const { id, from, to } = asked;
+  const early = await admit(services.db, services, shopId, asked);
+  if (early.repeat) return early.repeat;
   await checkWorkbookFits(services, { shopId, period: { from, to } });
   return change(services, caller, [shopId], async (tx) => {
-    const [repeat] = await tx.select().from(mailings).where(itself({ shopId, id }));
+    const { repeat, recipient } = await admit(tx, services, shopId, asked);
     if (repeat) return repeat;
-    if (!services.settings.SMTP_URL) throw new Refusal('mail_not_set_up');
-    const [shop] = await tx.select({ recipient: shops.accountantEmail }).from(shops).where(eq(shops.id, shopId));
-    const { recipient } = found(shop);
-    if (!recipient) throw new Refusal('no_accountant');
-    const latest = await latestMailings(tx, shopId);
-    const isSame = (other: Mailing): boolean => other.from === from && other.to === to && other.recipient === recipient;
-    if (latest.some((other) => other.status === 'waiting' && isSame(other))) throw new Refusal('mailing_waiting');
-    if (leftToday(latest) === 0) throw new Refusal('too_many_mailings', { params: { limit: MAILINGS_A_DAY } });
-
     const [mailing] = await tx.insert(mailings).values({ shopId, id, from, to, recipient }).returning();
     await enqueue(tx, sendWorkbooks, [{ shopId, id }]);
     await tx.emit(mailingChanged);
