@@ -63,13 +63,18 @@ export const scanPatchSchema = z.object({
 });
 export type ScanPatch = z.infer<typeof scanPatchSchema>;
 
-export const scannedPhotoSchema = newReceiptSchema.pick({
-  id: true,
-  photoUrl: true,
-  pageUrls: true,
-  note: true,
-  unlistedWholesaler: true,
-});
+export const scannedPhotoSchema = newReceiptSchema
+  .pick({
+    id: true,
+    photoUrl: true,
+    pageUrls: true,
+    note: true,
+    unlistedWholesaler: true,
+  })
+  .extend({
+    /** If the batch already has this very picture, that receipt is returned and none is added. */
+    unlessRepeat: z.boolean().optional(),
+  });
 export type ScannedPhoto = z.infer<typeof scannedPhotoSchema>;
 
 type Staged = Pick<ScanRequest, 'status'>;

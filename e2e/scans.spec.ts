@@ -2,6 +2,7 @@ import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { seoulDate } from '@flower/domain/dates';
 import { randomUUID } from 'node:crypto';
 import { entryBody, newPhoto } from '../server/__tests__/support/client';
+import { pdfOf } from '../server/__tests__/support/pagedFiles';
 import { accessibilityFaults } from './support/accessibility';
 import { jpegFile, rows } from './support/capture';
 import { test } from './support/entry';
@@ -159,4 +160,22 @@ test('an upload goes on after Back, and a reload names the files that it cut off
   await expect(text(page, '5 of 7 added')).toBeVisible();
   await Promise.all([page.waitForEvent('dialog').then((question) => question.accept()), page.reload()]);
   await expect(text(page, 'f.jpg g.jpg')).toBeVisible();
+});
+
+test('a PDF that was cut off half-way is added again without repeating a page', async ({ open, owner, operator }) => {
+  const { id } = await owner.post('/scan-requests', { fromDate: seoulDate(), estCount: 3, returnOption: 'discard' });
+  await operator.patch(`/scan-requests/${id}`, { status: 'received' });
+  const page = await open(operator, `/batch/${id}`, DESKTOP);
+  const pdf = { name: 'scan.pdf', mimeType: 'application/pdf', buffer: await pdfOf(['#f00', '#0f0', '#00f']) };
+  let calls = 0;
+  await page.route('**/scan-requests/*/receipts', (route) => (++calls === 3 ? route.abort() : route.continue()));
+  await chooseFiles(button(page, 'Add photos'), pdf);
+  await expect(button(page, 'Retry the 1 that failed')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'scan.pdf')).toBeVisible();
+
+  await chooseFiles(button(page, 'Add photos'), pdf);
+  await expect(text(page, '3 of 3 added')).toBeVisible();
+  await expect(text(page, 'Already in this batch, so not added twice: 2')).toBeVisible();
+  expect((await owner.get(`/scan-requests/${id}`)).processingCount).toBe(3);
 });

@@ -7,9 +7,6 @@ export interface OwedFile {
   key: string;
   batchId: string;
   name: string;
-  addedPages: number;
-  /** Its next page was sent, and no answer has come. */
-  isUnconfirmed?: boolean;
 }
 
 /** Outlasts a reload, as the files themselves do not, so that she can be told which to choose again. */
@@ -22,12 +19,6 @@ export const useScanTrail = create<{ owed: OwedFile[] }>()(
 
 export function noteOwed(files: OwedFile[]): void {
   useScanTrail.setState(({ owed }) => ({ owed: [...owed, ...files] }));
-}
-
-export function updateOwed(key: string, changes: Partial<OwedFile>): void {
-  useScanTrail.setState(({ owed }) => ({
-    owed: owed.map((file) => (file.key === key ? { ...file, ...changes } : file)),
-  }));
 }
 
 export function forgetOwed(files: { key: string }[]): void {

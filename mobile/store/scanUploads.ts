@@ -8,13 +8,13 @@ import { releasePhoto } from '@/utils/device/captureShelf';
 import type { Picked } from '@/utils/device/pickReceiptFiles';
 import { askBeforeUnload } from '@/utils/device/unload';
 import { i18n } from '@/utils/format/i18n';
-import { forgetOwed, noteOwed, updateOwed } from './scanTrail';
+import { forgetOwed, noteOwed } from './scanTrail';
 import { useSession } from './session';
 import { showToast } from './toast';
 
 const AT_ONCE = 3;
 
-/** A chosen file and how far it has come. A retry goes on from there, so that no page is added twice. */
+/** A chosen file and how far it has come. A retry goes on from there. */
 interface ScanUpload {
   key: string;
   picked: Picked;
@@ -32,11 +32,13 @@ export interface ScanRun {
   /** A file counts as one until the server has told its pages. */
   total: number;
   added: number;
+  /** Of those, the ones that the batch had already. */
+  repeated: number;
   failed: ScanUpload[];
   busy: boolean;
 }
 
-export const NO_RUN: ScanRun = { keys: [], total: 0, added: 0, failed: [], busy: false };
+export const NO_RUN: ScanRun = { keys: [], total: 0, added: 0, repeated: 0, failed: [], busy: false };
 
 /** By batch. */
 export const useScanRuns = create<Record<string, ScanRun>>(() => ({}));
@@ -58,10 +60,9 @@ async function send(batchId: string, { key, picked, prepared, pages, addedPages 
       update(batchId, ({ total }) => ({ total: total + pageUrls.length }));
     }
     for (const page of pages.slice(addedPages)) {
-      updateOwed(key, { addedPages, isUnconfirmed: true });
-      await api.post(`/scan-requests/${batchId}/receipts`, page);
+      const { id } = await api.post(`/scan-requests/${batchId}/receipts`, { ...page, unlessRepeat: true });
       addedPages++;
-      update(batchId, ({ added }) => ({ added: added + 1 }));
+      update(batchId, ({ added, repeated }) => ({ added: added + 1, repeated: repeated + Number(id !== page.id) }));
     }
     forgetOwed([{ key }]);
   } catch (error) {
@@ -96,7 +97,7 @@ export function addScans(batchId: string, picks: Picked[]): Promise<void> {
     keys: [...keys, ...uploads.map(({ key }) => key)],
     total: total + picks.length,
   }));
-  noteOwed(uploads.map(({ picked, ...file }) => ({ ...file, batchId, name: picked.name })));
+  noteOwed(uploads.map(({ picked, key }) => ({ key, batchId, name: picked.name })));
   return sendAll(batchId, uploads);
 }
 

@@ -12,7 +12,7 @@ const SHOWN_FAILURES = 20;
 
 export function BatchPhotos({ uploads }: { uploads: ScanUploads }): ReactElement {
   const { t } = useTranslation(['scans', 'capture']);
-  const { total, added, failed, busy } = uploads;
+  const { total, added, repeated, failed, busy } = uploads;
   const progress = t('photos.progress', { added, total });
   return (
     <Card icon="images" title={t('photos.title')} subtitle={t('photos.hint')}>
@@ -23,6 +23,7 @@ export function BatchPhotos({ uploads }: { uploads: ScanUploads }): ReactElement
           <Text aria-live="polite">{progress}</Text>
         </>
       )}
+      {repeated > 0 && <Text variant="caption">{t('photos.repeated', { number: repeated })}</Text>}
       {failed.slice(0, SHOWN_FAILURES).map(({ key, reason }) => (
         <Text key={key} variant="caption" tone="bad">
           {reason}

@@ -9,15 +9,10 @@ export function CutOffFiles({ files, onForget }: { files: OwedFile[]; onForget: 
   const { t } = useTranslation('scans');
   if (files.length === 0) return null;
 
-  function describe({ name, addedPages, isUnconfirmed }: OwedFile): string {
-    const rest = addedPages > 0 ? t('photos.fromPage', { name, page: addedPages + 1 }) : name;
-    return isUnconfirmed ? t('photos.unconfirmed', { name: rest }) : rest;
-  }
-
   return (
     <Notice tone="warning" message={t('photos.cutOff')}>
       <Text variant="caption" selectable>
-        {files.map(describe).join('\n')}
+        {files.map(({ name }) => name).join('\n')}
       </Text>
       <Button label={t('photos.dismiss')} variant="secondary" onPress={onForget} />
     </Notice>

@@ -23,6 +23,8 @@ import { found } from '../../db/results';
 import { receipts } from '../../db/schema/receipts';
 import { scanRequests } from '../../db/schema/scans';
 import { shops } from '../../db/schema/shops';
+import { sharesPhoto } from '../../ledger/receipts/lookalikes';
+import { receiptFields } from '../../ledger/receipts/read';
 import { addReceipt } from '../../ledger/receipts/register';
 import { isCountedReceipt, isWaitingReceipt } from '../../ledger/receipts/states';
 import { postNotice } from '../chat/messages';
@@ -131,16 +133,27 @@ export async function changeScanRequest(
   });
 }
 
+async function findScanned(tx: Tx, batchId: string, photoUrl: string): Promise<Receipt | undefined> {
+  const [same] = await tx
+    .select(receiptFields)
+    .from(receipts)
+    .where(and(eq(receipts.scanRequestId, batchId), await sharesPhoto(tx, [photoUrl])))
+    .limit(1);
+  return same;
+}
+
 /** A scanned photo becomes a receipt that waits for ordinary entry, dated the batch's start until then. */
 export async function addScannedPhoto(
   services: Services,
   caller: Caller,
   id: string,
-  photo: ScannedPhoto,
+  { unlessRepeat, ...photo }: ScannedPhoto,
 ): Promise<Receipt> {
   return withScanRequest(services, caller, id, async (tx) => {
     const request = found((await tx.select().from(scanRequests).where(eq(scanRequests.id, id)))[0]);
     if (!takesScannedPhotos(request)) throw new Refusal('scan_not_taking_photos');
+    const repeat = unlessRepeat && (await findScanned(tx, id, photo.photoUrl));
+    if (repeat) return repeat;
     if (request.status === 'received') {
       await tx.update(scanRequests).set({ status: 'registering' }).where(eq(scanRequests.id, id));
     }

@@ -20,11 +20,9 @@ type Visit = LookalikeQuery | Pick<Receipt, 'wholesalerId' | 'purchaseDate'>;
 
 const MAX_LOOKALIKES = 200;
 
-async function sharesPhoto(db: Db, receipt: Receipt): Promise<SQL<boolean>> {
-  const hashes = db
-    .select({ sha256: photos.sha256 })
-    .from(photos)
-    .where(inArray(photos.url, sheetsOf(receipt)));
+/** The condition that a receipt has a sheet which arrived with the same bytes as one of these photos. */
+export async function sharesPhoto(db: Db, photoUrls: string[]): Promise<SQL<boolean>> {
+  const hashes = db.select({ sha256: photos.sha256 }).from(photos).where(inArray(photos.url, photoUrls));
   const same = await db.select({ url: photos.url }).from(photos).where(inArray(photos.sha256, hashes));
   const urls = sql.param(same.map(({ url }) => url));
   return sql`(${receipts.photoUrl} = any(${urls})
@@ -43,7 +41,7 @@ function isOfVisit(shopId: string, { wholesalerId, purchaseDate }: Visit): SQL |
 
 /** The receipts that this one may duplicate. Rejected ones count nowhere, and its other half is no copy. */
 export async function findLookalikes(db: Db, receipt: Receipt, visit: Visit): Promise<Lookalike[]> {
-  const samePhoto = await sharesPhoto(db, receipt);
+  const samePhoto = await sharesPhoto(db, sheetsOf(receipt));
   const paper = sql`coalesce(${receipts.paperId}, ${receipts.id})`;
   const toldApart = sql<boolean>`${paper} in (
     select coalesce(told.paper_id, told.id) from ${distinctReceipts} join ${receipts} told on told.id = ${distinctReceipts.otherId}
