@@ -23,6 +23,8 @@ export type QueuedBatch = z.infer<typeof queuedBatchSchema>;
 
 export const queuedReceiptSchema = waitingSchema.extend({
   photoUrl: z.string(),
+  /** The clockwise degrees that set that photo upright. */
+  turn: z.number(),
   wholesalerName: z.string().nullable(),
   purchaseDate: z.string(),
   source: z.enum(RECEIPT_SOURCES),

@@ -65,7 +65,12 @@ export const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-export const listedReceiptSchema = receiptSchema.extend({ firstItem: z.string().nullable(), lineCount: z.number() });
+export const listedReceiptSchema = receiptSchema.extend({
+  firstItem: z.string().nullable(),
+  lineCount: z.number(),
+  /** The clockwise degrees that set its first sheet upright. */
+  turn: z.number().optional(),
+});
 export type ListedReceipt = z.infer<typeof listedReceiptSchema>;
 
 /** `count` is of every row. The other figures are a report's: the counted receipts, and those that wait. */

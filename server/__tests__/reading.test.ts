@@ -48,6 +48,7 @@ test('a sideways slip is read, saves nothing, and is scored once against its ent
   const lines = [{ itemName: '리본', amount: 900 }, ...LINES];
   const save = () => operator.put(`/receipts/${id}/entry`, entryBody({ wholesalerId, lines }));
   await save().then(save);
+  expect((await owner.get(`/receipts/${id}`)).turns).toEqual({ [photoUrl]: 270 });
   const longAgo = { day: shiftDate(seoulDate(), -30), field: 'amount', entered: 9, read: 9, kept: 9 };
   await services.db.insert(readingScores).values(longAgo);
   expect((await operator.get('/readings/accuracy')).fields.map(Object.values)).toEqual([

@@ -1,5 +1,7 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import JSZip from 'jszip';
 import PDFDocument from 'pdfkit';
+import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { previewRequests } from '../features/requests/send';
 import { addWholesaler, entryBody, newBizRegNo, newEmail } from './support/client';
@@ -77,6 +79,20 @@ describe('nobody is shown the trade of others', () => {
     await enterUnder(month.partner);
     expect(await photo()).toBe(200);
   });
+});
+
+test("a photo that an operator turned is upright on the wholesaler's page and in the export, and stays as stored", async () => {
+  const month = await newMonth();
+  const { owner, receipt } = await month.shop('가', 1_000);
+  await server.operator.put(`/receipts/${receipt.id}/turn`, { photoUrl: receipt.photoUrl, degrees: 90 });
+  const { page } = await month.send();
+  const zip = await JSZip.loadAsync(await owner.get('/reports/export?year=2025&format=zip'));
+  const copies = [
+    await owner.get(receipt.photoUrl),
+    (await page.get(`${(await page.rowPaths())[0]}/photos/${receipt.id}/0`)).bytes,
+    await zip.file(/\.jpg$/)[0].async('nodebuffer'),
+  ];
+  expect(await Promise.all(copies.map(async (bytes) => (await sharp(bytes).metadata()).width))).toEqual([60, 80, 80]);
 });
 
 test('the preview passes over an invoice that a colleague empties meanwhile', async () => {

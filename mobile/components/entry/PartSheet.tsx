@@ -1,16 +1,16 @@
-import { sheetsOf, type Receipt, type ReceiptDetail } from '@flower/domain/receipts';
+import { sheetsOf, type ReceiptDetail } from '@flower/domain/receipts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SheetThumbnail } from '@/components/receipts/SheetThumbnail';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { useParting } from '@/hooks/entry/useSheets';
 import { useKeys } from '@/hooks/ui/useKeys';
 import { RegroupSheet } from './RegroupSheet';
 
 interface Props {
-  receipt: Receipt;
+  receipt: ReceiptDetail;
   onParted: (kept: ReceiptDetail) => void;
   onClose: () => void;
 }
@@ -45,7 +45,7 @@ export function PartSheet({ receipt, onParted, onClose }: Props): ReactElement {
           <View className="flex-row flex-wrap gap-3">
             {sheets.map((url, index) => (
               <View key={url}>
-                <Photo thumbnail url={url} label={t('photo')} className="h-32 w-28 rounded-xl" />
+                <SheetThumbnail url={url} degrees={receipt.turns[url]} className="h-28 w-28 rounded-xl" />
                 <Checkbox
                   label={t('part.sheet', { number: index + 1 })}
                   value={photoUrls.includes(url)}

@@ -4,8 +4,8 @@ import { isUnderReview } from '@flower/domain/receipts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetThumbnail } from '@/components/receipts/SheetThumbnail';
 import { IconTile } from '@/components/ui/IconTile';
-import { Photo } from '@/components/ui/Photo';
 import { formatDay, formatWaiting } from '@/utils/format/format';
 import { QueueCard } from './QueueCard';
 
@@ -39,9 +39,7 @@ export function QueueRow({ item, now }: { item: QueueItem; now: number }): React
   return (
     <QueueCard
       {...card}
-      picture={
-        <Photo url={item.photoUrl} label={t('receipts:photo.label')} thumbnail className="h-12 w-12 rounded-xl" />
-      }
+      picture={<SheetThumbnail url={item.photoUrl} degrees={item.turn} className="h-12 w-12 rounded-xl" />}
       subtitle={`${item.wholesalerName ?? item.unlistedWholesaler ?? t('receipts:noWholesaler')} · ${dated}`}
       reason={item.complaint ? t('entry:owner.complaint', { words: item.complaint }) : recheck}
       note={item.heldBy ? t('heldBy', { operator: item.heldBy }) : undefined}

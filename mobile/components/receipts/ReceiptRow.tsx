@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatWon } from '@/utils/format/format';
 import { describeItems } from '@/utils/receipts/describeItems';
@@ -14,6 +13,7 @@ import { photoOf, sellerOf, type ReceiptItem } from '@/utils/receipts/receiptRow
 import { ReceiptStatusTag } from './ReceiptStatusTag';
 import { RejectionNote } from './RejectionNote';
 import { RowMarks } from './RowMarks';
+import { SheetThumbnail } from './SheetThumbnail';
 import { UploadState } from './UploadState';
 
 interface Props {
@@ -37,7 +37,7 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, underDay, onPress 
     <Card testID="receipt-row" onPress={onPress ?? (() => router.push(`/receipt/${receipt.id}`))}>
       <View className="flex-row items-center gap-3">
         {photo ? (
-          <Photo url={photo} label={t('photo.label')} thumbnail className="h-14 w-14 rounded-xl" />
+          <SheetThumbnail url={photo} degrees={queued ? 0 : receipt.turn} className="h-14 w-14 rounded-xl" />
         ) : (
           <IconTile icon="document-text-outline" size={56} />
         )}

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { FileTile } from '@/components/capture/FileTile';
-import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { SheetViewer } from '@/hooks/receipts/useSheetViewer';
+import { SheetThumbnail } from './SheetThumbnail';
 
 /** Every sheet of a receipt in small, to choose the one that is shown. */
 export function SheetStrip({ viewer: { sheets, index, open } }: { viewer: SheetViewer }): ReactElement {
@@ -23,13 +23,7 @@ export function SheetStrip({ viewer: { sheets, index, open } }: { viewer: SheetV
             className={`items-center overflow-hidden rounded-xl border-2 active:opacity-60 ${at === index ? 'border-brand bg-brand' : 'border-card bg-card'}`}
           >
             {url ? (
-              <Photo
-                url={url}
-                label={t('photo.label')}
-                thumbnail
-                className="h-12 w-12"
-                style={{ transform: [{ rotate: `${turns * 90}deg` }] }}
-              />
+              <SheetThumbnail url={url} degrees={turns * 90} className="h-12 w-12" />
             ) : (
               <FileTile className="h-12 w-12" />
             )}

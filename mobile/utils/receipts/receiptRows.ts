@@ -4,7 +4,8 @@ import { isCounted, type ListedReceipt, type Receipt, type ReceiptQuery } from '
 import type { CaptureDetails, QueuedCapture } from '@/utils/capture/record';
 
 /** A line of a receipt list: a receipt on the server, or a capture that is still on the device. */
-export type ReceiptItem = (Receipt & Partial<Pick<ListedReceipt, 'firstItem' | 'lineCount'>>) | UploadingReceipt;
+export type ReceiptItem =
+  (Receipt & Partial<Pick<ListedReceipt, 'firstItem' | 'lineCount' | 'turn'>>) | UploadingReceipt;
 
 type Described = Pick<
   Receipt,

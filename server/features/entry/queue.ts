@@ -9,6 +9,7 @@ import { scanRequests } from '../../db/schema/scans';
 import { shops } from '../../db/schema/shops';
 import { receiptFields } from '../../ledger/receipts/read';
 import { isQueuedReceipt } from '../../ledger/receipts/states';
+import { firstSheetTurn } from '../../ledger/receipts/turns';
 import { othersClaim, type Claimant } from './claims';
 
 interface Lane {
@@ -76,6 +77,7 @@ export async function listQueuedReceipts(db: Db, claimant: Claimant, query: Page
   const rows = await db
     .select({
       ...{ id, since, photoUrl, wholesalerName, unlistedWholesaler, purchaseDate, source, complaint, recheck },
+      turn: firstSheetTurn,
       shopName: shops.name,
       heldBy: receiptClaims.operatorEmail,
     })

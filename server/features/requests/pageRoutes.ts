@@ -7,7 +7,6 @@ import type { LinkHolder } from '../../core/actors';
 import { DONE, doneSchema, type Api, type Routes } from '../../core/http/api';
 import { MULTIPART, sendDownload } from '../../core/http/files';
 import { linkPath } from '../../core/links';
-import { photoKeys } from '../../core/photos';
 import type { Services } from '../../core/services';
 import { found } from '../../db/results';
 import { invoiceAsks } from '../../db/schema/requests';
@@ -20,6 +19,7 @@ import { listPage, listRefusedPage, pdfsPage } from '../../templates/requestPage
 import { describeTaken } from '../documents/hometaxFiles';
 import { compareLists, listedInvoices } from '../hometax/compare';
 import { readHometaxUploads } from '../hometax/uploads';
+import { uprightPhoto } from '../media/upright';
 import { noteRequest } from './change';
 import { markOpened } from './delivery';
 import { checkPayment, listedFormSchema, paymentFormSchema, readRowAnswer, rowFormSchema } from './forms';
@@ -52,7 +52,7 @@ async function readRow(
 }
 
 const reading: Routes = (api, services) => {
-  const { db, store } = services;
+  const { db } = services;
 
   api.get(
     PAGE,
@@ -86,8 +86,8 @@ const reading: Routes = (api, services) => {
     },
     async (request, reply) => {
       const sheets = await sheetsOfRow(db, await readRow(services, request));
-      const keys = photoKeys(found(sheets.get(request.params.receiptId)?.[request.params.sheet]));
-      const bytes = await store.get(request.query.size ? keys.thumbnail : keys.photo);
+      const url = found(sheets.get(request.params.receiptId)?.[request.params.sheet]);
+      const bytes = await uprightPhoto(services, url, request.query.size ? 'thumbnail' : 'photo');
       return reply.type('image/jpeg').header('cache-control', 'private, max-age=600').send(bytes);
     },
   );
