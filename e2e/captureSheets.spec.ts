@@ -79,6 +79,17 @@ test('files wait offline, each becomes one receipt, and those that are refused a
   expect((await receiptsOf(owner)).map(({ pageUrls }) => pageUrls.length).sort()).toEqual([1, 2]);
 });
 
+test('a receipt with one refused file is sent without it', async ({ open, owner }) => {
+  const page = await open(owner, '/capture');
+  await chooseFiles(library(page), await photoOfWidth(60));
+  await press(page, 'Add a sheet');
+  await chooseFiles(library(page), await lockedPdf());
+  await press(page, 'Keep', 'Done');
+  await rowsSaying(page, 'locked.pdf: The file is locked').click();
+  await press(page, 'Send the rest without it');
+  await expect.poll(() => receiptsOf(owner)).toMatchObject([{ pageUrls: [] }]);
+});
+
 test('each library photo has its own date, and what is set for all goes on each', async ({ open, owner, operator }) => {
   const { id: wholesalerId, name } = await addWholesaler(operator);
   const exif = { IFD0: { DateTime: '2024:12:01 09:00:00' }, IFD2: { DateTimeOriginal: '2024:11:28 05:10:00' } };

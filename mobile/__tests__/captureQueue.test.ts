@@ -8,11 +8,13 @@ import {
   discardQueue,
   editCapture,
   keepCapture,
+  leaveOutSheet,
   loadQueue,
   useCaptureQueueStore,
 } from '@/store/captures/queue';
 import { retryUploads, startUploads } from '@/store/captures/uploader';
 import { beginSession, endSession } from '@/store/session';
+import { describeRefusal, sheetToLeaveOut } from '@/utils/capture/refusal';
 import stored from './fixtures/captures.json';
 import { answer, OWNER, refusal } from './support/app';
 import { cachedPhoto, receiptServer } from './support/captures';
@@ -107,6 +109,25 @@ test('files whose pages come to more than ten sheets wait for her', async () => 
   await keep(['six pages', 'six more']);
   await upload();
   expect([queue().captures[0].refusal, server.receipts.size]).toEqual(['too_many_sheets', 0]);
+  expect(sheetToLeaveOut(queue().captures[0])?.at).toBe(1);
+});
+
+test('refused sheets can be left out one by one, and the rest go as the same receipt', async () => {
+  const accept = server.replies['POST /media'];
+  server.replies['POST /media'] = (request) =>
+    server.contentOf(request) === 'bad' ? refusal(415, 'file_damaged') : accept(request);
+  await keep(['bad', 'front', 'bad', 'back']);
+  await upload();
+  const { id } = queue().captures[0];
+  for (const named of ['Sheet 1 of 4', 'Sheet 2 of 3']) {
+    const [capture] = queue().captures;
+    expect(describeRefusal(capture)).toBe(`${named}: The file is damaged or incomplete.`);
+    await leaveOutSheet(capture, sheetToLeaveOut(capture).at);
+    await pass();
+  }
+  expect(server.photos).toEqual(['front', 'back']);
+  expect(server.receipts.get(id)).toMatchObject({ photoUrl: '/media/1', pageUrls: ['/media/2'] });
+  expect(shelvedFiles()).toEqual([]);
 });
 
 test('with no screen, the background task gives up while offline, and sends everything on a later run', async () => {

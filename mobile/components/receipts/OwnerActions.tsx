@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { sendAsNewReceipt } from '@/store/captures/queue';
+import { leaveOutSheet, sendAsNewReceipt } from '@/store/captures/queue';
 import { retryUploads } from '@/store/captures/uploader';
+import { sheetToLeaveOut } from '@/utils/capture/refusal';
 import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { ComplaintSheet } from './ComplaintSheet';
 import { DeleteReceiptSheet } from './DeleteReceiptSheet';
@@ -25,6 +26,7 @@ export function OwnerActions({ receipt, copyCount, chat }: Props): ReactElement 
   const queued = receipt.status === 'uploading';
   // A retake whose receipt has been deleted.
   const orphaned = queued && receipt.capture.refusal === 'not_found';
+  const refused = queued && sheetToLeaveOut(receipt.capture);
   const close = (): void => setOpen(undefined);
 
   return (
@@ -39,7 +41,21 @@ export function OwnerActions({ receipt, copyCount, chat }: Props): ReactElement 
           }}
         />
       )}
-      {queued && !orphaned && <Button label={t('queue.retry')} icon="refresh" onPress={retryUploads} />}
+      {refused && (
+        <Button
+          label={t('queue.sendRest')}
+          icon="cloud-upload-outline"
+          onPress={() => leaveOutSheet(receipt.capture, refused.at)}
+        />
+      )}
+      {queued && !orphaned && (
+        <Button
+          label={t('queue.retry')}
+          variant={refused ? 'secondary' : 'primary'}
+          icon="refresh"
+          onPress={retryUploads}
+        />
+      )}
       {!queued && ownerCanComplain(receipt) && (
         <Button
           label={t(receipt.complaint ? 'complaint.more' : 'complaint.start')}

@@ -12,6 +12,7 @@ import {
 } from '@/utils/device/captureShelf';
 import { useSession } from '../session';
 import {
+  isLeftOut,
   isUploaded,
   readCapture,
   writeCapture,
@@ -19,6 +20,7 @@ import {
   type CaptureDetails,
   type QueuedCapture,
 } from '@/utils/capture/record';
+import { sheetToLeaveOut } from '@/utils/capture/refusal';
 
 /** What the signed-in account has on the shelf, and how sending it is going. The shelf is the truth. */
 export interface CaptureQueue {
@@ -60,7 +62,9 @@ useSession.subscribe(({ me }, before) => {
 });
 
 async function withSheets(capture: Capture): Promise<QueuedCapture> {
-  const sheetUris = await Promise.all(capture.sheets.map((_, sheet) => shelvedPhotoUri(capture, sheet)));
+  const sheetUris = await Promise.all(
+    capture.sheets.map((sheet, at) => (isLeftOut(sheet) ? null : shelvedPhotoUri(capture, at))),
+  );
   const localUri = sheetUris.find((uri, sheet) => uri && !capture.sheets[sheet]!.fileName) ?? null;
   return { ...capture, sheetUris, localUri };
 }
@@ -155,6 +159,15 @@ export function forgetReceipt(id: string): void {
     arrived: arrived.filter(({ receipt }) => receipt.id !== id),
     deleted: [...deleted, id],
   }));
+}
+
+/** Lets a capture go on without the sheet that was refused. */
+export async function leaveOutSheet(slot: Slot, at: number): Promise<void> {
+  await changeCapture(slot, (now) =>
+    sheetToLeaveOut(now)?.at === at
+      ? { sheets: now.sheets.map((sheet, place) => (place === at ? { ...sheet, urls: [] } : sheet)), refusal: null }
+      : {},
+  );
 }
 
 /** For a retake whose receipt has gone. */

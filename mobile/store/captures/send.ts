@@ -6,7 +6,7 @@ import { releasePhoto } from '@/utils/device/captureShelf';
 import { ApiError, DeviceError, hasCode } from '@/utils/api/errors';
 import { sizePhoto } from '@/utils/capture/photos';
 import { changeCapture, newId, useCaptureQueueStore } from './queue';
-import { isUploaded, type Capture, type QueuedCapture } from '@/utils/capture/record';
+import { isLeftOut, isUploaded, type Capture, type QueuedCapture } from '@/utils/capture/record';
 import { i18n } from '@/utils/format/i18n';
 
 /** Refusals that pass by themselves. Any other in the 400s would only be repeated. */
@@ -24,7 +24,9 @@ const REMEDIES: Record<string, (capture: Capture) => Partial<Capture> | null> = 
     showToast(i18n.t('retakeNotNeeded', { ns: 'capture' }));
     return null;
   },
-  photo_missing: ({ sheets }) => ({ sheets: sheets.map((sheet) => ({ ...sheet, urls: null })) }),
+  photo_missing: ({ sheets }) => ({
+    sheets: sheets.map((sheet) => (isLeftOut(sheet) ? sheet : { ...sheet, urls: null })),
+  }),
   receipt_id_taken: () => ({ receiptId: newId() }),
   // An operator entered it just before her edit arrived. The next round finds it so, and ends.
   receipt_not_editable: () => ({}),

@@ -8,7 +8,7 @@ const sheetSchema = z.object({
   sized: z.boolean(),
   /** The name of a file that only the server can draw, such as a PDF. Null for a photo. */
   fileName: z.string().nullable(),
-  /** Its pages on the server, once it is uploaded. */
+  /** Its pages on the server, once it is uploaded. None if it was refused, and she has left it out. */
   urls: z.array(z.string()).nullable(),
 });
 
@@ -59,6 +59,10 @@ const storedSchema = z.union([captureSchema.extend({ format: z.literal(FORMAT) }
 /** From then on the server may have the receipt, though no reply has said so. */
 export function isUploaded({ sheets }: Capture): boolean {
   return sheets.every(({ urls }) => urls);
+}
+
+export function isLeftOut({ urls }: Capture['sheets'][number]): boolean {
+  return urls?.length === 0;
 }
 
 export function writeCapture(capture: Capture): string {

@@ -1,4 +1,5 @@
 import { sheetsOf, type ReceiptDetail } from '@flower/domain/receipts';
+import { isLeftOut } from '@/utils/capture/record';
 import type { ReceiptItem } from './receiptRows';
 
 export interface ShownSheet {
@@ -13,7 +14,10 @@ export interface ShownSheet {
 export function shownSheets(receipt: ReceiptItem, degrees: ReceiptDetail['turns'] = {}): ShownSheet[] {
   if (receipt.status !== 'uploading') return sheetsOf(receipt).map((url) => ({ url, turns: (degrees[url] ?? 0) / 90 }));
   const { sheets, sheetUris } = receipt.capture;
-  return sheets.map(({ fileName }, index) =>
-    fileName ? { url: null, fileName, turns: 0 } : { url: sheetUris[index] ?? null, turns: 0 },
-  );
+  return sheets.flatMap((sheet, index): ShownSheet | [] => {
+    if (isLeftOut(sheet)) return [];
+    return sheet.fileName
+      ? { url: null, fileName: sheet.fileName, turns: 0 }
+      : { url: sheetUris[index] ?? null, turns: 0 };
+  });
 }
