@@ -55,6 +55,15 @@ export function exportFileName(query: ExportQuery, language: Language): string {
   return `${stem}_${period ? periodName(period, language) : all}_${compact(seoulDate())}.${query.format}`;
 }
 
+/** A zip is streamed, so only its closing comment can tell the app that the server's store had lost some of its files. */
+export const lostFilesComment = (count: number): string => (count > 0 ? `Missing files: ${count}` : '');
+/** So many bytes from a zip's end hold that comment. */
+export const ZIP_TAIL_BYTES = 32;
+
+export function lostFileCount(zipTail: Uint8Array): number {
+  return Number(/Missing files: (\d+)$/.exec(String.fromCharCode(...zipTail))?.[1] ?? 0);
+}
+
 export const MAILINGS_A_DAY = 5;
 
 /**

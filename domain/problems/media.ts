@@ -21,6 +21,11 @@ export const mediaProblems = {
     en: 'The photo is damaged or incomplete.',
     ko: '사진이 손상되었거나 일부만 저장됐어요.',
   },
+  file_lost: {
+    status: 500,
+    en: 'The server cannot find this file. Please tell the care team.',
+    ko: '서버에서 파일을 찾지 못했어요. 고객센터에 알려 주세요.',
+  },
   file_damaged: {
     status: 415,
     en: 'The file is damaged or incomplete.',

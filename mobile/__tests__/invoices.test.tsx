@@ -7,7 +7,7 @@ import { Linking, Platform } from 'react-native';
 import { groupInvoices, invoiceRows, monthsOfPeriod, periodChoices } from '@/utils/invoices/invoiceGroups';
 import { standingOf } from '@/utils/invoices/standing';
 import { zipEntries } from '@/utils/invoices/zipEntries';
-import { answer, openApp, OWNER } from './support/app';
+import { answer, openApp, OWNER, refusal } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -108,16 +108,20 @@ test('on a phone, a form goes to the share sheet, and the groups count every pag
   await screen.findByText('E-mailed 1');
 });
 
-test('on a phone, "Download all" saves one zip with a PDF for each invoice', async () => {
+test('on a phone, "Download all" saves one zip with a PDF for each invoice, and names one that is lost', async () => {
   const folder = new Directory(Paths.document, 'tax');
   folder.create({ idempotent: true });
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
   shareAsync.mockClear();
   answer({
     'GET /me': OWNER,
-    'GET /invoices': { items: [invoice('a', AWAITED), invoice('b')], nextCursor: null },
+    'GET /invoices': {
+      items: [invoice('a', AWAITED), invoice('b'), invoice('c', { ...AWAITED, yearMonth: '2026-04' })],
+      nextCursor: null,
+    },
     'GET /invoices/a/pdf': new Uint8Array([1]).buffer,
     'GET /invoices/b/pdf': new Uint8Array([2]).buffer,
+    'GET /invoices/c/pdf': refusal(500, 'file_lost'),
   });
   await openApp('/invoices', OWNER);
   await screen.findByText('E-mailed 1');
@@ -132,6 +136,7 @@ test('on a phone, "Download all" saves one zip with a PDF for each invoice', asy
       .map((bytes) => [...bytes])
       .sort(),
   ).toEqual([[1], [2]]);
+  expect(screen.getByText(/^The zip lacks .*2026-04_장미상회/)).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
 });
 

@@ -1,8 +1,10 @@
+import { lostFilesComment } from '@flower/domain/exports';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { beginSession, endSession } from '@/store/session';
 import { SHARED_FOLDER } from '@/utils/device/leftovers';
+import { startExport, useExporting } from '@/store/exporting';
 import { saveLargeFile } from '@/store/files';
 import { filePath } from '@/utils/api/client';
 import { OWNER } from './support/app';
@@ -13,6 +15,7 @@ const ZIP = {
   path: filePath('/reports/export', { params: { year: 2026, half: undefined } }),
   name: '매입.zip',
   mimeType: 'application/zip',
+  tailBytes: 2,
 };
 const cached = () => new File(Paths.cache, SHARED_FOLDER, ZIP.name);
 let download, folder;
@@ -48,6 +51,18 @@ if (Platform.OS === 'android') {
     expect([await earlier.text(), await new File(folder, 'books (2).zip').text()]).toEqual(['earlier', 'zip']);
   });
 }
+
+test.each([
+  [0, null],
+  [3, expect.stringContaining('could not find: 3')],
+])('an export that lacks %i files says so only if it lacks any', async (count, failure) => {
+  download.mockImplementation(async (_url, file) => {
+    file.create({ overwrite: true });
+    file.write('zip'.repeat(50) + lostFilesComment(count));
+  });
+  await startExport({ year: 2026, format: 'zip' });
+  expect(useExporting.getState()).toEqual({ running: null, failure });
+});
 
 test('a download that breaks off says so and leaves no part behind', async () => {
   download.mockImplementation(async (_url, file) => {

@@ -130,6 +130,8 @@ export const reports = wording({
       withFilesHint: 'A large zip file: best on Wi-Fi.',
       saveSheet: 'Download spreadsheet',
       saveZip: 'Download zip',
+      lacks:
+        '{{name}} lacks files that the server could not find: {{number}}. MISSING-FILES.txt in it names them. Please tell the care team.',
       failed:
         'The download did not finish. Check your connection and free space, then try again or choose a shorter period.',
     },
@@ -285,6 +287,8 @@ export const reports = wording({
       withFilesHint: '용량이 크니 와이파이에서 받으세요.',
       saveSheet: '엑셀 파일 받기',
       saveZip: '압축 파일 받기',
+      lacks:
+        '{{name}}: 서버에서 찾지 못한 파일 {{number}}개가 빠졌어요. 안에 있는 ‘빠진 파일.txt’를 보고 고객센터에 알려 주세요.',
       failed:
         '파일을 끝까지 받지 못했어요. 인터넷 연결과 저장 공간을 확인하고 다시 시도하거나, 기간을 더 짧게 골라 주세요.',
     },

@@ -30,9 +30,11 @@ export async function saveFile(content: FileContent): Promise<void> {
   announce(await writeFile(content, memory), content.name);
 }
 
-/** Fetches and saves a file without holding it in memory. */
-export async function saveLargeFile(remote: LargeFile): Promise<void> {
-  announce(await writeLargeFile(remote, memory), remote.name);
+/** Fetches and saves a file without holding it in memory. Resolves to its last bytes. */
+export async function saveLargeFile(remote: LargeFile): Promise<Uint8Array> {
+  const { outcome, tail } = await writeLargeFile(remote, memory);
+  announce(outcome, remote.name);
+  return tail;
 }
 
 export async function saveToGallery(photo: FileContent): Promise<void> {

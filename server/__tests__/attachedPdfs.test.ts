@@ -1,9 +1,10 @@
 // The wholesaler's own PDF belongs to the total that it was attached at.
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { rawRows } from '../db/database';
 import { openInMemory } from '../db/embedded/embedded';
 import { applyMigrations, knownMigrations, migrate, withSchemaLock } from '../db/migrate';
+import { invoices } from '../db/schema/invoices';
 import { removeFiles } from '../core/fileRemoval';
 import { fileForm } from './support/client';
 import { tradingPair } from './support/invoices';
@@ -32,6 +33,14 @@ async function attachedAt10000() {
   await act(invoice, 'pdf', fileForm(pdf, 'issued.pdf'));
   return { ...pair, receipt, invoice, pdf };
 }
+
+test('one that the store has lost is said to be lost', async () => {
+  const { invoice } = await attachedAt10000();
+  const { db, store } = server.services;
+  const [{ pdfKey }] = await db.select().from(invoices).where(eq(invoices.id, invoice.id));
+  await store.delete(pdfKey);
+  expect((await server.operator.send('GET', invoice.pdfUrl)).body.code).toBe('file_lost');
+});
 
 test('it is set aside when the total changes, and comes back with that total', async () => {
   const { owner, correct, receipt, invoice, pdf } = await attachedAt10000();

@@ -1,3 +1,5 @@
+import { lostFileCount, ZIP_TAIL_BYTES } from '@flower/domain/exports';
+import { unzipSync } from 'fflate';
 import JSZip from 'jszip';
 import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
@@ -105,6 +107,17 @@ test('the zip holds the spreadsheet, each issued PDF and every photo, under safe
   expect(await read(/^영수증\(합계 제외\)\/2025-02\//)).toEqual([await owner.get(waiting.photoUrl)]);
 });
 
+test("every entry of the zip and of its workbook is deflated, as Java's reader needs of one whose size follows it", async () => {
+  const DEFLATED = 8;
+  for (const format of ['zip', 'xlsx']) {
+    const methods = new Set();
+    unzipSync(await owner.get(`/reports/export?year=2025&format=${format}`), {
+      filter: ({ compression }) => Boolean(methods.add(compression)),
+    });
+    expect([...methods]).toEqual([DEFLATED]);
+  }
+});
+
 test('a zip reads no further ahead than its reader', async () => {
   let reads = 0;
   async function* entries() {
@@ -125,7 +138,9 @@ test('a store that fails breaks the zip instead of leaving a gap', async () => {
 
 test('a lost photo is named in the zip, which holds the rest', async () => {
   await server.services.store.delete(photoKeys(waiting.photoUrl).photo);
-  const zip = await JSZip.loadAsync(await owner.get('/reports/export?year=2025&half=1&format=zip'));
+  const bytes = await owner.get('/reports/export?year=2025&half=1&format=zip');
+  expect(lostFileCount(bytes.subarray(-ZIP_TAIL_BYTES))).toBe(1);
+  const zip = await JSZip.loadAsync(bytes);
   expect(zip.file(/\.jpg$/)).toHaveLength(4);
   expect(await zip.file('MISSING-FILES.txt').async('string')).toContain(waiting.id.slice(0, 8));
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HometaxListButton } from '@/components/hometax/HometaxListButton';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Select } from '@/components/ui/Select';
 import { useZipDownload } from '@/hooks/invoices/useInvoiceFiles';
@@ -37,6 +38,7 @@ export function InvoicesToolbar({ period, onPeriod, invoices }: Props): ReactEle
         />
       </View>
       {invoices.length > 0 && <HometaxListButton />}
+      {zip.lost.length > 0 && <Notice tone="warning" message={t('zipLacks', { names: zip.lost.join(', ') })} />}
       {zip.progress !== undefined && <ProgressBar value={zip.progress} label={t('zipping')} />}
     </View>
   );

@@ -3,11 +3,11 @@ import type { Invoice } from '@flower/domain/invoices';
 import { useState } from 'react';
 import { showToast } from '@/store/toast';
 import { download } from '@/utils/api/client';
-import { errorMessage } from '@/utils/api/errors';
+import { errorMessage, hasCode } from '@/utils/api/errors';
 import { saveFile } from '@/store/files';
 import type { FileContent } from '@/utils/device/fileTypes';
 import { shareFile } from '@/utils/device/saveFile';
-import { zipEntries } from '@/utils/invoices/zipEntries';
+import { zipEntries, type ZipEntry } from '@/utils/invoices/zipEntries';
 import { zipFiles } from '@/utils/invoices/zipFiles';
 import { useIsOperator } from '@/hooks/account/useMe';
 import { useWholesalerDirectory } from '@/hooks/wholesalers/useWholesalerDirectory';
@@ -45,27 +45,41 @@ interface ZipDownload {
   start: (name: string, invoices: Invoice[]) => void;
   /** From 0 to 1 while it runs. */
   progress: number | undefined;
+  /** The files that the last zip lacks. */
+  lost: string[];
 }
 
-/** If one PDF cannot be fetched nothing is saved, so a zip never lacks an invoice. */
+/** Passes over a file that the server has lost, which no retry would bring. */
+function downloadUnlessLost({ url, name }: ZipEntry): Promise<FileContent[]> {
+  return download(url, name).then(
+    (file) => [file],
+    (error: unknown) => (hasCode(error, 'file_lost') ? [] : Promise.reject(error)),
+  );
+}
+
+/** If a PDF cannot be fetched for any other reason, nothing is saved. */
 export function useZipDownload(): ZipDownload {
   const [progress, setProgress] = useState<number>();
+  const [lost, setLost] = useState<string[]>([]);
   const directory = useWholesalerDirectory().data;
 
   async function saveZip(name: string, invoices: Invoice[]): Promise<void> {
     const pdfs = zipEntries(invoices, (wholesalerId) => directory?.find(({ id }) => id === wholesalerId)?.marketName);
     const files: FileContent[] = [];
+    setLost([]);
     for (let done = 0; done < pdfs.length; done += DOWNLOADS_AT_ONCE) {
       setProgress(done / pdfs.length);
       const next = pdfs.slice(done, done + DOWNLOADS_AT_ONCE);
-      files.push(...(await Promise.all(next.map((pdf) => download(pdf.url, pdf.name)))));
+      files.push(...(await Promise.all(next.map(downloadUnlessLost))).flat());
     }
     setProgress(1);
+    setLost(pdfs.map((pdf) => pdf.name).filter((wanted) => !files.some((file) => file.name === wanted)));
     await saveFile(await zipFiles(name, files));
   }
 
   return {
     progress,
+    lost,
     start: (name, invoices) =>
       void saveZip(name, invoices)
         .catch(showFailure)

@@ -24,6 +24,8 @@ export interface LargeFile {
   name: string;
   mimeType: string;
   signal?: AbortSignal;
+  /** How many of its last bytes to give back. */
+  tailBytes: number;
 }
 
 /** Where the address of Android's save folder is remembered. */
@@ -34,3 +36,9 @@ export interface FolderMemory {
 
 /** `handedOver` is to the share sheet or the browser, which shows her the rest. */
 export type SaveOutcome = 'saved' | 'handedOver' | 'cancelled';
+
+export interface LargeOutcome {
+  outcome: SaveOutcome;
+  /** The file's last bytes. */
+  tail: Uint8Array;
+}

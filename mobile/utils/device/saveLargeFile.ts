@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { signedRequest } from '@/utils/api/client';
 import { DeviceError } from '@/utils/api/errors';
-import { safeFileName, type FolderMemory, type LargeFile, type SaveOutcome } from './fileTypes';
+import { safeFileName, type FolderMemory, type LargeFile, type LargeOutcome } from './fileTypes';
 import { i18n } from '@/utils/format/i18n';
 import { SHARED_FOLDER } from './leftovers';
 import { saveFolder } from './saveFile';
@@ -25,15 +25,29 @@ async function downloadToCache({ path, name, signal }: LargeFile): Promise<File>
   }
 }
 
+function tailOf(file: File, { tailBytes }: LargeFile): Uint8Array {
+  const length = Math.min(tailBytes, file.size);
+  const handle = file.open();
+  try {
+    handle.offset = file.size - length;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 /** Like `writeFile`, but the bytes go from the network to the disk without passing through memory. */
-export async function writeLargeFile(remote: LargeFile, memory: FolderMemory): Promise<SaveOutcome> {
+export async function writeLargeFile(remote: LargeFile, memory: FolderMemory): Promise<LargeOutcome> {
   if (Platform.OS !== 'android') {
-    await shareAsync((await downloadToCache(remote)).uri, { mimeType: remote.mimeType });
-    return 'handedOver';
+    const file = await downloadToCache(remote);
+    await shareAsync(file.uri, { mimeType: remote.mimeType });
+    return { outcome: 'handedOver', tail: tailOf(file, remote) };
   }
   const folder = await saveFolder(memory);
-  if (!folder) return 'cancelled';
+  if (!folder) return { outcome: 'cancelled', tail: new Uint8Array() };
   const name = distinctFileNames([...folder.list().map((entry) => entry.name), safeFileName(remote.name)]).at(-1)!;
-  await (await downloadToCache({ ...remote, name })).move(folder);
-  return 'saved';
+  const file = await downloadToCache({ ...remote, name });
+  const tail = tailOf(file, remote);
+  await file.move(folder);
+  return { outcome: 'saved', tail };
 }

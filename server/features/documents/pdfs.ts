@@ -1,5 +1,6 @@
 import { invoiceFileName } from '@flower/domain/documents';
 import { isOpen } from '@flower/domain/invoiceRules';
+import { Refusal } from '@flower/domain/problems';
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../../core/actors';
 import type { Services } from '../../core/services';
@@ -8,7 +9,7 @@ import { invoiceEvents } from '../../db/schema/invoices';
 import { loadInvoiceContent, type InvoiceContent } from '../../ledger/invoices/content';
 import { takeForm } from '../../ledger/invoices/pdfs';
 import { readInvoice } from '../../ledger/invoices/read';
-import type { Store } from '../../storage/store';
+import { MissingFile, type Store } from '../../storage/store';
 import { drawInWorker } from './drawing';
 
 export interface PdfFile {
@@ -47,7 +48,11 @@ export async function downloadPdf(
   const isForm = isOpen(current) && current.status === 'self_issue' && revision === current.revision;
   const load = () => (isForm ? takeForm(services, caller, id) : loadInvoiceContent(services.db, id, revision));
   const content = found(await (event ? beforeEvent(services, caller, id, event) : load()));
-  const file = await invoicePdf(services.store, content);
+  const file = await invoicePdf(services.store, content).catch((err: unknown) => {
+    if (!(err instanceof MissingFile)) throw err;
+    services.log.error({ err, invoiceId: id }, 'an attached PDF is lost');
+    throw new Refusal('file_lost');
+  });
   if (caller.role === 'owner') return file;
   return { ...file, name: invoiceFileName({ ...content, wholesalerName: content.supplier.name }, content.buyer.name) };
 }

@@ -1,17 +1,19 @@
 import { monthOf } from '@flower/domain/dates';
 import { distinctFileNames, fileNamePart, invoiceFileName } from '@flower/domain/documents';
+import { lostFilesComment } from '@flower/domain/exports';
 import { isCounted, sheetsOf } from '@flower/domain/receipts';
-import { photoKeys } from '../../core/photos';
+import type { Readable } from 'node:stream';
 import type { Services } from '../../core/services';
 import { found } from '../../db/results';
 import { loadInvoiceContent } from '../../ledger/invoices/content';
 import { MissingFile } from '../../storage/store';
 import { invoicePdf } from '../documents/pdfs';
+import { uprightPhoto } from '../media/upright';
 import { readIssued, readReceipts, type ExportedReceipt, type IssuedInvoice } from './records';
 import { EXPORT_WORDING, receiptNumber, type ExportWording } from './wording';
 import { scopeOf, type ExportJob } from './job';
 import { streamWorkbook } from './workbook';
-import type { ZipEntry } from './zip';
+import { streamZip, type ZipEntry } from './zip';
 
 type Attachment = { path: string } & ({ photoUrl: string } | Pick<IssuedInvoice, 'id' | 'revision'>);
 
@@ -51,19 +53,20 @@ async function* attachments({ db, giveWay }: Services, job: ExportJob): AsyncGen
     yield* withDistinctPaths(receipts.flatMap((receipt) => receiptFiles(words, receipt)));
 }
 
-async function readAttachment({ db, store }: Services, file: Attachment): Promise<Buffer> {
-  if ('photoUrl' in file) return store.get(photoKeys(file.photoUrl).photo);
+async function readAttachment(services: Services, file: Attachment): Promise<Buffer> {
+  const { db, store } = services;
+  if ('photoUrl' in file) return uprightPhoto(services, file.photoUrl, 'photo');
   return (await invoicePdf(store, found(await loadInvoiceContent(db, file.id, file.revision)))).body;
 }
 
-/** The workbook, every closed revision's PDF and stamped form, every sheet, and a list of any that the store has lost. */
-export async function* archiveEntries(
+/** The paths of the files that the store has lost go into `lost`. */
+async function* archiveEntries(
   services: Services,
   job: ExportJob,
   workbookName: string,
+  lost: string[],
 ): AsyncGenerator<ZipEntry> {
   yield { path: workbookName, content: streamWorkbook(services, job) };
-  const lost = [];
   for await (const file of attachments(services, job)) {
     try {
       yield { path: file.path, content: await readAttachment(services, file) };
@@ -75,4 +78,10 @@ export async function* archiveEntries(
   }
   const { name, message } = EXPORT_WORDING[job.language].lost;
   if (lost.length > 0) yield { path: name, content: Buffer.from([message, '', ...lost].join('\r\n')) };
+}
+
+/** The workbook, every closed revision's PDF and stamped form, every sheet, and a list of any that the store has lost. */
+export function streamArchive(services: Services, job: ExportJob, workbookName: string): Readable {
+  const lost: string[] = [];
+  return streamZip(archiveEntries(services, job, workbookName, lost), () => lostFilesComment(lost.length));
 }

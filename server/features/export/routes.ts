@@ -11,11 +11,10 @@ import { ownShopId } from '../../core/access';
 import type { Routes } from '../../core/http/api';
 import { languageOf } from '../../core/http/errors';
 import { sendDownload, whenAbandoned, XLSX_TYPE } from '../../core/http/files';
-import { archiveEntries } from './archive';
+import { streamArchive } from './archive';
 import { listMailings, mailWorkbook } from './mailings';
 import { checkWorkbookFits } from './size';
 import { streamWorkbook } from './workbook';
-import { streamZip } from './zip';
 
 const config = { access: 'verifiedOwner' } as const;
 
@@ -37,7 +36,7 @@ export const exportRoutes: Routes = (api, services) => {
       const workbookName = exportFileName({ ...query, format: 'xlsx' }, language);
       const file =
         query.format === 'zip'
-          ? { type: 'application/zip', body: streamZip(archiveEntries(services, job, workbookName)) }
+          ? { type: 'application/zip', body: streamArchive(services, job, workbookName) }
           : { type: XLSX_TYPE, body: Readable.from(streamWorkbook(services, job), { objectMode: false }) };
       file.body.on('error', (err) => {
         if (reply.raw.headersSent && !signal.aborted)

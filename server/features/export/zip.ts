@@ -11,8 +11,9 @@ export interface ZipEntry {
 /**
  * A zip that asks for each file only once the reader has taken the one before, so memory holds about one file.
  * Photos are deflated too, lightly: Java's reader refuses a stored entry whose size comes after it.
+ * `comment` is asked for after the last file.
  */
-export function streamZip(entries: AsyncIterable<ZipEntry>): Readable {
+export function streamZip(entries: AsyncIterable<ZipEntry>, comment = (): string => ''): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as PassThrough;
   const closed = new AbortController();
@@ -31,7 +32,7 @@ export function streamZip(entries: AsyncIterable<ZipEntry>): Readable {
       // yazl moves to the next file without waiting for its output to drain.
       if (output.writableNeedDrain) await once(output, 'drain', { signal });
     }
-    zip.end();
+    zip.end({ comment: comment(), forceZip64Format: false });
   }
   fill().catch((error) => output.destroy(error));
   return output;
