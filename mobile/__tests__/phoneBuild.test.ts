@@ -1,6 +1,7 @@
 import { getConfig } from 'expo/config';
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+import withQuickActionLinks from '../withQuickActionLinks';
 import withUploadKey from '../withUploadKey';
 
 const { exp } = getConfig(join(__dirname, '..'));
@@ -54,4 +55,15 @@ test("an Android release takes the team's key in place of the debug key, however
   expect(exp.plugins).toContain('./withUploadKey');
   expect(generated).toMatch(/signingConfigs\.debug.*release\.signingConfig = signingConfigs\.findByName\('upload'\)/s);
   expect(await generate(generated)).toBe(generated);
+});
+
+test("an iPhone's delegate opens a quick action as a link, once however often the project is generated", async () => {
+  const { appDelegate } = withQuickActionLinks({ scheme: exp.scheme }).mods.ios;
+  const generate = async (contents) =>
+    (await appDelegate({ modResults: { contents }, modRequest: {} })).modResults.contents;
+  const generated = await generate('class AppDelegate {\n  // Linking API\n}');
+  expect(exp.plugins).toContain('./withQuickActionLinks');
+  expect(generated).toMatch(/performActionFor.*"flowerreceipts:\/\/" \+ href.*open: url/s);
+  expect(await generate(generated)).toBe(generated);
+  await expect(generate('class AppDelegate {}')).rejects.toThrow('AppDelegate');
 });
