@@ -4,21 +4,19 @@ import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openBacking } from '../server/backing';
-import { packagePath } from '../server/paths';
 import { startServer } from '../server/server';
-import { readSettings } from '../server/settings';
 import { DEMO_OPERATOR, DEMO_OWNER, NEWER_SHOPS, seedDemo } from './seed';
+import { DEMO_FOLDER, demoSettings } from './settings';
 
 /** A year, and three months more so that the chart has the year before to compare with. */
 const DAYS = 460;
-const FOLDER = packagePath('demo-data');
 /** Written last, so that a half-filled folder is started over. */
-const PASSWORD_FILE = join(FOLDER, 'password.txt');
+const PASSWORD_FILE = join(DEMO_FOLDER, 'password.txt');
 /** The path of a wholesaler's page. */
-const LINK_FILE = join(FOLDER, 'link.txt');
+const LINK_FILE = join(DEMO_FOLDER, 'link.txt');
 
 const filled = existsSync(PASSWORD_FILE);
-if (!filled) await rm(FOLDER, { recursive: true, force: true });
+if (!filled) await rm(DEMO_FOLDER, { recursive: true, force: true });
 const password = filled ? await readFile(PASSWORD_FILE, 'utf8') : randomBytes(5).toString('hex');
 
 const mailbox = new MailDev({
@@ -26,22 +24,12 @@ const mailbox = new MailDev({
   smtp: 0,
   webIp: '127.0.0.1',
   web: 0,
-  mailDirectory: join(FOLDER, 'mail'),
+  mailDirectory: join(DEMO_FOLDER, 'mail'),
   silent: true,
 });
 const { smtp, api: webmail } = await mailbox.start();
 
-// Only the address is taken from the environment, so the demo can never touch a real database or mail server.
-const settings = readSettings({
-  PORT: process.env.PORT,
-  HOST: process.env.HOST,
-  DATA_DIR: FOLDER,
-  SMTP_URL: `smtp://127.0.0.1:${smtp.getPort()}`,
-  MAIL_FROM: 'care@example.com',
-  OPERATOR_EMAIL: DEMO_OPERATOR,
-  OPERATOR_PASSWORD: password,
-  LOG_LEVEL: 'warn',
-});
+const settings = demoSettings(smtp.getPort(), password);
 const server = await startServer(settings, await openBacking(settings));
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close().then(() => mailbox.stop()));
 
