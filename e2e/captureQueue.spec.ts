@@ -36,11 +36,15 @@ test('queued photos outlast a closed page and a wiped cache', async ({ open, own
   await (await first.context().newCDPSession(first)).send('Network.clearBrowserCache');
   const page = await first.context().newPage();
   await first.close();
+  await page.addInitScript(() => (navigator.storage.persisted = async () => false));
   await page.goto('/app/receipts');
   await expect(rowsSaying(page, 'Uploading')).toHaveCount(2);
   await expect(button(page, 'Upload now')).toBeVisible();
+  const mayErase = page.getByText(/this browser may erase them/);
+  await expect(mayErase).toBeVisible();
   await reconnect();
   await expectSent(page, owner, 2);
+  await expect(mayErase).toBeHidden();
 });
 
 test('a lost reply to the upload makes one receipt and no error', async ({ open, owner }) => {

@@ -85,7 +85,7 @@ test('a receipt with one refused file is sent without it', async ({ open, owner 
   await press(page, 'Add a sheet');
   await chooseFiles(library(page), await lockedPdf());
   await press(page, 'Keep', 'Done');
-  await rowsSaying(page, 'locked.pdf: The file is locked').click();
+  await rowsSaying(page, 'Not sent').click();
   await press(page, 'Send the rest without it');
   await expect.poll(() => receiptsOf(owner)).toMatchObject([{ pageUrls: [] }]);
 });

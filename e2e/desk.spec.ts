@@ -28,7 +28,12 @@ test('acceptance 9: an issued partner invoice is e-mailed, and the PDF that arri
   await button(page, 'Send the e-mail').click();
   await expect(text(sheet(page, '새벽꽃집'), 'E-mailed')).toBeVisible(MAIL_WAIT);
 
-  expect((await owner.get('/invoices')).items).toMatchObject([{ status: 'emailed', totalAmount: 135_795 }]);
+  const { items } = await owner.get('/invoices');
+  expect(items).toMatchObject([{ status: 'emailed', totalAmount: 135_795 }]);
+  const [{ attempts }] = (await operator.get(`/invoices/${items[0].id}/deliveries`)).items;
+  expect(attempts).toMatchObject([{ detail: expect.stringMatching(/^250 /) }]);
+  await expect(text(sheet(page, '새벽꽃집'), 'Sent')).toBeVisible();
+  await expect(sheet(page, '새벽꽃집')).not.toContainText(attempts[0].detail);
   expect(smtp.to(owner.email)).toHaveLength(1);
   const arrived = await pdfText(smtp.to(owner.email)[0].attachments[0].content);
   for (const figure of ['123,450', '12,345', '135,795', '20250531-41000000-00000001'])

@@ -115,6 +115,21 @@ test('"This is wrong" shows until it is settled, with the team’s question and 
   await expect(outcome).toBeVisible();
 });
 
+test('a line whose price includes VAT shows the figures that are on the paper', async ({ open, owner, operator }) => {
+  const wholesalerId = (await addWholesaler(operator)).id;
+  const lines = [{ itemName: '리본', quantity: 10, unitPrice: 3000, amount: 30_000 }];
+  const entered = await enteredReceipt(operator, owner, {
+    wholesalerId,
+    taxType: 'taxable',
+    vatIncluded: true,
+    totalAmount: 30_000,
+    lines,
+  });
+  expect(entered.lines).toMatchObject([{ unitPrice: 2727 }]);
+  const page = await open(owner, `/receipt/${entered.id}`, KOREAN);
+  await expect(page.getByText('단가 3,000원')).toBeVisible();
+});
+
 test('she chooses between this copy and the whole purchase', async ({ open, owner, operator }) => {
   const original = await enteredReceipt(operator, owner, { wholesalerId: (await addWholesaler(operator)).id });
   for (let copies = 0; copies < 2; copies++) await duplicateOf(original, owner, operator);

@@ -152,6 +152,8 @@ test('she sees what has no evidence, and downloads the files for her accountant'
   await page.getByRole('button', { name: /^Period:/ }).click();
   await choose(page, 'Last year');
   await expect(row(page, 'No evidence')).toContainText('₩57,000');
+  await expect(page.getByText(/2% penalty/)).toBeVisible();
+  await expect(page.getByText(/does not apply to a new business.*48 million.*farmer/)).toBeVisible();
   await row(page, 'For your accountant').click();
   await expect(row(page, '2 with no evidence')).toContainText('₩57,000');
   expect((await readSheets(await download('Download spreadsheet')))['By supplier'].at(-1).Total).toBe(57_000);
