@@ -86,7 +86,7 @@ test('a receipt with one refused file is sent without it', async ({ open, owner 
   await chooseFiles(library(page), await lockedPdf());
   await press(page, 'Keep', 'Done');
   await rowsSaying(page, 'Not sent').click();
-  await press(page, 'Send the rest without it');
+  await press(page, 'Send without locked.pdf');
   await expect.poll(() => receiptsOf(owner)).toMatchObject([{ pageUrls: [] }]);
 });
 

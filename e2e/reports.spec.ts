@@ -1,5 +1,6 @@
 import { seoulDate, shiftMonth, thisMonth } from '@flower/domain/dates';
 import { readFile } from 'node:fs/promises';
+import { lostFilesComment } from '@flower/domain/exports';
 import JSZip from 'jszip';
 import {
   addWholesaler,
@@ -159,6 +160,14 @@ test('she sees what has no evidence, and downloads the files for her accountant'
   expect((await readSheets(await download('Download spreadsheet')))['By supplier'].at(-1).Total).toBe(57_000);
   await page.getByRole('checkbox').click();
   expect((await JSZip.loadAsync(await download('Download zip'))).file(/\.jpg$/)).toHaveLength(2);
+  const lacking = { contentType: 'application/zip', body: 'zip'.repeat(50) + lostFilesComment(3) };
+  await page.route(/\/reports\/export/, (route) => route.fulfill(lacking));
+  await expect(async () => {
+    await button(page, 'Download zip').click();
+    await expect(page.getByText(/lacks files that the server could not find: 3/).first()).toBeVisible({
+      timeout: 2000,
+    });
+  }, 'a second tap that comes at once is ignored').toPass();
 
   await page.goBack();
   await button(page, 'See these receipts').click();

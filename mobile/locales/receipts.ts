@@ -139,7 +139,7 @@ export const receipts = wording({
       unreadable_other:
         '{{count}} saved photos cannot be opened by this version of the app. Update the app to send them.',
       retry: 'Upload now',
-      sendRest: 'Send the rest without it',
+      sendRest: 'Send without {{name}}',
       asNew: 'Register as a new receipt',
     },
     refused: {
@@ -318,7 +318,7 @@ export const receipts = wording({
       unreadable_one: '보관 중인 사진 {{count}}장을 이 버전에서는 열 수 없어요. 앱을 업데이트해 주세요.',
       unreadable_other: '보관 중인 사진 {{count}}장을 이 버전에서는 열 수 없어요. 앱을 업데이트해 주세요.',
       retry: '지금 올리기',
-      sendRest: '이것만 빼고 보내기',
+      sendRest: '{{name}} 빼고 보내기',
       asNew: '새 영수증으로 등록',
     },
     refused: {

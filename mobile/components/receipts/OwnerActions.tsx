@@ -43,7 +43,7 @@ export function OwnerActions({ receipt, copyCount, chat }: Props): ReactElement 
       )}
       {refused && (
         <Button
-          label={t('queue.sendRest')}
+          label={t('queue.sendRest', { name: refused.name })}
           icon="cloud-upload-outline"
           onPress={() => leaveOutSheet(receipt.capture, refused.at)}
         />
