@@ -78,6 +78,7 @@ describe('the lines', () => {
     ['a runner-up that is the product', '_|3|4,000|17,000~12,000', '3=12000'],
     ['a runner-up that adds up', '_|1|7,000~1,000; _|2|6,000; _|2|8,000; _||15,000', '1=1000 2=6000 2=8000'],
     ['figures that disagree', '_|3|4,000|17,000; _|1|500|500', '3=17000? 1=500'],
+    ['a last nought that stands apart', '_|3|10500|3150 0; _|1|3000|3000', '3=31500 1=3000'],
     ['a figure in two pieces', '_|2|10,0 00; _|1|3,000; _||13,000', '2=10000 1=3000'],
   ])('%s', (_, paper, expected) => {
     expect(figures(read(paper))).toBe(expected);

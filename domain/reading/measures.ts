@@ -2,7 +2,8 @@ import { sum } from '../money';
 
 /** 0 for no values. */
 export function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+  const middle = (values.length - 1) / 2;
+  return mean([...values].sort((a, b) => a - b).slice(Math.floor(middle), Math.ceil(middle) + 1));
 }
 
 /** 0 for no values. */

@@ -72,10 +72,10 @@ function lineUp(cells: Cell[]): Cell[] {
   return cells.map((cell) => ({ ...cell, level: levelAt(cell, tilt) })).sort((a, b) => a.level - b.level);
 }
 
-/** Two words that are one figure: `15, 000`, `10,5 00`, `15 000`, `15 -`, `- 700` and `1 /6`. */
+/** Two words that are one figure: `15, 000`, `10,5 00`, `15 000`, `1500 0`, `15 -`, `- 700` and `1 /6`. */
 const BROKEN_FIGURES = [
   /^-?\d{1,3}([,.]\d{3})*( [,.]\d{3}|[,.]( \d{3}|\d \d\d|\d\d \d))$/,
-  /^-?\d{1,4} 0\d\d?$/,
+  /^-?(\d{1,4} 0\d\d?|\d{3,5} 0)$/,
   /^\d{1,3}\.? -$/,
   /^- [\d,.]{3,}$/,
   /^\d\d?( \/\d*|\/ \d\d?)$/,

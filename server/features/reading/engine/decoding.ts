@@ -36,6 +36,10 @@ export function decodeLetters(frames: Frame[], alphabet: string[]): Letter[] {
   return letters;
 }
 
+/** A model with no Hangul takes a unit for some Chinese character. 만 and 천 are part of an amount. */
+const COUNT_AND_UNIT = /\d(?![만천])[\p{Script=Hangul}\p{Script=Han}]$/u;
+const AMOUNT = /^\d{1,3}[,.]\d{3}/;
+
 /** Parts letters into words. The recogniser both drops and invents spaces in figures, so there the gaps decide. */
 export function splitWords(letters: Letter[]): Letter[][] {
   const inked = letters.filter(({ text }) => text.trim());
@@ -52,12 +56,15 @@ export function splitWords(letters: Letter[]): Letter[][] {
     .filter(({ inFigure, before, letter }) => inFigure && !/[,.]/.test(before.text + letter.text))
     .map(({ gap }) => gap);
   const pitch = figureGaps.length > 2 ? Math.max(median(figureGaps), 2) : 3.5;
+  const texts = inked.map(({ text }) => text);
+  const followsUnit = (at: number): boolean =>
+    COUNT_AND_UNIT.test(texts.slice(0, at).join('')) && AMOUNT.test(texts.slice(at).join(''));
 
   const words = inked.slice(0, 1).map((first) => [first]);
-  for (const { letter, before, gap, inFigure } of steps) {
+  for (const [index, { letter, before, gap, inFigure }] of steps.entries()) {
     const spaced = letters[letters.indexOf(letter) - 1] !== before;
     const widest = inFigure ? (/[,.]/.test(before.text + letter.text) ? 2.6 : spaced ? 1.45 : 1.9) : spaced ? 0 : 3;
-    if (gap > widest * pitch) words.push([letter]);
+    if (gap > widest * pitch || followsUnit(index + 1)) words.push([letter]);
     else words.at(-1)!.push(letter);
   }
   return words;
