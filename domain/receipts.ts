@@ -69,7 +69,7 @@ export const listedReceiptSchema = receiptSchema.extend({
   firstItem: z.string().nullable(),
   lineCount: z.number(),
   /** The clockwise degrees that set its first sheet upright. */
-  turn: z.number().optional(),
+  turn: z.number(),
 });
 export type ListedReceipt = z.infer<typeof listedReceiptSchema>;
 

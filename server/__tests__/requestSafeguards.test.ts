@@ -85,6 +85,7 @@ test("a photo that an operator turned is upright on the wholesaler's page and in
   const month = await newMonth();
   const { owner, receipt } = await month.shop('가', 1_000);
   await server.operator.put(`/receipts/${receipt.id}/turn`, { photoUrl: receipt.photoUrl, degrees: 90 });
+  expect((await owner.get('/receipts')).items).toMatchObject([{ turn: 90 }]);
   const { page } = await month.send();
   const zip = await JSZip.loadAsync(await owner.get('/reports/export?year=2025&format=zip'));
   const copies = [

@@ -7,6 +7,7 @@ import { perDatabase, type Db } from '../../db/database';
 import { boughtLines } from '../../db/schema/items';
 import { receiptLines, receipts } from '../../db/schema/receipts';
 import { receiptFields } from '../../ledger/receipts/read';
+import { firstSheetTurn } from '../../ledger/receipts/turns';
 
 const rowsByIds = perDatabase((db) => {
   const { ids, sought } = placeholders('ids', 'sought');
@@ -18,6 +19,7 @@ const rowsByIds = perDatabase((db) => {
     .select({
       ...receiptFields,
       firstItem: sql<string | null>`(select line.item_name from ${itsLines} and line.position = ${position})`,
+      turn: firstSheetTurn,
       lineCount: sql<number>`(select count(*)::int from ${itsLines})`,
     })
     .from(receipts)
