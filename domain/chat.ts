@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { ROLES, type Role } from './accounts';
 import { idSchema, shopPageQuerySchema, type ErrorBody } from './api';
 import { photoUrlSchema } from './media';
-import { aboutReceiptSchema } from './receiptMessages';
+import type { Language } from './problems';
+import { aboutSchema } from './receiptMessages';
 import { SHOP_STATUSES } from './shops';
 import { freeText } from './text';
 
@@ -22,7 +23,7 @@ export const messageSchema = z.object({
   attachmentUrl: z.string().nullable(),
   /** The receipt that it is about, which may have been deleted since. */
   receiptId: z.string().nullable(),
-  about: aboutReceiptSchema.nullable(),
+  about: aboutSchema.nullable(),
   /** In the history: its receipt has been deleted, or joined to another. */
   isReceiptGone: z.literal(true).optional(),
   sentAt: z.string(),
@@ -82,3 +83,6 @@ export const unreadSchema = z.object({ count: z.number() });
 export function otherSide(role: Role): Role {
   return role === 'owner' ? 'operator' : 'owner';
 }
+
+/** What the service itself tells an owner. The server does not know her language, so it is written in both. */
+export type Notice = Record<Language, string>;

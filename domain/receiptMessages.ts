@@ -30,7 +30,7 @@ const paperFactsSchema = z.object({
 export type PaperFacts = z.infer<typeof paperFactsSchema>;
 
 /** What a message about a receipt is, with enough to name the receipt once it is gone. */
-export const aboutReceiptSchema = z.object({
+const aboutReceiptSchema = z.object({
   kind: z.enum(['mention', 'complaint', 'question', 'settled', 'rejected']),
   purchaseDate: z.string(),
   wholesalerName: z.string().nullable(),
@@ -43,6 +43,13 @@ export const aboutReceiptSchema = z.object({
   needsRetake: z.boolean().optional(),
 });
 export type AboutReceipt = z.infer<typeof aboutReceiptSchema>;
+
+/** What a message is beyond its body: one about a receipt, or any other notice, whose Korean body has this English. */
+export const aboutSchema = z.discriminatedUnion('kind', [
+  aboutReceiptSchema,
+  z.object({ kind: z.literal('notice'), en: z.string() }),
+]);
+export type About = z.infer<typeof aboutSchema>;
 
 /** The items of `from` that are left once each of `taken` has removed one. */
 function without(from: string[], taken: string[]): string[] {
@@ -140,11 +147,9 @@ export function noticeSentences(about: AboutReceipt, language: Language): string
   return sentences.flatMap((sentence) => sentence || []);
 }
 
-/** A message as it is shown: a notice about a receipt in the reader's language, and anything else as it was written. */
-export function messageText(
-  { body, about }: { body: string; about?: AboutReceipt | null },
-  language: Language,
-): string {
+/** A message as it is shown: a notice in the reader's language, and anything else as it was written. */
+export function messageText({ body, about }: { body: string; about?: About | null }, language: Language): string {
+  if (about?.kind === 'notice' && language === 'en') return about.en;
   if (about?.kind !== 'settled' && about?.kind !== 'rejected') return body;
   const name = [about.purchaseDate, about.wholesalerName].filter(Boolean).join(' ');
   return [WORDS[language].receipt(name), ...noticeSentences(about, language)].join('\n');

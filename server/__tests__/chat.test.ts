@@ -184,11 +184,11 @@ describe('unread counts', () => {
 test("a notice stands or falls with its caller's transaction", async () => {
   const { owner, hers, shopId } = await conversation();
   const undone = change(server.services, SYSTEM, [shopId], async (tx) => {
-    await postNotice(tx, shopId, 'undone');
+    await postNotice(tx, shopId, { ko: 'undone', en: 'undone' });
     tx.rollback();
   });
   await expect(undone).rejects.toThrow('Rollback');
-  await change(server.services, SYSTEM, [shopId], (tx) => postNotice(tx, shopId, 'kept'));
+  await change(server.services, SYSTEM, [shopId], (tx) => postNotice(tx, shopId, { ko: 'kept', en: 'kept' }));
   await expect.poll(() => heard(hers, 'message:new')).toMatchObject([{ body: 'kept', senderRole: 'operator' }]);
   expect(bodies(await owner.get('/messages'))).toEqual(['kept']);
   expect(await owner.get('/messages/unread')).toEqual({ count: 1 });

@@ -59,6 +59,7 @@ test('each of the three reminders comes once, whichever servers run, and its e-m
 
   expect(await countsAt('2025-05-01T07:59')).toEqual([0, 0]);
   expect(await countsAt('2025-05-01T08:00')).toEqual([1, 1]);
+  expect((await notices())[0].about.en).toMatch(/^Invoices to collect.*\n• .*: [A-Z][a-z]+ 20\d\d ₩[\d,]+ · due [A-Z]/);
   for (const words of [(await notices())[0].body, server.smtp.to(owner.email)[0].text])
     expect(words).toMatch(/2건[^]*백합농원.*30,000원 · 5월 12일까지[^]*11,000원/);
   expect(await countsAt('2025-05-06T12:00')).toEqual([1, 1]);

@@ -1,3 +1,4 @@
+import { messageText } from '@flower/domain/receiptMessages';
 import hoodiecrow from 'hoodiecrow-imap';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -71,7 +72,9 @@ test('a message that our spent quota sent back is undelivered, blames no address
   expect(await bounced(replyTo(await invoice.email(), 'MAILER-DAEMON@mx.example', 'Failure', reason))).toBe(true);
   expect(await invoice.read()).toMatchObject({ status: 'issued', stage: 'undelivered' });
   expect((await invoice.deliveries())[0].attempts.at(-1).detail).toBe(reason);
-  expect(await invoice.notices()).toMatchObject([{ body: expect.stringContaining('저희 쪽 발송 문제') }]);
+  const notices = await invoice.notices();
+  expect(notices.map((notice) => messageText(notice, 'ko'))).toEqual([expect.stringContaining('저희 쪽 발송 문제')]);
+  expect(messageText(notices[0], 'en')).toContain('invoice for May 2025 came back through a fault of ours');
 
   const { operator, services, smtp } = server;
   const next = await issuedInvoice(server);

@@ -1,12 +1,14 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import type { Notice } from '@flower/domain/chat';
 import type { ChecklistRow } from '@flower/domain/collecting';
 import { FORM_TITLES } from '@flower/domain/documents';
 import { isPastDue } from '@flower/domain/dueDate';
 import { isVoid } from '@flower/domain/invoiceRules';
+import { groupDigits } from '@flower/domain/money';
 import type { InvoiceContent } from '../ledger/invoices/content';
 import { standingOf } from './invoiceStanding';
 import { letterText, type Fact, type LetterText } from './letterBody';
-import { invoiceDate, koreanDay, koreanMonth, vatSplit, won } from './wording';
+import { englishDay, englishMonth, invoiceDate, koreanDay, koreanMonth, vatSplit, won } from './wording';
 
 const ROWS_IN_CHAT = 10;
 
@@ -27,25 +29,44 @@ export function formMessage(form: InvoiceContent): string {
     .join('\n');
 }
 
-function urgency(row: ChecklistRow, day: string): string {
-  if (!row.deadline) return isVoid(row) ? '취소 필요' : '수정 발행 필요';
-  return isPastDue(row.deadline, day) ? '기한 지남' : `${koreanDay(row.deadline)}까지`;
+function urgency(row: ChecklistRow, day: string): Notice {
+  const { deadline } = row;
+  if (!deadline)
+    return isVoid(row) ? { ko: '취소 필요', en: 'to be cancelled' } : { ko: '수정 발행 필요', en: 'to be corrected' };
+  if (isPastDue(deadline, day)) return { ko: '기한 지남', en: 'overdue' };
+  return { ko: `${koreanDay(deadline)}까지`, en: `due ${englishDay(deadline)}` };
 }
 
+const sellerOf = (row: ChecklistRow): string => `${row.wholesalerName}${row.marketName ? ` (${row.marketName})` : ''}`;
+
 function factOf(row: ChecklistRow, day: string): Fact {
-  return [
-    `${row.wholesalerName}${row.marketName ? ` (${row.marketName})` : ''}`,
-    `${koreanMonth(row.yearMonth)} ${won(row.totalAmount)} · ${urgency(row, day)}`,
-  ];
+  return [sellerOf(row), `${koreanMonth(row.yearMonth)} ${won(row.totalAmount)} · ${urgency(row, day).ko}`];
+}
+
+function englishFactOf(row: ChecklistRow, day: string): Fact {
+  return [sellerOf(row), `${englishMonth(row.yearMonth)} ₩${groupDigits(row.totalAmount)} · ${urgency(row, day).en}`];
 }
 
 const headline = (rows: ChecklistRow[]): string => `도매상에서 직접 받을 계산서가 ${rows.length}건 있어요`;
 const HOW = '앱의 홈에서 ‘직접 받을 계산서’를 열어 양식을 보내세요. 이미 받으셨다면 ‘받았어요’를 눌러 주세요.';
 
-export function collectNotice(rows: ChecklistRow[], day: string): string {
-  const listed = rows.slice(0, ROWS_IN_CHAT).map((row) => `• ${factOf(row, day).join(': ')}`);
-  if (rows.length > ROWS_IN_CHAT) listed.push(`외 ${rows.length - ROWS_IN_CHAT}건`);
-  return [`${headline(rows)}.`, ...listed, HOW].join('\n');
+const ENGLISH_HOW =
+  'Open “Invoices to collect” on Home to send the forms. If you have one already, tap “Mark received”.';
+
+export function collectNotice(rows: ChecklistRow[], day: string): Notice {
+  const more = rows.length - ROWS_IN_CHAT;
+  const listed = (say: typeof factOf, andMore: string): string =>
+    [...rows.slice(0, ROWS_IN_CHAT).map((row) => `• ${say(row, day).join(': ')}`), ...(more > 0 ? [andMore] : [])].join(
+      '\n',
+    );
+  return {
+    ko: [`${headline(rows)}.`, listed(factOf, `외 ${more}건`), HOW].join('\n'),
+    en: [
+      `Invoices to collect from wholesalers: ${rows.length}.`,
+      listed(englishFactOf, `and ${more} more`),
+      ENGLISH_HOW,
+    ].join('\n'),
+  };
 }
 
 export function collectLetter(rows: ChecklistRow[], day: string, url: string | undefined): LetterText {

@@ -1,11 +1,12 @@
 import { formatApprovalNo } from '@flower/domain/approvalNo';
+import type { Notice } from '@flower/domain/chat';
 import { FORM_TITLES } from '@flower/domain/documents';
 import { isVoid } from '@flower/domain/invoiceRules';
 import { isKnownIssued } from '@flower/domain/invoiceWord';
 import type { InvoiceContent } from '../ledger/invoices/content';
 import { isLockedPdf } from '../ledger/invoices/pdfKeys';
 import { letterText, type Fact, type LetterText } from './letterBody';
-import { koreanMonth, revisionNote, won } from './wording';
+import { englishMonth, koreanMonth, revisionNote, won } from './wording';
 
 function describe({
   yearMonth,
@@ -69,16 +70,29 @@ export function invoiceEmail(invoice: InvoiceContent): LetterText {
 }
 
 /** The chat notice that follows a bounce. */
-export function bounceNotice(invoice: InvoiceContent, recipient: string): string {
-  return (
-    `${describe(invoice)} 이메일이 반송됐어요. (받는 주소: ${recipient})\n` +
-    '설정에서 계산서 받을 이메일 주소를 고치시면 바로 다시 보내 드려요. 주소가 맞다면 이 채팅으로 알려 주세요. 계산서 탭에서 바로 내려받을 수도 있어요.'
-  );
+function cameBack({ supplier, yearMonth, taxType }: InvoiceContent): string {
+  const form = taxType === 'taxable' ? 'tax invoice' : 'invoice';
+  return `The e-mail with ${supplier.name}’s ${form} for ${englishMonth(yearMonth)} came back`;
 }
 
-export function ourFaultNotice(invoice: InvoiceContent): string {
-  return (
-    `${describe(invoice)} 이메일이 저희 쪽 발송 문제로 반송됐어요.\n` +
-    '주소는 고치지 않으셔도 돼요. 계산서 탭에서 바로 내려받을 수 있어요.'
-  );
+export function bounceNotice(invoice: InvoiceContent, recipient: string): Notice {
+  return {
+    ko:
+      `${describe(invoice)} 이메일이 반송됐어요. (받는 주소: ${recipient})\n` +
+      '설정에서 계산서 받을 이메일 주소를 고치시면 바로 다시 보내 드려요. 주소가 맞다면 이 채팅으로 알려 주세요. 계산서 탭에서 바로 내려받을 수도 있어요.',
+    en:
+      `${cameBack(invoice)}. (To: ${recipient})\n` +
+      'Correct your invoice e-mail in Settings, and we will send it again at once. If the address is right, tell us here. You can also download it under Invoices.',
+  };
+}
+
+export function ourFaultNotice(invoice: InvoiceContent): Notice {
+  return {
+    ko:
+      `${describe(invoice)} 이메일이 저희 쪽 발송 문제로 반송됐어요.\n` +
+      '주소는 고치지 않으셔도 돼요. 계산서 탭에서 바로 내려받을 수 있어요.',
+    en:
+      `${cameBack(invoice)} through a fault of ours.\n` +
+      'You need not change your address. You can download it under Invoices.',
+  };
 }

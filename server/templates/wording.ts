@@ -10,6 +10,14 @@ export function koreanMonth(yearMonth: string): string {
   return `${yearMonth.slice(0, 4)}년 ${Number(yearMonth.slice(5, 7))}월`;
 }
 
+export function englishMonth(yearMonth: string): string {
+  return new Date(yearMonth).toLocaleDateString('en', { year: 'numeric', month: 'long', timeZone: 'UTC' });
+}
+
+export function englishDay(date: string): string {
+  return new Date(date).toLocaleDateString('en', { month: 'short', day: 'numeric', timeZone: 'UTC' });
+}
+
 export function koreanDay(date: string): string {
   return `${Number(date.slice(5, 7))}월 ${Number(date.slice(8))}일`;
 }

@@ -1,4 +1,5 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
+import type { Notice } from '@flower/domain/chat';
 import type { Period } from '@flower/domain/dates';
 import type { Mailing } from '@flower/domain/exports';
 import type { Shop } from '@flower/domain/shops';
@@ -25,10 +26,13 @@ export function workbookLetter(shop: Pick<Shop, 'name' | 'bizRegNo' | 'invoiceEm
   ]);
 }
 
-export function undeliveredWorkbookNotice(mailing: Mailing): string {
+export function undeliveredWorkbookNotice(mailing: Mailing): Notice {
   const advice =
     mailing.status === 'bounced'
-      ? '주소를 확인하고 다시 보내 주세요.'
-      : '다시 보내거나, 파일을 받아 직접 전달해 주세요.';
-  return `매입자료(${span(mailing)})가 세무사 이메일(${mailing.recipient})로 전달되지 않았어요. ${advice}`;
+      ? { ko: '주소를 확인하고 다시 보내 주세요.', en: 'Check the address and send it again.' }
+      : { ko: '다시 보내거나, 파일을 받아 직접 전달해 주세요.', en: 'Send it again, or download it and pass it on.' };
+  return {
+    ko: `매입자료(${span(mailing)})가 세무사 이메일(${mailing.recipient})로 전달되지 않았어요. ${advice.ko}`,
+    en: `The spreadsheet for ${span(mailing)} did not reach your accountant (${mailing.recipient}). ${advice.en}`,
+  };
 }

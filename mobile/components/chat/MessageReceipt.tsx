@@ -10,7 +10,7 @@ import { formatDay } from '@/utils/format/format';
 export function MessageReceipt({ message }: { message: ChatMessage }): ReactElement | null {
   const { t } = useTranslation('chat');
   const { receiptId, about, isReceiptGone } = message;
-  if (!about) return null;
+  if (!about || about.kind === 'notice') return null;
   const name = [formatDay(about.purchaseDate), about.wholesalerName].filter(Boolean).join(' ');
   if (isReceiptGone) return <Text variant="caption">{`${name} · ${t('receipt.gone')}`}</Text>;
   return (

@@ -41,7 +41,7 @@ export function ReceiptTalk({ receipt }: { receipt: Receipt }): ReactElement {
           <Text selectable>{receipt.complaint}</Text>
         </Card>
       ) : (
-        outcome?.about && (
+        outcome?.about?.kind === 'settled' && (
           <Card icon="checkmark-done-outline" title={t('complaint.settled')} subtitle={formatDateTime(outcome.sentAt)}>
             <Text selectable>{noticeSentences(outcome.about, language).join('\n')}</Text>
           </Card>

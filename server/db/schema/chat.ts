@@ -1,5 +1,5 @@
 import { ROLES } from '@flower/domain/accounts';
-import type { AboutReceipt } from '@flower/domain/receiptMessages';
+import type { About } from '@flower/domain/receiptMessages';
 import { sql } from 'drizzle-orm';
 import { bigint, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
@@ -21,7 +21,7 @@ export const messages = pgTable(
     attachmentUrl: text().references(() => photos.url),
     /** No foreign key: the message outlives the receipt. */
     receiptId: uuid(),
-    about: jsonb().$type<AboutReceipt>(),
+    about: jsonb().$type<About>(),
     sentAt: instant()
       .notNull()
       .default(sql`clock_timestamp()`),

@@ -1,6 +1,13 @@
 import type { Role } from '@flower/domain/accounts';
 import type { Page } from '@flower/domain/api';
-import { otherSide, SERVICE_SENDER, type ChatMessage, type MessageQuery, type NewMessage } from '@flower/domain/chat';
+import {
+  otherSide,
+  SERVICE_SENDER,
+  type ChatMessage,
+  type MessageQuery,
+  type NewMessage,
+  type Notice,
+} from '@flower/domain/chat';
 import { MESSAGE_NEW } from '@flower/domain/live';
 import { Refusal } from '@flower/domain/problems';
 import { messageText, type AboutReceipt } from '@flower/domain/receiptMessages';
@@ -55,21 +62,16 @@ async function appendMessage(tx: Tx, values: MessageValues): Promise<ChatMessage
   return message;
 }
 
-/** Posts a notice from the care team, which stands or falls with the change. */
-export function postNotice(
+function appendNotice(
   tx: Tx,
-  shopId: string,
-  body: string,
-  link?: ReturnType<typeof linkTo>,
+  values: Pick<MessageValues, 'shopId' | 'body' | 'about' | 'receiptId'>,
 ): Promise<ChatMessage> {
-  return appendMessage(tx, {
-    id: randomUUID(),
-    shopId,
-    senderId: SERVICE_SENDER,
-    senderRole: 'operator',
-    body,
-    ...link,
-  });
+  return appendMessage(tx, { id: randomUUID(), senderId: SERVICE_SENDER, senderRole: 'operator', ...values });
+}
+
+/** Posts a notice from the care team, which stands or falls with the change. */
+export function postNotice(tx: Tx, shopId: string, { ko, en }: Notice): Promise<ChatMessage> {
+  return appendNotice(tx, { shopId, body: ko, about: { kind: 'notice', en } });
 }
 
 /** What ties a message to a receipt. */
@@ -81,7 +83,7 @@ export function linkTo(receipt: Receipt, subject: Subject): { receiptId: string;
 /** Its body is Korean, like every notice's. The app words it from `about` in her own language. */
 export function postReceiptNotice(tx: Tx, receipt: Receipt, subject: Subject): Promise<ChatMessage> {
   const link = linkTo(receipt, subject);
-  return postNotice(tx, receipt.shopId, messageText({ body: '', ...link }, 'ko'), link);
+  return appendNotice(tx, { shopId: receipt.shopId, body: messageText({ body: '', ...link }, 'ko'), ...link });
 }
 
 /** The message that the caller has already sent under this id, if any. */

@@ -127,7 +127,10 @@ export async function changeScanRequest(
     const request = { ...before, ...after };
     const { mailingInstructions } = request;
     if (canCancelScan(request) && mailingInstructions && mailingInstructions !== before.mailingInstructions) {
-      await postNotice(tx, request.shopId, `스캔 대행 영수증을 이렇게 보내 주세요.\n${mailingInstructions}`);
+      await postNotice(tx, request.shopId, {
+        ko: `스캔 대행 영수증을 이렇게 보내 주세요.\n${mailingInstructions}`,
+        en: `Please mail your receipts for scanning like this:\n${mailingInstructions}`,
+      });
     }
     return request;
   });
