@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { CaptureSession } from '@/hooks/capture/useCaptureSession';
+import { useAskBeforeUnload } from '@/hooks/ui/useAskBeforeUnload';
 import { useBackStep } from '@/hooks/ui/useBackStep';
 import type { PickSource } from '@/utils/device/pickReceiptFiles';
 import { CameraTools } from './CameraTools';
@@ -38,6 +39,7 @@ export function CameraStage({ session, children }: Props): ReactElement {
   const [zoomed, setZoomed] = useState(false);
   const { adding, pending, kept, limit, reading } = session;
   useBackStep(adding && session.stopAdding);
+  useAskBeforeUnload(pending.length > 0);
 
   // The sheet on screen is the one that she last added or paged to.
   const [shown, show] = useState(adding);

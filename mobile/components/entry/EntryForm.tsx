@@ -63,7 +63,7 @@ export function EntryForm({ task, run, onCompare, onPlace }: Props): ReactElemen
       </RevealingScroll>
       {wide && ending}
       <EntrySheets receipt={receipt} editor={editor} run={run} />
-      <LeaveGuard active={editor.unsaved} onDiscard={editor.discard} />
+      <LeaveGuard stored active={editor.unsaved} onDiscard={editor.discard} />
     </FieldFocusContext>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAskBeforeUnload } from '@/hooks/ui/useAskBeforeUnload';
 import type { Submission } from '@/hooks/ui/useSubmit';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -27,6 +28,7 @@ export function FormSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  useAskBeforeUnload(dirty);
   // The question is not a second sheet, because iOS cannot dismiss two at once.
   const footer =
     asking && !submission.busy ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '@/hooks/ui/useBrowserBack';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { CloseSheet, useSheetStack } from '@/hooks/ui/useSheetStack';
 import { IconButton } from './IconButton';
@@ -46,6 +47,7 @@ export function OpenSheet({
   const wide = useIsWide();
   const { onTop, closeInTurn } = useSheetStack(onClose);
   const dismiss = (): void => void (busy || onClose());
+  useBrowserBack(dismiss);
   const [shown, setShown] = useState(false);
   const [covered, setCovered] = useState(false);
   const coverBelow = useContext(CoverBelow);

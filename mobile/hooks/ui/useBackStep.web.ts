@@ -1,2 +1,6 @@
-/** A browser's Back belongs to its history. */
-export function useBackStep(_closeStep: (() => void) | null | undefined): void {}
+import { useIsFocused } from 'expo-router';
+import { useBrowserBack } from './useBrowserBack';
+
+export function useBackStep(closeStep: (() => void) | null | undefined): void {
+  useBrowserBack((useIsFocused() && closeStep) || undefined);
+}
