@@ -47,6 +47,20 @@ test('two receipts are joined and parted again by key, and what she typed stays'
   expect((await desk.owner.get('/receipts')).items).toMatchObject([{ pageUrls: [] }, { pageUrls: [] }]);
 });
 
+test('a sheet dated today is joined to the one sent with it, whose paper is months old', async ({ open, desk }) => {
+  const first = await enteredReceipt(desk.operator, desk.owner, {
+    wholesalerId: desk.wholesaler.id,
+    purchaseDate: '2025-05-01',
+  });
+  const second = await desk.waiting();
+  const page = await open(desk.operator, `/entry/${second.id}`, LAPTOP);
+  await button(page, 'Join').click();
+  await button(page, 'Choose the other receipt').click();
+  await page.keyboard.press('Control+Enter');
+  await expect(text(page, '1 / 2')).toBeVisible();
+  expect((await desk.owner.get('/receipts')).items).toMatchObject([{ id: first.id, pageUrls: [second.photoUrl] }]);
+});
+
 test('"This is wrong" reaches the queue, and settling it tells the owner what changed', async ({ open, desk }) => {
   for (const amount of [250_000, 7000]) {
     const { id } = await enteredReceipt(desk.operator, desk.owner, { wholesalerId: desk.wholesaler.id, amount });

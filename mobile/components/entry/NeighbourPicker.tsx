@@ -24,7 +24,7 @@ interface Props {
 export function NeighbourPicker({ receipt, label, value, onChange }: Props): ReactElement {
   const { t } = useTranslation('entry');
   const neighbours = useNeighbours(receipt);
-  const listed = neighbours.data ?? [];
+  const listed = neighbours.data?.neighbours ?? [];
   const others = value && !listed.some(({ id }) => id === value.id) ? [value, ...listed] : listed;
   const index = others.findIndex(({ id }) => id === value?.id);
 

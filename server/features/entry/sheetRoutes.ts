@@ -1,15 +1,34 @@
 import { idParamsSchema } from '@flower/domain/api';
-import { receiptDetailSchema } from '@flower/domain/receipts';
+import { receiptDetailSchema, receiptSchema } from '@flower/domain/receipts';
 import { joinSchema, partingSchema, turnSchema } from '@flower/domain/sheets';
 import { z } from 'zod';
 import type { Routes } from '../../core/http/api';
+import { found } from '../../db/results';
+import { findReceipt } from '../../ledger/receipts/read';
 import { joinReceipts, partReceipt } from '../../ledger/receipts/regroup';
 import { turnSheet } from '../../ledger/receipts/turns';
 import { oneReceipt } from '../receipts/routes';
+import { findNeighbours } from './neighbours';
 
 const config = { access: 'operator' } as const;
 
 export const sheetRoutes: Routes = (api, services) => {
+  api.get(
+    '/receipts/:id/neighbours',
+    {
+      config,
+      schema: {
+        summary: "The shop's receipts of the same batch, week or day of sending: up to 200, the closest sent first",
+        params: idParamsSchema,
+        response: { 200: z.object({ neighbours: z.array(receiptSchema) }) },
+      },
+    },
+    async ({ caller, params }) => {
+      const receipt = found(await findReceipt(services.db, caller, params.id));
+      return { neighbours: await findNeighbours(services.db, receipt) };
+    },
+  );
+
   api.post(
     '/receipts/:id/join',
     {
