@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES, type Role } from './accounts';
-import { idSchema, shopPageQuerySchema, type ErrorBody } from './api';
+import { idSchema, pageQuerySchema, shopPageQuerySchema, type ErrorBody } from './api';
 import { photoUrlSchema } from './media';
 import type { Language } from './problems';
 import { aboutSchema } from './receiptMessages';
@@ -45,6 +45,12 @@ export type NewMessage = z.infer<typeof newMessageSchema>;
 
 export const messageQuerySchema = shopPageQuerySchema.extend({ receiptId: idSchema.optional() });
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
+
+export const threadQuerySchema = pageQuerySchema.extend({
+  /** Puts the threads with the most unread messages first, so that a day's notices bury no question. */
+  unreadFirst: z.stringbool().optional(),
+});
+export type ThreadQuery = z.infer<typeof threadQuerySchema>;
 
 export const readMarkSchema = z.object({
   shopId: idSchema.nullish(),

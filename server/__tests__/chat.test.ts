@@ -179,6 +179,20 @@ describe('unread counts', () => {
     await first.theirs.emitWithAck('message:read', { shopId: first.shopId });
     expect(await server.operator.get('/messages/unread')).toEqual({ count: before.count + 1 });
   });
+
+  test('the inbox can keep an unread thread above later ones, through every page', async () => {
+    const [asking, answered] = [await conversation(), await conversation()];
+    await send(asking.hers, { body: 'a question' });
+    await send(answered.theirs, { shopId: answered.shopId, body: 'later news' });
+    const listed = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await server.operator.get(`/threads?unreadFirst=true&limit=3${cursor && `&cursor=${cursor}`}`);
+      listed.push(...page.items.map(({ shopId }) => shopId));
+      cursor = page.nextCursor;
+    }
+    const pair = [asking.shopId, answered.shopId];
+    expect(listed.filter((shopId) => pair.includes(shopId))).toEqual(pair);
+  });
 });
 
 test("a notice stands or falls with its caller's transaction", async () => {

@@ -4,5 +4,5 @@ import { usePagedList, type PagedResult } from '@/hooks/api/usePagedList';
 const shopOf = ({ shopId }: Thread): string => shopId;
 
 export function useThreads(): PagedResult<Thread> {
-  return usePagedList('messages', '/threads', { keyOf: shopOf });
+  return usePagedList('messages', '/threads', { params: { unreadFirst: true }, keyOf: shopOf });
 }

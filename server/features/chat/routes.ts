@@ -1,5 +1,5 @@
-import { pageQuerySchema, pageSchema } from '@flower/domain/api';
-import { messageQuerySchema, messageSchema, threadSchema, unreadSchema } from '@flower/domain/chat';
+import { pageSchema } from '@flower/domain/api';
+import { messageQuerySchema, messageSchema, threadQuerySchema, threadSchema, unreadSchema } from '@flower/domain/chat';
 import type { Routes } from '../../core/http/api';
 import { listMessages } from './messages';
 import { countUnread, listThreads } from './threads';
@@ -32,8 +32,8 @@ export const chatRoutes: Routes = (api, { db }) => {
     {
       config: { access: 'operator' },
       schema: {
-        summary: "Shops' threads, by latest message",
-        querystring: pageQuerySchema,
+        summary: "Shops' threads, by latest message, or with the unread ones first",
+        querystring: threadQuerySchema,
         response: { 200: pageSchema(threadSchema) },
       },
     },

@@ -1,10 +1,11 @@
 import type { Role } from '@flower/domain/accounts';
-import type { Page, PageQuery } from '@flower/domain/api';
+import type { Page } from '@flower/domain/api';
 import {
   otherSide,
   type ChatMessage,
   type ReadMark,
   type Thread,
+  type ThreadQuery,
   type ThreadRead,
   type ThreadUnread,
 } from '@flower/domain/chat';
@@ -24,6 +25,7 @@ import { shops } from '../../db/schema/shops';
 
 const UNREAD_BY = { owner: 'unreadByOwner', operator: 'unreadByTeam' } as const;
 const latestFirst = keyset('desc', { lastSeq: threads.lastSeq });
+const unreadFirst = keyset('desc', { unreadCount: threads.unreadByTeam, lastSeq: threads.lastSeq });
 
 /** The shop whose thread an event is about: an owner's own, or the one that an operator names. */
 export function threadOf(caller: Caller, requested: string | null | undefined): string {
@@ -90,7 +92,8 @@ export async function countUnread(db: Db, caller: Caller): Promise<{ count: numb
   return total!;
 }
 
-export async function listThreads(db: Db, query: PageQuery): Promise<Page<Thread>> {
+export async function listThreads(db: Db, query: ThreadQuery): Promise<Page<Thread>> {
+  const order = query.unreadFirst ? unreadFirst : latestFirst;
   const rows = await db
     .select({
       shopId: threads.shopId,
@@ -104,8 +107,8 @@ export async function listThreads(db: Db, query: PageQuery): Promise<Page<Thread
     .from(threads)
     .innerJoin(shops, eq(shops.id, threads.shopId))
     .innerJoin(messages, eq(messages.seq, threads.lastSeq))
-    .where(latestFirst.after(query.cursor))
-    .orderBy(...latestFirst.orderBy)
+    .where(order.after(query.cursor))
+    .orderBy(...order.orderBy)
     .limit(pageRows(query));
-  return latestFirst.page(rows, query);
+  return order.page(rows, query);
 }
