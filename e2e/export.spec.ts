@@ -35,6 +35,8 @@ test('she sees what is missing, and a lost reply e-mails her accountant once', a
     await expect(text(page, gap)).toBeVisible();
 
   await button(page, 'Add your accountant’s address').click();
+  await expect(field(page, 'Accountant’s e-mail')).toBeFocused();
+  await expect(field(page, 'Accountant’s e-mail')).toBeInViewport();
   await field(page, 'Accountant’s e-mail').fill('tax@example.com');
   await button(page, 'Save').click();
   await button(page, 'E-mail the spreadsheet').click();

@@ -62,7 +62,7 @@ export function MailingCard({ period }: { period: Period }): ReactElement {
           </>
         )}
       </QueryState>
-      {sheet === 'address' && shop && <ShopSheet shop={shop} onClose={close} />}
+      {sheet === 'address' && shop && <ShopSheet forAccountant shop={shop} onClose={close} />}
       {sheet === 'send' && address ? <MailingSheet period={period} address={address} onClose={close} /> : null}
     </Card>
   );

@@ -15,8 +15,15 @@ import { useSubmit } from '@/hooks/ui/useSubmit';
 import { showToast } from '@/store/toast';
 import { shopFormSchema, typedShop } from '@/utils/account/shopForm';
 
+interface Props {
+  shop: Shop;
+  /** Opens at the accountant's address, which she could otherwise mistake the invoice e-mail for. */
+  forAccountant?: boolean;
+  onClose: () => void;
+}
+
 /** Edits the owner's shop. Until it is verified, that includes its number and certificate. */
-export function ShopSheet({ shop, onClose }: { shop: Shop; onClose: () => void }): ReactElement {
+export function ShopSheet({ shop, forAccountant, onClose }: Props): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common']);
   const verified = shop.status === 'verified';
   const form = useForm({ resolver: zodResolver(shopFormSchema), defaultValues: typedShop(shop) });
@@ -54,6 +61,7 @@ export function ShopSheet({ shop, onClose }: { shop: Shop; onClose: () => void }
           label={t('shop.accountantEmail')}
           hint={t('shop.accountantEmailHint')}
           autoComplete="off"
+          autoFocus={forAccountant}
         />
         <FormTextField
           control={form.control}
