@@ -21,6 +21,7 @@ test('details that changed unseen are not verified, and a rejection carries its 
   const owner = await pendingOwner(desk.operator.url);
   const page = await open(desk.operator, `/review/${owner.shop.id}`);
   await expect(field(page, 'Representative')).toHaveValue('홍길동');
+  await expect(button(page, 'Verify')).toBeInViewport();
   await owner.patch(`/shops/${owner.shop.id}`, { representative: '성춘향' });
   await page.keyboard.press('Control+Enter');
   await expect(text(page, 'Someone else changed this in the meantime.')).toBeVisible();

@@ -186,7 +186,7 @@ export const entry = wording({
     tax: { label: '과세 구분', exempt: '면세', taxable: '과세', vatIncluded: '부가세 포함' },
     evidence: {
       label: '증빙',
-      none: '증빙 없음',
+      none: '전표 없음',
       card: '카드',
       cash_receipt: '현금영수증',
       hint: '리포트에는 들어가고 계산서에서는 빠져요.',

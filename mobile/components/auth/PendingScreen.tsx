@@ -42,13 +42,13 @@ export function PendingScreen(): ReactElement | null {
         <Text>{t(rejected ? 'pending.rejected' : 'pending.waiting')}</Text>
         <Notice tone="bad" message={shop.rejectNote && rejection} />
         <Notice tone="warning" message={numberTaken ? t('pending.numberTaken') : null} />
-        <Photo url={shop.certPhotoUrl} label={t('certificate.label')} className="h-44 rounded-xl bg-ink/10" />
         <Button
           label={t('pending.correct')}
           icon="create-outline"
           variant={rejected ? 'primary' : 'secondary'}
           onPress={correctShop}
         />
+        <Photo url={shop.certPhotoUrl} label={t('certificate.label')} className="h-44 rounded-xl bg-ink/10" />
       </Card>
       <Button
         label={t('pending.chat')}

@@ -4,6 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import { ShopFields } from '@/components/auth/ShopFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
@@ -41,15 +42,19 @@ export function ShopDetailsForm({ shop, onSaved, notice }: Props): ReactElement 
 
   return (
     <FormProvider {...form}>
-      <StatusTag tone={STATUS_TONES[shop.status]} label={t(`review.status.${shop.status}`)} />
-      <Notice message={shop.rejectNote && t('review.noted', { note: rejectReasonIn(shop.rejectNote, language) })} />
-      <ShopFields />
-      {DETAILS.map((name) => (
-        <FormTextField key={name} control={form.control} name={name} label={t(`settings:shop.${name}`)} />
-      ))}
-      {notice}
-      {isDirty && <SubmitButton label={t('review.saveChanges')} submission={submission} />}
-      {!isDirty && <ShopVerdict shop={shop} />}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 py-2">
+        <StatusTag tone={STATUS_TONES[shop.status]} label={t(`review.status.${shop.status}`)} />
+        <Notice message={shop.rejectNote && t('review.noted', { note: rejectReasonIn(shop.rejectNote, language) })} />
+        <ShopFields />
+        {DETAILS.map((name) => (
+          <FormTextField key={name} control={form.control} name={name} label={t(`settings:shop.${name}`)} />
+        ))}
+      </ScrollView>
+      <View className="gap-2 px-4 py-2">
+        {notice}
+        {isDirty && <SubmitButton label={t('review.saveChanges')} submission={submission} />}
+        {!isDirty && <ShopVerdict shop={shop} />}
+      </View>
       <LeaveGuard active={isDirty} />
     </FormProvider>
   );

@@ -2,7 +2,6 @@ import type { Shop } from '@flower/domain/shops';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
@@ -24,11 +23,7 @@ function Review({ latest }: { latest: Shop }): ReactElement {
   return (
     <TwoPanes
       first={<ZoomablePhoto url={seen.certPhotoUrl} label={t('auth:certificate.label')} className="mx-4 my-2 flex-1" />}
-      second={
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-6 pt-2">
-          <ShopDetailsForm key={seen.version} shop={seen} onSaved={setSeen} notice={changed} />
-        </ScrollView>
-      }
+      second={<ShopDetailsForm key={seen.version} shop={seen} onSaved={setSeen} notice={changed} />}
     />
   );
 }

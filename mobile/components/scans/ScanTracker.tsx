@@ -12,9 +12,9 @@ export function ScanTracker({ status }: { status: ScanStatus }): ReactElement {
     <View role="list" aria-label={t('progress')} className="gap-2">
       {SCAN_STEPS.map((step, index) => {
         const passed = index < reached || status === 'done';
-        const icon = passed ? 'checkmark-circle' : index === reached ? 'arrow-forward-circle' : 'ellipsis-vertical';
+        const icon = passed ? 'checkmark-circle' : index === reached ? 'arrow-forward-circle' : 'ellipse-outline';
         return (
-          <View key={step} role="listitem" className="flex-row gap-2">
+          <View key={step} role="listitem" className="flex-row items-center gap-2">
             <Icon name={icon} size={24} tone={passed ? 'good' : 'ink'} />
             <Text bold={index === reached} className="flex-1">
               {t(`status.${step}`)}
