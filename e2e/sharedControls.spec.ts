@@ -1,7 +1,8 @@
 import { seoulDate, shiftDate } from '@flower/domain/dates';
 import { addWholesaler, newEmail, newPhoto, PASSWORD, uploadedReceipt } from '../server/__tests__/support/client';
-import { jpegFile, radio, receiptsOf, rows } from './support/capture';
+import { jpegFile, loseReplies, radio, receiptsOf, rows } from './support/capture';
 import { button, chooseFiles, DESKTOP, expect, field, test, text } from './support/fixtures';
+import { enlargeText } from './support/largeText';
 
 /** Taps `control`, waits for `between`, and taps the same spot again, 200 ms later by the page's clock. */
 async function doubleTap(control, between) {
@@ -147,4 +148,25 @@ test('a filtered list keeps her place when she comes back from a receipt, or del
   await expect(rows(page).first()).toBeVisible();
   await expect(row).toHaveCount(0);
   expect(Math.abs((await place()) - 2000)).toBeLessThan(150);
+});
+
+test('a save whose reply is lost is not said to have failed', async ({ open, owner }) => {
+  const page = await open(owner, '/settings');
+  await loseReplies(page, 'PATCH', `/shops/${owner.shop.id}`);
+  await button(page, 'Edit shop profile').click();
+  await field(page, 'Representative').fill('성춘향');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('This may have gone through');
+  expect((await owner.get('/me')).shop.representative).toBe('성춘향');
+});
+
+test("in large text, each of a switch's four words stays inside its segment", async ({ open, owner }) => {
+  const page = await open(owner, '/reports');
+  await enlargeText(page);
+  for (const name of ['Monthly', 'Wholesalers', 'Prices', 'Tax']) {
+    const [segment, word] = [radio(page, name), radio(page, name).getByText(name)];
+    await expect
+      .poll(async () => (await segment.boundingBox()).width - (await word.boundingBox()).width)
+      .toBeGreaterThan(8);
+  }
 });

@@ -27,6 +27,8 @@ export const common = wording({
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     unreachable: 'The server could not be reached. Check your connection and try again.',
+    unanswered:
+      'The server could not be reached. This may have gone through all the same. Check your connection and try again.',
     unexpected: 'Something went wrong. Please try again.',
     crashed: 'The app ran into a problem. Your receipts and the photos that you kept are safe.',
     restart: 'Start again',
@@ -80,6 +82,7 @@ export const common = wording({
     previousMonth: '이전 달',
     nextMonth: '다음 달',
     unreachable: '서버에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+    unanswered: '서버에 연결할 수 없어요. 이미 처리됐을 수도 있어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
     unexpected: '문제가 생겼어요. 다시 시도해 주세요.',
     crashed: '앱에 문제가 생겼어요. 등록한 영수증과 사진은 그대로 있어요.',
     restart: '다시 시작',

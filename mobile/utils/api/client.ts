@@ -29,12 +29,17 @@ function bodyOf(data: unknown): unknown {
   }
 }
 
+/** Whether records may have changed even if no reply came. Signing in and storing a photo change none that she sees. */
+function changesRecords({ method = 'get', url = '' }: AxiosRequestConfig): boolean {
+  return method !== 'get' && !/^\/(auth|media)\b/.test(url);
+}
+
 /** A reply that is not in the API's own shape came from a proxy or a Wi-Fi portal: the server was not reached. */
-function toApiError(response: AxiosResponse | undefined): ApiError {
+function toApiError(call: AxiosRequestConfig, response?: AxiosResponse): ApiError {
   const body = errorSchema.safeParse(bodyOf(response?.data));
   return response && body.success
     ? new ApiError(body.data, response.status)
-    : new ApiError({ code: 'unreachable', message: i18n.t('unreachable') }, 0);
+    : new ApiError({ code: 'unreachable', message: i18n.t(changesRecords(call) ? 'unanswered' : 'unreachable') }, 0);
 }
 
 function headersFor(token: string | null): Record<string, string> {
@@ -51,11 +56,11 @@ async function send<Data>({
     response = await http.request<Data>({ ...config, headers: { ...headers, ...config.headers } });
   } catch (thrown) {
     if (!isAxiosError(thrown)) throw thrown;
-    const error = toApiError(thrown.response);
+    const error = toApiError(config, thrown.response);
     if (error.code === 'unauthorized' && token && token === bearer.token) await bearer.onExpired?.();
     throw error;
   }
-  if (String(response.headers['content-type']).startsWith('text/html')) throw toApiError(undefined);
+  if (String(response.headers['content-type']).startsWith('text/html')) throw toApiError(config);
   return response;
 }
 
