@@ -51,7 +51,9 @@ export function DeskToolbar({ view, groups, selection, searchRef, onChange }: Pr
           onPress={() => selection.toggleGroups(groups)}
         />
         <Text aria-live="polite">
-          {selection.loading ? t('selecting') : `${t('selectAll')} · ${t('invoices', { count })}`}
+          {selection.loading
+            ? t('selecting')
+            : [t('selectAll'), count > 0 && t('invoices', { count })].filter(Boolean).join(' · ')}
         </Text>
       </View>
     </View>

@@ -4,11 +4,13 @@ import type { ChoiceProps } from './choices';
 import { Text } from './Text';
 
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+  // In large text, a phone has no room for four words in a row.
+  const crowded = options.length > 3;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row overflow-hidden rounded-xl border border-brand bg-page"
+      className={`flex-row overflow-hidden rounded-xl border border-brand bg-page ${crowded ? 'flex-wrap' : ''}`}
     >
       {options.map((option) => {
         const chosen = option.value === value;
