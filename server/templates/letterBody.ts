@@ -12,7 +12,7 @@ export interface LetterText {
 const STYLES = {
   page: 'margin:0;padding:20px 16px;background:#F3EDE2;color:#6F4626;font:16px/1.6 sans-serif;word-break:keep-all;overflow-wrap:anywhere',
   table: 'margin:16px 0;padding:12px 14px;border-radius:16px;background:#EADDC7;color:#6F4626;word-break:keep-all',
-  label: 'padding:6px 14px 6px 0;min-width:4.5em;font-weight:normal',
+  label: 'padding:6px 14px 6px 0;min-width:4.5em;max-width:8em;overflow-wrap:break-word;font-weight:normal',
   button:
     'display:inline-block;padding:16px 24px;border-radius:16px;background:#8B5E3C;color:#F3EDE2;font-size:18px;font-weight:bold;text-decoration:none',
 };
