@@ -54,6 +54,18 @@ test('without her statement, only the confirmed part of a selection is issued, o
   ]);
 });
 
+test('an invoice that will stay open is not counted among those to be issued', async () => {
+  const confirmed = (id) => ({ ...requested(id), askState: 'confirmed' });
+  const changed = { ...confirmed('b'), seenAmounts: [900], word: { by: 'wholesaler', amount: 900, isIssued: true } };
+  answer(monthOf([confirmed('a'), changed], { to_issue: 2 }));
+  await openApp('/desk?month=2025-05', OPERATOR);
+  await screen.findByText('Select all · 2 invoices');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Select all' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Issue and e-mail' }));
+  await screen.findByText(/^1 changed after/);
+  expect(screen.getByText(/will be marked issued/)).toHaveTextContent(/^1 will/);
+});
+
 test('a silent partner that was asked by hand is put before her with its reminder', async () => {
   const request = {
     id: 'asked',

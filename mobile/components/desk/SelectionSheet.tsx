@@ -57,8 +57,10 @@ export function SelectionSheet({ action: chosen, yearMonth, selection, counts, o
   }
 
   const countOf = (test: (invoice: Invoice) => boolean): number => toIssue.filter(test).length;
+  const hasChanged = (invoice: Invoice): boolean => earlierAmounts(invoice).length > 0;
+  const closing = countOf((invoice) => !hasChanged(invoice) && !hasReceiptUnderReview(invoice));
   const warnings = [
-    ['selection.changed', countOf((invoice) => earlierAmounts(invoice).length > 0)],
+    ['selection.changed', countOf(hasChanged)],
     ['caution.leftOpen', countOf(hasReceiptUnderReview)],
     ['caution.drifting', countOf((invoice) => vatDrift(invoice) !== 0)],
     ['selection.waiting', countOf(({ waitingCount }) => waitingCount > 0)],
@@ -87,7 +89,7 @@ export function SelectionSheet({ action: chosen, yearMonth, selection, counts, o
         </Notice>
       )}
       {toIssue.length > 0 && <RunningMonthNotice yearMonth={yearMonth} />}
-      {toIssue.length > 0 && <Text>{t('selection.closes', { count: toIssue.length })}</Text>}
+      {closing > 0 && <Text>{t('selection.closes', { count: closing })}</Text>}
       {skipped > 0 && <Text>{t('selection.skipped', { count: skipped })}</Text>}
       {warnings.map(([name, count]) => count > 0 && <Notice key={name} tone="warning" message={t(name, { count })} />)}
       {run.isPending && (
