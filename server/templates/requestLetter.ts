@@ -51,7 +51,9 @@ export function requestLetter(request: Addressed, rows: AskHead[], payment?: Pay
       ],
     },
     {
-      lines: [changes.length > 0 && `다음 ${changes.length}건은 엑셀 파일에 없어요. 홈택스에서 한 건씩 처리해 주세요.`],
+      lines: [
+        changes.length > 0 && `다음 ${changes.length}건은 엑셀 파일로 올리지 않아요. 홈택스에서 한 건씩 처리해 주세요.`,
+      ],
     },
     { facts: changes.slice(0, MAX_LISTED_CHANGES) },
     { lines: [changes.length > MAX_LISTED_CHANGES && '나머지는 첨부한 거래 내역에 있어요.'] },
