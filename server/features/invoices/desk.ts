@@ -15,7 +15,7 @@ import { rawRows, type Db } from '../../db/database';
 import { shops } from '../../db/schema/shops';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { findWholesaler } from '../../ledger/wholesalers/directory';
-import type { Counted, Figure, ReadCounts } from './counts';
+import type { Counted, Figure } from './counts';
 
 type Sums = Map<Figure, number>;
 type Described = { id: string; name: string; detail: string; isPartner: boolean };
@@ -92,8 +92,8 @@ export async function readDesk(db: Db, counted: Counted[], query: DeskQuery): Pr
   return { ...tallyOf(whole), ...pick(whole, ['issuableCount']), dueDate: invoiceDueDate(yearMonth), groups };
 }
 
-export async function readAttention(readCounts: ReadCounts): Promise<Attention> {
-  const months = [...sumBy(await readCounts(), ({ yearMonth }) => yearMonth)].map(([yearMonth, sums]) => ({
+export function attentionOf(counted: Counted[]): Attention {
+  const months = [...sumBy(counted, ({ yearMonth }) => yearMonth)].map(([yearMonth, sums]) => ({
     yearMonth,
     dueDate: invoiceDueDate(yearMonth),
     counts: { ...pick(sums, ATTENTION_COUNTS), ...(isMonthRunning(yearMonth) && { to_ask: 0, ready: 0 }) },

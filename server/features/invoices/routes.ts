@@ -25,9 +25,15 @@ import { reassignInvoice, recordApprovalNo, reviseInvoice } from '../../ledger/i
 import { settleInvoice } from '../../ledger/invoices/settle';
 import { unreceiveInvoice } from '../../ledger/invoices/unreceive';
 import { keepCounts, type Counted } from './counts';
-import { readAttention, readDesk } from './desk';
+import { attentionOf, readDesk } from './desk';
 
 export const oneInvoice = { params: idParamsSchema, response: { 200: invoiceSchema } };
+
+/** Works something out once for each array of counts, and keeps it for as long as that lives. */
+function oncePer<Value>(build: (counted: Counted[]) => Value): (counted: Counted[]) => Value {
+  const built = new WeakMap<Counted[], Value>();
+  return (counted) => built.get(counted) ?? built.set(counted, build(counted)).get(counted)!;
+}
 
 /** The reply for each invoice of a selection. */
 export function outcomesOf(request: FastifyRequest, ids: string[], refusals: Map<string, Refusal>): InvoiceOutcome[] {
@@ -43,7 +49,8 @@ const verified = { access: 'verified' } as const;
 export const invoiceRoutes: Routes = (api, services) => {
   const readCounts = keepCounts(services);
   // Open desks all ask at the same moment, and share one reply for as long as the counts stay the same.
-  const deskReplies = new WeakMap<Counted[], Map<string, Promise<string>>>();
+  const deskReplies = oncePer(() => new Map<string, Promise<string>>());
+  const attention = oncePer(attentionOf);
 
   api.post(
     '/invoices',
@@ -91,7 +98,7 @@ export const invoiceRoutes: Routes = (api, services) => {
     },
     async ({ query }, reply) => {
       const counted = await readCounts(query.yearMonth);
-      const written = deskReplies.get(counted) ?? deskReplies.set(counted, new Map()).get(counted)!;
+      const written = deskReplies(counted);
       const key = JSON.stringify(query);
       if (!written.has(key)) {
         const writing = readDesk(services.db, counted, query).then((desk) => String(reply.serialize(desk)));
@@ -108,7 +115,7 @@ export const invoiceRoutes: Routes = (api, services) => {
       config: operator,
       schema: { summary: 'Whatever calls for an operator, in any month', response: { 200: attentionSchema } },
     },
-    () => readAttention(readCounts),
+    () => readCounts().then(attention),
   );
 
   api.get(
