@@ -182,6 +182,13 @@ test('the price book has the last price, 30 days inclusive, and the same month l
   });
 });
 
+test('the price book and the price report name the same last price, of two on one day', async () => {
+  await buy(first, '2025-05-09', [line('장미', 9, 108_000)]);
+  await buy(first, '2025-05-09', [line('장미', 1, 14_000)]);
+  expect((await owner.get('/reports/price-book')).items).toMatchObject([{ last: { price: 14_000 } }]);
+  expect((await prices('장미')).wholesalers).toMatchObject([{ unitPrice: 12_200, latestPrice: 14_000 }]);
+});
+
 test('the price book stays under 100 KB by leaving out what she bought longest ago', async () => {
   for (const day of [1, 2, 3, 4, 5]) {
     await buy(

@@ -16,8 +16,12 @@ const FIELDS = sql`spelling, receipt_id as "receiptId", wholesaler_id as "wholes
   quantity, paid_tenths as "paidTenths"`;
 const NEWEST_FIRST = sql`purchase_date desc, registered_at desc, position desc`;
 
+/** Newest first. */
 async function readLines(db: Db, shop: ShopItems, source: SQL): Promise<BoughtLine[]> {
-  const rows = await rawRows<Omit<BoughtLine, 'item'> & { spelling: string }>(db, sql`select ${FIELDS} from ${source}`);
+  const rows = await rawRows<Omit<BoughtLine, 'item'> & { spelling: string }>(
+    db,
+    sql`select ${FIELDS} from ${source} order by ${NEWEST_FIRST}`,
+  );
   const units = new Map([...new Set(rows.map((row) => row.unit))].map((as) => [as, as && standardUnit(as)]));
   return rows.map((row) => ({
     item: shop.bySpelling.get(row.spelling)!,
@@ -35,7 +39,7 @@ export function linesWithin(db: Db, shop: ShopItems, { from, to }: Period): Prom
   return readLines(db, shop, sql`${boughtLines} where ${ofItems} and ${between(purchaseDate, from, to)}`);
 }
 
-/** Each item's latest priced lines, newest first: those that tell what is usual for it. */
+/** Each item's latest priced lines: those that tell what is usual for it. */
 export function latestLines(db: Db, shop: ShopItems): Promise<BoughtLine[]> {
   const items = [...groupBy(shop.bySpelling.keys(), (written) => shop.bySpelling.get(written)!).values()];
   const latestOf = (source: SQL): SQL => sql`(select * from ${source} order by ${NEWEST_FIRST} limit ${USUAL_SAMPLE})`;
@@ -46,8 +50,7 @@ export function latestLines(db: Db, shop: ShopItems): Promise<BoughtLine[]> {
   return readLines(
     db,
     shop,
-    sql`json_array_elements(${JSON.stringify(items)}::json) item (spellings), lateral ${ofItem} latest
-      order by ${NEWEST_FIRST}`,
+    sql`json_array_elements(${JSON.stringify(items)}::json) item (spellings), lateral ${ofItem} latest`,
   );
 }
 

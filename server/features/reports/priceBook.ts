@@ -14,7 +14,6 @@ const FRAME_BYTES = 100;
 
 const entryKey = (line: BoughtLine): string => `${line.item.itemKey} ${line.unit ?? ''}`;
 const bytesInList = (member: object): number => Buffer.byteLength(JSON.stringify(member)) + 1;
-const newest = (lines: BoughtLine[]): BoughtLine => lines.reduce((best, line) => (line.date > best.date ? line : best));
 
 function rangeOf(lines: BoughtLine[]): BookEntry['recent'] {
   const prices = lines.map(priceOf).sort((a, b) => a - b);
@@ -31,7 +30,7 @@ export async function priceBook(db: Db, shopId: string, today = seoulDate()): Pr
   const lastYear = await within(monthPeriod(shiftMonth(monthOf(today), -12)));
 
   // A unit that she seldom buys may be missing from an item's latest lines, and still be in the last 30 days.
-  const lastBought = [...new Map([...recent, ...groupBy(settle(latest), entryKey)]).values()].map(newest);
+  const lastBought = [...new Map([...recent, ...groupBy(settle(latest), entryKey)]).values()].map((lines) => lines[0]!);
   const sellers = await sellersOf(db, lastBought);
   const wholesalers: PriceBook['wholesalers'] = [];
   const places = new Map<string, number>();

@@ -19,13 +19,13 @@ const figuresOf = (lines: BoughtLine[]): { unitPrice: number; purchaseCount: num
 });
 
 function pricesAt(seller: Seller, lines: BoughtLine[], step: PriceReport['trendStep']): WholesalerPrice {
-  const latestDate = lines.reduce((latest, { date }) => (date > latest ? date : latest), '');
+  const latest = lines[0]!;
   const steps = groupBy(lines, ({ date }) => (step === 'day' ? date : `${date.slice(0, 8)}01`));
   return {
     ...seller,
     ...figuresOf(lines),
-    latestDate,
-    latestPrice: averagePrice(lines.filter(({ date }) => date === latestDate)),
+    latestDate: latest.date,
+    latestPrice: averagePrice([latest]),
     trend: [...steps.keys()].sort().map((date) => ({ date, unitPrice: averagePrice(steps.get(date)!) })),
   };
 }
