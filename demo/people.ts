@@ -11,6 +11,8 @@ import { drawCertificate, drawReceipt } from './drawing';
 import { unitOf, type Purchase, type shopDetails } from './market';
 import type { Random } from './random';
 
+const SCANNED_SO_FAR = 2;
+
 export interface Person {
   url: string;
   token: string;
@@ -59,6 +61,17 @@ export async function photograph(
   );
   const receipt = { ...fields, id: randomUUID(), photoUrl, pageUrls, purchaseDate: sheets[0]!.date };
   return (await owner.api.post('/receipts', receipt)).data;
+}
+
+/** Applies to have a box of old receipts scanned. It arrives, and the operator scans the first of them. */
+export async function mailIn(operator: Person, owner: Owner, box: Purchase[], random: Random): Promise<void> {
+  const terms = { fromDate: box[0]!.date, estCount: box.length, returnOption: 'discard' };
+  const batch = `/scan-requests/${(await owner.api.post('/scan-requests', terms)).data.id}`;
+  await operator.api.patch(batch, { status: 'received', receivedCount: box.length });
+  for (const purchase of box.slice(0, SCANNED_SO_FAR)) {
+    const photoUrl = await upload(operator, await drawReceipt(purchase, random));
+    await operator.api.post(`${batch}/receipts`, { id: randomUUID(), photoUrl });
+  }
 }
 
 export async function enter(operator: Person, receipt: Receipt, { wholesaler, lines }: Purchase): Promise<void> {

@@ -2,7 +2,7 @@ import { monthOf, seoulDate, shiftDate, shiftMonth, thisMonth } from '@flower/do
 import type { Receipt } from '@flower/domain/receipts';
 import { closeOldMonths, halfCloseLastMonth } from './closing';
 import { marketTrips, purchaseAt, shopDetails, WHOLESALERS, type Purchase, type Wholesaler } from './market';
-import { enter, photograph, say, signedIn, signUp, type Owner, type Person } from './people';
+import { enter, mailIn, photograph, say, signedIn, signUp, type Owner, type Person } from './people';
 import { seededRandom } from './random';
 
 export const DEMO_OPERATOR = 'operator@example.com';
@@ -55,9 +55,11 @@ export async function seedDemo(url: string, password: string, days: number): Pro
     purchases.map(({ date }) => monthOf(date)),
   );
 
+  const newcomers: Owner[] = [];
   for (const [index, [email, name]] of Object.entries(NEWER_SHOPS).entries()) {
     const firstTrip = `${shiftMonth(thisMonth(), -1)}-${12 + index * 7}`;
     const newcomer = await openShop(name, index + 2, email);
+    newcomers.push(newcomer);
     await register(
       newcomer,
       WHOLESALERS.map((wholesaler) => purchaseAt(wholesaler, firstTrip, random)),
@@ -79,5 +81,8 @@ export async function seedDemo(url: string, password: string, days: number): Pro
   const pagePath = await halfCloseLastMonth(operator);
   // This morning's receipts wait in the operators' queue.
   for (const wholesaler of WHOLESALERS) await capture(owner, [purchaseAt(wholesaler, seoulDate(), random)]);
+  const oldTrip = `${shiftMonth(thisMonth(), -2)}-10`;
+  const box = WHOLESALERS.map((wholesaler) => purchaseAt(wholesaler, oldTrip, random));
+  await mailIn(operator, newcomers[0]!, box, random);
   return pagePath;
 }

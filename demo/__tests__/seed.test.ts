@@ -15,7 +15,10 @@ test('the demo has spending to compare, a chat, a month half closed and work for
   const owner = await signIn(server.url, { email: DEMO_OWNER, password: OPERATOR.password });
   const { months } = await owner.get('/reports/monthly');
   expect(months.filter((month) => month.totalAmount > 0).length).toBeGreaterThanOrEqual(3);
-  expect((await server.operator.get('/receipts?status=uploaded')).items).toHaveLength(6);
+  expect((await server.operator.get('/receipts?status=uploaded')).items).toHaveLength(8);
+  expect((await server.operator.get('/scan-requests')).items).toMatchObject([
+    { status: 'registering', receivedCount: 6, processingCount: 2 },
+  ]);
   expect((await server.operator.get('/shops?status=pending')).items).toHaveLength(1);
   await expect.poll(() => smtp.to(DEMO_OWNER).length).toBeGreaterThan(0);
 
