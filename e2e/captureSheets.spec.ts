@@ -86,6 +86,7 @@ test('a receipt with one refused file is sent without it', async ({ open, owner 
   await chooseFiles(library(page), await lockedPdf());
   await press(page, 'Keep', 'Done');
   await rowsSaying(page, 'Not sent').click();
+  await expect(button(page, 'Send without locked.pdf')).toBeInViewport();
   await press(page, 'Send without locked.pdf');
   await expect.poll(() => receiptsOf(owner)).toMatchObject([{ pageUrls: [] }]);
 });

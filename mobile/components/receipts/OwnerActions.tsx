@@ -1,11 +1,7 @@
 import { ownerCanComplain, ownerCanDelete, ownerCanEdit } from '@flower/domain/receipts';
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { leaveOutSheet, sendAsNewReceipt } from '@/store/captures/queue';
-import { retryUploads } from '@/store/captures/uploader';
-import { sheetToLeaveOut } from '@/utils/capture/refusal';
 import type { ReceiptItem } from '@/utils/receipts/receiptRows';
 import { ComplaintSheet } from './ComplaintSheet';
 import { DeleteReceiptSheet } from './DeleteReceiptSheet';
@@ -24,38 +20,10 @@ export function OwnerActions({ receipt, copyCount, chat }: Props): ReactElement 
   const { t } = useTranslation('receipts');
   const [open, setOpen] = useState<'complaint' | 'edit' | 'note' | 'delete'>();
   const queued = receipt.status === 'uploading';
-  // A retake whose receipt has been deleted.
-  const orphaned = queued && receipt.capture.refusal === 'not_found';
-  const refused = queued && sheetToLeaveOut(receipt.capture);
   const close = (): void => setOpen(undefined);
 
   return (
     <>
-      {orphaned && (
-        <Button
-          label={t('queue.asNew')}
-          icon="add"
-          onPress={async () => {
-            await sendAsNewReceipt(receipt.capture);
-            router.replace(`/receipt/${receipt.capture.id}`);
-          }}
-        />
-      )}
-      {refused && (
-        <Button
-          label={t('queue.sendRest', { name: refused.name })}
-          icon="cloud-upload-outline"
-          onPress={() => leaveOutSheet(receipt.capture, refused.at)}
-        />
-      )}
-      {queued && !orphaned && (
-        <Button
-          label={t('queue.retry')}
-          variant={refused ? 'secondary' : 'primary'}
-          icon="refresh"
-          onPress={retryUploads}
-        />
-      )}
       {!queued && ownerCanComplain(receipt) && (
         <Button
           label={t(receipt.complaint ? 'complaint.more' : 'complaint.start')}

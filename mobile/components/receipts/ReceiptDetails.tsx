@@ -14,6 +14,7 @@ import { ReceiptAmounts } from './ReceiptAmounts';
 import { ReceiptSummary } from './ReceiptSummary';
 import { ReceiptTalk } from './ReceiptTalk';
 import { SplitCard } from './SplitCard';
+import { UploadActions } from './UploadActions';
 
 interface Props {
   receipt: ReceiptItem;
@@ -38,6 +39,7 @@ export function ReceiptDetails({ receipt, view: { detail, error }, photo }: Prop
   return (
     <>
       <ReceiptSummary receipt={receipt} />
+      {receipt.status === 'uploading' && <UploadActions capture={receipt.capture} />}
       {stored && !operator && needsRetake(stored) && (
         <Button label={t('detail.retake')} icon="camera" onPress={() => router.push(`/retake/${id}`)} />
       )}
