@@ -24,7 +24,7 @@ export function Notice({ message, tone = 'neutral', children }: Props): ReactEle
     >
       <View className="flex-row gap-2">
         <Icon name={look.icon} tone={ink} />
-        <Text tone={ink} className="flex-1">
+        <Text tone={ink} className="min-w-0 flex-1">
           {message}
         </Text>
       </View>

@@ -18,7 +18,7 @@ export function ToastBanner(): ReactElement {
           style={SOFT_SHADOW}
         >
           <Icon name={STATUS_LOOKS[toast.tone].icon} tone="page" />
-          <Text tone="page" className="shrink">
+          <Text tone="page" className="min-w-0 shrink">
             {toast.message}
           </Text>
         </View>
