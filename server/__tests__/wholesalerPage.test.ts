@@ -147,6 +147,19 @@ test("Hometax's list is shown first, and then confirms with approval numbers or 
   });
 });
 
+test('the page names the rows of its file that she has already issued', async () => {
+  const { month, a } = await twoShops();
+  const { page } = await month.send();
+  const warning = async () => /<p>([^<]*두 번 발행[^<]*)</.exec((await page.get()).text)?.[1];
+  expect(await warning()).toBeUndefined();
+  const table = hometaxTable(month.partner, [issuedRow(month.partner, a.owner.shop, 60_000)]);
+  const { text } = await page.upload('/list', { 'list.xls': table.map((cells) => cells.join('\t')).join('\n') });
+  await page.post('/listed', { listed: /name="listed" value="([^"]+)"/.exec(text)[1] });
+  expect(await warning()).toMatch(/지우고 올려 주세요: 가&lt;b&gt;&quot;꽃 60,000원$/);
+  await page.issuedAll();
+  expect(await warning()).toContain('모두 발행하셨어요');
+});
+
 test('each PDF goes to the shop that it names, and one that names none or another is turned down', async () => {
   const { month, a, b } = await twoShops();
   const { page } = await month.send();

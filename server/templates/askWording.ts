@@ -58,15 +58,26 @@ export function lacksRepresentative(rows: AskHead[]): string | false {
   );
 }
 
+function listRows(rows: AskHead[]): string {
+  return rows.map(({ buyer, totalAmount }) => `${buyer.name} ${won(totalAmount)}`).join(', ');
+}
+
 /** A file keeps its rows, also one that has since been corrected, closed, or left to its owner's own form. */
 export function outdatedInFiles(rows: AskHead[]): string | false {
-  const outdated = rows
-    .filter(
-      ({ kind, answer, isCurrent, status }) => kind === 'new' && !answer && (!isCurrent || status !== 'requested'),
-    )
-    .map(({ buyer, totalAmount }) => `${buyer.name} ${won(totalAmount)}`);
+  const outdated = rows.filter(
+    ({ kind, answer, isCurrent, status }) => kind === 'new' && !answer && (!isCurrent || status !== 'requested'),
+  );
   return (
     outdated.length > 0 &&
-    `요청 뒤에 바뀌었거나 따로 처리하기로 한 건이 파일에 들어 있어요. 두 번 발행되지 않게, 아직 안 올리셨다면 이 줄은 지우고 올려 주세요: ${outdated.join(', ')}`
+    `요청 뒤에 바뀌었거나 따로 처리하기로 한 건이 파일에 들어 있어요. 두 번 발행되지 않게, 아직 안 올리셨다면 이 줄은 지우고 올려 주세요: ${listRows(outdated)}`
   );
+}
+
+/** A file also keeps the rows that she has issued since. */
+export function issuedInFiles(rows: AskHead[]): string | false {
+  const filed = rows.filter(({ kind }) => kind === 'new');
+  const issued = filed.filter(({ answer }) => answer?.isIssued);
+  if (issued.length === 0) return false;
+  if (issued.length === filed.length) return '파일에 든 건은 모두 발행하셨어요. 또 올리면 두 번 발행돼요.';
+  return `이미 발행하신 건도 파일에 들어 있어요. 두 번 발행되지 않게 이 줄은 지우고 올려 주세요: ${listRows(issued)}`;
 }

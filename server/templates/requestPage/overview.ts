@@ -4,7 +4,7 @@ import { invoiceDueDate } from '@flower/domain/dueDate';
 import { needsPayment, PAYMENTS, type Payment } from '@flower/domain/invoiceWord';
 import type { InvoiceRequest } from '@flower/domain/requests';
 import type { AskHead } from '../../ledger/invoices/asks';
-import { kindCounts, lacksRepresentative, outdatedInFiles } from '../askWording';
+import { issuedInFiles, kindCounts, lacksRepresentative, outdatedInFiles } from '../askWording';
 import { html, type Content, type Html } from '../html';
 import { koreanDay, koreanMonth, PAYMENT_NAMES, won } from '../wording';
 import { frame, pair } from './frame';
@@ -42,6 +42,7 @@ function issuing(home: string, { files, rows }: Overview): Html {
       '일괄발급에 올리는 엑셀 파일이에요. 영수(받음)와 청구(외상) 중 하나만, 한 번만 올려 주세요. 메일의 파일을 올리셨다면 또 올리지 마세요.',
     lacksRepresentative(rows),
     outdatedInFiles(rows),
+    issuedInFiles(rows),
     rows.some(({ kind }) => kind !== 'new') && '수정·취소·확인 건은 엑셀 파일로 올리지 않아요. 한 건씩 처리해 주세요.',
   ];
   return html`<h2>2. 홈택스에서 발행해 주세요</h2>
