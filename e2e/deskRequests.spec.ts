@@ -1,9 +1,11 @@
 import { formatBizRegNo } from '@flower/domain/bizRegNo';
 import { shiftMonth, thisMonth } from '@flower/domain/dates';
-import { newBizRegNo } from '../server/__tests__/support/client';
+import { addWholesaler, newBizRegNo } from '../server/__tests__/support/client';
+import { tradingPair } from '../server/__tests__/support/invoices';
 import { partnerMonth, wholesalerPage } from '../server/__tests__/support/requests';
 import { DESK, filter, group, MAIL_WAIT, pdfText, row, sheet, test } from './support/desk';
 import { button, DESKTOP, expect, field, text } from './support/fixtures';
+import { restAt } from './support/scrolling';
 
 test('a partner with no e-mail is asked by a copied message, whose link can be revoked and renewed', async ({
   open,
@@ -153,4 +155,28 @@ test('two partners of one name and market are told apart by their numbers', asyn
   for (const number of numbers) await expect(group(page, number)).toBeVisible();
   await filter(page, 'By shop').click();
   for (const number of numbers) await expect(row(page, `장미상회 · 양재 · ${number}`)).toBeVisible();
+});
+
+test("a colleague's new invoice leaves the rows under her pointer in place", async ({ open, operator }) => {
+  const { buy, create } = await tradingPair(operator);
+  const invoiceFrom = async (name) => {
+    await buy(1000, { wholesalerId: (await addWholesaler(operator, { name })).id });
+    await create();
+  };
+  for (let n = 10; n < 40; n++) await invoiceFrom(`도매 ${n}호`);
+  const page = await open(operator, DESK, DESKTOP);
+  const list = page.getByTestId('desk-list');
+  const height = () => list.evaluate(({ scrollHeight }) => scrollHeight);
+  await expect(group(page, '도매 10호')).toBeVisible();
+
+  await restAt(list, 900);
+  const shown = page.getByTestId('desk-group');
+  const onScreen = await shown.evaluateAll(
+    (all) => all.find((one) => one.getBoundingClientRect().top > 300).textContent,
+  );
+  const watched = group(page, /도매 \d+호/.exec(onScreen)[0]);
+  const [place, before] = [await watched.boundingBox(), await height()];
+  await invoiceFrom('가람원예');
+  await expect.poll(height).toBeGreaterThan(before + 30);
+  await expect.poll(() => watched.boundingBox()).toEqual(place);
 });

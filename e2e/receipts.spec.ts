@@ -4,6 +4,7 @@ import { addWholesaler, enteredReceipt, entryBody, uploadedReceipt } from '../se
 import { cutApi, radio, receiptsOf, rows, rowsSaying } from './support/capture';
 import { drawPad } from './support/drawnPad';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
+import { restAt } from './support/scrolling';
 
 const lastMonth = () => shiftMonth(thisMonth(), -1);
 
@@ -91,23 +92,15 @@ test('a new day leaves the rows that she is reading in place, and shows when she
   const page = await open(owner, '/receipts');
   const list = page.getByTestId('receipt-list');
   const height = () => list.evaluate(({ scrollHeight }) => scrollHeight);
-  // FlashList notes her place 100 ms after she stops, by the page's own timer.
-  const scrollTo = (top) =>
-    list.evaluate(async (scroller, to) => {
-      await new Promise((rested) => setTimeout(rested, 500));
-      scroller.scrollTop = to;
-      await new Promise(requestAnimationFrame);
-      await new Promise((rested) => setTimeout(rested, 500));
-    }, top);
   await expect(text(page, 'Day 2')).toBeVisible();
 
-  await scrollTo(1000);
+  await restAt(list, 1000);
   const [place, before] = [await text(page, 'Day 10').boundingBox(), await height()];
   await add(1);
   await expect.poll(height).toBeGreaterThan(before + 100);
   await expect.poll(() => text(page, 'Day 10').boundingBox()).toEqual(place);
 
-  await scrollTo(0);
+  await restAt(list, 0);
   await add(0);
   await expect(text(page, 'Day 0')).toBeInViewport();
   await expect(list).toHaveJSProperty('scrollTop', 0);

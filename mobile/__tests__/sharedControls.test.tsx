@@ -45,7 +45,7 @@ test('a write that is asked for twice while it runs is sent once', async () => {
 
 test('a list ignores the late measurement of a row that has gone', async () => {
   const list = (data) => (
-    <RecyclingList data={data} keyExtractor={(name) => name} renderItem={({ item }) => <Text>{item}</Text>} />
+    <RecyclingList rows={data} keyExtractor={(name) => name} renderRow={(name) => <Text>{name}</Text>} />
   );
   render(list(['rose']));
   let cell = await screen.findByText('rose');

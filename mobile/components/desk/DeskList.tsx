@@ -1,5 +1,4 @@
 import type { DeskGroup } from '@flower/domain/desk';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDesk } from '@/hooks/desk/useDesk';
@@ -7,7 +6,7 @@ import { useDeskRows } from '@/hooks/desk/useDeskRows';
 import type { DeskSelection } from '@/hooks/desk/useDeskSelection';
 import { useRowCursor } from '@/hooks/ui/useRowCursor';
 import { namesakeDetails, otherParty, type DeskRow, type DeskView } from '@/utils/desk/deskView';
-import { RecyclingList } from '@/components/ui/RecyclingList';
+import { RecyclingList, type ListHandle } from '@/components/ui/RecyclingList';
 import { DeskGroupRow } from './DeskGroupRow';
 import { DeskInvoiceRow } from './DeskInvoiceRow';
 import type { DeskSheet } from './DeskSheets';
@@ -23,10 +22,9 @@ interface Props {
 }
 
 const PADDING = { paddingBottom: 24 };
-const UNANCHORED = { disabled: true };
 
 export function DeskList({ view, groups, selection, header, empty, onOpen }: Props): ReactElement {
-  const list = useRef<FlashListRef<DeskRow>>(null);
+  const list = useRef<ListHandle<DeskRow>>(null);
   const { rows, toggle } = useDeskRows(view, groups);
   const wholesalers = useDesk({ yearMonth: view.yearMonth, by: 'wholesaler' }).data?.groups;
   const namesakes = useMemo(
@@ -48,7 +46,7 @@ export function DeskList({ view, groups, selection, header, empty, onOpen }: Pro
     rows: rows.filter(({ kind }) => kind !== 'tools'),
     open,
     tick,
-    reveal: (row) => void list.current?.scrollToIndex({ index: rows.indexOf(row), viewPosition: 0.5 }),
+    reveal: (row) => list.current?.scrollToItem({ item: row, viewPosition: 0.5 }),
   });
 
   function draw(row: DeskRow): ReactElement {
@@ -75,10 +73,11 @@ export function DeskList({ view, groups, selection, header, empty, onOpen }: Pro
   return (
     <RecyclingList
       ref={list}
-      data={rows}
+      testID="desk-list"
+      rows={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      renderItem={({ item }) => (
+      renderRow={(item) => (
         <View>
           {draw(item)}
           {item.key === cursor && (
@@ -92,7 +91,6 @@ export function DeskList({ view, groups, selection, header, empty, onOpen }: Pro
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={PADDING}
     />
   );

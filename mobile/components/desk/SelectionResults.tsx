@@ -43,11 +43,11 @@ export function SelectionResults({
   return (
     <>
       <RecyclingList
-        data={sorted}
+        rows={sorted}
         keyExtractor={({ invoice }) => invoice.id}
         ListHeaderComponent={summary}
         contentContainerStyle={PADDING}
-        renderItem={({ item: { invoice, issued, queued, problem } }) => (
+        renderRow={({ invoice, issued, queued, problem }) => (
           <OptionRow
             icon={problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
             danger={Boolean(problem)}

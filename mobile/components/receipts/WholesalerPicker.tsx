@@ -28,8 +28,6 @@ interface Props {
   except?: string;
 }
 
-const UNANCHORED = { disabled: true };
-
 function Choices({ value, onChange, onClose, onUnlisted, noneLabel, includeInactive, except }: Props): ReactElement {
   const { t } = useTranslation(['receipts', 'capture']);
   const [typed, setTyped] = useState('');
@@ -101,10 +99,10 @@ function Choices({ value, onChange, onClose, onUnlisted, noneLabel, includeInact
         <RecyclingList
           // A new search starts at its best match, wherever the last one was scrolled to.
           key={query}
-          data={wholesalers}
+          rows={wholesalers}
           extraData={value}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => row(item)}
+          renderRow={row}
           ListHeaderComponent={noneLabel && (!query || wholesalers.length === 0) ? row(null) : null}
           ListFooterComponent={(wholesalers.length > 0 && unlisted) || null}
           ListEmptyComponent={
@@ -118,7 +116,6 @@ function Choices({ value, onChange, onClose, onUnlisted, noneLabel, includeInact
             </QueryState>
           }
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={UNANCHORED}
         />
       </View>
     </>
