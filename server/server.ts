@@ -87,7 +87,18 @@ export async function startServer(
   const precedence = createPrecedence();
   const giveWay = (): Promise<void> => backing.giveWay().then(precedence.rest);
   const publicUrl = (): string => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? app.listeningOrigin;
-  const services: Services = { settings, db, giveWay, store, live, jobs, reactions: REACTIONS, publicUrl, log };
+  const services: Services = {
+    settings,
+    db,
+    giveWay,
+    standAside: precedence.standAside,
+    store,
+    live,
+    jobs,
+    reactions: REACTIONS,
+    publicUrl,
+    log,
+  };
 
   app.addHook('onRequest', (_request, reply, done) => precedence.admit(reply.raw, done));
   app.register((api) => mountApi(api, services, ROUTES));

@@ -20,6 +20,15 @@ test('long work rests until a short request has been answered', async () => {
   expect(await rested).toBe('rested');
 });
 
+test('long work does not rest for a request while that waits in a line', async () => {
+  const { admit, rest, standAside } = createPrecedence({ shortMs: HOUR_MS, restMs: HOUR_MS });
+  let stepUp;
+  admit(new EventEmitter(), () => (stepUp = standAside()));
+  await rest();
+  stepUp();
+  expect(await Promise.race([rest(), pause(20, 'resting')])).toBe('resting');
+});
+
 test('a short request waits neither for itself nor for another', async () => {
   const { admit, rest } = besideRequest();
   const answered = new Promise((resolve) => admit(new EventEmitter(), () => resolve(pause(1).then(rest))));

@@ -22,6 +22,16 @@ test('accounts take turns, however many jobs the first has asked for', async () 
   expect(await begun()).toEqual(['a1', 'b1', 'c1', 'a2', 'b2']);
 });
 
+test('a newcomer goes ahead of an account that has come back for more', async () => {
+  const { ask, end, begun } = jobs({ atOnce: 1 });
+  for (const name of ['a1', 'b1']) void ask(name);
+  await end('a1');
+  await begun();
+  for (const name of ['a2', 'c1']) void ask(name);
+  await end('b1');
+  expect(await begun()).toEqual(['a1', 'b1', 'c1']);
+});
+
 test('an account at its share leaves a place free, and a job that is given up never runs', async () => {
   const { ask, end, begun } = jobs({ atOnce: 2, perAccount: 1 });
   const gone = new AbortController();

@@ -12,6 +12,8 @@ export interface Services {
   db: Db;
   /** For long work to call between its steps: lets requests go first, briefly. */
   giveWay: () => Promise<void>;
+  /** For a request that joins a line: long work does not rest for it until the returned function is called. */
+  standAside: () => () => void;
   store: Store;
   live: Live;
   jobs: Jobs;

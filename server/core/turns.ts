@@ -13,11 +13,15 @@ interface Line {
   lastTurn: number;
 }
 
-/** Shares costly work between accounts: a free place goes to the one that was served longest ago. */
+/**
+ * Shares costly work between accounts: a free place goes to the one that was served longest ago. Turns are remembered
+ * until all is quiet, so a newcomer goes ahead of those who come back for more.
+ */
 export function createTurns({ atOnce, perAccount = atOnce }: TurnLimits): InTurn {
   const lines = new Map<string, Line>();
   let running = 0;
   let turns = 0;
+  let callers = 0;
 
   function callNext(): void {
     if (running >= atOnce) return;
@@ -55,6 +59,7 @@ export function createTurns({ atOnce, perAccount = atOnce }: TurnLimits): InTurn
     signal?.throwIfAborted();
     const line = lines.get(account) ?? { waiting: new Set(), running: 0, lastTurn: 0 };
     lines.set(account, line);
+    callers++;
     const called = await awaitTurn(line, signal);
     try {
       signal?.throwIfAborted();
@@ -64,8 +69,8 @@ export function createTurns({ atOnce, perAccount = atOnce }: TurnLimits): InTurn
         line.running--;
         running--;
       }
-      if (line.running + line.waiting.size === 0 && lines.get(account) === line) lines.delete(account);
       callNext();
+      if (--callers === 0) lines.clear();
     }
   };
 }

@@ -16,16 +16,19 @@ export interface Precedence {
   admit: (response: EventEmitter, answer: () => void) => void;
   /** Waits while short requests are being answered, unless it is called by one. */
   rest: () => Promise<void>;
+  /** The calling request waits in a line, so nothing rests for it until the returned function is called. */
+  standAside: () => () => void;
   close: () => void;
 }
 
 export function createPrecedence({ shortMs, restMs } = LIMITS): Precedence {
   const short = new Set<EventEmitter | undefined>();
+  const aside = new Set<EventEmitter | undefined>();
   const own = new AsyncLocalStorage<EventEmitter>();
   return {
     admit: (response, answer) => {
       const leave = (): void => {
-        short.delete(response);
+        for (const requests of [short, aside]) requests.delete(response);
         clearTimeout(timer);
       };
       const timer = setTimeout(leave, shortMs).unref();
@@ -36,6 +39,11 @@ export function createPrecedence({ shortMs, restMs } = LIMITS): Precedence {
       if (short.has(own.getStore())) return;
       const deadline = performance.now() + restMs;
       while (short.size > 0 && performance.now() < deadline) await pause(1);
+    },
+    standAside: () => {
+      const response = own.getStore();
+      if (short.delete(response)) aside.add(response);
+      return () => void (aside.delete(response) && short.add(response));
     },
     close: () => own.disable(),
   };

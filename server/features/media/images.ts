@@ -1,6 +1,7 @@
 import { hasTooManyPixels, receiptSize, type Size } from '@flower/domain/media';
 import { Refusal } from '@flower/domain/problems';
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import type { Services } from '../../core/services';
 import { createTurns } from '../../core/turns';
 
 const THUMBNAIL_EDGE = 180;
@@ -73,17 +74,19 @@ function thumbnailOf(photo: Buffer): Promise<Buffer> {
  * within the photo's turn, and the turn ends by giving way, so that a rush waits here and not ahead of everyone else.
  */
 export async function preparePhoto(
+  { giveWay, standAside }: Services,
   account: string,
   bytes: Buffer,
   record: () => Promise<unknown>,
-  giveWay: () => Promise<void>,
 ): Promise<{ photo: Buffer; thumbnail: Promise<Buffer> }> {
   const image = await readHeader(bytes);
   if (!image || !FORMATS.includes(image.format)) throw new Refusal('not_a_photo', { field: 'file' });
   checkPixels(image);
   const inTurn = image.width * image.height > HEAVY_PIXELS ? inHeavyTurn : inPhotoTurn;
   return new Promise((resolve, reject) => {
+    const stepUp = standAside();
     const convert = async (): Promise<void> => {
+      stepUp();
       const photo = await storedForm(image, bytes);
       const thumbnail = thumbnailOf(photo);
       await Promise.allSettled([thumbnail, record().then(() => resolve({ photo, thumbnail }), reject)]);

@@ -27,14 +27,15 @@ const insertPhoto = perDatabase((db) =>
 );
 
 /** The record comes first, so a crash can leave only an unused record, which the clean-up finds with its files. */
-export async function storePhoto({ db, store, giveWay }: Services, ownerId: string, bytes: Buffer): Promise<string> {
+export async function storePhoto(services: Services, ownerId: string, bytes: Buffer): Promise<string> {
+  const { db, store } = services;
   const url = photoUrlOf(randomUUID());
   const keys = photoKeys(url);
   const record = (): Promise<unknown> =>
     insertPhoto(db)
       .execute({ url, ownerId, sha256: sha256(bytes) })
       .catch(onViolation('photos_owner_id_users_id_fk', 'unauthorized'));
-  const { photo, thumbnail } = await preparePhoto(ownerId, bytes, record, giveWay);
+  const { photo, thumbnail } = await preparePhoto(services, ownerId, bytes, record);
   const writes = [store.put(keys.photo, photo), thumbnail.then((small) => store.put(keys.thumbnail, small))];
   const [proof] = await Promise.allSettled([thumbnail, ...writes]);
   if (proof.status === 'rejected') {
