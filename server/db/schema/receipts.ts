@@ -123,7 +123,7 @@ export const receiptLines = pgTable(
     receiptId: uuid()
       .notNull()
       .references(() => receipts.id, { onDelete: 'cascade' }),
-    /** The receipt's shop, repeated so that one index finds a shop's purchases of an item. */
+    /** The receipt's shop, repeated so that one index finds a shop's lines of an amount. */
     shopId: uuid().notNull(),
     position: integer().notNull(),
     itemName: text().notNull(),
@@ -137,7 +137,7 @@ export const receiptLines = pgTable(
     printedAmount: integer(),
   },
   (table) => [
-    // Both carry what the item reports read.
+    // Carries what a list's rows and a wholesaler's sold items read.
     index('receipt_lines_receipt').on(
       table.receiptId,
       table.position,
@@ -146,16 +146,7 @@ export const receiptLines = pgTable(
       table.amount,
       table.printedAmount,
     ),
-    index('receipt_lines_item').on(
-      table.shopId,
-      table.itemKey,
-      table.itemName,
-      table.receiptId,
-      table.quantity,
-      table.unit,
-      table.amount,
-      table.printedAmount,
-    ),
+    index('receipt_lines_amount').on(table.shopId, sql`coalesce(${table.printedAmount}, ${table.amount})`),
   ],
 );
 
