@@ -8,7 +8,8 @@ import { invoiceEvents, invoices } from '../../db/schema/invoices';
 import { invoicesChanged } from '../events';
 import { readInvoice, selectInvoices } from './read';
 
-const INVOICES_AT_ONCE = 25;
+/** On the embedded database, every other request waits for a step. */
+const INVOICES_AT_ONCE = 12;
 
 /** Runs `work` as a change that holds the locks of these invoices' shops. Read the invoices only within it. */
 export async function changeInvoices<Result>(
