@@ -1,17 +1,16 @@
 import type { Period } from '@flower/domain/dates';
-import { groupBy } from '@flower/domain/lists';
 import { unitSettler, USUAL_SAMPLE, type BoughtLine, type UnitSettler } from '@flower/domain/purchases';
 import { standardUnit } from '@flower/domain/units';
 import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { rawRows, type Db } from '../../db/database';
 import { boughtLines } from '../../db/schema/items';
-import { isAnyOf, keepItems, type ShopItems } from './shopItems';
+import { isAnyOf, keepItems, spellingsByItem, type ShopItems } from './shopItems';
 
 const { spelling, purchaseDate, quantity } = boughtLines;
 
 export const isPricedLine = gt(quantity, 0);
 
-/** Read as raw rows: Drizzle takes longer to map a thousand of them than the database does to find them. */
+/** Read as raw rows, because Drizzle is slow to map the thousand or more that a report needs. */
 const FIELDS = sql`spelling, receipt_id as "receiptId", wholesaler_id as "wholesalerId", purchase_date as date, unit,
   quantity, paid_tenths as "paidTenths"`;
 const NEWEST_FIRST = sql`purchase_date desc, registered_at desc, position desc`;
@@ -41,7 +40,7 @@ export function linesWithin(db: Db, shop: ShopItems, { from, to }: Period): Prom
 
 /** Each item's latest priced lines: those that tell what is usual for it. */
 export function latestLines(db: Db, shop: ShopItems): Promise<BoughtLine[]> {
-  const items = [...groupBy(shop.bySpelling.keys(), (written) => shop.bySpelling.get(written)!).values()];
+  const items = [...spellingsByItem(shop).values()];
   const latestOf = (source: SQL): SQL => sql`(select * from ${source} order by ${NEWEST_FIRST} limit ${USUAL_SAMPLE})`;
   const ofSpelling = latestOf(sql`${boughtLines}
     where ${eq(boughtLines.shopId, shop.shopId)} and ${spelling} = written.name and ${isPricedLine}`);

@@ -1,4 +1,5 @@
 import { familyKey, itemFinder, type Item, type ItemFinder } from '@flower/domain/itemNames';
+import { groupBy } from '@flower/domain/lists';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { itemDecisions, shopSpellings } from '../../db/schema/items';
@@ -33,6 +34,10 @@ export async function loadShopItems(db: Db, shopId: string): Promise<ShopItems> 
   // An item goes by one name, whichever of its spellings led to it.
   const items = new Map(found.map(([, item]) => [item.itemKey, item]));
   return { shopId, find, bySpelling: new Map(found.map(([written, { itemKey }]) => [written, items.get(itemKey)!])) };
+}
+
+export function spellingsByItem({ bySpelling }: ShopItems): Map<Item, string[]> {
+  return groupBy(bySpelling.keys(), (spelling) => bySpelling.get(spelling)!);
 }
 
 /** The test for being the named item or, with `varieties`, of the same flower. */

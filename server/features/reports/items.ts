@@ -1,5 +1,5 @@
 import { familyKey, type Item } from '@flower/domain/itemNames';
-import { chunks, groupBy } from '@flower/domain/lists';
+import { chunks } from '@flower/domain/lists';
 import { roundWon } from '@flower/domain/money';
 import type { ItemList, MainItems } from '@flower/domain/prices';
 import { and, between, countDistinct, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
@@ -9,7 +9,7 @@ import { boughtLines } from '../../db/schema/items';
 import { wholesalers } from '../../db/schema/wholesalers';
 import { findWholesaler } from '../../ledger/wholesalers/directory';
 import { isPricedLine } from '../items/lines';
-import { loadShopItems } from '../items/shopItems';
+import { loadShopItems, spellingsByItem } from '../items/shopItems';
 import type { ShopPeriod } from './scope';
 
 const MAIN_ITEM_COUNT = 8;
@@ -49,8 +49,7 @@ async function sumItems(
 }
 
 async function totalsByItem(db: Db, shopId: string, which: SQL | undefined): Promise<ItemTotal[]> {
-  const { bySpelling } = await loadShopItems(db, shopId);
-  const items = groupBy(bySpelling.keys(), (spelling) => bySpelling.get(spelling)!);
+  const items = spellingsByItem(await loadShopItems(db, shopId));
   const totals = [];
   for (const step of chunks([...items], ITEMS_IN_STEP)) {
     totals.push(...(await sumItems(db, step, and(eq(boughtLines.shopId, shopId), which))));
