@@ -69,12 +69,12 @@ export function invoiceEmail(invoice: InvoiceContent): LetterText {
   ]);
 }
 
-/** The chat notice that follows a bounce. */
 function cameBack({ supplier, yearMonth, taxType }: InvoiceContent): string {
   const form = taxType === 'taxable' ? 'tax invoice' : 'invoice';
   return `The e-mail with ${supplier.name}’s ${form} for ${englishMonth(yearMonth)} came back`;
 }
 
+/** The chat notice that follows a bounce. */
 export function bounceNotice(invoice: InvoiceContent, recipient: string): Notice {
   return {
     ko:
